@@ -1,0 +1,63 @@
+const MAY_IMPORT = {
+  navigation: ['screens', 'styles'],
+  screens: ['views', 'components', 'styles', 'store'],
+  views: ['components', 'styles', 'store'],
+  components: ['styles'],
+  styles: [],
+  store: [],
+};
+
+const rule = (name, from, to) => ({ name, severity: 'error', from, to });
+
+module.exports = {
+  forbidden: [
+    ...Object.entries(MAY_IMPORT).map(([folder, others]) =>
+      rule(
+        `${folder}-imports`,
+        { path: `^src/${folder}/` },
+        { pathNot: `^(node_modules|src/(${[folder, ...others].join('|')}))/` },
+      ),
+    ),
+    {
+      name: 'six-folders',
+      severity: 'error',
+      from: {},
+      module: {
+        path: `^src/(?!(${Object.keys(MAY_IMPORT).join('|')})/)`,
+        numberOfDependentsLessThan: 100,
+      },
+    },
+    rule(
+      'services-stay-in-store',
+      { path: '^src/(screens|views)/' },
+      { path: '^src/store/services/' },
+    ),
+    rule(
+      'model-is-pure',
+      { path: '^src/store/model/' },
+      {
+        pathNot: '^(src/store/model|node_modules/(lodash|valibot|unicode-segmenter))/',
+      },
+    ),
+    rule(
+      'only-screens-navigate',
+      { path: '^src/(views|components|store)/' },
+      { path: '@react-navigation' },
+    ),
+    rule(
+      'no-tools-on-the-phone',
+      { path: '^(App|index)' },
+      { path: '^(tools|preview|__tests__)/' },
+    ),
+    rule('no-cycles', {}, { circular: true }),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['react-native', 'import', 'require', 'default'],
+      mainFields: ['main', 'types'],
+    },
+  },
+};

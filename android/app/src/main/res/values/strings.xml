@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Trail Weather Forecast</string>
+</resources>

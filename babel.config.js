@@ -1,0 +1,15 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    [
+      'transform-inline-environment-variables',
+      { include: ['FORECAST_URL', 'VISUAL_CROSSING_KEY'] },
+    ],
+    // Must come last.
+    'react-native-worklets/plugin',
+  ],
+  env: {
+    // Metro does not tree-shake; this leaves out the Paper components that are not used.
+    production: { plugins: ['react-native-paper/babel'] },
+  },
+};
