@@ -1,0 +1,54 @@
+import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Fix } from './model/search';
+import type { Segment } from './model/segment';
+import type { Shelter } from './model/shelters';
+import type { Prefetcher } from './prefetch';
+import type { Services } from './services/createServices';
+import { shelterStarred } from './slices/saved';
+import { clockTicked, problemOccurred } from './slices/session';
+import type { RootState } from './state';
+
+type Context = { services: Services; prefetcher: Prefetcher };
+type Thunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>;
+
+export type AppDispatch = ThunkDispatch<RootState, Context, UnknownAction>;
+
+export const tick =
+  (): Thunk =>
+  (dispatch, _, { services }) => {
+    dispatch(clockTicked(services.now()));
+  };
+
+/** `isShown` keeps one shelter's failure from being read as another's. */
+export const openShelter =
+  (shelter: Shelter, isShown = () => true): Thunk<Promise<void>> =>
+  async (dispatch, getState, { prefetcher }) => {
+    const bannerWasUp = getState().session.offline;
+    const outcome = await prefetcher.open(shelter);
+    const needsNoToast =
+      outcome === 'ok' || outcome === 'cancelled' || (outcome === 'offline' && bannerWasUp);
+    if (!needsNoToast && isShown()) dispatch(problemOccurred('updateFailed'));
+  };
+
+export const starShelter =
+  (shelterId: string): Thunk =>
+  (dispatch, _, { services }) => {
+    const savedAt = new Date(services.now()).toISOString();
+    dispatch(shelterStarred({ shelterId, savedAt }));
+  };
+
+export const deleteSegment =
+  (segment: Segment): Thunk =>
+  (_dispatch, _getState, { prefetcher }) =>
+    prefetcher.deleteSegment(segment);
+
+export const clearOfflineData =
+  (): Thunk<Promise<void>> =>
+  (_dispatch, _getState, { prefetcher }) =>
+    prefetcher.clear();
+
+/** The position goes to the caller alone: it is never stored or sent. */
+export const findPosition =
+  (): Thunk<Promise<Fix>> =>
+  (_dispatch, _getState, { services }) =>
+    services.locate();
