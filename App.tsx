@@ -1,0 +1,47 @@
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { Navigation } from './src/navigation/Navigation';
+import type { AppStore } from './src/store/createStore';
+import { useAppSelector, useMinuteTick } from './src/store/hooks';
+import { AppThemeProvider } from './src/styles/AppThemeProvider';
+import { nightPalette } from './src/styles/palettes';
+import { ProblemToast } from './src/views/ProblemToast';
+import { SampleWarning } from './src/views/SampleWarning';
+
+function Content() {
+  const ready = useAppSelector(state => state.session.ready);
+  const { theme } = useAppSelector(state => state.settings);
+  useMinuteTick();
+  if (!ready) {
+    return (
+      <ActivityIndicator aria-label="Opening" color={nightPalette.blaze} style={styles.root} />
+    );
+  }
+  return (
+    <AppThemeProvider choice={theme}>
+      <SampleWarning />
+      {/* Measures the insets that are left under the warning. */}
+      <SafeAreaProvider>
+        <Navigation />
+      </SafeAreaProvider>
+      <ProblemToast />
+    </AppThemeProvider>
+  );
+}
+
+export const App = ({ store }: { store: AppStore }) => (
+  <GestureHandlerRootView style={styles.root}>
+    <Provider store={store}>
+      <SafeAreaProvider>
+        <Content />
+      </SafeAreaProvider>
+    </Provider>
+  </GestureHandlerRootView>
+);
+
+// The theme is unknown until the disk is read, so the first frame is dark for everyone.
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: nightPalette.background },
+});

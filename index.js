@@ -1,0 +1,21 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Geolocation from '@react-native-community/geolocation';
+import { createElement } from 'react';
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name } from './app.json';
+import { createStore } from './src/store/createStore';
+import { createServices } from './src/store/services/createServices';
+
+// Made once, outside React: Android can remount the root while requests are running.
+const store = createStore(
+  createServices(
+    { storage: AsyncStorage, gps: Geolocation, now: Date.now },
+    {
+      baseUrl: process.env.FORECAST_URL,
+      apiKey: process.env.VISUAL_CROSSING_KEY,
+    },
+  ),
+);
+
+AppRegistry.registerComponent(name, () => () => createElement(App, { store }));

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native-paper';
+import { Dialog } from './Dialog';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  note: string;
+  limit: number;
+  lengthOf(note: string): number;
+  onSave(note: string): void;
+  onCancel(): void;
+}
+
+/** A note that is too long is refused rather than cut, so no emoji is ever split. */
+export function NoteDialog({ title, note, limit, lengthOf, onSave, onCancel }: Props) {
+  const [draft, setDraft] = useState(note);
+  const length = lengthOf(draft);
+  const tooLong = length > limit;
+  const save = () => {
+    if (!tooLong) onSave(draft);
+  };
+  return (
+    <Dialog
+      title={title}
+      confirmLabel="Save"
+      hasChanges={draft !== note}
+      onConfirm={save}
+      onCancel={onCancel}
+    >
+      <TextInput
+        label="Note"
+        aria-label="Note"
+        autoFocus
+        multiline
+        submitBehavior="submit"
+        returnKeyType="done"
+        value={draft}
+        error={tooLong}
+        onChangeText={setDraft}
+        onSubmitEditing={save}
+      />
+      <Text tone={tooLong ? 'error' : 'mutedText'} role={tooLong ? 'alert' : undefined}>
+        {tooLong
+          ? `A note holds ${limit} characters. Remove ${length - limit}.`
+          : `${length}/${limit}`}
+      </Text>
+    </Dialog>
+  );
+}

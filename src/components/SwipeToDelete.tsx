@@ -1,0 +1,40 @@
+import { useState, type PropsWithChildren } from 'react';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { TouchableRipple } from 'react-native-paper';
+import styled from 'styled-components/native';
+import { space } from '../styles/theme';
+import { Text } from './Text';
+
+/** A swipe uncovers a Delete button, so that a slip of the thumb loses nothing. */
+export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>) {
+  const [swiped, setSwiped] = useState(false);
+  const renderButton = () => (
+    <DeleteButton role="button" aria-hidden={!swiped} onPress={onDelete}>
+      <Text variant="labelLarge" tone="error" heavy>
+        Delete
+      </Text>
+    </DeleteButton>
+  );
+  return (
+    <ReanimatedSwipeable
+      overshootRight={false}
+      renderRightActions={renderButton}
+      onSwipeableOpenStartDrag={() => setSwiped(true)}
+      onSwipeableClose={() => setSwiped(false)}
+    >
+      <Cover $swiped={swiped}>{children}</Cover>
+    </ReanimatedSwipeable>
+  );
+}
+
+// A swiped row takes no taps: the end of the swipe must not open it.
+const Cover = styled.View<{ $swiped: boolean }>`
+  pointer-events: ${({ $swiped }) => ($swiped ? 'none' : 'auto')};
+  background-color: ${({ theme }) => theme.colors.background};
+`;
+
+const DeleteButton = styled(TouchableRipple)`
+  justify-content: center;
+  padding: 0 ${space.xl}px;
+  background-color: ${({ theme }) => theme.colors.errorGround};
+`;

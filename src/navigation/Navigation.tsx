@@ -1,0 +1,20 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTheme } from 'styled-components/native';
+import { HourlyScreen } from '../screens/HourlyScreen';
+import type { StackRoutes } from '../screens/routes';
+import { ShelterDetailScreen } from '../screens/ShelterDetailScreen';
+import { navigationThemeOf } from '../styles/theme';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export const Navigation = () => (
+  <NavigationContainer theme={navigationThemeOf(useTheme())} documentTitle={{ enabled: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
+      <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="ShelterDetail" component={ShelterDetailScreen} />
+      <Stack.Screen name="Hourly" component={HourlyScreen} />
+    </Stack.Navigator>
+  </NavigationContainer>
+);

@@ -1,0 +1,31 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BottomNavigation } from 'react-native-paper';
+import { FindScreen } from '../screens/FindScreen';
+import type { TabRoutes } from '../screens/routes';
+import { SavedScreen } from '../screens/SavedScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const TABS = [
+  { key: 'Find', title: 'Find', focusedIcon: 'magnify' },
+  { key: 'Saved', title: 'Saved', focusedIcon: 'star', unfocusedIcon: 'star-outline' },
+  { key: 'Settings', title: 'Settings', focusedIcon: 'cog', unfocusedIcon: 'cog-outline' },
+];
+
+const renderTabBar = ({ state, navigation, insets }: BottomTabBarProps) => (
+  <BottomNavigation.Bar
+    navigationState={{ index: state.index, routes: TABS }}
+    safeAreaInsets={insets}
+    getAccessibilityLabel={({ route }) => route.title}
+    onTabPress={({ route }) => navigation.navigate(route.key)}
+  />
+);
+
+export const Tabs = () => (
+  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Screen name="Find" component={FindScreen} />
+    <Tab.Screen name="Saved" component={SavedScreen} />
+    <Tab.Screen name="Settings" component={SettingsScreen} />
+  </Tab.Navigator>
+);

@@ -1,0 +1,46 @@
+import { useMemo } from 'react';
+import { EmptyState } from '../components/EmptyState';
+import { Block, Caption } from '../components/layout';
+import { List } from '../components/List';
+import { Page } from '../components/Page';
+import { useAppSelector } from '../store/hooks';
+import { hoursOn } from '../store/model/hours';
+import { formatDay } from '../views/format';
+import { FreshnessLine } from '../views/FreshnessLine';
+import { HourRow } from '../views/HourRow';
+import { ShelterSign } from '../views/ShelterSign';
+import { WeatherCredit } from '../views/WeatherCredit';
+import type { ScreenProps } from './routes';
+
+export function HourlyScreen({ route, navigation }: ScreenProps<'Hourly'>) {
+  const { shelter, date } = route.params;
+  const forecast = useAppSelector(state => state.forecasts[shelter.id]);
+  const hours = useMemo(() => (forecast ? hoursOn(forecast, date) : []), [forecast, date]);
+  return (
+    <Page title={formatDay(date)} onBack={navigation.goBack}>
+      <List
+        data={hours}
+        renderItem={({ item }) => <HourRow hour={item} />}
+        ListHeaderComponent={
+          <>
+            <ShelterSign shelter={shelter} />
+            <Block>{forecast && <FreshnessLine forecast={forecast} />}</Block>
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="clock-remove-outline"
+            title="No hourly forecast for this day."
+            detail="Go back for the day's high, low and wind."
+          />
+        }
+        ListFooterComponent={
+          <Block>
+            <Caption>Times are US Eastern.</Caption>
+            <WeatherCredit />
+          </Block>
+        }
+      />
+    </Page>
+  );
+}

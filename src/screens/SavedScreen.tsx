@@ -1,0 +1,50 @@
+import sortBy from 'lodash/sortBy';
+import { EmptyState } from '../components/EmptyState';
+import { Block, Caption, Heading } from '../components/layout';
+import { List } from '../components/List';
+import { Page } from '../components/Page';
+import { useAppSelector } from '../store/hooks';
+import { findShelter } from '../store/model/shelters';
+import { SavedRow } from '../views/SavedRow';
+import { SegmentRow } from '../views/SegmentRow';
+import { useOpenShelter } from './routes';
+
+export function SavedScreen() {
+  const openShelter = useOpenShelter();
+  const segments = useAppSelector(state => state.segments.items);
+  const saved = useAppSelector(state => state.saved.items).flatMap(({ shelterId, note }) => {
+    const shelter = findShelter(shelterId);
+    return shelter ? [{ shelter, note }] : [];
+  });
+  return (
+    <Page title="Saved">
+      <List
+        data={sortBy(saved, entry => entry.shelter.mile)}
+        keyExtractor={entry => entry.shelter.id}
+        renderItem={({ item }) => <SavedRow {...item} onOpen={openShelter} />}
+        ListHeaderComponent={
+          <Block>
+            <Heading>Starred shelters</Heading>
+            {saved.length > 0 && (
+              <Caption>Hold one to edit its note. Swipe left to delete.</Caption>
+            )}
+          </Block>
+        }
+        ListEmptyComponent={
+          <EmptyState icon="star-outline" title="Star a shelter to keep it here." />
+        }
+        ListFooterComponent={
+          <>
+            <Block>
+              <Heading>Offline segments</Heading>
+              <Caption>Open a shelter with signal to save the next 100 miles.</Caption>
+            </Block>
+            {sortBy(segments, 'fromMile').map(segment => (
+              <SegmentRow key={segment.id} segment={segment} />
+            ))}
+          </>
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,84 @@
+import { useCallback } from 'react';
+import { Button } from '../components/buttons';
+import { EmptyState } from '../components/EmptyState';
+import { Block, Caption } from '../components/layout';
+import { List } from '../components/List';
+import { Notice } from '../components/Notice';
+import { Page } from '../components/Page';
+import { useAppSelector, useShelterUpdate } from '../store/hooks';
+import { daysFrom } from '../store/model/forecast';
+import { DayRow } from '../views/DayRow';
+import { formatMile } from '../views/format';
+import { FreshnessLine } from '../views/FreshnessLine';
+import { PrefetchChip } from '../views/PrefetchChip';
+import { ShelterSign } from '../views/ShelterSign';
+import { StarButton } from '../views/StarButton';
+import { WeatherCredit } from '../views/WeatherCredit';
+import type { ScreenProps } from './routes';
+
+export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterDetail'>) {
+  const { shelter } = route.params;
+  const { updating, retry } = useShelterUpdate(shelter);
+  const forecast = useAppSelector(state => state.forecasts[shelter.id]);
+  const offline = useAppSelector(state => state.session.offline);
+  const today = useAppSelector(state => state.session.today);
+  const days = daysFrom(forecast, today);
+  const hasForecast = forecast !== undefined && days.length > 0;
+  const openDay = useCallback(
+    (date: string) => navigation.navigate('Hourly', { shelter, date }),
+    [navigation, shelter],
+  );
+
+  const header = (
+    <>
+      <ShelterSign shelter={shelter} />
+      <Block>
+        {offline && (
+          <Notice role="alert" icon="signal-off" look="accent">
+            Offline
+          </Notice>
+        )}
+        {hasForecast && <FreshnessLine forecast={forecast} />}
+        <PrefetchChip shelter={shelter} />
+      </Block>
+    </>
+  );
+  const empty = updating ? (
+    <EmptyState icon="spinner" title="Getting the forecast…" />
+  ) : (
+    <EmptyState
+      icon="cloud-off-outline"
+      title="No saved forecast for this shelter. Open it once with signal."
+    >
+      <Button onPress={retry}>Try again</Button>
+    </EmptyState>
+  );
+  const footer = (
+    <Block>
+      <Caption>
+        Highs and lows run midnight to midnight. High ground can be colder and windier. This does
+        not replace official warnings.
+      </Caption>
+      <WeatherCredit />
+    </Block>
+  );
+
+  return (
+    <Page
+      title={`Mile ${formatMile(shelter.mile)}`}
+      onBack={navigation.goBack}
+      action={<StarButton shelterId={shelter.id} />}
+    >
+      <List
+        data={days}
+        keyExtractor={day => day.date}
+        renderItem={({ item }) => (
+          <DayRow day={item} isToday={item.date === today} onOpen={openDay} />
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty}
+        ListFooterComponent={hasForecast ? footer : undefined}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,28 @@
+import { useEffect, type PropsWithChildren } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import { ThemeProvider } from 'styled-components/native';
+import { dayTheme, nightTheme } from './theme';
+
+const SCHEMES = { system: 'auto', light: 'light', night: 'dark' } as const;
+
+type Props = PropsWithChildren<{ choice: keyof typeof SCHEMES }>;
+
+export function AppThemeProvider({ choice, children }: Props) {
+  const phoneIsDark = useColorScheme() === 'dark';
+  const isNight = choice === 'system' ? phoneIsDark : choice === 'night';
+  const theme = isNight ? nightTheme : dayTheme;
+
+  // The keyboard and the text menus are the system's, and would stay bright.
+  useEffect(() => Appearance.setColorScheme(SCHEMES[choice]), [choice]);
+
+  return (
+    <ThemeProvider theme={theme}>
+      <PaperProvider theme={theme}>
+        {/* The top bar is dark in both themes. */}
+        <StatusBar barStyle="light-content" />
+        {children}
+      </PaperProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,73 @@
+import { ScrollView } from 'react-native';
+import { Glyph } from '../components/Glyph';
+import { Block, Stretch, Wrap } from '../components/layout';
+import { List } from '../components/List';
+import { Row } from '../components/Row';
+import { Text } from '../components/Text';
+import { sheltersBesideState, sheltersInState } from '../store/model/search';
+import { STATE_NAMES, STATES, type StateCode } from '../store/model/shelters';
+import { countOf } from './format';
+import { ShelterRow, type OpensShelter } from './ShelterRow';
+import { sentence } from './speech';
+
+interface Props extends OpensShelter {
+  state: StateCode | null;
+  onChoose(state: StateCode | null): void;
+}
+
+function StateRow({ state, onPress }: { state: StateCode; onPress(): void }) {
+  const count = sheltersInState(state).length;
+  const sites = count === 0 ? 'No sites' : countOf(count, 'site');
+  return (
+    <Row testID="state-row" label={sentence(STATE_NAMES[state], sites)} onPress={onPress}>
+      <Wrap>
+        <Stretch $least={140}>
+          <Text variant="titleMedium">{STATE_NAMES[state]}</Text>
+        </Stretch>
+        <Text tone="mutedText">{sites}</Text>
+      </Wrap>
+      <Glyph name="chevron-right" />
+    </Row>
+  );
+}
+
+export function StateFinder({ state, onChoose, onOpen }: Props) {
+  if (!state) {
+    return (
+      <ScrollView>
+        {STATES.map(code => (
+          <StateRow key={code} state={code} onPress={() => onChoose(code)} />
+        ))}
+      </ScrollView>
+    );
+  }
+  const shelters = sheltersInState(state);
+  const isEmpty = shelters.length === 0;
+  return (
+    <>
+      <Row
+        testID="all-states"
+        label={`${STATE_NAMES[state]}. Back to all states`}
+        onPress={() => onChoose(null)}
+      >
+        <Glyph name="arrow-left" tone="accent" />
+        <Text variant="titleMedium" tone="accent" heavy>
+          {STATE_NAMES[state]}
+        </Text>
+      </Row>
+      <List
+        data={isEmpty ? sheltersBesideState(state) : shelters}
+        renderItem={({ item }) => <ShelterRow shelter={item} onOpen={onOpen} />}
+        ListHeaderComponent={
+          isEmpty ? (
+            <Block>
+              <Text tone="mutedText">
+                {STATE_NAMES[state]} has no shelter or campsite. These are the nearest on each side.
+              </Text>
+            </Block>
+          ) : undefined
+        }
+      />
+    </>
+  );
+}

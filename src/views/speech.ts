@@ -1,0 +1,23 @@
+import type { DayForecast, Weather } from '../store/model/forecast';
+import type { Units } from '../store/model/settings';
+import { DASH, formatCompass, formatSpeed, formatTemp } from './format';
+
+const POINTS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
+
+/** Joins phrases into what a screen reader says for a row. */
+export const sentence = (...phrases: (string | false | undefined)[]) =>
+  `${phrases.filter(Boolean).join(', ').replaceAll(DASH, 'unknown')}.`;
+
+/** Thunder is reported only in the icon, which a screen reader cannot see. */
+export const speakSky = ({ conditions, icon }: Weather) =>
+  `${conditions ?? `conditions ${DASH}`}${icon?.includes('thunder') ? ', thunder' : ''}`;
+
+export const speakHighLow = (day: DayForecast, units: Units) =>
+  `high ${formatTemp(day.highF, units)}, low ${formatTemp(day.lowF, units)}`;
+
+export function speakWind({ windMph, windDirDeg }: Weather, units: Units) {
+  const wind = `wind ${formatSpeed(windMph, units)}`;
+  if (windDirDeg === null) return wind;
+  const points = [...formatCompass(windDirDeg)].map(letter => POINTS[letter]);
+  return `${wind} from the ${points.join('-')}`;
+}
