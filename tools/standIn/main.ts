@@ -1,0 +1,3 @@
+import { startFromCommandLine } from './fromCommandLine';
+
+startFromCommandLine(8787);

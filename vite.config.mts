@@ -1,0 +1,39 @@
+import { transformAsync } from '@babel/core';
+import react from '@vitejs/plugin-react';
+import { defineConfig, type Plugin } from 'vite';
+
+const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+const webFirst = [...extensions.map(extension => `.web${extension}`), ...extensions];
+const inlined = (name: string) => JSON.stringify(process.env[name] ?? '');
+
+// The swipe row's animations only track their values once the worklets plugin has compiled them.
+const worklets: Plugin = {
+  name: 'worklets',
+  transform: {
+    filter: { id: /ReanimatedSwipeable\.js$/ },
+    async handler(source, filename) {
+      const plugins = ['react-native-worklets/plugin'];
+      const result = await transformAsync(source, { filename, plugins, configFile: false });
+      return { code: result?.code ?? source, map: null };
+    },
+  },
+};
+
+export default defineConfig(({ mode }) => ({
+  root: 'preview',
+  base: './',
+  cacheDir: '../node_modules/.vite',
+  plugins: [react(), worklets],
+  define: {
+    global: 'globalThis',
+    __DEV__: JSON.stringify(mode !== 'production'),
+    'process.env.FORECAST_URL': inlined('FORECAST_URL'),
+    'process.env.VISUAL_CROSSING_KEY': inlined('VISUAL_CROSSING_KEY'),
+  },
+  resolve: {
+    alias: { 'react-native': 'react-native-web' },
+    extensions: webFirst,
+  },
+  optimizeDeps: { rolldownOptions: { plugins: [worklets], resolve: { extensions: webFirst } } },
+  build: { outDir: '../dist', emptyOutDir: true },
+}));
