@@ -15,7 +15,7 @@ import {
   formatTemp,
   weekdayOf,
 } from './format';
-import { sentence, speakHighLow, speakSky, speakWind } from './speech';
+import { sentence, speakHighLow, speakSky, speakWind, spoken } from './speech';
 import { WeatherGlyph } from './WeatherGlyph';
 import { Wind } from './Wind';
 
@@ -33,7 +33,7 @@ export const DayRow = memo(({ day, isToday, onOpen }: Props) => {
     speakSky(day),
     speakHighLow(day, units),
     speakWind(day, units),
-    `gusts ${formatSpeed(day.gustMph, units)}`,
+    `gusts ${spoken(formatSpeed(day.gustMph, units))}`,
   );
   return (
     <Row testID="day-row" label={label} onPress={() => onOpen(day.date)}>

@@ -5,7 +5,7 @@ import { Text } from '../components/Text';
 import { useUnits } from '../store/hooks';
 import type { HourForecast } from '../store/model/forecast';
 import { DASH, formatCompass, formatHour, formatTemp } from './format';
-import { sentence, speakSky, speakWind } from './speech';
+import { sentence, speakSky, speakWind, spoken } from './speech';
 import { WeatherGlyph } from './WeatherGlyph';
 import { Wind } from './Wind';
 
@@ -13,7 +13,7 @@ export const HourRow = memo(({ hour }: { hour: HourForecast }) => {
   const units = useUnits();
   const time = formatHour(hour.hour);
   const temp = formatTemp(hour.tempF, units);
-  const label = sentence(time, temp, speakSky(hour), speakWind(hour, units));
+  const label = sentence(time, spoken(temp), speakSky(hour), speakWind(hour, units));
   return (
     <RowFrame testID="hour-row" accessible role="group" aria-label={label}>
       <Wrap>

@@ -6,17 +6,19 @@ const POINTS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: '
 
 /** Joins phrases into what a screen reader says for a row. */
 export const sentence = (...phrases: (string | false | undefined)[]) =>
-  `${phrases.filter(Boolean).join(', ').replaceAll(DASH, 'unknown')}.`;
+  `${phrases.filter(Boolean).join(', ')}.`;
+
+export const spoken = (value: string) => (value === DASH ? 'unknown' : value);
 
 /** Thunder is reported only in the icon, which a screen reader cannot see. */
 export const speakSky = ({ conditions, icon }: Weather) =>
-  `${conditions ?? `conditions ${DASH}`}${icon?.includes('thunder') ? ', thunder' : ''}`;
+  `${conditions ?? 'conditions unknown'}${icon?.includes('thunder') ? ', thunder' : ''}`;
 
 export const speakHighLow = (day: DayForecast, units: Units) =>
-  `high ${formatTemp(day.highF, units)}, low ${formatTemp(day.lowF, units)}`;
+  `high ${spoken(formatTemp(day.highF, units))}, low ${spoken(formatTemp(day.lowF, units))}`;
 
 export function speakWind({ windMph, windDirDeg }: Weather, units: Units) {
-  const wind = `wind ${formatSpeed(windMph, units)}`;
+  const wind = `wind ${spoken(formatSpeed(windMph, units))}`;
   if (windDirDeg === null) return wind;
   const points = [...formatCompass(windDirDeg)].map(letter => POINTS[letter]);
   return `${wind} from the ${points.join('-')}`;

@@ -38,7 +38,7 @@ export function airAt(lat: number, lon: number, time: number, localHour: number)
     temp: tenth(seasonal + sun + 28 * (noise(hours / 55, 5) - 0.5) + noise(hours, 6)),
     windspeed: tenth(windspeed),
     windgust: tenth(windspeed * (1.4 + 0.5 * noise(hours / 4, 7))),
-    winddir: tenth((140 + 260 * noise(hours / 26, 8) + 14 * noise(hours, 9)) % 360),
+    winddir: Math.round((140 + 260 * noise(hours / 26, 8) + 14 * noise(hours, 9)) % 360),
     cloud,
     wet: cloud > 0.62 ? noise(hours / 9, 10) : 0,
   };

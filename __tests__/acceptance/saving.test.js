@@ -1,0 +1,149 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { nightPalette } from '../../src/styles/palettes';
+import {
+  boot,
+  goToTab,
+  launch,
+  open,
+  openAndSave,
+  press,
+  restart,
+  rowOf,
+  screenReaderAction,
+  see,
+  setSetting,
+  world,
+  writeNote,
+} from '../support/app';
+import { diskFailure } from '../support/device';
+import { MOUNTAINEER, SAUNDERS } from '../support/sites';
+
+const FAMILY = '👨‍👩‍👧‍👦';
+
+beforeEach(async () => {
+  await launch();
+  await openAndSave(MOUNTAINEER);
+  await press('Save shelter');
+  await writeNote(MOUNTAINEER, 'Resupply');
+  await setSetting('°C');
+  await world.pass(100);
+});
+
+async function expectNothingLost(note = 'Resupply') {
+  await goToTab('Saved');
+  expect(rowOf(MOUNTAINEER)).toHaveAccessibleName(new RegExp(note));
+  await goToTab('Settings');
+  expect(screen.getByRole('radio', { name: '°C' })).toBeChecked();
+}
+
+describe('stars and notes', () => {
+  test('unstarring asks first only when there is a note', async () => {
+    await open(MOUNTAINEER);
+    await press('Unsave shelter');
+    await press('Cancel');
+    await press('Unsave shelter');
+    expect(screen.getByText(/will be deleted: “Resupply”/)).toBeOnTheScreen();
+    await press('Unsave');
+    await press('Save shelter');
+    await press('Unsave shelter');
+    expect(screen.getByRole('button', { name: 'Save shelter' })).toBeOnTheScreen();
+  });
+
+  test('a note holds 80 whole emoji, and refuses more without losing the text', async () => {
+    await writeNote(MOUNTAINEER, FAMILY.repeat(81));
+    expect(screen.getByRole('alert')).toHaveTextContent('A note holds 80 characters. Remove 1.');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue(FAMILY.repeat(81));
+    await fireEvent.changeText(screen.getByLabelText('Note'), FAMILY.repeat(80));
+    await press('Save');
+    await restart();
+    await expectNothingLost(FAMILY.repeat(80));
+  });
+
+  test('a screen reader can edit a note, which stays plain text', async () => {
+    const note = '<b>"Mail drop"</b> — ${box} \\n';
+    await goToTab('Saved');
+    await screenReaderAction(rowOf(MOUNTAINEER), 'edit');
+    await fireEvent.changeText(screen.getByLabelText('Note'), note);
+    await press('Save');
+    expect(screen.getByText(note)).toBeOnTheScreen();
+    expect(rowOf(MOUNTAINEER).props.accessibilityLabel).toContain(note);
+  });
+});
+
+describe('stars, notes and settings survive', () => {
+  test('a read that takes 6 seconds, behind a dark first frame', async () => {
+    world.device.beforeRead = key => key && new Promise(done => setTimeout(done, 6000));
+    await boot();
+    await world.pass(5900);
+    expect(screen.getByLabelText('Opening')).toHaveStyle({
+      backgroundColor: nightPalette.background,
+    });
+    await world.pass(200);
+    await see('Find a shelter');
+    await expectNothingLost();
+  });
+
+  test('a read that fails once', async () => {
+    const failed = new Set();
+    world.device.beforeRead = key => !failed.has(key) && failed.add(key) && diskFailure();
+    await restart();
+    await expectNothingLost();
+    expect(screen.getByText('10 forecasts on this phone.')).toBeOnTheScreen();
+  });
+
+  test('a launch on which every read fails', async () => {
+    world.device.beforeRead = diskFailure;
+    await restart();
+    await open(SAUNDERS);
+    await press('Save shelter');
+    await world.pass(100);
+    expect(screen.getByText(/^Couldn't read this phone's storage/)).toBeOnTheScreen();
+    world.device.beforeRead = () => {};
+    await restart();
+    await expectNothingLost();
+  });
+
+  test('a failed write, which is shown and tried again', async () => {
+    world.device.beforeWrite = diskFailure;
+    await writeNote(MOUNTAINEER, 'Water');
+    await world.pass(100);
+    expect(screen.getByText(/^Couldn't save your change yet/)).toBeOnTheScreen();
+    world.device.beforeWrite = () => {};
+    await world.pass(2000);
+    await restart();
+    await expectNothingLost('Water');
+  });
+
+  test('one bad entry among good ones', async () => {
+    const stored = JSON.parse(world.device.disk.get('sample:saved'));
+    stored.data.items.unshift({ shelterId: 7 }, { shelterId: 'no-longer-listed' });
+    world.device.disk.set('sample:saved', JSON.stringify(stored));
+    await restart();
+    await expectNothingLost();
+  });
+});
+
+describe.each(['sample:saved', 'sample:settings'])('when %s cannot be understood', key => {
+  test.each(['{"version":1,"data":{"ite', '{"version":2,"data":{}}'])(
+    '%s is kept aside',
+    async raw => {
+      world.device.disk.set(key, raw);
+      await restart();
+      expect(screen.getByText(/^Some saved data was damaged/)).toBeOnTheScreen();
+      await open(SAUNDERS);
+      await press('Save shelter');
+      await setSetting('Night');
+      await restart();
+      expect([...world.device.disk.values()].filter(value => value === raw)).toHaveLength(1);
+    },
+  );
+
+  test('it is left in place if it cannot be kept aside', async () => {
+    world.device.disk.set(key, 'garbled');
+    world.device.beforeWrite = written => written.includes('damaged') && diskFailure();
+    await restart();
+    await setSetting('Night');
+    await world.pass(3000);
+    expect(world.device.disk.get(key)).toBe('garbled');
+  });
+});

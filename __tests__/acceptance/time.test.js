@@ -1,0 +1,107 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { dayPalette } from '../../src/styles/palettes';
+import {
+  labelsOf,
+  launch,
+  leaveAndReturn,
+  open,
+  openAndSave,
+  press,
+  requestsReach,
+  restart,
+  rowOf,
+  rows,
+  see,
+  textOf,
+  world,
+} from '../support/app';
+import { MOUNTAINEER } from '../support/sites';
+import { DAY, HOUR, MINUTE, START } from '../support/world';
+
+async function saveAt(instant) {
+  jest.setSystemTime(Date.parse(instant));
+  await launch();
+  await openAndSave(MOUNTAINEER);
+}
+
+const firstDay = async () => (await labelsOf('day-row'))[0];
+
+describe.each([
+  ['America/Los_Angeles', 480],
+  ['Asia/Tokyo', -540],
+])('with the phone in %s', (zone, januaryOffset) => {
+  beforeEach(() => global.setPhoneTimeZone(zone));
+  afterEach(() => global.setPhoneTimeZone('UTC'));
+
+  test('today turns at midnight on the trail', async () => {
+    await saveAt('2027-01-16T04:59:00Z');
+    expect(new Date().getTimezoneOffset()).toBe(januaryOffset);
+    expect(await firstDay()).toMatch(/^Today, Friday Jan 15/);
+    await world.pass(MINUTE);
+    expect(await firstDay()).toMatch(/^Today, Saturday Jan 16/);
+    expect(await rows('day-row')).toHaveLength(14);
+  });
+
+  test.each([
+    ['2027-03-14T05:00:00Z', 'Sunday Mar 14', 23, ['12 AM', '1 AM', '3 AM', '4 AM']],
+    ['2027-11-07T04:00:00Z', 'Sunday Nov 7', 25, ['12 AM', '1 AM', '1 AM', '2 AM']],
+  ])('the day from %s, %s, has %i hours', async (midnight, name, length, firstHours) => {
+    await saveAt(midnight);
+    await fireEvent.press((await rows('day-row'))[0]);
+    const hours = (await labelsOf('hour-row')).map(label => label.split(',')[0]);
+    expect(hours).toHaveLength(length);
+    expect(hours.slice(0, 4)).toEqual(firstHours);
+
+    await press('Back');
+    await leaveAndReturn(length * HOUR - MINUTE);
+    expect(await firstDay()).toContain(`Today, ${name}`);
+    await leaveAndReturn(MINUTE);
+    expect(await firstDay()).toContain('Today, Monday');
+  });
+});
+
+describe('ages', () => {
+  beforeEach(() => saveAt(new Date(START).toISOString()));
+
+  test('tick each minute, turn amber after 6 hours and Stale in red after 24', async () => {
+    await world.pass(MINUTE);
+    expect(screen.getByText('Updated 1 min ago')).toHaveStyle({ color: dayPalette.text });
+    await leaveAndReturn(6 * HOUR - MINUTE);
+    expect(screen.getByText('Updated 6 h ago')).toHaveStyle({ color: dayPalette.text });
+    await leaveAndReturn(MINUTE);
+    expect(screen.getByText('Updated 6 h ago')).toHaveStyle({ color: dayPalette.warning });
+    await leaveAndReturn(18 * HOUR);
+    expect(screen.getByText('Stale · Updated 24 h ago')).toHaveStyle({ color: dayPalette.error });
+  });
+
+  test("a list row follows today's date, is marked when stale, and ends as a dash", async () => {
+    const [, highLow] = /(high .+°, low .+?°)/.exec((await labelsOf('day-row'))[2]);
+    await press('Back');
+    expect(textOf(rowOf(MOUNTAINEER))).not.toContain('Stale');
+    await leaveAndReturn(2 * DAY);
+    expect(rowOf(MOUNTAINEER)).toHaveAccessibleName(new RegExp(`${highLow}, stale`));
+    expect(textOf(rowOf(MOUNTAINEER))).toContain('Stale');
+    await leaveAndReturn(13 * DAY);
+    expect(textOf(rowOf(MOUNTAINEER))).toMatch(/—$/);
+  });
+
+  test('a clock set far ahead hides the days but does not delete them', async () => {
+    await world.standIn.stop();
+    jest.setSystemTime(START + 400 * DAY);
+    await restart();
+    await open(MOUNTAINEER);
+    await see(/^No saved forecast/);
+    await leaveAndReturn(-400 * DAY);
+    expect(await rows('day-row')).toHaveLength(15);
+  });
+
+  test('a forecast from the future is never fresh, and is fetched again', async () => {
+    await leaveAndReturn(-HOUR);
+    expect(screen.getByText(/^Stale · Updated at an unknown time/)).toHaveStyle({
+      color: dayPalette.error,
+    });
+    await open(MOUNTAINEER);
+    await requestsReach(20);
+    await see('Saved next 100 mi northbound · 9/9');
+  });
+});

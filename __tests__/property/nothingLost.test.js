@@ -1,0 +1,82 @@
+import fc from 'fast-check';
+import { SHELTERS } from '../../src/store/model/shelters';
+import { FAULTS } from '../../tools/standIn/faults';
+import { MOUNTAINEER } from '../support/sites';
+import { createWorld, DAY, HOUR } from '../support/world';
+import { startHike } from './hike';
+
+const numRuns = Number(process.env.SEQUENCES ?? 60);
+const seed = Number(process.env.SEED ?? 1);
+
+// Close together, so that ranges overlap; and both ends of the trail.
+const first = SHELTERS.indexOf(MOUNTAINEER);
+const shelter = fc.constantFrom(
+  ...SHELTERS.slice(first, first + 24),
+  SHELTERS[0],
+  ...SHELTERS.slice(-2),
+);
+// A timeout is a step of its own, and oversized replies are too slow to send by the thousand.
+const reply = fc.oneof(
+  { weight: 3, arbitrary: fc.constant('healthy') },
+  {
+    weight: 1,
+    arbitrary: fc.constantFrom(...FAULTS.filter(fault => !['hang', 'oversized'].includes(fault))),
+  },
+  { weight: 1, arbitrary: fc.constantFrom('healthy', 'healthy', 'busy') },
+);
+
+const step = (weight, name, argument = fc.constant(undefined)) => ({
+  weight,
+  arbitrary: fc.tuple(fc.constant(name), argument),
+});
+
+const steps = fc.array(
+  fc.oneof(
+    step(8, 'open', shelter),
+    step(10, 'answer', fc.tuple(fc.nat(3), fc.array(reply, { minLength: 1, maxLength: 6 }))),
+    step(1, 'timeOut'),
+    step(1, 'change', fc.record({ direction: fc.constantFrom('NOBO', 'SOBO') })),
+    step(
+      1,
+      'change',
+      fc.record({ tempUnit: fc.constantFrom('F', 'C'), theme: fc.constantFrom('light', 'night') }),
+    ),
+    step(2, 'star', fc.tuple(shelter, fc.string({ unit: 'grapheme', maxLength: 20 }))),
+    step(1, 'unstar', shelter),
+    step(2, 'deleteSegment', fc.nat(3)),
+    step(1, 'clear'),
+    step(2, 'restart'),
+    step(2, 'jumpClock', fc.constantFrom(-30 * DAY, -4 * HOUR, HOUR, 4 * HOUR, 2 * DAY, 400 * DAY)),
+    step(3, 'setDisk', fc.constantFrom('healthy', 'healthy', 'failing', 'stalled')),
+  ),
+  { maxLength: 40, size: 'max' },
+);
+
+const build = fc.record({
+  apiKey: fc.constantFrom(undefined, 'made-up'),
+  cacheCap: fc.constantFrom(400, 400, 6),
+});
+
+test(
+  'no sequence of use, faults and restarts loses anything',
+  async () => {
+    const world = await createWorld();
+    const property = fc.asyncProperty(build, steps, shelter, async (options, sequence, last) => {
+      const hike = await startHike(world, options);
+      try {
+        for (const [name, argument] of sequence) await hike.take(name, argument);
+        await hike.drain();
+        if (options.cacheCap < 400) await hike.makeRoom();
+
+        await hike.take('open', last);
+        await hike.drain();
+        await hike.take('restart');
+        expect(hike.statuses().filter(status => status !== 'complete')).toEqual([]);
+      } finally {
+        await hike.end();
+      }
+    });
+    await fc.assert(property, { seed, numRuns, includeErrorInReport: true }).finally(world.end);
+  },
+  60_000 + numRuns * 2000,
+);

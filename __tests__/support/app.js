@@ -1,0 +1,133 @@
+import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import { App } from '../../App';
+import { siteOf } from './sites';
+import { createWorld } from './world';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+/** The current test's phone and provider. */
+export let world;
+
+const LAID_OUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } };
+const appStateListeners = new Set();
+
+beforeEach(async () => {
+  AppState.addEventListener.mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  world = await createWorld({ step: act });
+});
+
+afterEach(async () => {
+  await cleanup();
+  await world.end();
+});
+
+export const see = text =>
+  world.until(() => {
+    if (!screen.queryByText(text)) throw new Error(`"${text}" is not on the screen`);
+  });
+
+/** Waits until the provider has seen this many requests in all. */
+export const requestsReach = count =>
+  world.until(() => expect(world.standIn.requests).toHaveLength(count));
+
+export const requestedNames = () => world.standIn.requests.map(request => siteOf(request).name);
+
+export const textOf = element =>
+  typeof element === 'string' ? element : element.children.map(textOf).join('');
+
+/** Lists draw their rows in steps, each after a layout and a short delay. */
+export async function rows(testID) {
+  for (const list of screen.root.queryAll(node => node.props.getItemCount)) {
+    await fireEvent(list, 'layout', LAID_OUT);
+    await fireEvent(list, 'contentSizeChange', 390, 5000);
+  }
+  for (let step = 0; step < 8; step += 1) await world.pass(60);
+  return screen.queryAllByTestId(testID);
+}
+
+export const labelsOf = async testID =>
+  (await rows(testID)).map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
+
+/** Starts the app without waiting for it. */
+export async function boot(options) {
+  await cleanup();
+  await render(<App store={world.start(options)} />);
+}
+
+export async function launch(options) {
+  await boot(options);
+  // A failed read is tried again after a delay.
+  while (!screen.queryByText('Find a shelter')) await world.pass(100);
+}
+
+export async function restart(options) {
+  await world.pass(100);
+  await launch(options);
+}
+
+export async function leaveAndReturn(awayMs = 0) {
+  await act(() => [...appStateListeners].forEach(listener => listener('background')));
+  jest.setSystemTime(Date.now() + awayMs);
+  await act(() => [...appStateListeners].forEach(listener => listener('active')));
+}
+
+export const press = name => fireEvent.press(screen.getByRole('button', { name }));
+export const choose = name => fireEvent.press(screen.getByRole('radio', { name }));
+
+export async function goToTab(name) {
+  while (screen.queryByRole('button', { name: 'Back' })) await press('Back');
+  // The tab bar ignores presses until it has been measured.
+  await fireEvent(screen.getByTestId('bottom-navigation-bar'), 'layout', LAID_OUT);
+  await fireEvent.press(screen.getByLabelText(name));
+}
+
+export async function setSetting(name) {
+  await goToTab('Settings');
+  await choose(name);
+}
+
+export async function searchMile(text) {
+  await choose('Mileage');
+  await fireEvent.changeText(screen.getByLabelText('Trail mile'), text);
+  await press('Search');
+}
+
+export const rowOf = shelter =>
+  screen.getByRole('button', { name: new RegExp(`^${shelter.name}, `) });
+
+export async function open(shelter) {
+  await goToTab('Find');
+  await searchMile(String(shelter.mile));
+  await fireEvent.press(rowOf(shelter));
+}
+
+/** Opens a shelter and waits until its run has ended. */
+export async function openAndSave(shelter, chip = /^Saved next/) {
+  const asked = world.standIn.requests.length;
+  await open(shelter);
+  await world.until(() => expect(world.standIn.requests.length).toBeGreaterThan(asked));
+  await see('Updated just now');
+  await see(chip);
+}
+
+export async function segmentTexts() {
+  await goToTab('Saved');
+  return screen.queryAllByTestId('segment-row').map(textOf);
+}
+
+export async function writeNote(shelter, note) {
+  await goToTab('Saved');
+  await fireEvent(rowOf(shelter), 'longPress');
+  await fireEvent.changeText(screen.getByLabelText('Note'), note);
+  await press('Save');
+}
+
+export const screenReaderAction = (row, actionName) =>
+  fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });

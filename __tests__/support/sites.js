@@ -1,0 +1,35 @@
+import { SHELTERS } from '../../src/store/model/shelters';
+
+export function site(name) {
+  const found = SHELTERS.find(shelter => shelter.name === name);
+  if (!found) throw new Error(`No site is named ${name}`);
+  return found;
+}
+
+/** The site that a request to the stand-in asked for. */
+export const siteOf = ({ lat, lon }) =>
+  SHELTERS.find(shelter => shelter.lat === lat && shelter.lon === lon);
+
+/** Mile 404.3, with nine sites in the next 100 miles. */
+export const MOUNTAINEER = site('Mountaineer Falls Shelter');
+/** Mile 480.5. */
+export const SAUNDERS = site('Saunders Shelter');
+/** Mile 698.8. */
+export const PICKLE_BRANCH = site('Pickle Branch Shelter');
+
+/** A stand-in fault that spares the first `count` requests. */
+export function after(count, fault) {
+  let seen = 0;
+  return () => (++seen > count ? fault : undefined);
+}
+
+/** A stand-in fault that holds each request until the test answers it. */
+export function holdRequests({ except = 0 } = {}) {
+  const held = [];
+  let seen = 0;
+  return {
+    held,
+    fault: () => (++seen > except ? new Promise(answer => held.push(answer)) : undefined),
+    answerAll: fault => held.splice(0).forEach(answer => answer(fault)),
+  };
+}

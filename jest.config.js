@@ -1,0 +1,26 @@
+const COMPILED = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs',
+  'immer',
+  'p-limit',
+  'react-redux',
+  'standard-navigation',
+  'yocto-queue',
+];
+
+const project = platform => ({
+  displayName: platform,
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
+  resolver: '<rootDir>/__tests__/support/resolver.js',
+  testEnvironment: '<rootDir>/__tests__/support/environment.js',
+  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
+  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
+  transformIgnorePatterns: [`node_modules/(?!(${COMPILED.join('|')})/)`],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
