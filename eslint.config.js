@@ -34,4 +34,8 @@ module.exports = [
       },
     },
   },
+  {
+    files: ['__tests__/support/**'],
+    languageOptions: { globals: { AbortSignal: 'readonly', performance: 'readonly' } },
+  },
 ];

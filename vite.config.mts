@@ -35,5 +35,17 @@ export default defineConfig(({ mode }) => ({
     extensions: webFirst,
   },
   optimizeDeps: { rolldownOptions: { plugins: [worklets], resolve: { extensions: webFirst } } },
-  build: { outDir: '../dist', emptyOutDir: true },
+  build: {
+    outDir: '../dist',
+    emptyOutDir: true,
+    // Everything loads at the start, as on a phone: a screen must not need signal to open.
+    rolldownOptions: {
+      output: {
+        codeSplitting: {
+          groups: [{ name: 'libraries', test: /node_modules/, maxSize: 1_000_000 }],
+        },
+        strictExecutionOrder: true,
+      },
+    },
+  },
 }));

@@ -1,6 +1,9 @@
 import { AppRegistry } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { name } from '../app.json';
 // The phone's own entry: its storage and location libraries both have browser builds.
 import '../index';
 
+// On by default only on phones; without it, a tab that was left is still laid out and painted.
+enableScreens();
 AppRegistry.runApplication(name, { rootTag: document.getElementById('root') });

@@ -41,7 +41,7 @@ test('each kind of weather has its own glyph, and unknown kinds share a neutral 
     icons.forEach((icon, at) => (days[0].hours[at].icon = icon));
   await openAndSave(MOUNTAINEER);
   await fireEvent.press((await rows('day-row'))[0]);
-  const glyphs = (await rows('hour-row')).map(row => /M(.)/u.exec(textOf(row))[1]);
+  const glyphs = (await rows('hour-row')).map(row => [...textOf(row)][0]);
   expect(new Set(glyphs.slice(0, 17)).size).toBe(17);
   expect(glyphs[17]).toBe(glyphs[16]);
   expect((await labelsOf('hour-row'))[13]).toContain('thunder');

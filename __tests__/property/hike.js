@@ -123,12 +123,11 @@ export async function startHike(world, { apiKey, cacheCap }) {
   }
 
   async function settle() {
-    do {
-      await nextTurn();
-      // redux-persist writes one field per timer.
-      jest.advanceTimersByTime(10);
-      await nextTurn();
-    } while ([...inFlight.values()].includes(undefined));
+    do await nextTurn();
+    while ([...inFlight.values()].includes(undefined));
+    // redux-persist writes one field per timer.
+    await jest.advanceTimersByTimeAsync(10);
+    while ([...inFlight.values()].includes(undefined)) await nextTurn();
 
     if (diskMode === 'healthy') durable = plain(user);
     same(broken, []);
@@ -206,7 +205,9 @@ export async function startHike(world, { apiKey, cacheCap }) {
     },
     async restart() {
       world.quit();
-      jest.clearAllTimers();
+      const now = Date.now();
+      jest.clearAllTimers(); // which also resets the clock
+      jest.setSystemTime(now);
       while (inFlight.size > 0) await nextTurn();
       stalledWrites = [];
       clearsUnderway = 0;

@@ -46,7 +46,11 @@ const steps = fc.array(
     step(2, 'deleteSegment', fc.nat(3)),
     step(1, 'clear'),
     step(2, 'restart'),
-    step(2, 'jumpClock', fc.constantFrom(-30 * DAY, -4 * HOUR, HOUR, 4 * HOUR, 2 * DAY, 400 * DAY)),
+    step(
+      2,
+      'jumpClock',
+      fc.constantFrom(-30 * DAY, -100, -4 * HOUR, HOUR, 4 * HOUR, 2 * DAY, 400 * DAY),
+    ),
     step(3, 'setDisk', fc.constantFrom('healthy', 'healthy', 'failing', 'stalled')),
   ),
   { maxLength: 40, size: 'max' },

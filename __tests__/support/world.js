@@ -33,10 +33,10 @@ export async function createWorld({ step = work => work() } = {}) {
     quit: () => quit(),
 
     /** Kills the running app, if any, and starts it on the same disk. */
-    start({ apiKey, cacheCap, watch } = {}) {
+    start({ baseUrl = standIn.url, apiKey, cacheCap, watch } = {}) {
       quit();
       const phone = device.boot();
-      const services = createServices(phone, { baseUrl: standIn.url, apiKey });
+      const services = createServices(phone, { baseUrl, apiKey });
       const killed = new AbortController();
       const { fetchForecast } = services.provider;
       services.provider.fetchForecast = async (shelter, cancel) => {

@@ -1,6 +1,6 @@
 import { TouchableRipple } from 'react-native-paper';
 import styled from 'styled-components/native';
-import { space, TOUCH_TARGET } from '../styles/theme';
+import { TOUCH_TARGET } from '../styles/theme';
 import { Text } from './Text';
 
 interface Props<Value extends string> {
@@ -47,9 +47,9 @@ const Option = styled(TouchableRipple)<{ $chosen: boolean }>`
   flex-grow: 1;
   align-items: center;
   justify-content: center;
-  min-width: 30%;
+  min-width: 26%;
   min-height: ${TOUCH_TARGET}px;
-  padding: 3px ${space.md}px 0;
+  padding: 3px 2px 0;
   border-bottom-width: 3px;
   border-bottom-color: ${({ theme, $chosen }) => theme.colors[$chosen ? 'blaze' : 'raised']};
   background-color: ${({ theme, $chosen }) => theme.colors[$chosen ? 'accentGround' : 'raised']};

@@ -4,7 +4,7 @@ import { Dialog } from './Dialog';
 import { Text } from './Text';
 
 interface Props {
-  title: string;
+  subject: string;
   note: string;
   limit: number;
   lengthOf(note: string): number;
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** A note that is too long is refused rather than cut, so no emoji is ever split. */
-export function NoteDialog({ title, note, limit, lengthOf, onSave, onCancel }: Props) {
+export function NoteDialog({ subject, note, limit, lengthOf, onSave, onCancel }: Props) {
   const [draft, setDraft] = useState(note);
   const length = lengthOf(draft);
   const tooLong = length > limit;
@@ -22,13 +22,16 @@ export function NoteDialog({ title, note, limit, lengthOf, onSave, onCancel }: P
   };
   return (
     <Dialog
-      title={title}
+      title="Edit note"
       confirmLabel="Save"
       hasChanges={draft !== note}
       onConfirm={save}
       onCancel={onCancel}
     >
+      <Text tone="mutedText">{subject}</Text>
       <TextInput
+        mode="outlined"
+        numberOfLines={4}
         label="Note"
         aria-label="Note"
         autoFocus

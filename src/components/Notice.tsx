@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export const NOTICE_LOOKS = {
   raised: { tone: 'text', ground: 'raised' },
-  accent: { tone: 'onAccentGround', ground: 'accentGround' },
+  band: { tone: 'blaze', ground: 'band' },
   warning: { tone: 'warning', ground: 'warningGround' },
   error: { tone: 'error', ground: 'errorGround' },
 } as const;

@@ -5,6 +5,7 @@ import styled from 'styled-components/native';
 import { space, TOUCH_TARGET } from '../styles/theme';
 
 export type RowActions = Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
+  disabled?: boolean;
   onLongPress?(): void;
 };
 

@@ -1,12 +1,18 @@
-import { useState, type PropsWithChildren } from 'react';
+import { useState, type ReactNode } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { TouchableRipple } from 'react-native-paper';
 import styled from 'styled-components/native';
 import { space } from '../styles/theme';
 import { Text } from './Text';
 
+interface Props {
+  onDelete(): void;
+  /** A swiped row must ignore presses, or the end of the swipe would open it. */
+  children(swiped: boolean): ReactNode;
+}
+
 /** A swipe uncovers a Delete button, so that a slip of the thumb loses nothing. */
-export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>) {
+export function SwipeToDelete({ onDelete, children }: Props) {
   const [swiped, setSwiped] = useState(false);
   const renderButton = () => (
     <DeleteButton role="button" aria-hidden={!swiped} onPress={onDelete}>
@@ -22,14 +28,12 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableClose={() => setSwiped(false)}
     >
-      <Cover $swiped={swiped}>{children}</Cover>
+      <Cover>{children(swiped)}</Cover>
     </ReanimatedSwipeable>
   );
 }
 
-// A swiped row takes no taps: the end of the swipe must not open it.
-const Cover = styled.View<{ $swiped: boolean }>`
-  pointer-events: ${({ $swiped }) => ($swiped ? 'none' : 'auto')};
+const Cover = styled.View`
   background-color: ${({ theme }) => theme.colors.background};
 `;
 

@@ -41,7 +41,7 @@ export const Link = ({ url, children }: { url: string; children: string }) => (
 );
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET },
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
   icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0 },
   link: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },

@@ -34,7 +34,7 @@ export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterD
       <ShelterSign shelter={shelter} />
       <Block>
         {offline && (
-          <Notice role="alert" icon="signal-off" look="accent">
+          <Notice role="alert" icon="signal-off" look="band">
             Offline
           </Notice>
         )}

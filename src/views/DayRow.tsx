@@ -1,23 +1,10 @@
 import { memo } from 'react';
-import styled from 'styled-components/native';
-import { Column, Stretch, Wrap } from '../components/layout';
 import { Row } from '../components/Row';
-import { Text } from '../components/Text';
 import { useUnits } from '../store/hooks';
 import type { DayForecast } from '../store/model/forecast';
-import { space } from '../styles/theme';
-import {
-  DASH,
-  formatCompass,
-  formatDate,
-  formatDay,
-  formatSpeed,
-  formatTemp,
-  weekdayOf,
-} from './format';
+import { formatDate, formatDay, formatSpeed, formatTemp, weekdayOf } from './format';
 import { sentence, speakHighLow, speakSky, speakWind, spoken } from './speech';
-import { WeatherGlyph } from './WeatherGlyph';
-import { Wind } from './Wind';
+import { WeatherLine } from './WeatherLine';
 
 interface Props {
   day: DayForecast;
@@ -27,43 +14,26 @@ interface Props {
 
 export const DayRow = memo(({ day, isToday, onOpen }: Props) => {
   const units = useUnits();
+  const gusts = formatSpeed(day.gustMph, units);
   const label = sentence(
     isToday && 'Today',
     `${weekdayOf(day.date)} ${formatDate(day.date)}`,
     speakSky(day),
     speakHighLow(day, units),
     speakWind(day, units),
-    `gusts ${spoken(formatSpeed(day.gustMph, units))}`,
+    `gusts ${spoken(gusts)}`,
   );
   return (
     <Row testID="day-row" label={label} onPress={() => onOpen(day.date)}>
-      <WeatherGlyph icon={day.icon} size={32} />
-      <Wrap>
-        <Stretch $least={84}>
-          <Text variant="titleMedium" tone={isToday ? 'accent' : 'text'}>
-            {isToday && 'Today · '}
-            {formatDay(day.date)}
-          </Text>
-          <Text tone="mutedText">{day.conditions ?? DASH}</Text>
-        </Stretch>
-        <Column $width={40}>
-          <Text variant="titleLarge" heavy>
-            {formatTemp(day.highF, units)}
-          </Text>
-          <Text variant="titleMedium" tone="mutedText">
-            {formatTemp(day.lowF, units)}
-          </Text>
-        </Column>
-        <WindColumn>
-          <Wind lead={formatCompass(day.windDirDeg)} mph={day.windMph} units={units} />
-          <Wind lead="Gusts" mph={day.gustMph} units={units} tone="mutedText" />
-        </WindColumn>
-      </Wrap>
+      <WeatherLine
+        weather={day}
+        units={units}
+        title={`${isToday ? 'Today · ' : ''}${formatDay(day.date)}`}
+        titleTone={isToday ? 'accent' : 'text'}
+        temp={formatTemp(day.highF, units)}
+        low={formatTemp(day.lowF, units)}
+        gusts={gusts}
+      />
     </Row>
   );
 });
-
-const WindColumn = styled.View`
-  gap: 6px;
-  margin-left: ${space.sm}px;
-`;

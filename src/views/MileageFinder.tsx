@@ -10,6 +10,9 @@ import { TRAIL_LENGTH_MI } from '../store/model/shelters';
 import { formatMile } from './format';
 import { ShelterRow, type OpensShelter } from './ShelterRow';
 
+/** How much of the list stays in view above the closest site. */
+const PEEK = 65;
+
 const PROBLEMS: Record<MileProblem, string> = {
   empty: 'Enter a mile, such as 1000.5.',
   notANumber: 'That is not a number. Use digits, such as 1000.5.',
@@ -27,7 +30,7 @@ const Results = memo(({ mile, onOpen }: OpensShelter & { mile: number }) => {
   const list = useRef<ComponentRef<typeof ScrollView>>(null);
   const { shelters, closest } = sheltersAroundMile(mile);
   const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) =>
-    list.current?.scrollTo({ y: Math.max(layout.y - layout.height, 0), animated: false });
+    list.current?.scrollTo({ y: Math.max(layout.y - PEEK, 0), animated: false });
   return (
     <ScrollView ref={list} keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
       {shelters.map(shelter =>
@@ -83,7 +86,7 @@ export function MileageFinder({ mile, onSearch, onOpen }: Props) {
             {PROBLEMS[problem]}
           </Text>
         ) : (
-          <Caption>Miles count north from Springer Mountain, 0 to {TRAIL_LENGTH_MI}.</Caption>
+          <Caption>Miles count north from Springer Mountain.</Caption>
         )}
       </Block>
       <Divider />

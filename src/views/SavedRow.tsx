@@ -25,21 +25,24 @@ export const SavedRow = memo(({ shelter, note, onOpen }: Props) => {
   return (
     <>
       <SwipeToDelete onDelete={remove}>
-        <ShelterRow
-          shelter={shelter}
-          remark={note}
-          onOpen={onOpen}
-          onLongPress={edit}
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-            if (actionName === 'edit') edit();
-            if (actionName === 'delete') remove();
-          }}
-        />
+        {swiped => (
+          <ShelterRow
+            disabled={swiped}
+            shelter={shelter}
+            remark={note}
+            onOpen={onOpen}
+            onLongPress={edit}
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+              if (actionName === 'edit') edit();
+              if (actionName === 'delete') remove();
+            }}
+          />
+        )}
       </SwipeToDelete>
       {editing && (
         <NoteDialog
-          title={shelter.name}
+          subject={shelter.name}
           note={note}
           limit={NOTE_LIMIT}
           lengthOf={noteLength}

@@ -14,15 +14,15 @@ export const SegmentSchema = v.object({
   toMile: v.number(),
   /** Nearest first, in the hiking direction. */
   siteIds: v.array(v.string()),
-  /** The `fetchedAt` of each forecast that was too old to count as done. */
-  outdated: v.record(v.string(), v.string()),
+  /** Sites whose forecast was too old to count as done, and has not been replaced yet. */
+  outdatedIds: v.array(v.string()),
   /** `refused`: the provider answered every attempt with an error. */
   run: v.picklist(['pending', 'running', 'ended', 'refused']),
   createdAt: v.string(),
 });
 
 export type Segment = v.InferOutput<typeof SegmentSchema>;
-export type Range = Omit<Segment, 'id' | 'outdated' | 'run' | 'createdAt'>;
+export type Range = Omit<Segment, 'id' | 'outdatedIds' | 'run' | 'createdAt'>;
 export type SegmentStatus = 'pending' | 'running' | 'complete' | 'partial' | 'failed';
 
 /** The 100 miles ahead of a site, clipped at the ends of the trail. */
@@ -52,22 +52,15 @@ export function planSegment(
   forecasts: ForecastsById,
   now: number,
 ): Segment {
-  const outdated: Segment['outdated'] = {};
-  for (const siteId of range.siteIds) {
-    const forecast = forecasts[siteId];
-    if (forecast && isDueForRefetch(forecast, now)) {
-      outdated[siteId] = forecast.fetchedAt;
-    }
-  }
+  const outdatedIds = range.siteIds.filter(
+    siteId => forecasts[siteId] && isDueForRefetch(forecasts[siteId], now),
+  );
   const createdAt = new Date(now).toISOString();
-  return { ...range, id, outdated, run: 'pending', createdAt };
+  return { ...range, id, outdatedIds, run: 'pending', createdAt };
 }
 
 export const missingSiteIds = (segment: Segment, forecasts: ForecastsById) =>
-  segment.siteIds.filter(id => {
-    const forecast = forecasts[id];
-    return !forecast || forecast.fetchedAt === segment.outdated[id];
-  });
+  segment.siteIds.filter(id => !forecasts[id] || segment.outdatedIds.includes(id));
 
 function statusOf(segment: Segment, done: number): SegmentStatus {
   if (done === segment.siteIds.length) return 'complete';

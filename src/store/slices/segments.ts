@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import pull from 'lodash/pull';
 import { overlaps, type Segment } from '../model/segment';
+import { forecastSaved } from './forecasts';
 import { launched } from './session';
 
 export const segmentsSlice = createSlice({
@@ -25,12 +27,16 @@ export const segmentsSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(launched, state => {
-      // No run outlives the app.
-      for (const segment of state.items) {
-        if (segment.run !== 'refused') segment.run = 'ended';
-      }
-    }),
+    builder
+      .addCase(forecastSaved, (state, { payload: { shelterId } }) => {
+        state.items.forEach(segment => pull(segment.outdatedIds, shelterId));
+      })
+      .addCase(launched, state => {
+        // No run outlives the app.
+        for (const segment of state.items) {
+          if (segment.run !== 'refused') segment.run = 'ended';
+        }
+      }),
 });
 
 export const { segmentPlanned, runChanged, segmentDeleted, segmentsCleared } =

@@ -1,0 +1,160 @@
+import { after, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS } from '../support/sites';
+import { expect, test } from './fixtures';
+
+test('1. a fresh install lists 14 states, and Saved is empty', async ({ app }) => {
+  await expect(app.rows('state-row')).toHaveCount(14);
+  await expect(app.text('Sample weather, not a forecast')).toBeVisible();
+  await app.goToTab('Saved');
+  await expect(app.text('Star a shelter to keep it here.')).toBeVisible();
+});
+
+test('2. opening mile 400 online shows its days and completes the next 100 miles', async ({
+  app,
+  standIn,
+}) => {
+  standIn.behaviour.delayMs = 200;
+  await app.openAndSave(MOUNTAINEER, /^Saving next 100 mi northbound… \d\/9$/);
+  await expect(app.rows('day-row')).toHaveCount(15);
+  await expect(app.rows('day-row').first()).toHaveAccessibleName(
+    /^Today, .+, high .+°, low .+°, wind \d+ mph/,
+  );
+  await expect(app.text('Saved next 100 mi northbound · 9/9')).toBeVisible();
+  await app.goToTab('Saved');
+  await expect(app.rows('segment-row')).toContainText(['Mile 404.3–504.3Complete']);
+});
+
+test('3. with the provider gone and the page reloaded, mile 480 has its days and hours', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  await app.openAndSave(MOUNTAINEER);
+  await standIn.stop();
+  await page.reload();
+  await app.open(SAUNDERS);
+  await expect(app.text('Offline')).toBeVisible();
+  await expect(app.rows('day-row')).toHaveCount(15);
+  await app.rows('day-row').nth(6).click();
+  await expect(app.rows('hour-row').filter({ hasText: '11 PM' })).toContainText(/°.+mph/);
+});
+
+test('4. offline, mile 700 says that it has no saved forecast', async ({ app, standIn }) => {
+  await standIn.stop();
+  await app.open(PICKLE_BRANCH);
+  await expect(
+    app.text('No saved forecast for this shelter. Open it once with signal.'),
+  ).toBeVisible();
+});
+
+test('5. in °C, a saved high of 50 °F shows as 10°', async ({ app, standIn }) => {
+  standIn.behaviour.edit = ({ days }) => Object.assign(days[0], { tempmax: 50, tempmin: 32 });
+  await app.openAndSave(MOUNTAINEER);
+  await app.goToTab('Settings');
+  await app.choose('°C');
+  await app.goToTab('Find');
+  await expect(app.row(SAUNDERS)).toContainText('10° / 0°');
+});
+
+test('6. Mileage refuses "abc" and lists 20 shelters around 1000.5', async ({ app, page }) => {
+  await app.searchMile('1000.5');
+  await expect(app.rows('shelter-row')).toHaveCount(20);
+  await expect(app.text('Closest to mile 1000.5')).toBeInViewport();
+  const listed = await app.rows('shelter-row').allTextContents();
+  await app.searchMile('abc');
+  await expect(page.getByRole('alert')).toContainText('not a number');
+  await expect(app.rows('shelter-row')).toHaveText(listed);
+});
+
+test('7. Nearby explains a denied permission and offers the settings', async ({ app }) => {
+  await app.denyLocation();
+  await app.choose('Nearby');
+  await expect(app.text('Location permission is off')).toBeVisible();
+  await app.button('Open settings').click();
+  await app.button('Use Mileage').click();
+  await expect(app.button('Search')).toBeVisible();
+});
+
+test('8. Nearby puts the nearest shelter first, with its distance', async ({ app }) => {
+  await app.allowLocation(SAUNDERS.lat + 0.01, SAUNDERS.lon);
+  await app.choose('Nearby');
+  await expect(app.rows('shelter-row')).toHaveCount(10);
+  await expect(app.rows('shelter-row').first()).toContainText(
+    /^Saunders Shelter.+0\.7 mi straight-line/,
+  );
+});
+
+test('9. a day opens its 24 hours', async ({ app, standIn }) => {
+  // Either of two days in a row is free of a clock change.
+  let ordinaryDay;
+  standIn.behaviour.edit = ({ days }) => (ordinaryDay = days[6].hours.length === 24 ? 6 : 7);
+  await app.openAndSave(MOUNTAINEER);
+  await app.rows('day-row').nth(ordinaryDay).click();
+  await expect(app.rows('hour-row')).toHaveCount(24);
+  await app.button('Back').click();
+  await expect(app.text('Mile 404.3')).toBeVisible();
+});
+
+test('10. a long press writes a note, and a swipe deletes the star but not the forecast', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  await app.openAndSave(MOUNTAINEER);
+  await app.button('Save shelter').click();
+  await app.goToTab('Saved');
+  await app.touch(app.row(MOUNTAINEER), { holdMs: 900 });
+  await page.getByRole('textbox', { name: 'Note' }).fill('Resupply');
+  await app.button('Save').click();
+  await expect(app.row(MOUNTAINEER)).toContainText('Resupply');
+
+  await app.touch(app.row(MOUNTAINEER), { dragX: -160 });
+  await app.button('Delete').tap();
+  await expect(app.text('Star a shelter to keep it here.')).toBeVisible();
+  await standIn.stop();
+  await app.open(MOUNTAINEER);
+  await expect(app.text('Offline')).toBeVisible();
+  await expect(app.rows('day-row')).toHaveCount(15);
+});
+
+test('a swipe with a mouse does not open the shelter', async ({ app, page }) => {
+  await app.openAndSave(MOUNTAINEER);
+  await app.button('Save shelter').click();
+  await app.goToTab('Saved');
+  const { y } = await app.row(MOUNTAINEER).boundingBox();
+  await page.mouse.move(300, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(140, y + 20, { steps: 16 });
+  await page.mouse.up();
+  await app.button('Delete').click();
+  await expect(app.text('Star a shelter to keep it here.')).toBeVisible();
+});
+
+test('11. the night theme reaches every screen without a restart', async ({ app, page }) => {
+  const textColor = text => expect(app.text(text)).toHaveCSS('color', 'rgb(226, 227, 227)');
+  await app.goToTab('Settings');
+  await app.choose('Night');
+  await app.goToTab('Saved');
+  await textColor('Star a shelter to keep it here.');
+  await app.goToTab('Find');
+  await textColor('Georgia');
+  await app.openAndSave(MOUNTAINEER);
+  await textColor('Updated just now');
+  await app.rows('day-row').first().click();
+  await textColor('Updated just now');
+  await page.reload();
+  await textColor('Georgia');
+});
+
+test('12. a 429 leaves the segment partial, and a later open resumes it', async ({
+  app,
+  standIn,
+}) => {
+  standIn.behaviour.fault = after(4, 'quota');
+  await app.openAndSave(MOUNTAINEER, /^Partly saved/);
+  await app.goToTab('Saved');
+  await expect(app.rows('segment-row')).toContainText(['Partial · northbound3 of 9 shelters']);
+  standIn.behaviour = {};
+  await app.openAndSave(PICKLE_BRANCH);
+  await app.goToTab('Saved');
+  await expect(app.rows('segment-row')).toContainText(['Complete', 'Complete']);
+});

@@ -1,0 +1,94 @@
+import { test as base, expect } from '@playwright/test';
+import { startStandIn } from '../../tools/standIn/server';
+import { serveWebBuild } from '../../tools/webBuild';
+
+export { expect };
+
+function drive(page) {
+  const button = name => page.getByRole('button', { name, exact: true });
+  const app = {
+    button,
+    text: text => page.getByText(text, { exact: true }).filter({ visible: true }),
+    rows: testID => page.getByTestId(testID).filter({ visible: true }),
+    row: shelter => app.rows('shelter-row').filter({ hasText: shelter.name }),
+    choose: name => page.getByRole('radio', { name, exact: true }).click(),
+    async goToTab(name) {
+      while (await button('Back').isVisible()) await button('Back').click();
+      await page.getByRole('tab', { name }).click();
+    },
+    async searchMile(text) {
+      await app.choose('Mileage');
+      await page.getByRole('textbox', { name: 'Trail mile' }).fill(text);
+      await button('Search').click();
+    },
+    async open(shelter) {
+      await app.goToTab('Find');
+      await app.searchMile(String(shelter.mile));
+      await app.row(shelter).click();
+    },
+    async openAndSave(shelter, chip = /^Saved next/) {
+      await app.open(shelter);
+      await expect(app.text(chip)).toBeVisible();
+    },
+    /** A real finger: down on the element, held, dragged sideways, and lifted. */
+    async touch(element, { holdMs = 0, dragX = 0 }) {
+      await element.scrollIntoViewIfNeeded();
+      const box = await element.boundingBox();
+      const [x, y] = [box.x + box.width * 0.8, box.y + 20];
+      const input = await page.context().newCDPSession(page);
+      const send = (type, touchPoints) =>
+        input.send('Input.dispatchTouchEvent', { type, touchPoints });
+      await send('touchStart', [{ x, y }]);
+      await page.waitForTimeout(holdMs);
+      for (let moved = 10; moved <= Math.abs(dragX); moved += 10) {
+        await send('touchMove', [{ x: x + Math.sign(dragX) * moved, y }]);
+      }
+      // At rest before lifting: Chromium swallows the tap that follows a fling.
+      await page.waitForTimeout(200);
+      await send('touchEnd', []);
+    },
+    async denyLocation() {
+      const session = await page.context().newCDPSession(page);
+      const { targetInfo } = await session.send('Target.getTargetInfo');
+      await session.send('Browser.setPermission', {
+        permission: { name: 'geolocation' },
+        setting: 'denied',
+        browserContextId: targetInfo.browserContextId,
+      });
+    },
+    async allowLocation(latitude, longitude) {
+      await page.context().grantPermissions(['geolocation']);
+      await page.context().setGeolocation({ latitude, longitude });
+    },
+  };
+  return app;
+}
+
+export const test = base.extend({
+  build: [
+    async ({ browserName }, provide, { workerIndex }) => {
+      const standIn = await startStandIn();
+      const site = await serveWebBuild(`${browserName}-${workerIndex}`, standIn.url);
+      await provide({ standIn, url: site.url });
+      await Promise.all([site.close(), standIn.stop()]);
+    },
+    { scope: 'worker' },
+  ],
+  async standIn({ build: { standIn } }, provide) {
+    await standIn.resume();
+    Object.assign(standIn, { behaviour: {}, requests: [] });
+    await provide(standIn);
+    await standIn.stop();
+  },
+  async app({ page, build, standIn }, provide) {
+    const problems = [];
+    page.on('pageerror', error => problems.push(error.message));
+    page.on('request', request => {
+      const isOurs = [build.url, standIn.url].some(url => request.url().startsWith(url));
+      if (!isOurs) problems.push(`asked for ${request.url()}`);
+    });
+    await page.goto(build.url);
+    await provide(drive(page));
+    expect(problems).toEqual([]);
+  },
+});

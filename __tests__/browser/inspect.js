@@ -1,0 +1,53 @@
+// These run in the page.
+
+/** Browsers have no font scale, so this doubles each text, and its least width, as a phone would. */
+export function doubleText() {
+  for (const element of document.querySelectorAll('div:not([data-widened])')) {
+    const least = /^(\d+)px$/.exec(getComputedStyle(element).flexBasis)?.[1];
+    element.dataset.widened = 'yes';
+    if (least) element.style.setProperty('flex-basis', `${least * 2}px`, 'important');
+  }
+  const texts = [...document.querySelectorAll('[dir="auto"], input, textarea')].filter(element => {
+    // On a phone, icons and tab labels keep their size, and Paper places a field's label itself.
+    const isIcon = getComputedStyle(element).fontFamily.includes('MaterialDesignIcons');
+    return (
+      !isIcon &&
+      !element.closest('[role="tablist"], [data-testid*="-label-"]') &&
+      !element.dataset.doubled
+    );
+  });
+  for (const element of texts) {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    element.dataset.doubled = 'yes';
+    element.style.setProperty('font-size', `${parseFloat(fontSize) * 2}px`, 'important');
+    element.style.setProperty('line-height', `${parseFloat(lineHeight) * 2}px`, 'important');
+  }
+}
+
+export function findFaults({ night }) {
+  const faults = [];
+  for (const element of document.querySelectorAll('body, body *')) {
+    const box = element.getBoundingClientRect();
+    if (!element.checkVisibility({ opacityProperty: true }) || box.width * box.height === 0)
+      continue;
+    if (element.closest('[aria-hidden="true"], [data-paper-ripple]')) continue;
+    const name = (element.ariaLabel ?? element.textContent).slice(0, 40);
+
+    if (element.matches('[dir="auto"]') && !element.closest('[data-testid^="text-input"]')) {
+      const isSwiped =
+        element.closest('[data-testid="shelter-row"]')?.getBoundingClientRect().left < 0;
+      const isOffPage = !isSwiped && (box.left < 0 || box.right > window.innerWidth);
+      const isClipped = element.scrollWidth > element.clientWidth + 1;
+      if (isOffPage || isClipped) faults.push(`cut off: ${name}`);
+    }
+    if (element.matches('button, input, textarea, [role="radio"], [role="tab"], [role="link"]')) {
+      if (Math.min(box.width, box.height) < 47.5) faults.push(`small target: ${name}`);
+    }
+    const [red, green, blue, alpha = 1] =
+      getComputedStyle(element).backgroundColor.match(/[\d.]+/g);
+    const isSurface = Math.min(box.width, box.height) > 10;
+    if (night && isSurface && Math.max(red, green, blue) * alpha > 80)
+      faults.push(`light surface: ${name}`);
+  }
+  return faults;
+}
