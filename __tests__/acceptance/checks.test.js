@@ -26,7 +26,7 @@ import { after, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS } from '../support/sites';
 beforeEach(() => launch());
 
 test('1. a fresh install lists 14 states, and Saved is empty', async () => {
-  const states = (await labelsOf('state-row')).map(label => label.split(',')[0]);
+  const states = labelsOf('state-row').map(label => label.split(',')[0]);
   expect(states.join()).toBe(
     'Georgia,North Carolina,Tennessee,Virginia,West Virginia,Maryland,Pennsylvania,New Jersey,' +
       'New York,Connecticut,Massachusetts,Vermont,New Hampshire,Maine',
@@ -48,7 +48,7 @@ test('2. opening mile 400 online shows its days and completes the next 100 miles
     });
   await openAndSave(MOUNTAINEER, 'Saved next 100 mi northbound · 9/9');
 
-  const days = await rows('day-row');
+  const days = rows('day-row');
   expect(days).toHaveLength(15);
   expect(textOf(days[0])).toContain('Mon, May 10Rain, Overcast61°45°SW 14 mphGusts 27 mph');
   expect(screen.getByText('Shelter · Tennessee · 3,180 ft')).toBeOnTheScreen();
@@ -67,14 +67,14 @@ test.each([
   await then();
   await open(SAUNDERS);
   await see('Offline');
-  expect(await rows('day-row')).toHaveLength(15);
+  expect(rows('day-row')).toHaveLength(15);
 });
 
 test('4. offline, mile 700 says that it has no saved forecast', async () => {
   await world.standIn.stop();
   await open(PICKLE_BRANCH);
   await see('No saved forecast for this shelter. Open it once with signal.');
-  expect(await rows('day-row')).toEqual([]);
+  expect(rows('day-row')).toEqual([]);
 });
 
 test('5. in °C, a saved high of 50 °F shows as 10°', async () => {
@@ -84,12 +84,12 @@ test('5. in °C, a saved high of 50 °F shows as 10°', async () => {
   await setSetting('°C');
   await open(MOUNTAINEER);
   await see('Offline');
-  expect(within((await rows('day-row'))[0]).getByText('10°')).toBeOnTheScreen();
+  expect(within(rows('day-row')[0]).getByText('10°')).toBeOnTheScreen();
 });
 
 test('6. Mileage refuses "abc" and lists 20 shelters around 1000.5', async () => {
   await searchMile('1000.5');
-  const listed = await labelsOf('shelter-row');
+  const listed = labelsOf('shelter-row');
   const miles = listed.map(label => Number(/mile ([\d.]+)/.exec(label)[1]));
   expect(miles).toHaveLength(20);
   expect(miles).toEqual([...miles].sort((a, b) => a - b));
@@ -98,7 +98,7 @@ test('6. Mileage refuses "abc" and lists 20 shelters around 1000.5', async () =>
 
   await searchMile('abc');
   expect(screen.getByRole('alert')).toHaveTextContent(/not a number/);
-  expect(await labelsOf('shelter-row')).toEqual(listed);
+  expect(labelsOf('shelter-row')).toEqual(listed);
 });
 
 test('7. Nearby explains a denied permission and offers the settings', async () => {
@@ -116,7 +116,7 @@ test('8. Nearby puts the nearest shelter first, with its distance', async () => 
   world.device.answerGps = found => found({ coords });
   await choose('Nearby');
   await see(/^Distances are straight-line/);
-  const listed = await rows('shelter-row');
+  const listed = rows('shelter-row');
   expect(listed).toHaveLength(10);
   expect(textOf(listed[0])).toContain(
     'Saunders ShelterShelter · Mile 480.5 · VA0.7 mi straight-line',
@@ -127,10 +127,10 @@ test('9. a day opens its 24 hours', async () => {
   world.standIn.behaviour.edit = ({ days }) =>
     days[6].hours.forEach((hour, at) => (hour.temp = 40 + at));
   await openAndSave(MOUNTAINEER);
-  await fireEvent.press((await rows('day-row'))[6]);
+  await fireEvent.press(rows('day-row')[6]);
 
   expect(screen.getByRole('heading', { name: 'Sun, May 16' })).toBeOnTheScreen();
-  const hours = await labelsOf('hour-row');
+  const hours = labelsOf('hour-row');
   expect(hours).toHaveLength(24);
   expect(hours[0]).toMatch(/^12 AM, 40°, .+, wind \d+ mph from the [a-z-]+\.$/);
   expect(hours[23]).toMatch(/^11 PM, 63°/);
@@ -148,7 +148,7 @@ test('10. deleting a starred shelter and its note keeps its forecast', async () 
   await world.standIn.stop();
   await open(MOUNTAINEER);
   await see('Offline');
-  expect(await rows('day-row')).toHaveLength(15);
+  expect(rows('day-row')).toHaveLength(15);
 });
 
 test('11. the night theme reaches every screen without a restart', async () => {
@@ -163,7 +163,7 @@ test('11. the night theme reaches every screen without a restart', async () => {
   for (const visit of [
     () => goToTab('Saved'),
     () => open(MOUNTAINEER),
-    async () => fireEvent.press((await rows('day-row'))[0]),
+    async () => fireEvent.press(rows('day-row')[0]),
   ]) {
     await visit();
     const shown = grounds();

@@ -14,7 +14,7 @@ import {
 } from '../support/app';
 import { SAUNDERS } from '../support/sites';
 
-const names = async () => (await labelsOf('shelter-row')).map(label => label.split(',')[0]);
+const names = () => labelsOf('shelter-row').map(label => label.split(',')[0]);
 const atSaunders = found => found({ coords: { latitude: SAUNDERS.lat, longitude: SAUNDERS.lon } });
 
 beforeEach(() => launch());
@@ -22,7 +22,7 @@ beforeEach(() => launch());
 describe('State', () => {
   test('lists its sites in mile order, with a dash where nothing is saved', async () => {
     await press(/^Georgia/);
-    const listed = await rows('shelter-row');
+    const listed = rows('shelter-row');
     expect(listed).toHaveLength(20);
     expect(listed.slice(0, 3).map(textOf)).toEqual([
       'Springer Mountain ShelterShelter · Mile 0.2 · GA—',
@@ -30,20 +30,20 @@ describe('State', () => {
       'Hawk Mountain CampsiteCampsite · Mile 7.8 · GA—',
     ]);
     await press(/Back to all states/);
-    expect(await rows('state-row')).toHaveLength(14);
+    expect(rows('state-row')).toHaveLength(14);
   });
 
   test('West Virginia offers the nearest site on each side', async () => {
     await press(/^West Virginia/);
     expect(screen.getByText(/^West Virginia has no shelter or campsite/)).toBeOnTheScreen();
-    expect(await names()).toEqual(['David Lesser Memorial Shelter', 'Ed Garvey Shelter']);
+    expect(names()).toEqual(['David Lesser Memorial Shelter', 'Ed Garvey Shelter']);
   });
 
   test("Android's back button returns to the states", async () => {
     const listen = jest.spyOn(BackHandler, 'addEventListener').mockClear();
     await press(/^Maine/);
     await act(() => listen.mock.calls.forEach(([, onBack]) => onBack()));
-    expect(await rows('state-row')).toHaveLength(Platform.OS === 'android' ? 14 : 0);
+    expect(rows('state-row')).toHaveLength(Platform.OS === 'android' ? 14 : 0);
   });
 });
 
@@ -60,7 +60,7 @@ describe('Mileage', () => {
   ])('reads "%s" as mile %s', async (typed, mile) => {
     await searchMile(typed);
     expect(screen.getByText(`Closest to mile ${mile}`)).toBeOnTheScreen();
-    expect(await rows('shelter-row')).toHaveLength(20);
+    expect(rows('shelter-row')).toHaveLength(20);
   });
 
   test.each([
@@ -80,11 +80,11 @@ describe('Mileage', () => {
     await choose('Mileage');
     expect(screen.getByText(/north from Springer Mountain/)).toBeOnTheScreen();
     await fireEvent.changeText(screen.getByLabelText('Trail mile'), '480');
-    expect(await names()).toEqual([]);
+    expect(names()).toEqual([]);
     await fireEvent(screen.getByLabelText('Trail mile'), 'submitEditing');
     await choose('State');
     await choose('Mileage');
-    expect(await names()).toContain(SAUNDERS.name);
+    expect(names()).toContain(SAUNDERS.name);
   });
 });
 
@@ -125,7 +125,7 @@ describe('Nearby', () => {
     world.device.answerGps = atSaunders;
     await leaveAndReturn();
     await see('0.0 mi straight-line');
-    expect((await names())[0]).toBe(SAUNDERS.name);
+    expect(names()[0]).toBe(SAUNDERS.name);
   });
 
   test('does not ask again because its own permission prompt closed', async () => {

@@ -37,7 +37,6 @@ test('the banner stays until a request is answered, and the toast is not repeate
   await world.standIn.stop();
   await open(MOUNTAINEER);
   await see(TOAST);
-  await world.pass(6000);
 
   await open(SAUNDERS);
   expect(screen.getByText('Offline')).toBeOnTheScreen();
@@ -93,10 +92,10 @@ test('six days later, with no signal, the last day still has its hours', async (
   await restart();
   await open(SAUNDERS);
   await see('Stale · Updated 6 d ago');
-  const days = await rows('day-row');
+  const days = rows('day-row');
   expect(days).toHaveLength(9);
   await fireEvent.press(days[8]);
-  expect(await rows('hour-row')).toHaveLength(24);
+  expect(rows('hour-row')).toHaveLength(24);
   expect(screen.getByText('Stale · Updated 6 d ago')).toBeOnTheScreen();
 });
 
@@ -133,7 +132,7 @@ test('over the cap, the oldest forecasts go first and starred ones last', async 
   expect(world.device.forecastIds()).toContain(MOUNTAINEER.id);
   expect(world.device.forecastIds()).not.toContain(SAUNDERS.id);
   expect((await segmentTexts())[0]).toContain('Partial · northbound0 of 9 shelters');
-  expect((await labelsOf('shelter-row'))[0]).toContain('today');
+  expect(labelsOf('shelter-row')[0]).toContain('today');
 });
 
 test('weather from a test server is labelled, and stored apart from real forecasts', async () => {

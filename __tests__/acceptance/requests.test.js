@@ -164,7 +164,7 @@ test.each([
 ])('%s shows the toast and leaves the stored forecast as it was', async fault => {
   await launch();
   await openAndSave(MOUNTAINEER);
-  const days = await labelsOf('day-row');
+  const days = labelsOf('day-row');
   const key = `sample:forecast:${MOUNTAINEER.id}`;
   const stored = world.device.disk.get(key);
 
@@ -173,7 +173,7 @@ test.each([
   await open(MOUNTAINEER);
   await see("Couldn't update forecast");
   expect(screen.getByText('Updated 2 h ago')).toBeOnTheScreen();
-  expect(await labelsOf('day-row')).toEqual(days);
+  expect(labelsOf('day-row')).toEqual(days);
   expect(world.device.disk.get(key)).toBe(stored);
 });
 

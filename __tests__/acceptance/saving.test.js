@@ -3,6 +3,7 @@ import { nightPalette } from '../../src/styles/palettes';
 import {
   boot,
   goToTab,
+  labelsOf,
   launch,
   open,
   openAndSave,
@@ -66,7 +67,7 @@ describe('stars and notes', () => {
     await fireEvent.changeText(screen.getByLabelText('Note'), note);
     await press('Save');
     expect(screen.getByText(note)).toBeOnTheScreen();
-    expect(rowOf(MOUNTAINEER).props.accessibilityLabel).toContain(note);
+    expect(labelsOf('shelter-row')[0]).toContain(note);
   });
 });
 

@@ -24,7 +24,7 @@ async function saveAt(instant) {
   await openAndSave(MOUNTAINEER);
 }
 
-const firstDay = async () => (await labelsOf('day-row'))[0];
+const firstDay = () => labelsOf('day-row')[0];
 
 describe.each([
   ['America/Los_Angeles', 480],
@@ -36,10 +36,10 @@ describe.each([
   test('today turns at midnight on the trail', async () => {
     await saveAt('2027-01-16T04:59:00Z');
     expect(new Date().getTimezoneOffset()).toBe(januaryOffset);
-    expect(await firstDay()).toMatch(/^Today, Friday Jan 15/);
+    expect(firstDay()).toMatch(/^Today, Friday Jan 15/);
     await world.pass(MINUTE);
-    expect(await firstDay()).toMatch(/^Today, Saturday Jan 16/);
-    expect(await rows('day-row')).toHaveLength(14);
+    expect(firstDay()).toMatch(/^Today, Saturday Jan 16/);
+    expect(rows('day-row')).toHaveLength(14);
   });
 
   test.each([
@@ -47,16 +47,16 @@ describe.each([
     ['2027-11-07T04:00:00Z', 'Sunday Nov 7', 25, ['12 AM', '1 AM', '1 AM', '2 AM']],
   ])('the day from %s, %s, has %i hours', async (midnight, name, length, firstHours) => {
     await saveAt(midnight);
-    await fireEvent.press((await rows('day-row'))[0]);
-    const hours = (await labelsOf('hour-row')).map(label => label.split(',')[0]);
+    await fireEvent.press(rows('day-row')[0]);
+    const hours = labelsOf('hour-row').map(label => label.split(',')[0]);
     expect(hours).toHaveLength(length);
     expect(hours.slice(0, 4)).toEqual(firstHours);
 
     await press('Back');
     await leaveAndReturn(length * HOUR - MINUTE);
-    expect(await firstDay()).toContain(`Today, ${name}`);
+    expect(firstDay()).toContain(`Today, ${name}`);
     await leaveAndReturn(MINUTE);
-    expect(await firstDay()).toContain('Today, Monday');
+    expect(firstDay()).toContain('Today, Monday');
   });
 });
 
@@ -75,7 +75,7 @@ describe('ages', () => {
   });
 
   test("a list row follows today's date, is marked when stale, and ends as a dash", async () => {
-    const [, highLow] = /(high .+°, low .+?°)/.exec((await labelsOf('day-row'))[2]);
+    const [, highLow] = /(high .+°, low .+?°)/.exec(labelsOf('day-row')[2]);
     await press('Back');
     expect(textOf(rowOf(MOUNTAINEER))).not.toContain('Stale');
     await leaveAndReturn(2 * DAY);
@@ -92,7 +92,7 @@ describe('ages', () => {
     await open(MOUNTAINEER);
     await see(/^No saved forecast/);
     await leaveAndReturn(-400 * DAY);
-    expect(await rows('day-row')).toHaveLength(15);
+    expect(rows('day-row')).toHaveLength(15);
   });
 
   test('a forecast from the future is never fresh, and is fetched again', async () => {

@@ -26,10 +26,10 @@ test('missing values show as dashes, never as 0 or N', async () => {
     edit: ({ days }) => Object.assign(days[1], { tempmax: null, tempmin: -0.4 }),
   };
   await openAndSave(MOUNTAINEER);
-  const day = (await rows('day-row'))[1];
+  const day = rows('day-row')[1];
   expect(textOf(day)).toMatch(/Tue, May 11——0°— —Gusts —$/);
   await fireEvent.press(day);
-  expect((await labelsOf('hour-row'))[0]).toBe('12 AM, unknown, conditions unknown, wind unknown.');
+  expect(labelsOf('hour-row')[0]).toBe('12 AM, unknown, conditions unknown, wind unknown.');
 });
 
 test('each kind of weather has its own glyph, and unknown kinds share a neutral one', async () => {
@@ -40,17 +40,17 @@ test('each kind of weather has its own glyph, and unknown kinds share a neutral 
   world.standIn.behaviour.edit = ({ days }) =>
     icons.forEach((icon, at) => (days[0].hours[at].icon = icon));
   await openAndSave(MOUNTAINEER);
-  await fireEvent.press((await rows('day-row'))[0]);
-  const glyphs = (await rows('hour-row')).map(row => [...textOf(row)][0]);
+  await fireEvent.press(rows('day-row')[0]);
+  const glyphs = rows('hour-row').map(row => [...textOf(row)][0]);
   expect(new Set(glyphs.slice(0, 17)).size).toBe(17);
   expect(glyphs[17]).toBe(glyphs[16]);
-  expect((await labelsOf('hour-row'))[13]).toContain('thunder');
+  expect(labelsOf('hour-row')[13]).toContain('thunder');
 });
 
 test('a day without hours says so', async () => {
   world.standIn.behaviour.edit = ({ days }) => delete days[0].hours;
   await openAndSave(MOUNTAINEER);
-  await fireEvent.press((await rows('day-row'))[0]);
+  await fireEvent.press(rows('day-row')[0]);
   expect(screen.getByText('No hourly forecast for this day.')).toBeOnTheScreen();
 });
 
@@ -64,7 +64,7 @@ test('the linked credit stands under the days, under the hours and in Settings',
   await fireEvent.press(credit());
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.visualcrossing.com/');
 
-  await fireEvent.press((await rows('day-row'))[0]);
+  await fireEvent.press(rows('day-row')[0]);
   expect(credit()).toBeOnTheScreen();
   await goToTab('Settings');
   expect(credit()).toBeOnTheScreen();

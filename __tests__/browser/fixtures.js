@@ -15,6 +15,13 @@ function drive(page) {
     async goToTab(name) {
       while (await button('Back').isVisible()) await button('Back').click();
       await page.getByRole('tab', { name }).click();
+      if (name === 'Saved') {
+        // Rows are drawn again once their swipe is attached.
+        await app.text('Offline segments').waitFor();
+        await expect(page.getByText('Delete', { exact: true })).toHaveCount(
+          await app.rows('shelter-row').count(),
+        );
+      }
     },
     async searchMile(text) {
       await app.choose('Mileage');

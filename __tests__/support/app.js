@@ -42,18 +42,10 @@ export const requestedNames = () => world.standIn.requests.map(request => siteOf
 export const textOf = element =>
   typeof element === 'string' ? element : element.children.map(textOf).join('');
 
-/** Lists draw their rows in steps, each after a layout and a short delay. */
-export async function rows(testID) {
-  for (const list of screen.root.queryAll(node => node.props.getItemCount)) {
-    await fireEvent(list, 'layout', LAID_OUT);
-    await fireEvent(list, 'contentSizeChange', 390, 5000);
-  }
-  for (let step = 0; step < 8; step += 1) await world.pass(60);
-  return screen.queryAllByTestId(testID);
-}
+export const rows = testID => screen.queryAllByTestId(testID);
 
-export const labelsOf = async testID =>
-  (await rows(testID)).map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
+export const labelsOf = testID =>
+  rows(testID).map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
 
 /** Starts the app without waiting for it. */
 export async function boot(options) {

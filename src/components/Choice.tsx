@@ -1,7 +1,7 @@
-import { TouchableRipple } from 'react-native-paper';
 import styled from 'styled-components/native';
 import { TOUCH_TARGET } from '../styles/theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props<Value extends string> {
   label: string;
@@ -43,7 +43,7 @@ const Group = styled.View`
   border-radius: 10px;
 `;
 
-const Option = styled(TouchableRipple)<{ $chosen: boolean }>`
+const Option = styled(Touchable)<{ $chosen: boolean }>`
   flex-grow: 1;
   align-items: center;
   justify-content: center;

@@ -1,6 +1,18 @@
-import { FlatList, type FlatListProps } from 'react-native';
+import { Children, startTransition, useEffect, useState, type PropsWithChildren } from 'react';
 
-/** Draws one screenful first and the rest in small steps, so that a tap is answered at once. */
-export const List = <Item,>(props: FlatListProps<Item>) => (
-  <FlatList initialNumToRender={10} maxToRenderPerBatch={5} {...props} />
-);
+const FIRST_ROWS = 7;
+const ROWS_PER_STEP = 6;
+
+/**
+ * Draws a screenful of rows at once and the rest in steps that a tap can interrupt.
+ * No list here outgrows the shelter table, and FlatList's bookkeeping slowed each first frame.
+ */
+export function List({ children }: PropsWithChildren) {
+  const rows = Children.toArray(children);
+  const [shown, setShown] = useState(FIRST_ROWS);
+  const hasMore = shown < rows.length;
+  useEffect(() => {
+    if (hasMore) startTransition(() => setShown(shown + ROWS_PER_STEP));
+  }, [hasMore, shown]);
+  return rows.slice(0, shown);
+}

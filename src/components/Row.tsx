@@ -1,24 +1,8 @@
-import type { PropsWithChildren } from 'react';
-import type { PressableProps } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
-import styled from 'styled-components/native';
+import styled, { css } from 'styled-components/native';
 import { space, TOUCH_TARGET } from '../styles/theme';
+import { Touchable } from './Touchable';
 
-export type RowActions = Pick<PressableProps, 'accessibilityActions' | 'onAccessibilityAction'> & {
-  disabled?: boolean;
-  onLongPress?(): void;
-};
-
-type Props = PropsWithChildren<
-  RowActions & {
-    /** The whole row as one sentence, for screen readers. */
-    label: string;
-    testID: string;
-    onPress(): void;
-  }
->;
-
-export const RowFrame = styled.View`
+const row = css`
   flex-direction: row;
   align-items: center;
   gap: ${space.md}px;
@@ -28,8 +12,10 @@ export const RowFrame = styled.View`
   border-bottom-color: ${({ theme }) => theme.colors.rule};
 `;
 
-export const Row = ({ label, children, ...rest }: Props) => (
-  <TouchableRipple role="button" aria-label={label} {...rest}>
-    <RowFrame>{children}</RowFrame>
-  </TouchableRipple>
-);
+export const Row = styled.View`
+  ${row}
+`;
+
+export const PressableRow = styled(Touchable)`
+  ${row}
+`;

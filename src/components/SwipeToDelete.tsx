@@ -1,9 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { TouchableRipple } from 'react-native-paper';
 import styled from 'styled-components/native';
 import { space } from '../styles/theme';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   onDelete(): void;
@@ -14,8 +14,12 @@ interface Props {
 /** A swipe uncovers a Delete button, so that a slip of the thumb loses nothing. */
 export function SwipeToDelete({ onDelete, children }: Props) {
   const [swiped, setSwiped] = useState(false);
+  // The gesture costs more than the row, so it is attached after the first frame.
+  const swipeable = useDeferredValue(true, false);
+  if (!swipeable) return children(false);
+
   const renderButton = () => (
-    <DeleteButton role="button" aria-hidden={!swiped} onPress={onDelete}>
+    <DeleteButton aria-hidden={!swiped} onPress={onDelete}>
       <Text variant="labelLarge" tone="error" heavy>
         Delete
       </Text>
@@ -37,7 +41,7 @@ const Cover = styled.View`
   background-color: ${({ theme }) => theme.colors.background};
 `;
 
-const DeleteButton = styled(TouchableRipple)`
+const DeleteButton = styled(Touchable)`
   justify-content: center;
   padding: 0 ${space.xl}px;
   background-color: ${({ theme }) => theme.colors.errorGround};

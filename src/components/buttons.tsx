@@ -1,14 +1,10 @@
 import type { ComponentProps } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import {
-  Button as PaperButton,
-  IconButton as PaperIconButton,
-  TouchableRipple,
-} from 'react-native-paper';
-import { useTheme } from 'styled-components/native';
+import { Button as PaperButton } from 'react-native-paper';
 import { TOUCH_TARGET, type Tone } from '../styles/theme';
-import type { GlyphName } from './Glyph';
+import { Glyph, type GlyphName } from './Glyph';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 /** Tonal by default: a filled button would be a light surface at night. */
 export const Button = (props: ComponentProps<typeof PaperButton>) => (
@@ -22,27 +18,29 @@ interface IconButtonProps {
   onPress(): void;
 }
 
-export const IconButton = ({ icon, label, tone = 'mutedText', onPress }: IconButtonProps) => (
-  <PaperIconButton
-    icon={icon}
-    iconColor={useTheme().colors[tone]}
-    accessibilityLabel={label}
-    style={styles.icon}
-    onPress={onPress}
-  />
+export const IconButton = ({ icon, label, tone, onPress }: IconButtonProps) => (
+  <Touchable aria-label={label} style={styles.icon} onPress={onPress}>
+    <Glyph name={icon} tone={tone} />
+  </Touchable>
 );
 
 export const Link = ({ url, children }: { url: string; children: string }) => (
-  <TouchableRipple role="link" style={styles.link} onPress={() => Linking.openURL(url)}>
+  <Touchable role="link" style={styles.link} onPress={() => Linking.openURL(url)}>
     <Text tone="accent" style={styles.underlined}>
       {children}
     </Text>
-  </TouchableRipple>
+  </Touchable>
 );
 
 const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
-  icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0 },
+  icon: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   link: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 });

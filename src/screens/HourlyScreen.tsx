@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { Block, Caption } from '../components/layout';
 import { List } from '../components/List';
@@ -18,29 +19,27 @@ export function HourlyScreen({ route, navigation }: ScreenProps<'Hourly'>) {
   const hours = useMemo(() => (forecast ? hoursOn(forecast, date) : []), [forecast, date]);
   return (
     <Page title={formatDay(date)} onBack={navigation.goBack}>
-      <List
-        data={hours}
-        renderItem={({ item }) => <HourRow hour={item} />}
-        ListHeaderComponent={
-          <>
-            <ShelterSign shelter={shelter} />
-            <Block>{forecast && <FreshnessLine forecast={forecast} />}</Block>
-          </>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="clock-remove-outline"
-            title="No hourly forecast for this day."
-            detail="Go back for the day's high, low and wind."
-          />
-        }
-        ListFooterComponent={
+      <ScrollView>
+        <ShelterSign shelter={shelter} />
+        <Block>{forecast && <FreshnessLine forecast={forecast} />}</Block>
+        <List>
+          {hours.map((hour, index) => (
+            <HourRow key={index} hour={hour} />
+          ))}
+
+          {hours.length === 0 && (
+            <EmptyState
+              icon="clock-remove-outline"
+              title="No hourly forecast for this day."
+              detail="Go back for the day's high, low and wind."
+            />
+          )}
           <Block>
             <Caption>Times are US Eastern.</Caption>
             <WeatherCredit />
           </Block>
-        }
-      />
+        </List>
+      </ScrollView>
     </Page>
   );
 }

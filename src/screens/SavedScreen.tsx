@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { Block, Caption, Heading } from '../components/layout';
 import { List } from '../components/List';
@@ -18,33 +19,28 @@ export function SavedScreen() {
   });
   return (
     <Page title="Saved">
-      <List
-        data={sortBy(saved, entry => entry.shelter.mile)}
-        keyExtractor={entry => entry.shelter.id}
-        renderItem={({ item }) => <SavedRow {...item} onOpen={openShelter} />}
-        ListHeaderComponent={
-          <Block>
-            <Heading>Starred shelters</Heading>
-            {saved.length > 0 && (
-              <Caption>Hold one to edit its note. Swipe left to delete.</Caption>
-            )}
-          </Block>
-        }
-        ListEmptyComponent={
+      <ScrollView>
+        <Block>
+          <Heading>Starred shelters</Heading>
+          {saved.length > 0 && <Caption>Hold one to edit its note. Swipe left to delete.</Caption>}
+        </Block>
+        {saved.length === 0 && (
           <EmptyState icon="star-outline" title="Star a shelter to keep it here." />
-        }
-        ListFooterComponent={
-          <>
-            <Block>
-              <Heading>Offline segments</Heading>
-              <Caption>Open a shelter with signal to save the next 100 miles.</Caption>
-            </Block>
-            {sortBy(segments, 'fromMile').map(segment => (
-              <SegmentRow key={segment.id} segment={segment} />
-            ))}
-          </>
-        }
-      />
+        )}
+        <List>
+          {sortBy(saved, entry => entry.shelter.mile).map(entry => (
+            <SavedRow key={entry.shelter.id} {...entry} onOpen={openShelter} />
+          ))}
+          <Block>
+            <Heading>Offline segments</Heading>
+            <Caption>Open a shelter with signal to save the next 100 miles.</Caption>
+          </Block>
+
+          {sortBy(segments, 'fromMile').map(segment => (
+            <SegmentRow key={segment.id} segment={segment} />
+          ))}
+        </List>
+      </ScrollView>
     </Page>
   );
 }

@@ -1,4 +1,5 @@
 import { useCallback } from 'react';
+import { ScrollView } from 'react-native';
 import { Button } from '../components/buttons';
 import { EmptyState } from '../components/EmptyState';
 import { Block, Caption } from '../components/layout';
@@ -29,56 +30,47 @@ export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterD
     [navigation, shelter],
   );
 
-  const header = (
-    <>
-      <ShelterSign shelter={shelter} />
-      <Block>
-        {offline && (
-          <Notice role="alert" icon="signal-off" look="band">
-            Offline
-          </Notice>
-        )}
-        {hasForecast && <FreshnessLine forecast={forecast} />}
-        <PrefetchChip shelter={shelter} />
-      </Block>
-    </>
-  );
-  const empty = updating ? (
-    <EmptyState icon="spinner" title="Getting the forecast…" />
-  ) : (
-    <EmptyState
-      icon="cloud-off-outline"
-      title="No saved forecast for this shelter. Open it once with signal."
-    >
-      <Button onPress={retry}>Try again</Button>
-    </EmptyState>
-  );
-  const footer = (
-    <Block>
-      <Caption>
-        Highs and lows run midnight to midnight. High ground can be colder and windier. This does
-        not replace official warnings.
-      </Caption>
-      <WeatherCredit />
-    </Block>
-  );
-
   return (
     <Page
       title={`Mile ${formatMile(shelter.mile)}`}
       onBack={navigation.goBack}
       action={<StarButton shelterId={shelter.id} />}
     >
-      <List
-        data={days}
-        keyExtractor={day => day.date}
-        renderItem={({ item }) => (
-          <DayRow day={item} isToday={item.date === today} onOpen={openDay} />
+      <ScrollView>
+        <ShelterSign shelter={shelter} />
+        <Block>
+          {offline && (
+            <Notice role="alert" icon="signal-off" look="band">
+              Offline
+            </Notice>
+          )}
+          {hasForecast && <FreshnessLine forecast={forecast} />}
+          <PrefetchChip shelter={shelter} />
+        </Block>
+        {hasForecast ? (
+          <List>
+            {days.map(day => (
+              <DayRow key={day.date} day={day} isToday={day.date === today} onOpen={openDay} />
+            ))}
+            <Block>
+              <Caption>
+                Highs and lows run midnight to midnight. High ground can be colder and windier. This
+                does not replace official warnings.
+              </Caption>
+              <WeatherCredit />
+            </Block>
+          </List>
+        ) : updating ? (
+          <EmptyState icon="spinner" title="Getting the forecast…" />
+        ) : (
+          <EmptyState
+            icon="cloud-off-outline"
+            title="No saved forecast for this shelter. Open it once with signal."
+          >
+            <Button onPress={retry}>Try again</Button>
+          </EmptyState>
         )}
-        ListHeaderComponent={header}
-        ListEmptyComponent={empty}
-        ListFooterComponent={hasForecast ? footer : undefined}
-      />
+      </ScrollView>
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
 import { MINUTE_MS } from './model/calendar';
@@ -32,8 +32,10 @@ export function useMinuteTick() {
 export function useShelterUpdate(shelter: Shelter) {
   const dispatch = useAppDispatch();
   const [updating, setUpdating] = useState(true);
+  // The stored forecast is drawn before the request takes any time from it.
+  const due = useDeferredValue(true, false) && updating;
   useEffect(() => {
-    if (!updating) return;
+    if (!due) return;
     let shown = true;
     dispatch(openShelter(shelter, () => shown)).then(() => {
       if (shown) setUpdating(false);
@@ -41,7 +43,7 @@ export function useShelterUpdate(shelter: Shelter) {
     return () => {
       shown = false;
     };
-  }, [dispatch, shelter, updating]);
+  }, [dispatch, shelter, due]);
   return { updating, retry: () => setUpdating(true) };
 }
 

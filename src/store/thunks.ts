@@ -5,7 +5,7 @@ import type { Shelter } from './model/shelters';
 import type { Prefetcher } from './prefetch';
 import type { Services } from './services/createServices';
 import { shelterStarred } from './slices/saved';
-import { clockTicked, problemOccurred } from './slices/session';
+import { clockTicked, problemOccurred, toastDismissed } from './slices/session';
 import type { RootState } from './state';
 
 type Context = { services: Services; prefetcher: Prefetcher };
@@ -19,11 +19,12 @@ export const tick =
     dispatch(clockTicked(services.now()));
   };
 
-/** `isShown` keeps one shelter's failure from being read as another's. */
+/** The toast is only ever about the shelter that `isShown`. */
 export const openShelter =
   (shelter: Shelter, isShown = () => true): Thunk<Promise<void>> =>
   async (dispatch, getState, { prefetcher }) => {
-    const bannerWasUp = getState().session.offline;
+    const { offline: bannerWasUp, toast } = getState().session;
+    if (toast === 'updateFailed') dispatch(toastDismissed());
     const outcome = await prefetcher.open(shelter);
     const needsNoToast =
       outcome === 'ok' || outcome === 'cancelled' || (outcome === 'offline' && bannerWasUp);

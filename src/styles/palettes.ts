@@ -49,3 +49,6 @@ export const nightPalette: Palette = {
   snow: '#93DCE8',
   backdrop: '#000000B3',
 };
+
+/** Shows on light and dark grounds alike. */
+export const pressedVeil = '#80868A40';

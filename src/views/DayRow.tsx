@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Row } from '../components/Row';
+import { PressableRow } from '../components/Row';
 import { useUnits } from '../store/hooks';
 import type { DayForecast } from '../store/model/forecast';
 import { formatDate, formatDay, formatSpeed, formatTemp, weekdayOf } from './format';
@@ -24,7 +24,7 @@ export const DayRow = memo(({ day, isToday, onOpen }: Props) => {
     `gusts ${spoken(gusts)}`,
   );
   return (
-    <Row testID="day-row" label={label} onPress={() => onOpen(day.date)}>
+    <PressableRow testID="day-row" aria-label={label} onPress={() => onOpen(day.date)}>
       <WeatherLine
         weather={day}
         units={units}
@@ -34,6 +34,6 @@ export const DayRow = memo(({ day, isToday, onOpen }: Props) => {
         low={formatTemp(day.lowF, units)}
         gusts={gusts}
       />
-    </Row>
+    </PressableRow>
   );
 });

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { RowFrame } from '../components/Row';
+import { Row } from '../components/Row';
 import { useUnits } from '../store/hooks';
 import type { HourForecast } from '../store/model/forecast';
 import { formatHour, formatTemp } from './format';
@@ -12,8 +12,8 @@ export const HourRow = memo(({ hour }: { hour: HourForecast }) => {
   const temp = formatTemp(hour.tempF, units);
   const label = sentence(time, spoken(temp), speakSky(hour), speakWind(hour, units));
   return (
-    <RowFrame testID="hour-row" accessible role="group" aria-label={label}>
+    <Row testID="hour-row" accessible role="group" aria-label={label}>
       <WeatherLine weather={hour} units={units} title={time} temp={temp} />
-    </RowFrame>
+    </Row>
   );
 });

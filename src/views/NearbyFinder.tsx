@@ -2,6 +2,7 @@ import { Linking, ScrollView } from 'react-native';
 import { Button } from '../components/buttons';
 import { EmptyState } from '../components/EmptyState';
 import { Block, Caption } from '../components/layout';
+import { List } from '../components/List';
 import { useFix } from '../store/hooks';
 import { sheltersNear } from '../store/model/search';
 import { formatMile } from './format';
@@ -49,7 +50,7 @@ export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
         </EmptyState>
       )}
       {fix?.status === 'found' && (
-        <>
+        <List>
           <Block>
             <Caption>Distances are straight-line. The trail is longer.</Caption>
           </Block>
@@ -61,7 +62,7 @@ export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
               onOpen={onOpen}
             />
           ))}
-        </>
+        </List>
       )}
     </ScrollView>
   );

@@ -2,7 +2,7 @@ import { IconButton } from '../components/buttons';
 import { Glyph } from '../components/Glyph';
 import { Fill } from '../components/layout';
 import { NOTICE_LOOKS } from '../components/Notice';
-import { RowFrame } from '../components/Row';
+import { Row } from '../components/Row';
 import { Text } from '../components/Text';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { isStale } from '../store/model/forecast';
@@ -30,7 +30,7 @@ export function SegmentRow({ segment }: { segment: Segment }) {
   const totals = age === undefined ? count : `${count}, saved ${formatAge(age)}`;
   const stale = age !== undefined && isStale(age);
   return (
-    <RowFrame testID="segment-row">
+    <Row testID="segment-row">
       <Glyph name={icon} tone={tone} />
       <Fill
         accessible
@@ -48,6 +48,6 @@ export function SegmentRow({ segment }: { segment: Segment }) {
         label={`Delete segment ${miles}`}
         onPress={() => dispatch(deleteSegment(segment))}
       />
-    </RowFrame>
+    </Row>
   );
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
+import type { PressableProps } from 'react-native';
 import { Column, Line, Stretch, Wrap } from '../components/layout';
-import { Row, type RowActions } from '../components/Row';
+import { PressableRow } from '../components/Row';
 import { Text } from '../components/Text';
 import { useAppSelector, useUnits } from '../store/hooks';
 import { STATE_NAMES, type Shelter } from '../store/model/shelters';
@@ -13,7 +14,7 @@ export interface OpensShelter {
   onOpen(shelter: Shelter): void;
 }
 
-interface Props extends OpensShelter, RowActions {
+interface Props extends OpensShelter, Omit<PressableProps, 'style'> {
   shelter: Shelter;
   /** Why the row is here: its distance, or the user's note. */
   remark?: string;
@@ -34,7 +35,12 @@ export const ShelterRow = memo(({ shelter, remark, onOpen, ...actions }: Props) 
     today && isStale && 'stale',
   );
   return (
-    <Row testID="shelter-row" label={label} onPress={() => onOpen(shelter)} {...actions}>
+    <PressableRow
+      testID="shelter-row"
+      aria-label={label}
+      onPress={() => onOpen(shelter)}
+      {...actions}
+    >
       <Wrap>
         <Stretch $least={160}>
           <Text variant="titleMedium">{shelter.name}</Text>
@@ -61,6 +67,6 @@ export const ShelterRow = memo(({ shelter, remark, onOpen, ...actions }: Props) 
           <Text tone="mutedText">{DASH}</Text>
         )}
       </Wrap>
-    </Row>
+    </PressableRow>
   );
 });

@@ -1,8 +1,9 @@
+import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { Glyph } from '../components/Glyph';
 import { Block, Stretch, Wrap } from '../components/layout';
 import { List } from '../components/List';
-import { Row } from '../components/Row';
+import { PressableRow } from '../components/Row';
 import { Text } from '../components/Text';
 import { sheltersBesideState, sheltersInState } from '../store/model/search';
 import { STATE_NAMES, STATES, type StateCode } from '../store/model/shelters';
@@ -19,7 +20,11 @@ function StateRow({ state, onPress }: { state: StateCode; onPress(): void }) {
   const count = sheltersInState(state).length;
   const sites = count === 0 ? 'No sites' : countOf(count, 'site');
   return (
-    <Row testID="state-row" label={sentence(STATE_NAMES[state], sites)} onPress={onPress}>
+    <PressableRow
+      testID="state-row"
+      aria-label={sentence(STATE_NAMES[state], sites)}
+      onPress={onPress}
+    >
       <Wrap>
         <Stretch $least={140}>
           <Text variant="titleMedium">{STATE_NAMES[state]}</Text>
@@ -27,11 +32,11 @@ function StateRow({ state, onPress }: { state: StateCode; onPress(): void }) {
         <Text tone="mutedText">{sites}</Text>
       </Wrap>
       <Glyph name="chevron-right" />
-    </Row>
+    </PressableRow>
   );
 }
 
-export function StateFinder({ state, onChoose, onOpen }: Props) {
+export const StateFinder = memo(({ state, onChoose, onOpen }: Props) => {
   if (!state) {
     return (
       <ScrollView>
@@ -45,29 +50,30 @@ export function StateFinder({ state, onChoose, onOpen }: Props) {
   const isEmpty = shelters.length === 0;
   return (
     <>
-      <Row
+      <PressableRow
         testID="all-states"
-        label={`${STATE_NAMES[state]}. Back to all states`}
+        aria-label={`${STATE_NAMES[state]}. Back to all states`}
         onPress={() => onChoose(null)}
       >
         <Glyph name="arrow-left" tone="accent" />
         <Text variant="titleMedium" tone="accent" heavy>
           {STATE_NAMES[state]}
         </Text>
-      </Row>
-      <List
-        data={isEmpty ? sheltersBesideState(state) : shelters}
-        renderItem={({ item }) => <ShelterRow shelter={item} onOpen={onOpen} />}
-        ListHeaderComponent={
-          isEmpty ? (
-            <Block>
-              <Text tone="mutedText">
-                {STATE_NAMES[state]} has no shelter or campsite. These are the nearest on each side.
-              </Text>
-            </Block>
-          ) : undefined
-        }
-      />
+      </PressableRow>
+      <ScrollView>
+        {isEmpty && (
+          <Block>
+            <Text tone="mutedText">
+              {STATE_NAMES[state]} has no shelter or campsite. These are the nearest on each side.
+            </Text>
+          </Block>
+        )}
+        <List>
+          {(isEmpty ? sheltersBesideState(state) : shelters).map(shelter => (
+            <ShelterRow key={shelter.id} shelter={shelter} onOpen={onOpen} />
+          ))}
+        </List>
+      </ScrollView>
     </>
   );
-}
+});

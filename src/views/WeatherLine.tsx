@@ -27,7 +27,7 @@ export const WeatherLine = ({ weather, units, title, titleTone, temp, low, gusts
         <Text variant="titleMedium" tone={titleTone}>
           {title}
         </Text>
-        <Text tone="mutedText">{weather.conditions ?? DASH}</Text>
+        <Text tone="mutedText">{weather.conditions?.replaceAll('/', ' / ') ?? DASH}</Text>
       </Stretch>
       <Figures>
         <Column $width={36}>
