@@ -129,6 +129,17 @@ test('a swipe with a mouse does not open the shelter', async ({ app, page }) => 
   await expect(app.text('Star a shelter to keep it here.')).toBeVisible();
 });
 
+test('a row still opens after a swipe that was interrupted', async ({ app }) => {
+  await app.openAndSave(MOUNTAINEER);
+  await app.button('Save shelter').click();
+  await app.goToTab('Saved');
+  await app.touch(app.row(MOUNTAINEER), { dragX: -40, end: 'touchCancel' });
+  await expect(async () => {
+    await app.touch(app.row(MOUNTAINEER), {});
+    await expect(app.text('Mile 404.3')).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 10_000 });
+});
+
 test('11. the night theme reaches every screen without a restart', async ({ app, page }) => {
   const textColor = text => expect(app.text(text)).toHaveCSS('color', 'rgb(226, 227, 227)');
   await app.goToTab('Settings');

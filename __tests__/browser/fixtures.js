@@ -38,7 +38,7 @@ function drive(page) {
       await expect(app.text(chip)).toBeVisible();
     },
     /** A real finger: down on the element, held, dragged sideways, and lifted. */
-    async touch(element, { holdMs = 0, dragX = 0 }) {
+    async touch(element, { holdMs = 0, dragX = 0, end = 'touchEnd' }) {
       await element.scrollIntoViewIfNeeded();
       const box = await element.boundingBox();
       const [x, y] = [box.x + box.width * 0.8, box.y + 20];
@@ -52,7 +52,7 @@ function drive(page) {
       }
       // At rest before lifting: Chromium swallows the tap that follows a fling.
       await page.waitForTimeout(200);
-      await send('touchEnd', []);
+      await send(end, []);
     },
     async denyLocation() {
       const session = await page.context().newCDPSession(page);

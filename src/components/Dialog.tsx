@@ -52,5 +52,5 @@ export function Dialog({ title, confirmLabel, hasChanges, onConfirm, onCancel, c
 const styles = StyleSheet.create({
   dialog: { maxHeight: '92%', marginVertical: 0, marginHorizontal: space.lg },
   content: { gap: space.md, paddingHorizontal: space.xl },
-  actions: { flexWrap: 'wrap', paddingVertical: space.sm, paddingBottom: space.sm },
+  actions: { flexWrap: 'wrap', paddingTop: space.sm, paddingBottom: space.sm },
 });

@@ -32,7 +32,8 @@ export function SwipeToDelete({ onDelete, children }: Props) {
       onSwipeableOpenStartDrag={() => setSwiped(true)}
       onSwipeableClose={() => setSwiped(false)}
     >
-      <Cover>{children(swiped)}</Cover>
+      {/* Only a closed row is touched, and a cancelled swipe closes with no event. */}
+      <Cover onTouchStart={() => setSwiped(false)}>{children(swiped)}</Cover>
     </ReanimatedSwipeable>
   );
 }

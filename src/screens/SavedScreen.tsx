@@ -35,7 +35,6 @@ export function SavedScreen() {
             <Heading>Offline segments</Heading>
             <Caption>Open a shelter with signal to save the next 100 miles.</Caption>
           </Block>
-
           {sortBy(segments, 'fromMile').map(segment => (
             <SegmentRow key={segment.id} segment={segment} />
           ))}

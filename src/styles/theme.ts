@@ -6,7 +6,7 @@ export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const TOUCH_TARGET = 48;
 export const TAB_BAR_HEIGHT = 80;
 
-/** Fills Material's roles from the palette, so that none of Paper's purple is left. */
+/** Fills the Material roles that the app's Paper controls use. A new control may need more. */
 function createTheme(base: MD3Theme, palette: Palette) {
   const { background, raised, text, accent, accentGround, onAccentGround } = palette;
   return {
@@ -17,10 +17,6 @@ function createTheme(base: MD3Theme, palette: Palette) {
       ...base.colors,
       ...palette,
       primary: accent,
-      onPrimary: background,
-      primaryContainer: accentGround,
-      onPrimaryContainer: onAccentGround,
-      secondary: accent,
       secondaryContainer: accentGround,
       onSecondaryContainer: onAccentGround,
       surface: background,
@@ -32,7 +28,6 @@ function createTheme(base: MD3Theme, palette: Palette) {
       // Toasts stay dark at night, where Material would invert them.
       inverseSurface: base.dark ? palette.rule : palette.band,
       inverseOnSurface: palette.onBand,
-      inversePrimary: palette.blaze,
       elevation: {
         level0: 'transparent',
         level1: raised,
@@ -45,7 +40,7 @@ function createTheme(base: MD3Theme, palette: Palette) {
   };
 }
 
-export type AppTheme = ReturnType<typeof createTheme>;
+type AppTheme = ReturnType<typeof createTheme>;
 export type Tone = keyof Palette;
 
 export const dayTheme = createTheme(MD3LightTheme, dayPalette);
@@ -53,17 +48,7 @@ export const nightTheme = createTheme(MD3DarkTheme, nightPalette);
 
 export function navigationThemeOf({ dark, colors }: AppTheme) {
   const base = dark ? DarkTheme : LightTheme;
-  return {
-    ...base,
-    colors: {
-      primary: colors.accent,
-      background: colors.background,
-      card: colors.band,
-      text: colors.text,
-      border: colors.rule,
-      notification: colors.error,
-    },
-  };
+  return { ...base, colors: { ...base.colors, background: colors.background } };
 }
 
 declare module 'styled-components/native' {

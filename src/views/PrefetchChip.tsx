@@ -19,11 +19,12 @@ export function PrefetchChip({ shelter }: { shelter: Shelter }) {
     );
   }
   const { status, done, total } = segmentProgress(segment, forecasts);
-  const { icon, look, verb, underway } = SEGMENT_STATUSES[status];
+  const { icon, look, verb } = SEGMENT_STATUSES[status];
   const miles = Math.ceil(toTenths(segment.toMile - segment.fromMile) / 10);
+  const pause = status === 'pending' || status === 'running' ? '…' : ' ·';
   return (
     <Notice testID="progress-chip" icon={icon} look={look}>
-      {`${verb} next ${miles} mi ${DIRECTION_NAMES[direction]}${underway ? '…' : ' ·'} ${done}/${total}`}
+      {`${verb} next ${miles} mi ${DIRECTION_NAMES[direction]}${pause} ${done}/${total}`}
     </Notice>
   );
 }

@@ -15,11 +15,8 @@ import { sentence } from './speech';
 export function SegmentRow({ segment }: { segment: Segment }) {
   const dispatch = useAppDispatch();
   const forecasts = useAppSelector(state => state.forecasts);
-  const age = oldestAgeMs(
-    segment,
-    forecasts,
-    useAppSelector(state => state.session.now),
-  );
+  const now = useAppSelector(state => state.session.now);
+  const age = oldestAgeMs(segment, forecasts, now);
   const { status, done, total } = segmentProgress(segment, forecasts);
   const { name, icon, look } = SEGMENT_STATUSES[status];
   const { tone } = NOTICE_LOOKS[look];

@@ -3,12 +3,12 @@ import { IconButton } from '../components/buttons';
 import { Dialog } from '../components/Dialog';
 import { Text } from '../components/Text';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectSavedEntry, shelterUnstarred } from '../store/slices/saved';
+import { entryFor, shelterUnstarred } from '../store/slices/saved';
 import { starShelter } from '../store/thunks';
 
 export function StarButton({ shelterId }: { shelterId: string }) {
   const dispatch = useAppDispatch();
-  const entry = useAppSelector(state => selectSavedEntry(state, shelterId));
+  const entry = useAppSelector(state => entryFor(state.saved, shelterId));
   const [asking, setAsking] = useState(false);
 
   function unstar() {

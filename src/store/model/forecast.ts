@@ -38,11 +38,10 @@ export interface Forecast {
 }
 
 export type ForecastsById = Partial<Record<string, Forecast>>;
-export type Freshness = 'fresh' | 'aging' | 'stale';
 
 export const ageMs = (forecast: Forecast, now: number) => now - Date.parse(forecast.fetchedAt);
 
-export function freshnessOf(age: number): Freshness {
+export function freshnessOf(age: number) {
   if (isStale(age)) return 'stale';
   return age > AGING_AFTER_MS ? 'aging' : 'fresh';
 }

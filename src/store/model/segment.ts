@@ -23,7 +23,7 @@ export const SegmentSchema = v.object({
 
 export type Segment = v.InferOutput<typeof SegmentSchema>;
 export type Range = Omit<Segment, 'id' | 'outdatedIds' | 'run' | 'createdAt'>;
-export type SegmentStatus = 'pending' | 'running' | 'complete' | 'partial' | 'failed';
+type SegmentStatus = 'pending' | 'running' | 'complete' | 'partial' | 'failed';
 
 /** The 100 miles ahead of a site, clipped at the ends of the trail. */
 export function rangeAhead(opened: Shelter, direction: Direction): Range {

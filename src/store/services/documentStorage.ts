@@ -6,7 +6,7 @@ import { FORMAT_VERSION, type Disk } from './disk';
 
 const WRITE_RETRY_MS = 2000;
 
-export type StorageProblem = 'unreadable' | 'damaged' | 'unwritten';
+type StorageProblem = 'unreadable' | 'damaged' | 'unwritten';
 
 const Versioned = v.object({ version: v.literal(FORMAT_VERSION), data: v.unknown() });
 

@@ -3,7 +3,7 @@ import { NOTE_LIMIT, noteLength, type SavedShelter } from '../model/savedShelter
 
 const initialState = { items: [] as SavedShelter[] };
 
-const entryFor = (state: typeof initialState, shelterId: string) =>
+export const entryFor = (state: typeof initialState, shelterId: string) =>
   state.items.find(item => item.shelterId === shelterId);
 
 export const savedSlice = createSlice({
@@ -25,8 +25,6 @@ export const savedSlice = createSlice({
       }
     },
   },
-  selectors: { selectSavedEntry: entryFor },
 });
 
 export const { shelterStarred, shelterUnstarred, noteEdited } = savedSlice.actions;
-export const { selectSavedEntry } = savedSlice.selectors;
