@@ -91,9 +91,14 @@ test('opening a site that is in flight does not ask for it again', async () => {
 });
 
 test('a provider that allows one at a time narrows the queue until the next launch', async () => {
-  world.standIn.behaviour = { oneAtATime: true, delayMs: 100 };
+  const provider = holdRequests({ except: 1 });
+  world.standIn.behaviour = { oneAtATime: true, fault: provider.fault };
   await launch(KEY);
-  await openAndSave(MOUNTAINEER);
+  await open(MOUNTAINEER);
+  await requestsReach(5);
+  world.standIn.behaviour = { oneAtATime: true };
+  provider.answerAll();
+  await see('Saved next 100 mi northbound · 9/9');
   expect(world.standIn.requests).toHaveLength(10 + 3);
 
   world.standIn.behaviour = { delayMs: 20 };

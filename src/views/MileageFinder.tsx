@@ -12,6 +12,7 @@ import { ShelterRow, type OpensShelter } from './ShelterRow';
 
 /** How much of the list stays in view above the closest site. */
 const PEEK = 65;
+const LEVEL_WITH_FIELD = { marginTop: 6 };
 
 const PROBLEMS: Record<MileProblem, string> = {
   empty: 'Enter a mile, such as 1000.5.',
@@ -79,7 +80,9 @@ export function MileageFinder({ mile, onSearch, onOpen }: Props) {
             />
           </Fill>
           {/* iOS's decimal pad has no return key. */}
-          <Button onPress={submit}>Search</Button>
+          <Button style={LEVEL_WITH_FIELD} onPress={submit}>
+            Search
+          </Button>
         </Line>
         {problem ? (
           <Text role="alert" aria-live="polite" tone="error">
