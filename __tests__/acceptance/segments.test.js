@@ -175,3 +175,18 @@ test('a Clear that the disk refuses says so', async () => {
   await see("Couldn't clear offline data. Try again.");
   expect(screen.getByText('10 forecasts on this phone.')).toBeOnTheScreen();
 });
+
+test('a forecast still being written does not outlive a Clear', async () => {
+  let finishWrite;
+  world.device.beforeWrite = key =>
+    key.includes(MOUNTAINEER.id) && new Promise(done => (finishWrite = done));
+  await open(MOUNTAINEER);
+  await world.until(() => expect(finishWrite).toBeDefined());
+  await goToTab('Settings');
+  await press('Clear offline data');
+  await press('Clear');
+  finishWrite();
+  await world.pass(100);
+  expect(world.device.forecastIds()).toEqual([]);
+  expect(await segmentTexts()).toEqual([]);
+});
