@@ -1,9 +1,9 @@
+import { HOUR_MS } from '../../src/store/model/calendar';
 import { after, MOUNTAINEER, PICKLE_BRANCH, site } from '../support/sites';
 import { expect, test } from './fixtures';
 import { doubleText, findFaults } from './inspect';
 
 const LONGEST_NAME = site('Little Swift River Pond Group Campsite');
-const HOUR = 3_600_000;
 
 function widestWeather({ days }) {
   const gale = {
@@ -108,13 +108,13 @@ for (const colorScheme of ['light', 'dark']) {
         await standIn.stop();
         await look('detail-empty', "Couldn't update forecast");
 
-        await reloadAfter(7 * HOUR);
+        await reloadAfter(7 * HOUR_MS);
         await app.open(MOUNTAINEER);
         await expect(app.text('Offline')).toBeVisible();
         await expect(app.text("Couldn't update forecast")).toBeHidden();
         await look('detail-offline', 'Updated 7 h ago');
 
-        await reloadAfter(25 * HOUR);
+        await reloadAfter(25 * HOUR_MS);
         await app.allowLocation(LONGEST_NAME.lat, LONGEST_NAME.lon);
         await app.choose('Nearby');
         await look('nearby-stale', 'Stale');

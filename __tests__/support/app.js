@@ -111,7 +111,7 @@ export async function openAndSave(shelter, chip = /^Saved next/) {
 
 export async function segmentTexts() {
   await goToTab('Saved');
-  return screen.queryAllByTestId('segment-row').map(textOf);
+  return rows('segment-row').map(textOf);
 }
 
 export async function writeNote(shelter, note) {

@@ -26,7 +26,6 @@ export function HourlyScreen({ route, navigation }: ScreenProps<'Hourly'>) {
           {hours.map((hour, index) => (
             <HourRow key={index} hour={hour} />
           ))}
-
           {hours.length === 0 && (
             <EmptyState
               icon="clock-remove-outline"

@@ -10,10 +10,8 @@ const LOOKS = {
 } as const;
 
 export function FreshnessLine({ forecast }: { forecast: Forecast }) {
-  const age = ageMs(
-    forecast,
-    useAppSelector(state => state.session.now),
-  );
+  const now = useAppSelector(state => state.session.now);
+  const age = ageMs(forecast, now);
   const freshness = freshnessOf(age);
   return (
     <Notice {...LOOKS[freshness]}>

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { Linking, ScrollView } from 'react-native';
 import { Button } from '../components/buttons';
 import { EmptyState } from '../components/EmptyState';
@@ -15,6 +16,7 @@ interface Props extends OpensShelter {
 
 export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
   const { fix, retry } = useFix(visible);
+  const nearest = useMemo(() => (fix?.status === 'found' ? sheltersNear(fix.position) : []), [fix]);
   const mileageButton = (
     <Button mode="text" onPress={onUseMileage}>
       Use Mileage
@@ -54,7 +56,7 @@ export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
           <Block>
             <Caption>Distances are straight-line. The trail is longer.</Caption>
           </Block>
-          {sheltersNear(fix.position).map(({ shelter, distanceMi }) => (
+          {nearest.map(({ shelter, distanceMi }) => (
             <ShelterRow
               key={shelter.id}
               shelter={shelter}

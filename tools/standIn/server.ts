@@ -25,8 +25,6 @@ export interface Behaviour {
   edit?(timeline: Timeline): void;
 }
 
-export type StandIn = Awaited<ReturnType<typeof startStandIn>>;
-
 async function send(
   answer: Answer,
   seen: SeenRequest,

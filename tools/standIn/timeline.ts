@@ -3,9 +3,8 @@ import maxBy from 'lodash/maxBy';
 import meanBy from 'lodash/meanBy';
 import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
-import { airAt, noise, skyOf, tenth, type Air } from './weather';
+import { airAt, HOUR_MS, noise, skyOf, tenth, type Air } from './weather';
 
-const HOUR_MS = 3_600_000;
 const TIME_ZONE = 'America/New_York';
 
 // Swedish writes dates as the provider does: 2027-03-14 01:00:00.

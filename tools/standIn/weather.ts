@@ -1,6 +1,6 @@
 // Invented weather: smooth in time and along the trail, and the same for the same place and hour.
 
-const HOUR_MS = 3_600_000;
+export const HOUR_MS = 3_600_000;
 
 function hash(step: number, channel: number) {
   const wave = Math.sin(step * 12.9898 + channel * 78.233) * 43758.5453;

@@ -1,17 +1,19 @@
 import * as v from 'valibot';
 import type { Forecast, HourForecast } from './forecast';
-import { readJson } from './schema';
+import { readJson, storedFigure, storedText } from './schema';
 
-// Hours are nine tenths of a forecast, and only one day's are ever on screen.
+// Hours are most of a forecast, and only one day's are ever on screen.
 // They are kept as columns in one string, which launch need not parse.
 
 type Sky = [conditions: string | null, icon: string | null];
 
-const text = v.nullable(v.string());
-const figures = v.array(v.nullable(v.number()));
+const figures = v.array(storedFigure);
 const wholes = v.array(v.number());
 
-const PackedHours = v.object({ skies: v.array(v.tuple([text, text])), days: v.array(v.unknown()) });
+const PackedHours = v.object({
+  skies: v.array(v.tuple([storedText, storedText])),
+  days: v.array(v.unknown()),
+});
 
 /** Hour, index into `skies`, °F, mph, degrees. */
 const DayColumns = v.tuple([wholes, wholes, figures, figures, figures]);

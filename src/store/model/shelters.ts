@@ -45,5 +45,5 @@ const sheltersById = new Map(SHELTERS.map(shelter => [shelter.id, shelter]));
 
 export const findShelter = (id: string) => sheltersById.get(id);
 
-/** Miles are compared as whole tenths, since 404.3 + 100 is inexact in floats. */
+/** Miles are compared as whole tenths, since sums of decimals are inexact in floats. */
 export const toTenths = (mile: number) => Math.round(mile * 10);

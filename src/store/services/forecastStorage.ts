@@ -1,15 +1,12 @@
 import compact from 'lodash/compact';
 import * as v from 'valibot';
 import type { Forecast } from '../model/forecast';
-import { readJson } from '../model/schema';
+import { readJson, storedFigure as figure, storedText as text } from '../model/schema';
 import { FORMAT_VERSION, type Disk } from './disk';
 
 // One key a forecast: Android cannot read a row over about 2 MB.
 const PREFIX = 'forecast:';
 const keyOf = (shelterId: string) => PREFIX + shelterId;
-
-const figure = v.nullable(v.number());
-const text = v.nullable(v.string());
 
 const StoredForecast = v.object({
   version: v.literal(FORMAT_VERSION),
