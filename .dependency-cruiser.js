@@ -7,6 +7,10 @@ const MAY_IMPORT = {
   store: [],
 };
 
+// In the store, these files may touch Redux or the outside world. All others are pure rules.
+const WIRING =
+  '^src/store/([^/]+$|storage/(?!schema|documents)|.*/(\\w*[sS]lice|selectors|thunks|cache|downloader|checker|client|http|gps)\\.ts$)';
+
 const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 
 module.exports = {
@@ -30,14 +34,12 @@ module.exports = {
     rule(
       'services-stay-in-store',
       { path: '^src/(screens|views)/' },
-      { path: '^src/store/services/' },
+      { path: '^src/store/(services|sources/.+/|sources/http|storage/|location/gps)' },
     ),
     rule(
-      'model-is-pure',
-      { path: '^src/store/model/' },
-      {
-        pathNot: '^(src/store/model|node_modules/(lodash|valibot|unicode-segmenter))/',
-      },
+      'rules-are-pure',
+      { path: '^src/store/', pathNot: WIRING },
+      { path: [WIRING, '^node_modules/(@reduxjs|@?react|redux)'] },
     ),
     rule(
       'only-screens-navigate',

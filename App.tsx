@@ -7,8 +7,8 @@ import type { AppStore } from './src/store/createStore';
 import { useAppSelector, useMinuteTick } from './src/store/hooks';
 import { AppThemeProvider } from './src/styles/AppThemeProvider';
 import { nightPalette } from './src/styles/palettes';
-import { ProblemToast } from './src/views/ProblemToast';
-import { SampleWarning } from './src/views/SampleWarning';
+import { ProblemToast } from './src/views/shell/ProblemToast';
+import { SampleWarning } from './src/views/shell/SampleWarning';
 
 function Content() {
   const ready = useAppSelector(state => state.session.ready);

@@ -5,7 +5,7 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name } from './app.json';
 import { createStore } from './src/store/createStore';
-import { createServices } from './src/store/services/createServices';
+import { createServices } from './src/store/services';
 
 // Made once, outside React: Android can remount the root while requests are running.
 const store = createStore(

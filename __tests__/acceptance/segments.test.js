@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { SHELTERS } from '../../src/store/model/shelters';
+import { SHELTERS } from '../../src/store/trail/places';
 import {
   goToTab,
   launch,

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SHELTERS } from '../../src/store/model/shelters';
+import { SHELTERS } from '../../src/store/trail/places';
 import stored from '../fixtures/storage-v1.json';
 import {
   goToTab,

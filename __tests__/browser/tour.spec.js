@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../../src/store/model/calendar';
+import { HOUR_MS } from '../../src/store/trail/calendar';
 import { after, MOUNTAINEER, PICKLE_BRANCH, site } from '../support/sites';
 import { expect, test } from './fixtures';
 import { doubleText, findFaults } from './inspect';

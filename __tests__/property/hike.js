@@ -1,17 +1,17 @@
 import assert from 'node:assert/strict';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { overlaps, segmentProgress } from '../../src/store/model/segment';
-import { DEFAULT_SETTINGS } from '../../src/store/model/settings';
-import { noteEdited, shelterUnstarred } from '../../src/store/slices/saved';
-import { toastDismissed } from '../../src/store/slices/session';
-import { settingsChanged } from '../../src/store/slices/settings';
+import { overlaps, segmentProgress } from '../../src/store/downloads/segment';
+import { DEFAULT_SETTINGS } from '../../src/store/settings/settings';
+import { noteEdited, shelterUnstarred } from '../../src/store/stars/slice';
+import { toastDismissed } from '../../src/store/session/slice';
+import { settingsChanged } from '../../src/store/settings/slice';
 import {
   clearOfflineData,
   deleteSegment,
   openShelter,
   starShelter,
   tick,
-} from '../../src/store/thunks';
+} from '../../src/store/downloads/thunks';
 import { siteOf } from '../support/sites';
 import { START } from '../support/world';
 
@@ -133,7 +133,7 @@ export async function startHike(world, { apiKey, cacheCap }) {
     same(broken, []);
     checkForecasts();
     checkSegments();
-    const notes = state().saved.items.map(({ shelterId, note }) => [shelterId, note]);
+    const notes = state().stars.items.map(({ shelterId, note }) => [shelterId, note]);
     same(Object.fromEntries(notes), user.notes, 'a star or a note was lost');
     same({ ...state().settings, _persist: undefined }, user.settings, 'a setting was lost');
   }

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { SHELTERS } from '../../src/store/model/shelters';
+import { SHELTERS } from '../../src/store/trail/places';
 import { FAULTS } from '../../tools/standIn/faults';
 import { MOUNTAINEER } from '../support/sites';
 import { createWorld, DAY, HOUR } from '../support/world';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import set from 'lodash/set';
-import { hoursOn } from '../../src/store/model/hours';
-import { parseMile } from '../../src/store/model/mileInput';
-import { parseTimeline } from '../../src/store/services/parseTimeline';
+import { hoursOn } from '../../src/store/forecasts/hours';
+import { parseMile } from '../../src/store/trail/mileInput';
+import { parseTimeline } from '../../src/store/sources/visualCrossing/parser';
 import { timelineFor } from '../../tools/standIn/timeline';
 import { MOUNTAINEER } from '../support/sites';
 import { START } from '../support/world';

@@ -1,4 +1,4 @@
-import { SHELTERS } from '../../src/store/model/shelters';
+import { SHELTERS } from '../../src/store/trail/places';
 
 export function site(name) {
   const found = SHELTERS.find(shelter => shelter.name === name);

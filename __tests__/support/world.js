@@ -1,6 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createStore } from '../../src/store/createStore';
-import { createServices } from '../../src/store/services/createServices';
+import { createServices } from '../../src/store/services';
 import { startStandIn } from '../../tools/standIn/server';
 import { createDevice } from './device';
 

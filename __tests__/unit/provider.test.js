@@ -1,4 +1,4 @@
-import { createServices } from '../../src/store/services/createServices';
+import { createServices } from '../../src/store/services';
 import { createDevice } from '../support/device';
 import { MOUNTAINEER } from '../support/sites';
 

@@ -1,5 +1,5 @@
-import { rangeAhead } from '../../src/store/model/segment';
-import { SHELTERS, STATES } from '../../src/store/model/shelters';
+import { rangeAhead } from '../../src/store/downloads/segment';
+import { SHELTERS, STATES } from '../../src/store/trail/places';
 
 test('the table has 328 distinct sites in mile order, in known states', () => {
   expect(new Set(SHELTERS.map(({ id }) => id)).size).toBe(328);

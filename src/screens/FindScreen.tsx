@@ -4,10 +4,10 @@ import { BackHandler, Platform } from 'react-native';
 import { Choice } from '../components/Choice';
 import { Block } from '../components/layout';
 import { Page } from '../components/Page';
-import type { StateCode } from '../store/model/shelters';
-import { MileageFinder } from '../views/MileageFinder';
-import { NearbyFinder } from '../views/NearbyFinder';
-import { StateFinder } from '../views/StateFinder';
+import type { StateCode } from '../store/trail/places';
+import { MileageFinder } from '../views/find/MileageFinder';
+import { NearbyFinder } from '../views/find/NearbyFinder';
+import { StateFinder } from '../views/find/StateFinder';
 import { useOpenShelter } from './routes';
 
 const MODES = { state: 'State', mileage: 'Mileage', nearby: 'Nearby' };

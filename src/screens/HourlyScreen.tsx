@@ -5,12 +5,12 @@ import { Block, Caption } from '../components/layout';
 import { List } from '../components/List';
 import { Page } from '../components/Page';
 import { useAppSelector } from '../store/hooks';
-import { hoursOn } from '../store/model/hours';
+import { hoursOn } from '../store/forecasts/hours';
 import { formatDay } from '../views/format';
-import { FreshnessLine } from '../views/FreshnessLine';
-import { HourRow } from '../views/HourRow';
-import { ShelterSign } from '../views/ShelterSign';
-import { WeatherCredit } from '../views/WeatherCredit';
+import { FreshnessLine } from '../views/forecast/FreshnessLine';
+import { HourRow } from '../views/forecast/HourRow';
+import { ShelterSign } from '../views/forecast/ShelterSign';
+import { WeatherCredit } from '../views/forecast/WeatherCredit';
 import type { ScreenProps } from './routes';
 
 export function HourlyScreen({ route, navigation }: ScreenProps<'Hourly'>) {

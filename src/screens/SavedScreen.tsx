@@ -5,16 +5,16 @@ import { Block, Caption, Heading } from '../components/layout';
 import { List } from '../components/List';
 import { Page } from '../components/Page';
 import { useAppSelector } from '../store/hooks';
-import { findShelter } from '../store/model/shelters';
-import { SavedRow } from '../views/SavedRow';
-import { SegmentRow } from '../views/SegmentRow';
+import { findPlace } from '../store/trail/places';
+import { StarredRow } from '../views/saved/StarredRow';
+import { SegmentRow } from '../views/saved/SegmentRow';
 import { useOpenShelter } from './routes';
 
 export function SavedScreen() {
   const openShelter = useOpenShelter();
   const segments = useAppSelector(state => state.segments.items);
-  const saved = useAppSelector(state => state.saved.items).flatMap(({ shelterId, note }) => {
-    const shelter = findShelter(shelterId);
+  const saved = useAppSelector(state => state.stars.items).flatMap(({ shelterId, note }) => {
+    const shelter = findPlace(shelterId);
     return shelter ? [{ shelter, note }] : [];
   });
   return (
@@ -29,7 +29,7 @@ export function SavedScreen() {
         )}
         <List>
           {sortBy(saved, entry => entry.shelter.mile).map(entry => (
-            <SavedRow key={entry.shelter.id} {...entry} onOpen={openShelter} />
+            <StarredRow key={entry.shelter.id} {...entry} onOpen={openShelter} />
           ))}
           <Block>
             <Heading>Offline segments</Heading>

@@ -4,11 +4,11 @@ import { Choice } from '../components/Choice';
 import { Block, Caption, Heading } from '../components/layout';
 import { Page } from '../components/Page';
 import { useAppDispatch, useAppSelector, useUnits } from '../store/hooks';
-import type { Settings } from '../store/model/settings';
-import { settingsChanged } from '../store/slices/settings';
-import { ClearOfflineData } from '../views/ClearOfflineData';
+import type { Settings } from '../store/settings/settings';
+import { settingsChanged } from '../store/settings/slice';
+import { ClearOfflineData } from '../views/settings/ClearOfflineData';
 import { WIND_UNIT_NAMES } from '../views/format';
-import { WeatherCredit } from '../views/WeatherCredit';
+import { WeatherCredit } from '../views/forecast/WeatherCredit';
 
 const Setting = <Value extends string>(props: ComponentProps<typeof Choice<Value>>) => (
   <Block>

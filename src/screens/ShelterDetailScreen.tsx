@@ -7,14 +7,14 @@ import { List } from '../components/List';
 import { Notice } from '../components/Notice';
 import { Page } from '../components/Page';
 import { useAppSelector, useShelterUpdate } from '../store/hooks';
-import { daysFrom } from '../store/model/forecast';
-import { DayRow } from '../views/DayRow';
+import { daysFrom } from '../store/forecasts/forecast';
+import { DayRow } from '../views/forecast/DayRow';
 import { formatMile } from '../views/format';
-import { FreshnessLine } from '../views/FreshnessLine';
-import { PrefetchChip } from '../views/PrefetchChip';
-import { ShelterSign } from '../views/ShelterSign';
-import { StarButton } from '../views/StarButton';
-import { WeatherCredit } from '../views/WeatherCredit';
+import { FreshnessLine } from '../views/forecast/FreshnessLine';
+import { PrefetchChip } from '../views/forecast/PrefetchChip';
+import { ShelterSign } from '../views/forecast/ShelterSign';
+import { StarButton } from '../views/saved/StarButton';
+import { WeatherCredit } from '../views/forecast/WeatherCredit';
 import type { ScreenProps } from './routes';
 
 export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterDetail'>) {

@@ -4,14 +4,14 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
-import type { Shelter } from '../store/model/shelters';
+import type { Place } from '../store/trail/places';
 
 export type TabRoutes = { Find: undefined; Saved: undefined; Settings: undefined };
 
 export type StackRoutes = {
   Tabs: undefined;
-  ShelterDetail: { shelter: Shelter };
-  Hourly: { shelter: Shelter; date: string };
+  ShelterDetail: { shelter: Place };
+  Hourly: { shelter: Place; date: string };
 };
 
 export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
@@ -22,7 +22,7 @@ export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProp
 export function useOpenShelter() {
   const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
   return useCallback(
-    (shelter: Shelter) => navigation.navigate('ShelterDetail', { shelter }),
+    (shelter: Place) => navigation.navigate('ShelterDetail', { shelter }),
     [navigation],
   );
 }

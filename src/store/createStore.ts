@@ -1,13 +1,13 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { PERSIST, persistStore } from 'redux-persist';
-import { createForecastCache } from './forecastCache';
-import { persistedReducers } from './persistence';
-import { createPrefetcher } from './prefetch';
-import type { Services } from './services/createServices';
-import { forecastsLoaded } from './slices/forecasts';
-import { launched } from './slices/session';
+import { createForecastCache } from './forecasts/cache';
+import { persistedReducers } from './storage/persistence';
+import { createPrefetcher } from './downloads/downloader';
+import type { Services } from './services';
+import { forecastsLoaded } from './forecasts/slice';
+import { launched } from './session/slice';
 import type { StoreAccess } from './state';
-import { tick } from './thunks';
+import { tick } from './downloads/thunks';
 
 export type AppStore = ReturnType<typeof createStore>;
 

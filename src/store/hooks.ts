@@ -1,12 +1,12 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { shallowEqual, useDispatch, useSelector } from 'react-redux';
-import { MINUTE_MS } from './model/calendar';
-import type { Fix } from './model/search';
-import { unitsOf } from './model/settings';
-import type { Shelter } from './model/shelters';
+import { MINUTE_MS } from './trail/calendar';
+import type { Fix } from './trail/search';
+import { unitsOf } from './settings/settings';
+import type { Place } from './trail/places';
 import type { RootState } from './state';
-import { findPosition, openShelter, tick, type AppDispatch } from './thunks';
+import { findPosition, openShelter, tick, type AppDispatch } from './downloads/thunks';
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
@@ -29,7 +29,7 @@ export function useMinuteTick() {
 }
 
 /** Fetches a shelter's forecast on mount, and again on `retry`. */
-export function useShelterUpdate(shelter: Shelter) {
+export function useShelterUpdate(shelter: Place) {
   const dispatch = useAppDispatch();
   const [updating, setUpdating] = useState(true);
   // The stored forecast is drawn before the request takes any time from it.

@@ -1,13 +1,13 @@
 import type { Dispatch, StateFromReducersMapObject } from '@reduxjs/toolkit';
-import { forecastsSlice } from './slices/forecasts';
-import { savedSlice } from './slices/saved';
-import { segmentsSlice } from './slices/segments';
-import { sessionSlice } from './slices/session';
-import { settingsSlice } from './slices/settings';
+import { forecastsSlice } from './forecasts/slice';
+import { starsSlice } from './stars/slice';
+import { segmentsSlice } from './downloads/segmentsSlice';
+import { sessionSlice } from './session/slice';
+import { settingsSlice } from './settings/slice';
 
 export const reducers = {
   settings: settingsSlice.reducer,
-  saved: savedSlice.reducer,
+  stars: starsSlice.reducer,
   segments: segmentsSlice.reducer,
   forecasts: forecastsSlice.reducer,
   session: sessionSlice.reducer,

@@ -1,5 +1,5 @@
-import { asUtcDate, DAY_MS, HOUR_MS, MINUTE_MS } from '../store/model/calendar';
-import type { Direction, Units } from '../store/model/settings';
+import { asUtcDate, DAY_MS, HOUR_MS, MINUTE_MS } from '../store/trail/calendar';
+import type { Direction, Units } from '../store/settings/settings';
 
 export const DASH = '—';
 

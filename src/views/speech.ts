@@ -1,5 +1,5 @@
-import type { DayForecast, Weather } from '../store/model/forecast';
-import type { Units } from '../store/model/settings';
+import type { DayForecast, Weather } from '../store/forecasts/forecast';
+import type { Units } from '../store/settings/settings';
 import { DASH, formatCompass, formatSpeed, formatTemp } from './format';
 
 const POINTS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };

@@ -1,0 +1,30 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { NOTE_LIMIT, noteLength, type Star } from './star';
+
+const initialState = { items: [] as Star[] };
+
+export const starFor = (state: typeof initialState, shelterId: string) =>
+  state.items.find(item => item.shelterId === shelterId);
+
+export const starsSlice = createSlice({
+  name: 'stars',
+  initialState,
+  reducers: {
+    shelterStarred(state, { payload }: PayloadAction<Omit<Star, 'note'>>) {
+      if (!starFor(state, payload.shelterId)) {
+        state.items.push({ ...payload, note: '' });
+      }
+    },
+    shelterUnstarred(state, { payload: shelterId }: PayloadAction<string>) {
+      state.items = state.items.filter(item => item.shelterId !== shelterId);
+    },
+    noteEdited(state, { payload }: PayloadAction<Omit<Star, 'savedAt'>>) {
+      const entry = starFor(state, payload.shelterId);
+      if (entry && noteLength(payload.note) <= NOTE_LIMIT) {
+        entry.note = payload.note.trim();
+      }
+    },
+  },
+});
+
+export const { shelterStarred, shelterUnstarred, noteEdited } = starsSlice.actions;
