@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
 import { createElement } from 'react';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, Platform } from 'react-native';
 import { App } from './App';
 import { name } from './app.json';
 import { createStore } from './src/store/createStore';
@@ -10,9 +10,9 @@ import { createServices } from './src/store/services';
 // Made once, outside React: Android can remount the root while requests are running.
 const store = createStore(
   createServices(
-    { storage: AsyncStorage, gps: Geolocation, now: Date.now },
+    { os: Platform.OS, storage: AsyncStorage, gps: Geolocation, XMLHttpRequest, now: Date.now },
     {
-      baseUrl: process.env.FORECAST_URL,
+      forecastUrl: process.env.FORECAST_URL,
       apiKey: process.env.VISUAL_CROSSING_KEY,
     },
   ),

@@ -1,5 +1,5 @@
 import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 import { App } from '../../App';
 import { siteOf } from './sites';
 import { createWorld } from './world';
@@ -20,6 +20,7 @@ beforeEach(async () => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
   });
+  AccessibilityInfo.announceForAccessibility.mockClear();
   world = await createWorld({ step: act });
 });
 
@@ -64,10 +65,30 @@ export async function restart(options) {
   await launch(options);
 }
 
-export async function leaveAndReturn(awayMs = 0) {
-  await act(() => [...appStateListeners].forEach(listener => listener('background')));
+const tellAppState = state =>
+  act(() => [...appStateListeners].forEach(listener => listener(state)));
+
+export function leave({ stopTimers = false } = {}) {
+  world.timersAreStopped = stopTimers;
+  return tellAppState('background');
+}
+
+export function returnToApp(awayMs = 0) {
   jest.setSystemTime(Date.now() + awayMs);
-  await act(() => [...appStateListeners].forEach(listener => listener('active')));
+  world.timersAreStopped = false;
+  return tellAppState('active');
+}
+
+export async function leaveAndReturn(awayMs) {
+  await leave();
+  await returnToApp(awayMs);
+}
+
+export const statusText = () => textOf(screen.getByTestId('status-line'));
+
+export function pullDown() {
+  const list = screen.root.queryAll(node => node.props.refreshControl).at(-1);
+  return act(() => list.props.refreshControl.props.onRefresh());
 }
 
 export const press = name => fireEvent.press(screen.getByRole('button', { name }));
@@ -105,6 +126,7 @@ export async function openAndSave(shelter, chip = /^Saved next/) {
   const asked = world.standIn.requests.length;
   await open(shelter);
   await world.until(() => expect(world.standIn.requests.length).toBeGreaterThan(asked));
+  await world.quiet();
   await see('Updated just now');
   await see(chip);
 }
@@ -123,3 +145,5 @@ export async function writeNote(shelter, note) {
 
 export const screenReaderAction = (row, actionName) =>
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
+
+export const announcements = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();

@@ -1,4 +1,11 @@
-/** The phone: its storage, GPS and clock. This is all that the tests fake. */
+import { Platform } from 'react-native';
+import { createGps } from './gps';
+import { createNetwork } from './network';
+
+// On iOS a longer value has a file of its own, listed in a manifest.
+const IOS_INLINE_LENGTH = 1024;
+
+/** The phone: its storage, network, GPS and clock. This is all that the tests fake. */
 export function createDevice() {
   const disk = new Map();
   const device = {
@@ -6,30 +13,56 @@ export function createDevice() {
     /** Called before each disk operation; it may wait or throw. */
     beforeRead: () => {},
     beforeWrite: () => {},
-    answerGps: (_found, failed) => failed({ code: 1 }),
-    gpsRequests: [],
+    network: createNetwork(),
+    gps: createGps(),
 
-    /** What one launch of the app sees. After `quit` nothing more reaches the disk. */
+    /** What one launch of the app sees. After `quit` nothing more reaches the disk or the network. */
     boot() {
       let running = true;
-      const guarded = (hook, operation) => async (key, value) => {
-        if (running) await device[hook](key);
+      const forgotten = new Set();
+      const guarded = (before, operation) => async (key, value) => {
+        if (running) await before(key);
         return running ? operation(key, value) : new Promise(() => {});
       };
-      return {
-        quit: () => (running = false),
-        now: () => Date.now(),
-        storage: {
-          getItem: guarded('beforeRead', key => disk.get(key) ?? null),
-          getAllKeys: guarded('beforeRead', () => [...disk.keys()]),
-          setItem: guarded('beforeWrite', (key, value) => disk.set(key, value)),
-          multiRemove: guarded('beforeWrite', keys => keys.forEach(key => disk.delete(key))),
-        },
-        gps: {
-          getCurrentPosition(found, failed, options) {
-            device.gpsRequests.push(options);
-            device.answerGps(found, failed, options);
+      // RNCAsyncStorage.mm: a file that fails to read is dropped from the manifest in memory...
+      async function beforeRead(key) {
+        try {
+          if (!forgotten.has(key)) await device.beforeRead(key);
+        } catch (error) {
+          if (Platform.OS === 'ios' && disk.get(key)?.length > IOS_INLINE_LENGTH)
+            forgotten.add(key);
+          throw error;
+        }
+      }
+      // ...which the next change stores.
+      const change = operation =>
+        guarded(
+          key => device.beforeWrite(key),
+          (key, value) => {
+            forgotten.forEach(lost => disk.delete(lost));
+            forgotten.clear();
+            operation(key, value);
           },
+        );
+      const connection = device.network.connect();
+      return {
+        os: Platform.OS,
+        now: () => Date.now(),
+        gps: device.gps.library,
+        XMLHttpRequest: connection.XMLHttpRequest,
+        storage: {
+          getItem: guarded(beforeRead, key =>
+            forgotten.has(key) ? null : (disk.get(key) ?? null),
+          ),
+          getAllKeys: guarded(beforeRead, () =>
+            [...disk.keys()].filter(key => !forgotten.has(key)),
+          ),
+          setItem: change((key, value) => disk.set(key, value)),
+          multiRemove: change(keys => keys.forEach(key => disk.delete(key))),
+        },
+        quit() {
+          running = false;
+          connection.close();
         },
       };
     },

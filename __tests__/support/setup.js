@@ -1,3 +1,10 @@
+// Jest lays nothing out, so a list would never get past its first rows. This phone is very tall;
+// the browser tests scroll real lists.
+jest.mock('react-native/Libraries/Lists/FlatList', () => {
+  const { default: FlatList } = jest.requireActual('react-native/Libraries/Lists/FlatList');
+  return { __esModule: true, default: props => <FlatList {...props} initialNumToRender={500} /> };
+});
+
 // A warning fails the test that caused it.
 let complaints;
 

@@ -1,21 +1,35 @@
-import { SHELTERS } from '../../src/store/trail/places';
+import { PLACES } from '../../src/store/trail/places';
 
 export function site(name) {
-  const found = SHELTERS.find(shelter => shelter.name === name);
+  const found = PLACES.find(shelter => shelter.name === name);
   if (!found) throw new Error(`No site is named ${name}`);
   return found;
 }
 
 /** The site that a request to the stand-in asked for. */
 export const siteOf = ({ lat, lon }) =>
-  SHELTERS.find(shelter => shelter.lat === lat && shelter.lon === lon);
+  PLACES.find(shelter => shelter.lat === lat && shelter.lon === lon);
 
 /** Mile 404.3, with nine sites in the next 100 miles. */
 export const MOUNTAINEER = site('Mountaineer Falls Shelter');
+export const AHEAD = 9;
+export const SAVED = `Saved next 100 mi northbound · ${AHEAD} of ${AHEAD}`;
+export const SPRINGER = site('Springer Mountain Shelter');
 /** Mile 480.5. */
 export const SAUNDERS = site('Saunders Shelter');
 /** Mile 698.8. */
 export const PICKLE_BRANCH = site('Pickle Branch Shelter');
+
+export const namesFrom = (place, count) =>
+  PLACES.slice(PLACES.indexOf(place))
+    .slice(0, count)
+    .map(({ name }) => name);
+
+/** A stand-in fault for each of the first requests. */
+export const script =
+  (...faults) =>
+  () =>
+    faults.shift();
 
 /** A stand-in fault that spares the first `count` requests. */
 export function after(count, fault) {

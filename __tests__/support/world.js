@@ -11,6 +11,7 @@ export const DAY = 24 * HOUR;
 /** Monday 10 May 2027, 10 AM on the trail. */
 export const START = Date.parse('2027-05-10T14:00:00Z');
 
+const PATIENCE_MS = Number(process.env.PATIENCE_MS ?? 20_000);
 const realNow = performance.now.bind(performance);
 
 /**
@@ -22,33 +23,25 @@ export async function createWorld({ step = work => work() } = {}) {
     now: START,
     doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate', 'performance'],
   });
-  const standIn = await startStandIn({ now: () => Date.now() });
+  const standIn = await startStandIn({ now: () => Date.now() - world.clockError });
   const device = createDevice();
-  let quit = () => {};
+  let phone;
 
   const world = {
     standIn,
     device,
     store: undefined,
-    quit: () => quit(),
+    /** How far the phone's clock is ahead of the provider's. */
+    clockError: 0,
+    /** Android runs no timer while the screen is locked. */
+    timersAreStopped: false,
+    quit: () => phone?.quit(),
 
     /** Kills the running app, if any, and starts it on the same disk. */
-    start({ baseUrl = standIn.url, apiKey, cacheCap, watch } = {}) {
-      quit();
-      const phone = device.boot();
-      const services = createServices(phone, { baseUrl, apiKey });
-      const killed = new AbortController();
-      const { fetchForecast } = services.provider;
-      services.provider.fetchForecast = async (shelter, cancel) => {
-        const request = fetchForecast(shelter, AbortSignal.any([cancel, killed.signal]));
-        watch?.(shelter, request);
-        const reply = await request;
-        return killed.signal.aborted ? new Promise(() => {}) : reply;
-      };
-      quit = () => {
-        phone.quit();
-        killed.abort();
-      };
+    start({ cacheCap, ...build } = {}) {
+      world.quit();
+      phone = device.boot();
+      const services = createServices(phone, { forecastUrl: standIn.url, ...build });
       world.store = createStore({ ...services, cacheCap: cacheCap ?? services.cacheCap });
       return world.store;
     },
@@ -58,11 +51,11 @@ export async function createWorld({ step = work => work() } = {}) {
 
     /** Lets the network run, but not the clock, until `check` stops throwing. */
     async until(check) {
-      const deadline = realNow() + 20_000;
+      const deadline = realNow() + PATIENCE_MS;
       for (;;) {
         await step(async () => {
           await nextTurn();
-          jest.advanceTimersByTime(0);
+          if (!world.timersAreStopped) jest.advanceTimersByTime(0);
         });
         try {
           return check();
@@ -72,8 +65,23 @@ export async function createWorld({ step = work => work() } = {}) {
       }
     },
 
+    /** Waits until no request is open. */
+    quiet: () =>
+      world.until(() => {
+        if (device.network.open.size > 0) throw new Error('A request is still open');
+      }),
+
+    /** Runs the clock a second at a time, and lets each request end before the next second. */
+    async live(ms) {
+      for (let passed = 0; passed < ms; passed += 1000) {
+        await world.quiet();
+        await world.pass(1000);
+      }
+      await world.quiet();
+    },
+
     async end() {
-      quit();
+      world.quit();
       await standIn.stop();
       jest.clearAllTimers();
       jest.useRealTimers();

@@ -1,4 +1,4 @@
-import { rangeAhead } from '../../src/store/downloads/segment';
+import { rangeAhead } from '../../src/store/trail/range';
 import { SHELTERS, STATES } from '../../src/store/trail/places';
 
 test('the table has 328 distinct sites in mile order, in known states', () => {

@@ -1,13 +1,14 @@
 import { configureStore } from '@reduxjs/toolkit';
-import { PERSIST, persistStore } from 'redux-persist';
+import { FLUSH, PERSIST } from 'redux-persist';
+import { createDownloader } from './downloads/downloader';
+import { resumeSaving } from './downloads/thunks';
 import { createForecastCache } from './forecasts/cache';
-import { persistedReducers } from './storage/persistence';
-import { createPrefetcher } from './downloads/downloader';
-import type { Services } from './services';
 import { forecastsLoaded } from './forecasts/slice';
+import type { Services } from './services';
 import { launched } from './session/slice';
+import { tick } from './session/thunks';
 import type { StoreAccess } from './state';
-import { tick } from './downloads/thunks';
+import { createPersistence } from './storage/persistence';
 
 export type AppStore = ReturnType<typeof createStore>;
 
@@ -17,27 +18,29 @@ export function createStore(services: Services) {
     dispatch: action => store.dispatch(action),
     getState: () => store.getState(),
   };
+  const persistence = createPersistence(services, access);
   const cache = createForecastCache(services, access);
-  const prefetcher = createPrefetcher(services, cache, access);
+  const downloader = createDownloader(services, cache, access);
 
   const store = configureStore({
-    reducer: persistedReducers(services, access),
+    reducer: persistence.reducers,
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { services, prefetcher } },
+        thunk: { extraArgument: { services, cache, downloader } },
         // These development checks would walk every forecast on every action.
-        immutableCheck: { ignoredPaths: ['forecasts'] },
+        immutableCheck: false,
         serializableCheck: {
-          ignoredPaths: ['forecasts'],
-          ignoredActions: [PERSIST, forecastsLoaded.type],
+          ignoreState: true,
+          ignoredActions: [FLUSH, PERSIST, forecastsLoaded.type],
         },
-      }),
+      }).concat(persistence.writeAtOnce),
   });
 
-  const rehydrated = new Promise<void>(done => persistStore(store, null, done));
-  Promise.all([rehydrated, cache.load()]).then(() => {
+  persistence.start(store, cache.load()).then(() => {
+    const sourceIds = services.sources.map(({ id }) => id);
     store.dispatch(tick());
-    store.dispatch(launched({ isSample: services.isSample }));
+    store.dispatch(launched({ isSample: services.isSample, sourceIds }));
+    store.dispatch(resumeSaving());
   });
   return store;
 }

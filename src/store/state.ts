@@ -1,15 +1,21 @@
 import type { Dispatch, StateFromReducersMapObject } from '@reduxjs/toolkit';
-import { forecastsSlice } from './forecasts/slice';
-import { starsSlice } from './stars/slice';
+import { limitsSlice } from './downloads/limitsSlice';
 import { segmentsSlice } from './downloads/segmentsSlice';
+import { runSlice } from './downloads/slice';
+import { forecastsSlice } from './forecasts/slice';
+import { locationSlice } from './location/slice';
 import { sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
+import { starsSlice } from './stars/slice';
 
 export const reducers = {
   settings: settingsSlice.reducer,
   stars: starsSlice.reducer,
   segments: segmentsSlice.reducer,
+  limits: limitsSlice.reducer,
   forecasts: forecastsSlice.reducer,
+  run: runSlice.reducer,
+  location: locationSlice.reducer,
   session: sessionSlice.reducer,
 };
 

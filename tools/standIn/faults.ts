@@ -65,8 +65,8 @@ export const ANSWERS = {
     }),
 };
 
-/** Faults of the connection: no reply at all, closed before the reply, closed halfway through it. */
-export const CONNECTION_FAULTS = ['hang', 'drop', 'dropMidBody'] as const;
+/** Faults of the connection: no reply at all, closed before the reply, closed halfway, never ending. */
+export const CONNECTION_FAULTS = ['hang', 'drop', 'dropMidBody', 'endless'] as const;
 
 export type Fault = keyof typeof ANSWERS | (typeof CONNECTION_FAULTS)[number];
 

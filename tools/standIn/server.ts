@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { pipeline } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { gzipSync } from 'node:zlib';
+import { constants, createGzip, gzipSync } from 'node:zlib';
 import { ANSWERS, type Answer, type Fault } from './faults';
-import { PACKET_BYTES, type Link } from './link';
+import { type Link } from './link';
 import { timelineFor, type Timeline, type TimelineRequest } from './timeline';
 
 const HEADER_BYTES = 220;
@@ -12,6 +13,7 @@ const HEADER_BYTES = 220;
 export interface SeenRequest extends TimelineRequest {
   /** The reply's size on the wire, once it is known. */
   bytes: number;
+  headers: IncomingMessage['headers'];
 }
 
 /** May be replaced while the server runs. */
@@ -47,12 +49,20 @@ async function send(
   if (!link) return response.end(body);
 
   await link.carry(HEADER_BYTES);
-  for (let at = 0; at < body.length && !response.destroyed; at += PACKET_BYTES) {
-    const packet = body.subarray(at, at + PACKET_BYTES);
+  for (let at = 0; at < body.length && !response.destroyed; at += link.packetBytes) {
+    const packet = body.subarray(at, at + link.packetBytes);
     await link.carry(packet.length);
     response.write(packet);
   }
   response.end();
+}
+
+function sendEndlessly(response: ServerResponse) {
+  function* spaces() {
+    for (;;) yield ' '.repeat(50_000);
+  }
+  response.writeHead(200, { 'Access-Control-Allow-Origin': '*', 'Content-Encoding': 'gzip' });
+  pipeline(spaces, createGzip({ flush: constants.Z_SYNC_FLUSH }), response, () => {});
 }
 
 /** A stand-in for the Visual Crossing Timeline API, on loopback. */
@@ -68,6 +78,7 @@ export async function startStandIn({ port = 0, now = Date.now } = {}) {
       lon: Number(lon),
       query: url.searchParams,
       bytes: 0,
+      headers: request.headers,
     };
     standIn.requests.push(seen);
 
@@ -87,6 +98,7 @@ export async function startStandIn({ port = 0, now = Date.now } = {}) {
     if (timeline) edit?.(timeline);
     await Promise.all(waits);
     if (fault === 'drop') return response.destroy();
+    if (fault === 'endless') return sendEndlessly(response);
 
     const answer = timeline
       ? ANSWERS[fault === 'dropMidBody' ? 'healthy' : fault](timeline, seen.query.get('key') ?? '')

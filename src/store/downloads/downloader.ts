@@ -1,99 +1,126 @@
 import compact from 'lodash/compact';
-import difference from 'lodash/difference';
-import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
+import keyBy from 'lodash/keyBy';
+import zipObject from 'lodash/zipObject';
 import type { ForecastCache } from '../forecasts/cache';
-import { wasAnswered, wasRefused, type Outcome } from '../sources/source';
-import {
-  missingSiteIds,
-  overlaps,
-  planSegment,
-  rangeAhead,
-  type Range,
-  type Segment,
-} from './segment';
-import { findPlace, type Place } from '../trail/places';
-import { createRequestQueue } from './queue';
+import { clockAt } from '../forecasts/forecast';
+import { judge } from '../forecasts/replacement';
 import type { Services } from '../services';
-import { runChanged, segmentDeleted, segmentPlanned, segmentsCleared } from './segmentsSlice';
-import { requestEnded } from '../session/slice';
+import { clockTicked, problemOccurred } from '../session/slice';
+import { wasAnswered, wasRefused, type Outcome } from '../sources/source';
 import type { StoreAccess } from '../state';
+import { findPlace } from '../trail/places';
+import { isDead, nextPauseMs } from './link';
+import { nextStep, waitingIds } from './queue';
+import { failureAt, wasCrowdedOut, type Request, type Run } from './run';
+import { segmentOpened } from './segmentsSlice';
+import * as events from './slice';
+import { wantedIds } from './wanted';
 
-export type Prefetcher = ReturnType<typeof createPrefetcher>;
+export type Downloader = ReturnType<typeof createDownloader>;
 
-/** Turns each open into a forecast, a segment and a run that fills it. */
-export function createPrefetcher(
-  { provider, now }: Services,
+const shownHasFailed = (run: Run) => run.shown !== null && !!failureAt(run, run.shown.placeId);
+
+/** Sends what the run's rules ask for, and reports back. It keeps only handles. */
+export function createDownloader(
+  services: Services,
   cache: ForecastCache,
   { dispatch, getState }: StoreAccess,
 ) {
-  const queue = createRequestQueue(provider, async reply => {
-    dispatch(requestEnded(reply.kind));
-    if (reply.kind !== 'ok') return reply.kind;
-    return (await cache.save(reply.forecast)) ? 'ok' : 'unwritten';
-  });
-  /** Ranges whose opened shelter has had no reply yet. */
-  const awaitedRanges = new Set<Range>();
-  const latestRuns = new Map<number, Promise<unknown>>();
-  let lastSegmentId = 0;
+  const { now } = services;
+  const sources = keyBy(services.sources, 'id');
+  const cancellers = new Map<number, AbortController>();
+  let pause: ReturnType<typeof setTimeout> | undefined;
+  let lastRequestId = 0;
 
-  const segments = () => getState().segments.items;
-  const missingFrom = (segment: Segment) => missingSiteIds(segment, getState().forecasts);
-
-  async function follow(id: number, attempts: Promise<Outcome>[]) {
-    const run = Promise.all(attempts);
-    latestRuns.set(id, run);
-    dispatch(runChanged({ id, run: 'running' }));
-    const outcomes = await run;
-    // A later open may have taken this segment's run over.
-    if (latestRuns.get(id) !== run) return;
-    latestRuns.delete(id);
-    const refused = outcomes.length > 0 && outcomes.every(wasRefused);
-    dispatch(runChanged({ id, run: refused ? 'refused' : 'ended' }));
-  }
-
-  function saveAhead(id: number, range: Range) {
-    // Listed before planning, so that a segment about to be replaced is finished too.
-    const wanted = segments().filter(segment => missingFrom(segment).length > 0);
-    if (range.siteIds.length > 0) {
-      const planned = planSegment(id, range, getState().forecasts, now());
-      dispatch(segmentPlanned(planned));
-      wanted.push(planned);
-    }
-    const newestFirst = sortBy(wanted, segment => -segment.id);
-    const siteIds = uniq(newestFirst.flatMap(missingFrom));
-    const attempts = queue.prefetch(compact(siteIds.map(findPlace)));
-    for (const segment of newestFirst) {
-      const own = missingFrom(segment).map(siteId => attempts.get(siteId));
-      follow(segment.id, compact(own));
+  function report(event: Parameters<typeof dispatch>[0]) {
+    const before = getState().run;
+    dispatch(event);
+    const { run } = getState();
+    if (shownHasFailed(run) && !shownHasFailed(before) && !(before.offline && run.offline)) {
+      dispatch(problemOccurred('updateFailed'));
     }
   }
 
-  return {
-    /** Resolves with the shelter's own outcome; the range is saved behind it. */
-    async open(shelter: Place) {
-      lastSegmentId = Math.max(lastSegmentId, ...segments().map(s => s.id)) + 1;
-      const id = lastSegmentId;
-      const range = rangeAhead(shelter, getState().settings.direction);
-      awaitedRanges.add(range);
-      const outcome = await queue.open(shelter);
-      const stillWanted = awaitedRanges.delete(range);
-      if (stillWanted && wasAnswered(outcome)) saveAhead(id, range);
-      return outcome;
-    },
-    deleteSegment(segment: Segment) {
-      dispatch(segmentDeleted(segment.id));
-      for (const range of awaitedRanges) {
-        if (overlaps(range, segment)) awaitedRanges.delete(range);
-      }
-      const stillNeeded = segments().flatMap(other => other.siteIds);
-      queue.drop(difference(segment.siteIds, stillNeeded));
-    },
-    async clear() {
-      awaitedRanges.clear();
-      queue.cancelAll();
-      dispatch(segmentsCleared());
-      await cache.clear();
-    },
-  };
+  /** An answered open becomes a segment, and the latest one decides what is saved next. */
+  function followOpens(request: Request, outcomes: Record<string, Outcome>) {
+    const answered = getState().run.awaited.flatMap(range => {
+      const outcome = outcomes[range.openedId];
+      const isAnswered = outcome && wasAnswered(outcome) && !wasCrowdedOut(request, outcome);
+      return isAnswered ? [{ ...range, openedAt: now(), refused: wasRefused(outcome) }] : [];
+    });
+    if (answered.length === 0) return;
+    dispatch(events.opensAnswered(request.placeIds));
+    answered
+      .filter(({ siteIds }) => siteIds.length > 0)
+      .forEach(one => dispatch(segmentOpened(one)));
+
+    const { run, segments, forecasts, session } = getState();
+    const { latest, awaited } = run;
+    if (!latest || awaited.some(({ openedId }) => openedId === latest.openedId)) return;
+    const others = { segments: segments.items, awaited };
+    const wanted = wantedIds(latest, others, forecasts.stored, session);
+    dispatch(events.queuePlanned([latest.openedId, ...wanted]));
+  }
+
+  async function send(request: Request) {
+    const { id, sourceId, placeIds } = request;
+    const canceller = new AbortController();
+    const sentAt = now();
+    cancellers.set(id, canceller);
+    dispatch(events.requestSent(request));
+    const reply = await sources[sourceId]?.fetch(
+      compact(placeIds.map(findPlace)),
+      canceller.signal,
+    );
+    if (!cancellers.delete(id) || !reply) return;
+
+    const { stored } = getState().forecasts;
+    const weather = reply.kind === 'ok' ? reply.weather : [];
+    const verdicts = placeIds.map((placeId, at) =>
+      reply.kind === 'ok' ? judge(weather[at], stored[placeId], clockAt(sentAt)) : reply,
+    );
+    const outcomes = zipObject(placeIds, verdicts);
+    // Against the last minute tick, the new forecast would be from the future.
+    dispatch(clockTicked(now()));
+    report(events.requestEnded({ request, outcomes, at: now() }));
+    followOpens(request, outcomes);
+    advance(); // the link need not wait for the disk
+
+    placeIds.forEach(async (placeId, at) => {
+      if (verdicts[at]?.kind !== 'ok' || !weather[at]) return;
+      const isSaved = await cache.save({ ...weather[at], placeId, fetchedAt: sentAt, sourceId });
+      report(events.writeEnded({ placeId, outcome: { kind: isSaved ? 'ok' : 'unwritten' } }));
+    });
+  }
+
+  function cancel(requestId: number) {
+    cancellers.get(requestId)?.abort();
+    cancellers.delete(requestId);
+  }
+
+  function probeAfterPause() {
+    const { run, session } = getState();
+    const isWaiting = isDead(run.link) && run.inFlight.length === 0 && waitingIds(run).length > 0;
+    const pauseMs = isWaiting && session.inFront && nextPauseMs(run.link, now());
+    if (!pauseMs) return;
+    pause = setTimeout(() => {
+      if (getState().session.inFront) dispatch(events.pauseEnded());
+      advance();
+    }, pauseMs);
+  }
+
+  function advance() {
+    clearTimeout(pause);
+    const { run, limits } = getState();
+    const step = nextStep(run, limits.narrowedAt, now());
+    if (!step) return probeAfterPause();
+    if (step.displaced) {
+      cancel(step.displaced.id);
+      dispatch(events.requestDisplaced(step.displaced));
+    }
+    send({ ...step.request, id: ++lastRequestId });
+    advance();
+  }
+
+  return { advance, cancelAll: () => [...cancellers.keys()].forEach(cancel) };
 }

@@ -1,109 +1,66 @@
 import sortBy from 'lodash/sortBy';
-import union from 'lodash/union';
-import type { Outcome, Reply } from '../sources/source';
-import type { Place } from '../trail/places';
-import type { Provider } from '../sources/visualCrossing/client';
+import { SOURCES } from '../sources/catalogue';
+import type { SourceId } from '../sources/source';
+import { DAY_MS } from '../trail/calendar';
+import { isDead } from './link';
+import { sourceFor, type Request, type Run } from './run';
 
-const STOPS_QUEUE: Outcome[] = ['offline', 'busy', 'quota', 'unauthorized'];
-const TIMEOUTS_THAT_STOP = 2;
+const NARROW_FOR_MS = 30 * DAY_MS;
+/** A dead link may be one dead source, so this probe goes to another. */
+const BACKUP_PROBE = 1;
 
-interface Job {
-  shelter: Place;
-  opened: boolean;
-  sent: boolean;
-  cancel: AbortController;
-  outcome: Promise<Outcome>;
-  resolve(outcome: Outcome): void;
+interface Step {
+  request: Omit<Request, 'id'>;
+  /** A background request that must make way. */
+  displaced?: Request;
 }
 
-function createJob(shelter: Place): Job {
-  let resolve!: Job['resolve'];
-  const outcome = new Promise<Outcome>(settle => (resolve = settle));
-  const cancel = new AbortController();
-  return { shelter, opened: false, sent: false, cancel, outcome, resolve };
+/** The opened place, while it is on screen and unanswered. */
+function urgentId({ shown, awaited, jobs }: Run) {
+  const isAwaited = awaited.some(({ openedId }) => openedId === shown?.placeId);
+  return shown && isAwaited && (jobs[shown.placeId]?.misses ?? 0) < 2 ? shown.placeId : undefined;
 }
 
-/**
- * The app's one sliding pool of requests. A site has at most one job, which
- * lasts until `keep` has dealt with its reply.
- */
-export function createRequestQueue(provider: Provider, keep: (reply: Reply) => Promise<Outcome>) {
-  let jobs: Job[] = []; // most urgent first
-  let width = provider.width;
-  let inFlight = 0;
-  let timeoutsInARow = 0;
-  let stoppedBy: Outcome | undefined;
+/** A place that keeps getting no answer falls behind, so that it cannot hold the rest up. */
+export const waitingIds = (run: Run) =>
+  sortBy(
+    run.queue.filter(id => sourceFor(run, id)),
+    id => Math.floor((run.jobs[id]?.misses ?? 0) / 2),
+  );
 
-  const waitingPrefetches = () => jobs.filter(job => !job.sent && !job.opened);
+function probedSource({ link, sources }: Run, usual: SourceId) {
+  const other = sources.find(({ id, stoppedBy }) => id !== usual && !stoppedBy);
+  return isDead(link) && link.probes === BACKUP_PROBE && other ? other.id : usual;
+}
 
-  const jobFor = (shelter: Place) =>
-    jobs.find(job => job.shelter.id === shelter.id) ?? createJob(shelter);
+/** The request to send now, if there is one. */
+export function nextStep(
+  run: Run,
+  narrowedAt: Partial<Record<SourceId, number>>,
+  now: number,
+): Step | undefined {
+  const { link, inFlight } = run;
+  if (isDead(link) && !link.probeIsDue) return undefined;
 
-  function finish(finished: Job[], outcome: Outcome) {
-    jobs = jobs.filter(job => !finished.includes(job));
-    finished.forEach(job => job.resolve(outcome));
-  }
+  const urgent = urgentId(run);
+  // The opened place has the link to itself.
+  if (urgent && run.jobs[urgent]?.stage === 'sent') return undefined;
+  const waiting = waitingIds(run);
+  const first = waiting.find(id => id === urgent) ?? waiting[0];
+  const usual = first && sourceFor(run, first);
+  if (!first || !usual) return undefined;
 
-  function advance() {
-    if (stoppedBy) finish(waitingPrefetches(), stoppedBy);
-    const waiting = jobs.filter(job => !job.sent);
-    waiting.slice(0, Math.max(width - inFlight, 0)).forEach(send);
-  }
+  const sourceId = probedSource(run, usual);
+  const { width, batchSize } = SOURCES[sourceId];
+  const isNarrow = now - (narrowedAt[sourceId] ?? -Infinity) < NARROW_FOR_MS;
+  const pool = inFlight.filter(request => request.sourceId === sourceId);
+  const isFull = pool.length >= (isNarrow || run.timedOut ? 1 : width);
+  if (isFull && first !== urgent) return undefined;
 
-  function putFirst(urgent: Job[]) {
-    jobs = sortBy(union(urgent, jobs), job => !job.opened);
-    advance();
-  }
-
-  /** A stopped queue sends only opened shelters, and one of those restarts it. */
-  function stopOrRestart(job: Job, outcome: Outcome) {
-    timeoutsInARow = outcome === 'timeout' ? timeoutsInARow + 1 : 0;
-    if (STOPS_QUEUE.includes(outcome) || timeoutsInARow >= TIMEOUTS_THAT_STOP) {
-      stoppedBy = outcome;
-    } else if (job.opened) {
-      stoppedBy = undefined;
-    }
-  }
-
-  async function send(job: Job) {
-    // Judged at sending: refusals of the same burst still arrive after narrowing.
-    const sentWide = width > 1;
-    job.sent = true;
-    inFlight += 1;
-    const reply = await provider.fetchForecast(job.shelter, job.cancel.signal);
-    inFlight -= 1;
-
-    if (job.cancel.signal.aborted) return advance();
-    if (reply.kind === 'busy' && sentWide) {
-      width = 1;
-      job.sent = false;
-      return advance();
-    }
-    stopOrRestart(job, reply.kind);
-    advance(); // the link need not wait for the disk
-    finish([job], await keep(reply));
-  }
-
+  const goesAlone = isDead(link) || run.awaited.some(({ openedId }) => openedId === first);
+  const batch = waiting.filter(id => sourceFor(run, id) === usual).slice(0, batchSize);
   return {
-    open(shelter: Place) {
-      const job = jobFor(shelter);
-      job.opened = true;
-      putFirst([job]);
-      return job.outcome;
-    },
-    /** Each site's outcome; one dropped by a stop gets the outcome that stopped it. */
-    prefetch(shelters: Place[]) {
-      const wanted = shelters.map(jobFor);
-      putFirst(wanted);
-      return new Map(wanted.map(job => [job.shelter.id, job.outcome]));
-    },
-    drop(shelterIds: string[]) {
-      const unwanted = waitingPrefetches().filter(job => shelterIds.includes(job.shelter.id));
-      finish(unwanted, 'cancelled');
-    },
-    cancelAll() {
-      jobs.forEach(job => job.cancel.abort());
-      finish(jobs, 'cancelled');
-    },
+    request: { sourceId, placeIds: goesAlone ? [first] : batch, isCrowded: !isNarrow || isFull },
+    displaced: isFull ? pool.at(-1) : undefined,
   };
 }

@@ -1,43 +1,39 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import pull from 'lodash/pull';
-import { overlaps, type Segment } from './segment';
-import { forecastSaved } from '../forecasts/slice';
-import { launched } from '../session/slice';
+import { wasRefused } from '../sources/source';
+import { idsIn, isSameRange } from '../trail/range';
+import { openedWithin, type Segment } from './segment';
+import { downloadsCleared, requestEnded, segmentsDeleted } from './slice';
 
+const without = (segments: Segment[], others: Segment[]) =>
+  segments.filter(segment => !others.some(other => isSameRange(segment, other)));
+
+/** Oldest first. */
 export const segmentsSlice = createSlice({
   name: 'segments',
   initialState: { items: [] as Segment[] },
   reducers: {
-    segmentPlanned(state, { payload: planned }: PayloadAction<Segment>) {
-      const overlapping = state.items.filter(item => overlaps(item, planned));
-      // Quick opens can be answered out of order; the later open wins.
-      if (overlapping.some(item => item.id > planned.id)) return;
-      state.items = state.items.filter(item => !overlapping.includes(item));
-      state.items.push(planned);
+    segmentOpened(state, { payload: segment }: PayloadAction<Segment>) {
+      // A refusal may be down to a wrong clock, which must not cost the older segments.
+      const kept = segment.refused ? state.items : openedWithin(state.items, segment.openedAt);
+      state.items = [...without(kept, [segment]), segment];
     },
-    runChanged(state, { payload }: PayloadAction<Pick<Segment, 'id' | 'run'>>) {
-      const segment = state.items.find(item => item.id === payload.id);
-      if (segment) segment.run = payload.run;
-    },
-    segmentDeleted(state, { payload: id }: PayloadAction<number>) {
-      state.items = state.items.filter(item => item.id !== id);
-    },
-    segmentsCleared(state) {
-      state.items = [];
+    segmentsRestored(state, { payload: segments }: PayloadAction<Segment[]>) {
+      state.items.push(...without(segments, state.items));
     },
   },
   extraReducers: builder =>
     builder
-      .addCase(forecastSaved, (state, { payload: { shelterId } }) => {
-        state.items.forEach(segment => pull(segment.outdatedIds, shelterId));
-      })
-      .addCase(launched, state => {
-        // No run outlives the app.
-        for (const segment of state.items) {
-          if (segment.run !== 'refused') segment.run = 'ended';
+      .addCase(requestEnded, (state, { payload: { outcomes } }) => {
+        for (const segment of state.items.filter(({ refused }) => refused)) {
+          segment.refused = idsIn(segment).every(id => !outcomes[id] || wasRefused(outcomes[id]));
         }
+      })
+      .addCase(segmentsDeleted, (state, { payload }) => {
+        state.items = without(state.items, payload.segments);
+      })
+      .addCase(downloadsCleared, state => {
+        state.items = [];
       }),
 });
 
-export const { segmentPlanned, runChanged, segmentDeleted, segmentsCleared } =
-  segmentsSlice.actions;
+export const { segmentOpened, segmentsRestored } = segmentsSlice.actions;

@@ -1,55 +1,84 @@
-import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { Fix } from '../trail/search';
-import type { Segment } from './segment';
-import type { Place } from '../trail/places';
-import type { Prefetcher } from './downloader';
-import type { Services } from '../services';
-import { shelterStarred } from '../stars/slice';
-import { clockTicked, problemOccurred, toastDismissed } from '../session/slice';
+import difference from 'lodash/difference';
+import { isDue, isUsable } from '../forecasts/forecast';
+import { appReturned, toastDismissed, undoOffered } from '../session/slice';
+import { tick } from '../session/thunks';
 import type { RootState } from '../state';
+import type { Thunk } from '../thunk';
+import { findPlace } from '../trail/places';
+import type { Range } from '../trail/range';
+import { placeIdsOf, type Segment } from './segment';
+import { segmentsRestored } from './segmentsSlice';
+import { downloadsCleared, rangeOpened, resumed, screenLeft, segmentsDeleted } from './slice';
+import { recentSegments, wantedIds } from './wanted';
 
-type Context = { services: Services; prefetcher: Prefetcher };
-type Thunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>;
+const sourceIdsOf = ({ session }: RootState) => session.sourceIds;
 
-export type AppDispatch = ThunkDispatch<RootState, Context, UnknownAction>;
+/** Fetches the opened place, and then what is due in its range. */
+export const updateRange =
+  (range: Range): Thunk =>
+  (dispatch, getState, { downloader }) => {
+    if (getState().session.toast?.kind === 'updateFailed') dispatch(toastDismissed());
+    dispatch(rangeOpened({ range, sourceIds: sourceIdsOf(getState()) }));
+    downloader.advance();
+  };
 
-export const tick =
+export const updateIfDue =
+  (range: Range, placeIds: string[]): Thunk =>
+  (dispatch, getState) => {
+    const { forecasts, session } = getState();
+    if (placeIds.some(id => isDue(forecasts.stored[id], session))) dispatch(updateRange(range));
+  };
+
+/** Goes on with an unfinished run, and fills the holes that an earlier launch left. */
+export const resumeSaving =
   (): Thunk =>
-  (dispatch, _, { services }) => {
-    dispatch(clockTicked(services.now()));
+  (dispatch, getState, { downloader }) => {
+    const { segments, forecasts, session } = getState();
+    const newest = recentSegments(segments.items, session).at(-1);
+    const others = { segments: segments.items, awaited: [] };
+    const wanted = newest
+      ? [newest.openedId, ...wantedIds(newest, others, forecasts.stored, session)]
+      : [];
+    const placeIds = wanted.filter(id => findPlace(id) && !isUsable(forecasts.stored[id], session));
+    dispatch(resumed({ placeIds, sourceIds: sourceIdsOf(getState()) }));
+    downloader.advance();
   };
 
-/** The toast is only ever about the shelter that `isShown`. */
-export const openShelter =
-  (shelter: Place, isShown = () => true): Thunk<Promise<void>> =>
-  async (dispatch, getState, { prefetcher }) => {
-    const { offline: bannerWasUp, toast } = getState().session;
-    if (toast === 'updateFailed') dispatch(toastDismissed());
-    const outcome = await prefetcher.open(shelter);
-    const needsNoToast =
-      outcome === 'ok' || outcome === 'cancelled' || (outcome === 'offline' && bannerWasUp);
-    if (!needsNoToast && isShown()) dispatch(problemOccurred('updateFailed'));
+export const returnToApp = (): Thunk => (dispatch, getState) => {
+  dispatch(tick());
+  dispatch(appReturned());
+  if (getState().session.ready) dispatch(resumeSaving());
+};
+
+export const leaveScreen =
+  (screen: string): Thunk =>
+  (dispatch, getState, { downloader }) => {
+    dispatch(screenLeft(screen));
+    // Whatever the opened place was holding back may go now.
+    if (getState().run.inFlight.length > 0) downloader.advance();
   };
 
-export const starShelter =
-  (shelterId: string): Thunk =>
-  (dispatch, _, { services }) => {
-    const savedAt = new Date(services.now()).toISOString();
-    dispatch(shelterStarred({ shelterId, savedAt }));
+export const deleteSegments =
+  (segments: Segment[]): Thunk =>
+  (dispatch, getState) => {
+    const others = difference(getState().segments.items, segments);
+    const ownIds = difference(placeIdsOf(segments), placeIdsOf(others));
+    dispatch(segmentsDeleted({ segments, ownIds }));
+    dispatch(undoOffered(segments));
   };
 
-export const deleteSegment =
-  (segment: Segment): Thunk =>
-  (_dispatch, _getState, { prefetcher }) =>
-    prefetcher.deleteSegment(segment);
+export const restoreSegments =
+  (segments: Segment[]): Thunk =>
+  dispatch => {
+    dispatch(toastDismissed());
+    dispatch(segmentsRestored(segments));
+    dispatch(resumeSaving());
+  };
 
 export const clearOfflineData =
-  (): Thunk<Promise<void>> =>
-  (_dispatch, _getState, { prefetcher }) =>
-    prefetcher.clear();
-
-/** The position goes to the caller alone: it is never stored or sent. */
-export const findPosition =
-  (): Thunk<Promise<Fix>> =>
-  (_dispatch, _getState, { services }) =>
-    services.locate();
+  (): Thunk<Promise<unknown>> =>
+  (dispatch, _, { downloader, cache }) => {
+    downloader.cancelAll();
+    dispatch(downloadsCleared());
+    return cache.clear();
+  };

@@ -1,60 +1,82 @@
+import compact from 'lodash/compact';
 import pLimit from 'p-limit';
-import { idsToEvict, type Forecast } from './forecast';
 import type { Services } from '../services';
-import { createForecastStorage } from '../storage/forecastStorage';
-import { forecastSaved, forecastsCleared, forecastsEvicted, forecastsLoaded } from './slice';
-import { clockTicked, problemOccurred } from '../session/slice';
+import { problemOccurred } from '../session/slice';
 import type { StoreAccess } from '../state';
+import { idsToEvict, type Forecast } from './forecast';
+import {
+  forecastSaved,
+  forecastsCleared,
+  forecastsEvicted,
+  forecastsLoaded,
+  forecastUnwritten,
+} from './slice';
+import { readForecast, writeForecast } from './storedForecast';
+
+// One key a forecast: Android cannot read a row over about 2 MB.
+const PREFIX = 'forecast:';
+const keyOf = (placeId: string) => PREFIX + placeId;
 
 export type ForecastCache = ReturnType<typeof createForecastCache>;
 
 /** Keeps the forecasts in the store equal to those on disk. */
 export function createForecastCache(
-  { disk, cacheCap, now }: Services,
+  { disk, cacheCap }: Services,
   { dispatch, getState }: StoreAccess,
 ) {
-  const storage = createForecastStorage(disk);
   // In turn, so that no earlier write lands after a clear.
   const inTurn = pLimit(1);
+  const keysOfNewerVersions = new Set<string>();
+
+  /** Key by key, so that an unreadable entry costs only itself. */
+  async function readOne(key: string) {
+    const opened = readForecast((await disk.read(key).catch(() => null)) ?? '');
+    if (opened !== 'newer') return opened?.value;
+    keysOfNewerVersions.add(key);
+  }
+
+  async function load() {
+    const keys = await disk.keysStartingWith(PREFIX);
+    dispatch(forecastsLoaded(compact(await Promise.all(keys.map(readOne)))));
+  }
 
   async function evict(newestId: string) {
     const { forecasts, stars } = getState();
     const starredIds = stars.items.map(item => item.shelterId);
-    const ids = idsToEvict(forecasts, { cap: cacheCap, starredIds, newestId });
+    const ids = idsToEvict(forecasts.stored, { cap: cacheCap, starredIds, newestId });
     if (ids.length === 0) return;
-    await storage.remove(ids).then(
+    await disk.remove(ids.map(keyOf)).then(
       () => dispatch(forecastsEvicted(ids)),
       () => {}, // the next save tries again
     );
   }
 
+  async function write(forecast: Forecast) {
+    const key = keyOf(forecast.placeId);
+    if (keysOfNewerVersions.has(key)) return false;
+    return disk.write(key, writeForecast(forecast)).then(
+      () => true,
+      () => false,
+    );
+  }
+
   async function save(forecast: Forecast) {
-    try {
-      await storage.write(forecast);
-    } catch {
-      return false;
-    }
-    // Against the last minute tick, the new forecast would be from the future.
-    dispatch(clockTicked(now()));
-    dispatch(forecastSaved(forecast));
-    await evict(forecast.shelterId);
-    return true;
+    const isSaved = await write(forecast);
+    dispatch(isSaved ? forecastSaved(forecast) : forecastUnwritten(forecast));
+    if (isSaved) await evict(forecast.placeId);
+    return isSaved;
+  }
+
+  async function clear() {
+    await disk.remove(await disk.keysStartingWith(PREFIX));
+    keysOfNewerVersions.clear();
+    dispatch(forecastsCleared());
   }
 
   return {
-    load: () =>
-      storage.readAll().then(
-        forecasts => dispatch(forecastsLoaded(forecasts)),
-        () => dispatch(problemOccurred('unreadable')),
-      ),
-    /** False if the disk refused, which leaves the earlier forecast. */
+    load: () => load().catch(() => dispatch(problemOccurred('unreadable'))),
+    /** False if the disk refused, which leaves the earlier forecast on it. */
     save: (forecast: Forecast) => inTurn(save, forecast),
-    clear: () =>
-      inTurn(() =>
-        storage.clear().then(
-          () => dispatch(forecastsCleared()),
-          () => dispatch(problemOccurred('clearFailed')),
-        ),
-      ),
+    clear: () => inTurn(clear).catch(() => dispatch(problemOccurred('clearFailed'))),
   };
 }

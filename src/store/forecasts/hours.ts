@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Forecast, HourForecast } from './forecast';
+import type { HourForecast, Weather } from './forecast';
 import { readJson, storedFigure, storedText } from '../storage/schema';
 
 // Hours are most of a forecast, and only one day's are ever on screen.
@@ -35,7 +35,7 @@ export function packHours(hoursByDay: HourForecast[][]) {
   return JSON.stringify({ skies, days });
 }
 
-export function hoursOn(forecast: Forecast, date: string): HourForecast[] {
+export function hoursOn(forecast: Weather, date: string): HourForecast[] {
   const packed = readJson(PackedHours, forecast.packedHours);
   const columns = packed?.days[forecast.days.findIndex(d => d.date === date)];
   if (!packed || !v.is(DayColumns, columns)) return [];

@@ -1,17 +1,18 @@
-import { ageMs, isStale } from './forecast';
 import type { RootState } from '../state';
+import { ageOf, freshnessOf } from './forecast';
 
 // Each returns a stored object or a primitive, so a row redraws only when its own weather changes.
 
-export const selectTodayAt = ({ forecasts, session }: RootState, shelterId: string) =>
-  forecasts[shelterId]?.days.find(day => day.date === session.today);
+/** The newest forecast for a place, even if the disk refused it. */
+export const selectForecastAt = ({ forecasts }: RootState, placeId: string) =>
+  forecasts.unsaved[placeId] ?? forecasts.stored[placeId];
 
-export function selectIsStaleAt({ forecasts, session }: RootState, shelterId: string) {
-  const forecast = forecasts[shelterId];
-  return forecast !== undefined && isStale(ageMs(forecast, session.now));
+export const selectTodayAt = ({ forecasts, session }: RootState, placeId: string) =>
+  forecasts.stored[placeId]?.days.find(day => day.date === session.today);
+
+/** The saved forecast's age, once it is old enough to mention. */
+export function selectOldAgeAt({ forecasts, session }: RootState, placeId: string) {
+  const forecast = forecasts.stored[placeId];
+  const age = forecast ? ageOf(forecast, session) : 0;
+  return freshnessOf(age) === 'fresh' ? undefined : age;
 }
-
-export const selectSegmentOpenedAt = ({ segments, settings }: RootState, shelterId: string) =>
-  segments.items.find(
-    ({ openedId, direction }) => openedId === shelterId && direction === settings.direction,
-  );

@@ -1,8 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Segment } from '../downloads/segment';
+import type { SourceId } from '../sources/source';
+import type { StorageProblem } from '../storage/documentStorage';
 import { trailDate } from '../trail/calendar';
-import { wasAnswered, type Outcome } from '../sources/source';
 
-export type Problem = 'updateFailed' | 'clearFailed' | 'unreadable' | 'damaged' | 'unwritten';
+export type Problem = StorageProblem | 'updateFailed' | 'clearFailed';
+
+type Toast = { kind: Problem } | { kind: 'segmentsDeleted'; segments: Segment[] };
 
 /** What lasts only until the app quits. */
 export const sessionSlice = createSlice({
@@ -10,27 +14,35 @@ export const sessionSlice = createSlice({
   initialState: {
     ready: false,
     isSample: false,
+    /** The sources that this build can reach. */
+    sourceIds: [] as SourceId[],
     now: 0,
     today: '',
-    offline: false,
-    toast: null as Problem | null,
+    inFront: true,
+    /** How often the user has come back to the app. */
+    returns: 0,
+    toast: null as Toast | null,
   },
   reducers: {
-    launched(state, { payload }: PayloadAction<{ isSample: boolean }>) {
-      state.ready = true;
-      state.isSample = payload.isSample;
+    launched(state, { payload }: PayloadAction<{ isSample: boolean; sourceIds: SourceId[] }>) {
+      Object.assign(state, payload, { ready: true });
     },
     clockTicked(state, { payload: now }: PayloadAction<number>) {
       state.now = now;
       state.today = trailDate(now);
     },
-    // Phones' connectivity flags are wrong in both directions, so only requests count.
-    requestEnded(state, { payload: outcome }: PayloadAction<Outcome>) {
-      if (outcome === 'offline') state.offline = true;
-      else if (wasAnswered(outcome)) state.offline = false;
+    appLeft(state) {
+      state.inFront = false;
     },
-    problemOccurred(state, { payload: problem }: PayloadAction<Problem>) {
-      state.toast = problem;
+    appReturned(state) {
+      state.inFront = true;
+      state.returns += 1;
+    },
+    problemOccurred(state, { payload: kind }: PayloadAction<Problem>) {
+      state.toast = { kind };
+    },
+    undoOffered(state, { payload: segments }: PayloadAction<Segment[]>) {
+      state.toast = { kind: 'segmentsDeleted', segments };
     },
     toastDismissed(state) {
       state.toast = null;
@@ -38,5 +50,12 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { launched, clockTicked, requestEnded, problemOccurred, toastDismissed } =
-  sessionSlice.actions;
+export const {
+  launched,
+  clockTicked,
+  appLeft,
+  appReturned,
+  problemOccurred,
+  undoOffered,
+  toastDismissed,
+} = sessionSlice.actions;

@@ -1,6 +1,5 @@
 import * as v from 'valibot';
-
-export const DIRECTIONS = ['NOBO', 'SOBO'] as const;
+import { DIRECTIONS } from '../trail/range';
 
 /** Each field falls back to its default alone. */
 export const SettingsSchema = v.object({
@@ -12,7 +11,6 @@ export const SettingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
-export type Direction = Settings['direction'];
 
 export interface Units {
   temp: Settings['tempUnit'];

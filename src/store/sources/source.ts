@@ -1,24 +1,43 @@
-import type { Forecast } from '../forecasts/forecast';
+import type { Weather } from '../forecasts/forecast';
+import type { Position } from '../trail/places';
+
+export const SOURCE_IDS = ['visualcrossing'] as const;
+
+export type SourceId = (typeof SOURCE_IDS)[number];
 
 /** Why a request left no new forecast. */
 export type Failure =
-  | 'offline' // the connection failed or dropped
-  | 'timeout'
-  | 'intercepted' // something else answered, such as a Wi-Fi login page
-  | 'busy' // 429: too many at once
-  | 'quota' // any other 429
-  | 'unauthorized'
-  | 'rejected' // any other error status, or a reply with no usable forecast
-  | 'unwritten' // a good reply that the disk would not take
-  | 'cancelled';
+  | { kind: 'dropped' } // the connection failed, or a Wi-Fi login page answered
+  | { kind: 'timeout' }
+  | { kind: 'limited'; isQuota: boolean } // a 429
+  | { kind: 'unauthorized' }
+  | { kind: 'rejected' } // any other error status
+  | { kind: 'unusable' } // a reply that may not replace a forecast
+  | { kind: 'wrongDate'; firstDay: string }
+  | { kind: 'unwritten' }; // a good reply that the disk would not take
 
-export type Reply = { kind: 'ok'; forecast: Forecast } | { kind: Failure };
-export type Outcome = Reply['kind'];
+export type Outcome = { kind: 'ok' } | Failure;
 
-const UNANSWERED: Outcome[] = ['offline', 'timeout', 'intercepted', 'cancelled'];
+/** One entry for each place asked for, in order; undefined where its data was unusable. */
+export type Reply = { kind: 'ok'; weather: (Weather | undefined)[] } | Failure;
 
-export const wasAnswered = (outcome: Outcome) => !UNANSWERED.includes(outcome);
+export interface SourceInfo {
+  id: SourceId;
+  name: string;
+  credit: { text: string; url: string };
+  /** How many requests may run at once. */
+  width: number;
+  /** How many places share a request. */
+  batchSize: number;
+}
 
-/** An error that waiting or better signal would not cure. */
-export const wasRefused = (outcome: Outcome) =>
-  outcome === 'rejected' || outcome === 'unauthorized';
+export interface Source extends SourceInfo {
+  /** Never rejects. */
+  fetch(places: Position[], cancel: AbortSignal): Promise<Reply>;
+}
+
+export const wasAnswered = ({ kind }: Outcome) => kind !== 'dropped' && kind !== 'timeout';
+
+/** An error that neither waiting nor better signal would cure. */
+export const wasRefused = ({ kind }: Outcome) =>
+  kind === 'rejected' || kind === 'unusable' || kind === 'wrongDate' || kind === 'unauthorized';

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { NOTE_LIMIT, noteLength, type Star } from './star';
+import { NOTE_LIMIT, noteLength, tidyNote, type Star } from './star';
 
 const initialState = { items: [] as Star[] };
 
@@ -21,7 +21,7 @@ export const starsSlice = createSlice({
     noteEdited(state, { payload }: PayloadAction<Omit<Star, 'savedAt'>>) {
       const entry = starFor(state, payload.shelterId);
       if (entry && noteLength(payload.note) <= NOTE_LIMIT) {
-        entry.note = payload.note.trim();
+        entry.note = tidyNote(payload.note);
       }
     },
   },

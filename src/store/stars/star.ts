@@ -11,5 +11,8 @@ export const StarSchema = v.object({
 
 export type Star = v.InferOutput<typeof StarSchema>;
 
+/** A note is one paragraph, however it was typed or pasted. */
+export const tidyNote = (note: string) => note.replace(/\s*[\n\r\u2028\u2029]\s*/g, ' ').trim();
+
 /** Characters as a reader counts them: any emoji is one. */
-export const noteLength = (note: string) => countGraphemes(note.trim());
+export const noteLength = (note: string) => countGraphemes(tidyNote(note));

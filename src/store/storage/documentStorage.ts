@@ -1,72 +1,79 @@
-import isEqual from 'lodash/isEqual';
+import isMatch from 'lodash/isMatch';
 import pLimit from 'p-limit';
 import * as v from 'valibot';
-import { readJson } from './schema';
-import { FORMAT_VERSION, type Disk } from './disk';
+import { ForgottenKey, type Disk } from './disk';
+import type { Document } from './documents';
+import { openVersioned, versionOf } from './schema';
 
 const WRITE_RETRY_MS = 2000;
 
-type StorageProblem = 'unreadable' | 'damaged' | 'unwritten';
+export type StorageProblem = 'unreadable' | 'damaged' | 'newer' | 'unwritten';
 
-const Versioned = v.object({ version: v.literal(FORMAT_VERSION), data: v.unknown() });
+const Envelope = v.object({ data: v.looseObject({}) });
 
-interface Options<Data> {
+interface Options {
   disk: Disk;
-  key: string;
-  schema: v.GenericSchema<unknown, Data>;
   now(): number;
   report(problem: StorageProblem): void;
 }
 
 /** One stored value that is never written over unless it was read whole or kept aside. */
-export function createDocumentStorage<Data>(options: Options<Data>) {
-  const { disk, key, schema, now, report } = options;
+export function createDocumentStorage(document: Document, { disk, now, report }: Options) {
+  const keys = document.keepsCopy ? [document.key, `copy:${document.key}`] : [document.key];
   const inTurn = pLimit(1);
-  let writable = false;
-  let onDisk: string | null = null;
-  let latest = '';
+  const onDisk = new Map<string, string>();
+  const wanted = new Map<string, string>();
+  let lockedBy: StorageProblem | undefined;
   let retry: ReturnType<typeof setTimeout> | undefined;
 
-  async function salvage(raw: string) {
-    const stored = readJson(Versioned, raw);
-    const result = v.safeParse(schema, stored?.data);
-    const data = result.success ? result.output : undefined;
-    if (data === undefined || !isEqual(data, stored?.data)) {
-      report('damaged');
-      await disk.write(`damaged:${key}:${now()}`, raw).catch(() => {
-        writable = false;
-      });
+  async function readKey(key: string) {
+    const raw = await disk.read(key).catch((error: Error) => error);
+    if (raw === null) return { state: 'empty' } as const;
+    if (typeof raw !== 'string') {
+      return { state: raw instanceof ForgottenKey ? 'forgotten' : 'failed' } as const;
     }
-    return data;
+    onDisk.set(key, raw);
+    const opened = openVersioned(raw, document, stored => v.parse(Envelope, stored).data);
+    if (opened === 'newer') return { state: 'newer' } as const;
+    // Defaults may be added to what was stored, but nothing may be dropped from it.
+    const isWhole = opened !== undefined && isMatch(opened.value, opened.upgraded as object);
+    if (!isWhole) wanted.set(`damaged:${key}:${now()}`, raw);
+    return { state: isWhole ? 'whole' : 'damaged', data: opened?.value } as const;
   }
 
+  /** In order, so that damaged text is kept aside before it is replaced. */
   async function flush() {
     clearTimeout(retry);
-    const text = latest;
     try {
-      if (text !== onDisk) await disk.write(key, text);
-      onDisk = text;
-      return true;
+      for (const [key, text] of [...wanted]) {
+        if (text !== onDisk.get(key)) await disk.write(key, text);
+        onDisk.set(key, text);
+      }
     } catch {
       retry = setTimeout(() => inTurn(flush), WRITE_RETRY_MS);
-      return false;
+      return 'unwritten' as const;
     }
   }
 
   return {
     async read() {
-      try {
-        onDisk = await disk.read(key);
-      } catch {
-        return undefined;
-      }
-      writable = true;
-      return onDisk === null ? undefined : salvage(onDisk);
+      const copies = await Promise.all(keys.map(readKey));
+      const found = (state: (typeof copies)[number]['state']) =>
+        copies.find(copy => copy.state === state);
+      const best = found('whole') ?? copies.find(copy => copy.data);
+      if (found('newer')) lockedBy = 'newer';
+      // An unread original may be newer than its copy, and the next launch may read it.
+      else if (copies[0]?.state === 'failed') lockedBy = 'unreadable';
+      else if (!best && (found('failed') || found('forgotten'))) lockedBy = 'unreadable';
+      if (document.keepsCopy && !best && found('forgotten')) disk.freeze();
+      if (!found('whole') && found('damaged')) report('damaged');
+      return best?.data;
     },
-    async write(data: Data) {
-      if (!writable) return report('unreadable');
-      latest = JSON.stringify({ version: FORMAT_VERSION, data });
-      if (!(await inTurn(flush))) report('unwritten');
+    async write(data: object) {
+      const text = JSON.stringify({ version: versionOf(document), data });
+      keys.forEach(key => wanted.set(key, text));
+      const problem = await inTurn(() => lockedBy ?? flush());
+      if (problem) report(problem);
     },
   };
 }

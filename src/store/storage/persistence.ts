@@ -1,58 +1,64 @@
-import type { Reducer } from '@reduxjs/toolkit';
-import { persistReducer, type PersistedState } from 'redux-persist';
-import * as v from 'valibot';
-import { StarSchema } from '../stars/star';
-import { listOfValid } from './schema';
-import { SegmentSchema } from '../downloads/segment';
-import { SettingsSchema } from '../settings/settings';
+import { isAction, type Middleware, type Reducer, type Store } from '@reduxjs/toolkit';
+import mapValues from 'lodash/mapValues';
+import once from 'lodash/once';
+import {
+  FLUSH,
+  persistReducer,
+  persistStore,
+  type PersistedState,
+  type Persistor,
+} from 'redux-persist';
 import type { Services } from '../services';
-import { createDocumentStorage } from './documentStorage';
 import { problemOccurred } from '../session/slice';
-import { reducers, type StoreAccess } from '../state';
+import { reducers, type RootState, type StoreAccess } from '../state';
+import { DOCUMENTS } from './documents';
+import { createDocumentStorage, type StorageProblem } from './documentStorage';
 
-const SavedSchema = v.object({ items: listOfValid(StarSchema) });
-const SegmentsSchema = v.object({ items: listOfValid(SegmentSchema) });
+const STORED_SLICES = Object.keys(DOCUMENTS) as (keyof typeof DOCUMENTS)[];
 
 /**
  * By default redux-persist writes the initial state over a read that was slow,
- * failed or corrupt. Here it only watches for changes; the document reads and writes.
+ * failed or corrupt. Here it only watches for changes; each document reads and writes itself.
  */
-export function persistedReducers(
-  { disk, now }: Services,
-  { dispatch }: StoreAccess,
-): typeof reducers {
-  function persist<State extends object>(
-    key: 'settings' | 'saved' | 'segments',
-    reducer: Reducer<State>,
-    schema: v.GenericSchema<unknown, State>,
-  ) {
-    const { read, write } = createDocumentStorage({
-      disk,
-      key,
-      schema,
-      now,
-      report: problem => dispatch(problemOccurred(problem)),
-    });
-    const config = {
-      key,
-      timeout: 0,
-      serialize: false,
-      blacklist: ['_persist'],
-      getStoredState: read as () => Promise<PersistedState>,
-      storage: {
-        getItem: read,
-        setItem: (_: string, state: State) => write(state),
-        removeItem: () => disk.remove([key]),
+export function createPersistence({ disk, now }: Services, { dispatch }: StoreAccess) {
+  const report = (problem: StorageProblem) => dispatch(problemOccurred(problem));
+  const documents = mapValues(DOCUMENTS, document => {
+    const { read, write } = createDocumentStorage(document, { disk, now, report });
+    return { read: once(read), write, remove: () => disk.remove([document.key]) };
+  });
+  const persisted = mapValues(documents, ({ read, write, remove }, key: keyof typeof DOCUMENTS) =>
+    persistReducer(
+      {
+        key,
+        timeout: 0,
+        serialize: false,
+        blacklist: ['_persist'],
+        getStoredState: read as () => Promise<PersistedState>,
+        storage: { getItem: read, setItem: (_, state) => write(state), removeItem: remove },
       },
-    };
-    // The cast hides redux-persist's own `_persist` field from the app.
-    return persistReducer(config, reducer) as unknown as Reducer<State>;
-  }
+      reducers[key] as Reducer,
+    ),
+  );
+  let persistor: Persistor | undefined;
+
+  /** redux-persist writes on a timer, and a locked Android phone runs none. */
+  const writeAtOnce: Middleware<object, RootState> = store => next => action => {
+    const before = store.getState();
+    const result = next(action);
+    const after = store.getState();
+    const hasChanged = STORED_SLICES.some(name => before[name] !== after[name]);
+    if (hasChanged && isAction(action) && action.type !== FLUSH) persistor?.flush();
+    return result;
+  };
 
   return {
-    ...reducers,
-    settings: persist('settings', reducers.settings, SettingsSchema),
-    stars: persist('saved', reducers.stars, SavedSchema),
-    segments: persist('segments', reducers.segments, SegmentsSchema),
+    // The cast hides redux-persist's own `_persist` field from the app.
+    reducers: { ...reducers, ...persisted } as typeof reducers,
+    writeAtOnce,
+    /** Nothing is written until everything has been read. */
+    async start(store: Store, otherReads: Promise<unknown>) {
+      await Promise.all([otherReads, ...Object.values(documents).map(({ read }) => read())]);
+      await new Promise<void>(done => (persistor = persistStore(store, null, done)));
+    },
   };
 }

@@ -26,3 +26,30 @@ export function readJson<Schema extends v.GenericSchema>(
     return undefined;
   }
 }
+
+/** A stored shape. `upgrades[0]` turns version 1 into version 2, and so on. */
+export interface Format<Value> {
+  upgrades: ((older: unknown) => unknown)[];
+  schema: v.GenericSchema<unknown, Value>;
+}
+
+export const versionOf = (format: Format<unknown>) => format.upgrades.length + 1;
+
+const Versioned = v.looseObject({ version: v.pipe(v.number(), v.integer(), v.minValue(1)) });
+
+/** Stored text brought up to date and checked; undefined if it cannot be understood. */
+export function openVersioned<Value>(
+  text: string,
+  format: Format<Value>,
+  contentOf = (stored: object): unknown => stored,
+) {
+  try {
+    const stored = v.parse(Versioned, JSON.parse(text));
+    if (stored.version > versionOf(format)) return 'newer';
+    const upgrades = format.upgrades.slice(stored.version - 1);
+    const upgraded = upgrades.reduce((older, upgrade) => upgrade(older), contentOf(stored));
+    return { value: v.parse(format.schema, upgraded), upgraded, wasUpgraded: upgrades.length > 0 };
+  } catch {
+    return undefined;
+  }
+}

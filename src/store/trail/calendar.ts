@@ -22,3 +22,6 @@ export const asUtcDate = (date: string) => new Date(`${date}T00:00:00Z`);
 
 /** False for 31 February, which engines either refuse or roll into March. */
 export const isCalendarDate = (date: string) => asUtcDate(date).toJSON()?.slice(0, 10) === date;
+
+export const addDays = (date: string, days: number) =>
+  new Date(asUtcDate(date).getTime() + days * DAY_MS).toISOString().slice(0, 10);

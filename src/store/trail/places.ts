@@ -41,9 +41,18 @@ export const TRAIL_LENGTH_MI = table.trailLengthMi;
 /** In mile order. */
 export const SHELTERS = table.shelters as readonly Place[];
 
-const sheltersById = new Map(SHELTERS.map(shelter => [shelter.id, shelter]));
+export const PLACES = SHELTERS;
 
-export const findPlace = (id: string) => sheltersById.get(id);
+const placesById = new Map(PLACES.map(place => [place.id, place]));
+
+export const findPlace = (id: string) => placesById.get(id);
+
+/** For an id that came from the tables. A stored one may be unknown: use `findPlace`. */
+export function placeWithId(id: string) {
+  const place = findPlace(id);
+  if (!place) throw new Error(`No place has the id ${id}`);
+  return place;
+}
 
 /** Miles are compared as whole tenths, since sums of decimals are inexact in floats. */
 export const toTenths = (mile: number) => Math.round(mile * 10);

@@ -1,0 +1,27 @@
+import type { RootState } from '../state';
+import { coverageOf, type Extent } from './coverage';
+import { failureAt, isQueued, isUnderway, troubleOf } from './run';
+
+/** The one account of what is saved, for Detail and Saved alike. */
+export const selectCoverage = ({ forecasts, run, session }: RootState, extent: Extent) =>
+  coverageOf(extent, forecasts.stored, run, session);
+
+export const selectFailureAt = ({ run }: RootState, placeId: string) => failureAt(run, placeId);
+
+/** True until the place's latest request has had an outcome worth telling. */
+export const selectIsAwaitedAt = ({ run }: RootState, placeId: string) =>
+  !run.jobs[placeId] ||
+  (!failureAt(run, placeId) && (isQueued(run, placeId) || isUnderway(run.jobs[placeId])));
+
+/** What keeps these places from being saved, other than the signal. */
+export function selectHindrance({ run }: RootState, placeIds: string[]) {
+  if (!placeIds.some(id => run.jobs[id])) return {};
+  const chosen = run.sources[0];
+  const trouble = chosen && troubleOf(chosen);
+  const failures = placeIds.flatMap(id => failureAt(run, id) ?? []);
+  return {
+    sourceId: chosen?.id,
+    failure: failures.find(({ kind }) => kind === 'unwritten') ?? trouble ?? failures[0],
+    backupId: trouble ? run.sources.find(source => !troubleOf(source))?.id : undefined,
+  };
+}

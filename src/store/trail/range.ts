@@ -1,0 +1,39 @@
+import { PLACES, TRAIL_LENGTH_MI, toTenths, type Place } from './places';
+
+export const DIRECTIONS = ['NOBO', 'SOBO'] as const;
+export const REACH_MI = 100;
+
+export type Direction = (typeof DIRECTIONS)[number];
+
+/** The miles ahead of an opened place. */
+export interface Range {
+  openedId: string;
+  direction: Direction;
+  fromMile: number;
+  toMile: number;
+  /** Without the opened place; nearest first. */
+  siteIds: string[];
+}
+
+/** The 100 miles ahead of `mile`, clipped at the ends of the trail. */
+export function rangeAhead(opened: Place, direction: Direction, mile = opened.mile): Range {
+  const [here, reach] = [toTenths(mile), toTenths(REACH_MI)];
+  const northbound = direction === 'NOBO';
+  const from = northbound ? here : Math.max(here - reach, 0);
+  const to = northbound ? Math.min(here + reach, toTenths(TRAIL_LENGTH_MI)) : here;
+  const siteIds = PLACES.filter(
+    place => place !== opened && toTenths(place.mile) >= from && toTenths(place.mile) <= to,
+  ).map(({ id }) => id);
+  return {
+    openedId: opened.id,
+    direction,
+    fromMile: from / 10,
+    toMile: to / 10,
+    siteIds: northbound ? siteIds : siteIds.reverse(),
+  };
+}
+
+export const idsIn = (range: Range) => [range.openedId, ...range.siteIds];
+
+export const isSameRange = (a: Range, b: Range) =>
+  a.direction === b.direction && a.fromMile === b.fromMile && a.toMile === b.toMile;

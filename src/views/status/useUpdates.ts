@@ -1,0 +1,29 @@
+import { useCallback, useEffect, useId, useMemo } from 'react';
+import { placeShown } from '../../store/downloads/slice';
+import { leaveScreen, updateIfDue, updateRange } from '../../store/downloads/thunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { Place } from '../../store/trail/places';
+import { rangeAhead, type Range } from '../../store/trail/range';
+import { useOnReturn } from '../shell/useOnReturn';
+
+export function useRangeAhead(place: Place) {
+  const direction = useAppSelector(state => state.settings.direction);
+  return useMemo(() => rangeAhead(place, direction), [place, direction]);
+}
+
+/**
+ * Tells the queue which place is on screen, and updates the range on return to the app if one
+ * of `watchedIds` is due. Gives the action behind Update.
+ */
+export function useUpdates(range: Range, isFocused: boolean, watchedIds = [range.openedId]) {
+  const dispatch = useAppDispatch();
+  const screen = useId();
+  const placeId = range.openedId;
+  useEffect(() => {
+    if (!isFocused) return;
+    dispatch(placeShown({ placeId, screen }));
+    return () => dispatch(leaveScreen(screen));
+  }, [dispatch, isFocused, placeId, screen]);
+  useOnReturn(() => isFocused && dispatch(updateIfDue(range, watchedIds)));
+  return useCallback(() => dispatch(updateRange(range)), [dispatch, range]);
+}
