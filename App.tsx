@@ -2,18 +2,19 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { SingleTapProvider } from './src/components/singleTap';
 import { Navigation } from './src/navigation/Navigation';
 import type { AppStore } from './src/store/createStore';
-import { useAppSelector, useMinuteTick } from './src/store/hooks';
+import { useAppSelector } from './src/store/hooks';
 import { AppThemeProvider } from './src/styles/AppThemeProvider';
 import { nightPalette } from './src/styles/palettes';
-import { ProblemToast } from './src/views/shell/ProblemToast';
 import { SampleWarning } from './src/views/shell/SampleWarning';
+import { useAppLifecycle } from './src/views/shell/useAppLifecycle';
 
 function Content() {
   const ready = useAppSelector(state => state.session.ready);
   const { theme } = useAppSelector(state => state.settings);
-  useMinuteTick();
+  useAppLifecycle();
   if (!ready) {
     return (
       <ActivityIndicator aria-label="Opening" color={nightPalette.blaze} style={styles.root} />
@@ -24,9 +25,10 @@ function Content() {
       <SampleWarning />
       {/* Measures the insets that are left under the warning. */}
       <SafeAreaProvider>
-        <Navigation />
+        <SingleTapProvider>
+          <Navigation />
+        </SingleTapProvider>
       </SafeAreaProvider>
-      <ProblemToast />
     </AppThemeProvider>
   );
 }

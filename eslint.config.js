@@ -36,6 +36,6 @@ module.exports = [
   },
   {
     files: ['__tests__/support/**'],
-    languageOptions: { globals: { AbortSignal: 'readonly', performance: 'readonly' } },
+    languageOptions: { globals: { performance: 'readonly' } },
   },
 ];

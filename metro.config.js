@@ -6,4 +6,12 @@ const cacheVersion = createHash('sha256')
   .update(JSON.stringify([process.env.FORECAST_URL, process.env.VISUAL_CROSSING_KEY]))
   .digest('hex');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), { cacheVersion });
+// The native projects already hold the icon font, and the package's main entry would add it again.
+const ICONS = '@react-native-vector-icons/material-design-icons';
+const resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name === ICONS ? `${ICONS}/static` : name, platform);
+
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  cacheVersion,
+  resolver: { resolveRequest },
+});

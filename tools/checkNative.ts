@@ -28,5 +28,6 @@ for (const platform of PLATFORMS) {
   const { source, bytecodeBytes } = buildReleaseBundle(platform);
   assert(source.includes('Mountaineer Falls Shelter'), 'the shelter table is not in the bundle');
   assert(!source.includes('Maximum concurrent jobs'), 'the stand-in is in the bundle');
+  assert(!source.includes('"type": "ttf"'), 'the icon font ships as an asset too');
   console.log(`${platform}: linked, generated and compiled (${bytecodeBytes} bytes of bytecode)`);
 }

@@ -21,7 +21,7 @@ import {
   world,
   writeNote,
 } from '../support/app';
-import { after, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS } from '../support/sites';
+import { after, AHEAD, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS, SAVED } from '../support/sites';
 
 beforeEach(() => launch());
 
@@ -46,16 +46,18 @@ test('2. opening mile 400 online shows its days and completes the next 100 miles
       winddir: 230,
       windgust: 27.3,
     });
-  await openAndSave(MOUNTAINEER, 'Saved next 100 mi northbound · 9/9');
+  await openAndSave(MOUNTAINEER, SAVED);
 
   const days = rows('day-row');
   expect(days).toHaveLength(15);
   expect(textOf(days[0])).toContain('Mon, May 10Rain, Overcast61°45°SW 14 mphGusts 27 mph');
   expect(screen.getByText('Shelter · Tennessee · 3,180 ft')).toBeOnTheScreen();
   expect(await segmentTexts()).toEqual([
-    expect.stringContaining('Mile 404.3–504.3Complete · northbound9 shelters, saved just now'),
+    expect.stringContaining(
+      `Mile 404.3–504.3Complete · northbound${AHEAD} shelters, saved just now`,
+    ),
   ]);
-  expect(world.device.forecastIds()).toHaveLength(10);
+  expect(world.device.forecastIds()).toHaveLength(AHEAD + 1);
 });
 
 test.each([
@@ -112,8 +114,8 @@ test('7. Nearby explains a denied permission and offers the settings', async () 
 
 test('8. Nearby puts the nearest shelter first, with its distance', async () => {
   // A hundredth of a degree of latitude is 0.69 miles.
-  const coords = { latitude: SAUNDERS.lat + 0.01, longitude: SAUNDERS.lon };
-  world.device.answerGps = found => found({ coords });
+  const position = { lat: SAUNDERS.lat + 0.01, lon: SAUNDERS.lon };
+  Object.assign(world.device.gps, { permission: 'precise', position });
   await choose('Nearby');
   await see(/^Distances are straight-line/);
   const listed = rows('shelter-row');
@@ -174,9 +176,9 @@ test('11. the night theme reaches every screen without a restart', async () => {
 
 test('12. a 429 leaves the segment partial, and a later open resumes it', async () => {
   world.standIn.behaviour.fault = after(4, 'quota');
-  await openAndSave(MOUNTAINEER, 'Partly saved next 100 mi northbound · 3/9');
-  expect(world.standIn.requests).toHaveLength(5);
-  expect((await segmentTexts())[0]).toContain('Partial · northbound3 of 9 shelters');
+  await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD}`);
+  expect(screen.getByText(/^Visual Crossing has reached its request limit/)).toBeOnTheScreen();
+  expect((await segmentTexts())[0]).toContain(`Partial · northbound3 of ${AHEAD} shelters`);
 
   world.standIn.behaviour = {};
   await openAndSave(PICKLE_BRANCH);

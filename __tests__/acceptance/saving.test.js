@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { SHELTERS } from '../../src/store/trail/places';
 import { nightPalette } from '../../src/styles/palettes';
 import {
   boot,
@@ -10,6 +11,7 @@ import {
   press,
   restart,
   rowOf,
+  rows,
   screenReaderAction,
   see,
   setSetting,
@@ -17,7 +19,7 @@ import {
   writeNote,
 } from '../support/app';
 import { diskFailure } from '../support/device';
-import { MOUNTAINEER, SAUNDERS } from '../support/sites';
+import { AHEAD, MOUNTAINEER, SAUNDERS } from '../support/sites';
 
 const FAMILY = '👨‍👩‍👧‍👦';
 
@@ -60,6 +62,28 @@ describe('stars and notes', () => {
     await expectNothingLost(FAMILY.repeat(80));
   });
 
+  test('a note is one paragraph', async () => {
+    await writeNote(MOUNTAINEER, 'Water \r\n\nleft\n');
+    expect(screen.getByText('Water left', { normalizer: text => text })).toBeOnTheScreen();
+  });
+
+  test("a screen reader's escape and Back close a dialog, but not over typed text", async () => {
+    const escape = async () => {
+      await fireEvent(screen.getByTestId('dialog'), 'accessibilityEscape');
+    };
+    await goToTab('Saved');
+    await screenReaderAction(rowOf(MOUNTAINEER), 'edit');
+    await fireEvent.changeText(screen.getByLabelText('Note'), 'Half a thought');
+    await escape();
+    await fireEvent(screen.getByTestId('dialog'), 'requestClose');
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
+    // Only a native modal keeps both platforms' screen readers in.
+    expect(screen.root.queryAll(node => node.type === 'Modal')).toHaveLength(1);
+    await fireEvent.changeText(screen.getByLabelText('Note'), 'Resupply');
+    await escape();
+    expect(screen.queryByTestId('dialog')).toBeNull();
+  });
+
   test('a screen reader can edit a note, which stays plain text', async () => {
     const note = '<b>"Mail drop"</b> — ${box} \\n';
     await goToTab('Saved');
@@ -72,6 +96,46 @@ describe('stars and notes', () => {
 });
 
 describe('stars, notes and settings survive', () => {
+  // Nine long notes pass the 1,024 characters from which iOS keeps a value in its own file.
+  test.each([
+    ['', () => {}],
+    [
+      ' as 0.1.0 stored them, with no second copy',
+      () => world.device.disk.delete('sample:copy:saved'),
+    ],
+  ])('one failed read of nine stars%s', async (_, prepare) => {
+    const items = SHELTERS.slice(0, 9).map(({ id }) => ({
+      shelterId: id,
+      note: 'x'.repeat(80),
+      savedAt: '',
+    }));
+    world.device.disk.set('sample:saved', JSON.stringify({ version: 1, data: { items } }));
+    await restart();
+    await world.pass(100);
+    prepare();
+    let hasFailed = false;
+    world.device.beforeRead = key =>
+      key === 'sample:saved' && !hasFailed && (hasFailed = true) && diskFailure();
+    await restart();
+    await setSetting('Night');
+    await restart();
+    await goToTab('Saved');
+    expect(rows('shelter-row')).toHaveLength(9);
+  });
+
+  test('a corrupt list of stars, through its second copy', async () => {
+    world.device.disk.set('sample:saved', 'garbled');
+    await restart();
+    await expectNothingLost();
+  });
+
+  test('a setting that is missing, which is not damage', async () => {
+    world.device.disk.set('sample:settings', '{"version":1,"data":{"tempUnit":"C"}}');
+    await restart();
+    expect(screen.queryByText(/damaged/)).toBeNull();
+    await expectNothingLost();
+  });
+
   test('a read that takes 6 seconds, behind a dark first frame', async () => {
     world.device.beforeRead = key => key && new Promise(done => setTimeout(done, 6000));
     await boot();
@@ -86,10 +150,11 @@ describe('stars, notes and settings survive', () => {
 
   test('a read that fails once', async () => {
     const failed = new Set();
-    world.device.beforeRead = key => !failed.has(key) && failed.add(key) && diskFailure();
+    world.device.beforeRead = key =>
+      !key?.includes('forecast:') && !failed.has(key) && failed.add(key) && diskFailure();
     await restart();
     await expectNothingLost();
-    expect(screen.getByText('10 forecasts on this phone.')).toBeOnTheScreen();
+    expect(screen.getByText(`${AHEAD + 1} forecasts on this phone.`)).toBeOnTheScreen();
   });
 
   test('a launch on which every read fails', async () => {
@@ -125,7 +190,21 @@ describe('stars, notes and settings survive', () => {
 });
 
 describe.each(['sample:saved', 'sample:settings'])('when %s cannot be understood', key => {
-  test.each(['{"version":1,"data":{"ite', '{"version":2,"data":{}}'])(
+  beforeEach(() => world.device.disk.delete('sample:copy:saved'));
+
+  test('a newer version is never written over', async () => {
+    const newer = '{"version":99,"data":{}}';
+    world.device.disk.set(key, newer);
+    await restart();
+    await see(/^Some saved data is from a newer version/);
+    await open(SAUNDERS);
+    await press('Save shelter');
+    await setSetting('Night');
+    await world.quiet();
+    expect(world.device.disk.get(key)).toBe(newer);
+  });
+
+  test.each(['{"version":1,"data":{"ite', '{"version":1,"data":7}'])(
     '%s is kept aside',
     async raw => {
       world.device.disk.set(key, raw);

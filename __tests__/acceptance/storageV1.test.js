@@ -19,7 +19,8 @@ test('storage written by version 0.1.0 opens whole', async () => {
   jest.setSystemTime(Date.parse('2027-03-12T20:00:00Z'));
   await world.standIn.stop();
   // An https address makes the app read its real storage rather than the sample's.
-  await launch({ baseUrl: world.standIn.url.replace('http:', 'https:') });
+  await launch({ forecastUrl: world.standIn.url.replace('http:', 'https:') });
+  await world.quiet();
   expect(screen.queryByText(/damaged|Sample weather/)).toBeNull();
 
   await goToTab('Settings');
@@ -28,7 +29,7 @@ test('storage written by version 0.1.0 opens whole', async () => {
   expect(screen.getByText('5 forecasts on this phone.')).toBeOnTheScreen();
 
   expect(await segmentTexts()).toEqual([
-    expect.stringContaining('Mile 0.0–8.2Partial · southbound1 of 3 shelters, saved 5 h ago'),
+    expect.stringContaining('Mile 0.0–8.2Complete · southbound3 shelters, saved 5 h ago'),
     expect.stringContaining('Mile 2092.5–2192.5Partial · southbound0 of 16 shelters'),
   ]);
   expect(labelsOf('shelter-row')).toEqual([

@@ -15,7 +15,7 @@ import {
   textOf,
   world,
 } from '../support/app';
-import { MOUNTAINEER } from '../support/sites';
+import { AHEAD, MOUNTAINEER, SAVED } from '../support/sites';
 import { DAY, HOUR, MINUTE, START } from '../support/world';
 
 async function saveAt(instant) {
@@ -61,7 +61,10 @@ describe.each([
 });
 
 describe('ages', () => {
-  beforeEach(() => saveAt(new Date(START).toISOString()));
+  beforeEach(async () => {
+    await saveAt(new Date(START).toISOString());
+    await world.standIn.stop();
+  });
 
   test('tick each minute, turn amber after 6 hours and Stale in red after 24', async () => {
     await world.pass(MINUTE);
@@ -74,19 +77,24 @@ describe('ages', () => {
     expect(screen.getByText('Stale · Updated 24 h ago')).toHaveStyle({ color: dayPalette.error });
   });
 
-  test("a list row follows today's date, is marked when stale, and ends as a dash", async () => {
+  test("a list row follows today's date, gives its age after 6 hours, and ends as a dash", async () => {
     const [, highLow] = /(high .+°, low .+?°)/.exec(labelsOf('day-row')[2]);
     await press('Back');
-    expect(textOf(rowOf(MOUNTAINEER))).not.toContain('Stale');
+    await leaveAndReturn(6 * HOUR);
+    expect(textOf(rowOf(MOUNTAINEER))).not.toContain('old');
+    await leaveAndReturn(17 * HOUR);
+    expect(textOf(rowOf(MOUNTAINEER))).toContain('23 h old');
+    await leaveAndReturn(2 * HOUR);
+    expect(textOf(rowOf(MOUNTAINEER))).toContain('25 h old');
+    await leaveAndReturn(23 * HOUR);
+    expect(rowOf(MOUNTAINEER)).toHaveAccessibleName(new RegExp(`${highLow}.*, 2 d old`));
+    await leaveAndReturn(11 * DAY);
+    expect(textOf(rowOf(MOUNTAINEER))).toContain('13 d old');
     await leaveAndReturn(2 * DAY);
-    expect(rowOf(MOUNTAINEER)).toHaveAccessibleName(new RegExp(`${highLow}, stale`));
-    expect(textOf(rowOf(MOUNTAINEER))).toContain('Stale');
-    await leaveAndReturn(13 * DAY);
     expect(textOf(rowOf(MOUNTAINEER))).toMatch(/—$/);
   });
 
   test('a clock set far ahead hides the days but does not delete them', async () => {
-    await world.standIn.stop();
     jest.setSystemTime(START + 400 * DAY);
     await restart();
     await open(MOUNTAINEER);
@@ -100,8 +108,10 @@ describe('ages', () => {
     expect(screen.getByText(/^Stale · Updated at an unknown time/)).toHaveStyle({
       color: dayPalette.error,
     });
+    await world.quiet();
+    await world.standIn.resume();
     await open(MOUNTAINEER);
-    await requestsReach(20);
-    await see('Saved next 100 mi northbound · 9/9');
+    await requestsReach(2 * (AHEAD + 1));
+    await see(SAVED);
   });
 });

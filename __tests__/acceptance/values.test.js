@@ -27,9 +27,21 @@ test('missing values show as dashes, never as 0 or N', async () => {
   };
   await openAndSave(MOUNTAINEER);
   const day = rows('day-row')[1];
-  expect(textOf(day)).toMatch(/Tue, May 11——0°— —Gusts —$/);
+  expect(textOf(day)).toMatch(/Tue, May 11——0°—Gusts —$/);
   await fireEvent.press(day);
   expect(labelsOf('hour-row')[0]).toBe('12 AM, unknown, conditions unknown, wind unknown.');
+});
+
+test('a wind of 0 is "Calm"', async () => {
+  world.standIn.behaviour.edit = ({ days }) =>
+    [days[1], ...days[1].hours].forEach(period =>
+      Object.assign(period, { windspeed: 0, winddir: 0 }),
+    );
+  await openAndSave(MOUNTAINEER);
+  expect(textOf(rows('day-row')[1])).toContain('Calm');
+  await fireEvent.press(rows('day-row')[1]);
+  expect(textOf(rows('hour-row')[0])).toContain('Calm');
+  expect(labelsOf('hour-row')[0]).toContain('calm');
 });
 
 test('each kind of weather has its own glyph, and unknown kinds share a neutral one', async () => {

@@ -1,4 +1,4 @@
-import { after, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS } from '../support/sites';
+import { after, AHEAD, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS, SAVED } from '../support/sites';
 import { expect, test } from './fixtures';
 
 test('1. a fresh install lists 14 states, and Saved is empty', async ({ app }) => {
@@ -13,12 +13,12 @@ test('2. opening mile 400 online shows its days and completes the next 100 miles
   standIn,
 }) => {
   standIn.behaviour.delayMs = 200;
-  await app.openAndSave(MOUNTAINEER, /^Saving next 100 mi northbound… \d\/9$/);
+  await app.openAndSave(MOUNTAINEER, /^Saving next 100 mi northbound… \d+ of \d+$/);
   await expect(app.rows('day-row')).toHaveCount(15);
   await expect(app.rows('day-row').first()).toHaveAccessibleName(
     /^Today, .+, high .+°, low .+°, wind \d+ mph/,
   );
-  await expect(app.text('Saved next 100 mi northbound · 9/9')).toBeVisible();
+  await expect(app.text(SAVED)).toBeVisible();
   await app.goToTab('Saved');
   await expect(app.rows('segment-row')).toContainText(['Mile 404.3–504.3Complete']);
 });
@@ -163,7 +163,9 @@ test('12. a 429 leaves the segment partial, and a later open resumes it', async 
   standIn.behaviour.fault = after(4, 'quota');
   await app.openAndSave(MOUNTAINEER, /^Partly saved/);
   await app.goToTab('Saved');
-  await expect(app.rows('segment-row')).toContainText(['Partial · northbound3 of 9 shelters']);
+  await expect(app.rows('segment-row')).toContainText([
+    `Partial · northbound3 of ${AHEAD} shelters`,
+  ]);
   standIn.behaviour = {};
   await app.openAndSave(PICKLE_BRANCH);
   await app.goToTab('Saved');

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import styled from 'styled-components/native';
 import { space } from '../styles/theme';
 import { Button } from './buttons';
 import { Fill } from './layout';
@@ -9,48 +10,75 @@ import { Text } from './Text';
 type Props = PropsWithChildren<{
   title: string;
   confirmLabel: string;
-  /** Stops Android's back button from discarding typed text. */
+  /** Stops Back and a screen reader's escape from discarding typed text. */
   hasChanges?: boolean;
   onConfirm(): void;
   onCancel(): void;
 }>;
 
+const CONTENT = { gap: space.md, padding: space.xl, paddingBottom: space.sm };
+
+/** The platform's modal, which a screen reader cannot leave. Paper's also cuts text off on iOS. */
 export function Dialog({ title, confirmLabel, hasChanges, onConfirm, onCancel, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  function escape() {
+    if (!hasChanges) onCancel();
+  }
   return (
-    <Portal>
-      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
-        <Fill role="dialog" aria-modal aria-label={title}>
-          {/* Not dismissable: lifting the long press that opened it would close it. */}
-          <PaperDialog
-            visible
-            dismissable={false}
-            dismissableBackButton={!hasChanges}
-            onDismiss={onCancel}
-            style={styles.dialog}
-          >
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={escape}
+    >
+      <Backdrop behavior="padding">
+        <Centre style={{ marginTop: top, marginBottom: bottom }}>
+          <Card testID="dialog" accessibilityViewIsModal onAccessibilityEscape={escape}>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
               <Text role="heading" variant="titleLarge" heavy>
                 {title}
               </Text>
               {children}
             </ScrollView>
-            <PaperDialog.Actions style={styles.actions}>
+            <Actions>
               <Button mode="text" onPress={onCancel}>
                 Cancel
               </Button>
               <Button mode="text" onPress={onConfirm}>
                 {confirmLabel}
               </Button>
-            </PaperDialog.Actions>
-          </PaperDialog>
-        </Fill>
-      </KeyboardAvoidingView>
-    </Portal>
+            </Actions>
+          </Card>
+        </Centre>
+      </Backdrop>
+    </Modal>
   );
 }
 
-const styles = StyleSheet.create({
-  dialog: { maxHeight: '92%', marginVertical: 0, marginHorizontal: space.lg },
-  content: { gap: space.md, paddingHorizontal: space.xl },
-  actions: { flexWrap: 'wrap', paddingTop: space.sm, paddingBottom: space.sm },
-});
+const Backdrop = styled(KeyboardAvoidingView)`
+  flex: 1;
+  background-color: ${({ theme }) => theme.colors.backdrop};
+`;
+
+const Centre = styled(Fill)`
+  align-items: center;
+  justify-content: center;
+  padding: ${space.lg}px;
+`;
+
+const Card = styled.View`
+  flex-shrink: 1;
+  width: 100%;
+  max-width: 448px;
+  border-radius: 14px;
+  background-color: ${({ theme }) => theme.colors.raised};
+`;
+
+const Actions = styled.View`
+  flex-flow: row wrap;
+  justify-content: flex-end;
+  gap: ${space.sm}px;
+  padding: ${space.sm}px ${space.lg}px;
+`;

@@ -11,10 +11,11 @@ interface Props {
   name: GlyphName;
   tone?: Tone;
   size?: number;
+  testID?: string;
 }
 
 /** A decorative icon: the text beside it carries its meaning. */
-export function Glyph({ name, tone = 'mutedText', size = 24 }: Props) {
+export function Glyph({ name, tone = 'mutedText', size = 24, testID }: Props) {
   const color = useTheme().colors[tone];
-  return <MaterialDesignIcons aria-hidden name={name} size={size} color={color} />;
+  return <MaterialDesignIcons aria-hidden testID={testID} name={name} size={size} color={color} />;
 }

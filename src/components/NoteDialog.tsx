@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native-paper';
+import { Announced } from './Announced';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
 
@@ -43,11 +44,11 @@ export function NoteDialog({ subject, note, limit, lengthOf, onSave, onCancel }:
         onChangeText={setDraft}
         onSubmitEditing={save}
       />
-      <Text tone={tooLong ? 'error' : 'mutedText'} role={tooLong ? 'alert' : undefined}>
-        {tooLong
-          ? `A note holds ${limit} characters. Remove ${length - limit}.`
-          : `${length}/${limit}`}
-      </Text>
+      {tooLong ? (
+        <Announced tone="error">{`A note holds ${limit} characters. Remove ${length - limit}.`}</Announced>
+      ) : (
+        <Text tone="mutedText">{`${length}/${limit}`}</Text>
+      )}
     </Dialog>
   );
 }

@@ -6,10 +6,10 @@ import { IconButton } from './buttons';
 import { Fill, Ground, Line } from './layout';
 import { Text } from './Text';
 
-type Props = PropsWithChildren<{ title: string; onBack?(): void; action?: ReactNode }>;
+export type PageProps = PropsWithChildren<{ title: string; onBack?(): void; action?: ReactNode }>;
 
 /** A screen and its top bar. Paper's app bar would cut large text off. */
-export function Page({ title, onBack, action, children }: Props) {
+export function Page({ title, onBack, action, children }: PageProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // A page with a way back covers the tab bar, which otherwise clears the home bar.
   const paddingBottom = onBack ? bottom : 0;
@@ -22,7 +22,15 @@ export function Page({ title, onBack, action, children }: Props) {
           <Blaze />
         )}
         <Fill>
-          <Text role="heading" variant="titleLarge" tone="onBand" heavy>
+          {/* The bar does not scroll, so a long name must leave room for the page. */}
+          <Text
+            role="heading"
+            testID="page-title"
+            variant="titleLarge"
+            tone="onBand"
+            heavy
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </Text>
         </Fill>

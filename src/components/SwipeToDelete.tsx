@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled from 'styled-components/native';
 import { space } from '../styles/theme';
@@ -14,10 +14,6 @@ interface Props {
 /** A swipe uncovers a Delete button, so that a slip of the thumb loses nothing. */
 export function SwipeToDelete({ onDelete, children }: Props) {
   const [swiped, setSwiped] = useState(false);
-  // The gesture costs more than the row, so it is attached after the first frame.
-  const swipeable = useDeferredValue(true, false);
-  if (!swipeable) return children(false);
-
   const renderButton = () => (
     <DeleteButton aria-hidden={!swiped} onPress={onDelete}>
       <Text variant="labelLarge" tone="error" heavy>

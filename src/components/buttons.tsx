@@ -3,23 +3,30 @@ import { Linking, StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 import { TOUCH_TARGET, type Tone } from '../styles/theme';
 import { Glyph, type GlyphName } from './Glyph';
+import { useSingleTap } from './singleTap';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** Tonal by default: a filled button would be a light surface at night. */
-export const Button = (props: ComponentProps<typeof PaperButton>) => (
-  <PaperButton mode="contained-tonal" contentStyle={styles.target} {...props} />
+export const Button = ({ onPress, ...rest }: ComponentProps<typeof PaperButton>) => (
+  <PaperButton
+    mode="contained-tonal"
+    contentStyle={styles.target}
+    onPress={useSingleTap(onPress)}
+    {...rest}
+  />
 );
 
 interface IconButtonProps {
   icon: GlyphName;
   label: string;
   tone?: Tone;
+  repeats?: boolean;
   onPress(): void;
 }
 
-export const IconButton = ({ icon, label, tone, onPress }: IconButtonProps) => (
-  <Touchable aria-label={label} style={styles.icon} onPress={onPress}>
+export const IconButton = ({ icon, label, tone, ...rest }: IconButtonProps) => (
+  <Touchable aria-label={label} style={styles.icon} {...rest}>
     <Glyph name={icon} tone={tone} />
   </Touchable>
 );

@@ -4,6 +4,7 @@ import { useTheme } from 'styled-components/native';
 import { HourlyScreen } from '../screens/HourlyScreen';
 import type { StackRoutes } from '../screens/routes';
 import { ShelterDetailScreen } from '../screens/ShelterDetailScreen';
+import { StateScreen } from '../screens/StateScreen';
 import { navigationThemeOf } from '../styles/theme';
 import { Tabs } from './Tabs';
 
@@ -13,6 +14,7 @@ export const Navigation = () => (
   <NavigationContainer theme={navigationThemeOf(useTheme())} documentTitle={{ enabled: false }}>
     <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="State" component={StateScreen} />
       <Stack.Screen name="ShelterDetail" component={ShelterDetailScreen} />
       <Stack.Screen name="Hourly" component={HourlyScreen} />
     </Stack.Navigator>

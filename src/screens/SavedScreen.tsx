@@ -1,45 +1,42 @@
 import sortBy from 'lodash/sortBy';
-import { ScrollView } from 'react-native';
+import { FlatList } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { Block, Caption, Heading } from '../components/layout';
-import { List } from '../components/List';
-import { Page } from '../components/Page';
 import { useAppSelector } from '../store/hooks';
 import { findPlace } from '../store/trail/places';
+import { SegmentList } from '../views/saved/SegmentList';
 import { StarredRow } from '../views/saved/StarredRow';
-import { SegmentRow } from '../views/saved/SegmentRow';
-import { useOpenShelter } from './routes';
+import { useOpenPlace } from './routes';
+import { Screen } from './Screen';
 
 export function SavedScreen() {
-  const openShelter = useOpenShelter();
-  const segments = useAppSelector(state => state.segments.items);
-  const saved = useAppSelector(state => state.stars.items).flatMap(({ shelterId, note }) => {
+  const openPlace = useOpenPlace();
+  const starred = useAppSelector(state => state.stars.items).flatMap(({ shelterId, note }) => {
     const shelter = findPlace(shelterId);
     return shelter ? [{ shelter, note }] : [];
   });
   return (
-    <Page title="Saved">
-      <ScrollView>
-        <Block>
-          <Heading>Starred shelters</Heading>
-          {saved.length > 0 && <Caption>Hold one to edit its note. Swipe left to delete.</Caption>}
-        </Block>
-        {saved.length === 0 && (
-          <EmptyState icon="star-outline" title="Star a shelter to keep it here." />
-        )}
-        <List>
-          {sortBy(saved, entry => entry.shelter.mile).map(entry => (
-            <StarredRow key={entry.shelter.id} {...entry} onOpen={openShelter} />
-          ))}
+    <Screen title="Saved">
+      <FlatList
+        data={sortBy(starred, ({ shelter }) => shelter.mile)}
+        initialNumToRender={7}
+        // A row's note dialog takes its taps through this list.
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={({ shelter }) => shelter.id}
+        renderItem={({ item }) => <StarredRow {...item} onOpen={openPlace} />}
+        ListHeaderComponent={
           <Block>
-            <Heading>Offline segments</Heading>
-            <Caption>Open a shelter with signal to save the next 100 miles.</Caption>
+            <Heading>Starred shelters</Heading>
+            {starred.length > 0 && (
+              <Caption>Hold one to edit its note. Swipe left to delete.</Caption>
+            )}
           </Block>
-          {sortBy(segments, 'fromMile').map(segment => (
-            <SegmentRow key={segment.id} segment={segment} />
-          ))}
-        </List>
-      </ScrollView>
-    </Page>
+        }
+        ListEmptyComponent={
+          <EmptyState icon="star-outline" title="Star a shelter to keep it here." />
+        }
+        ListFooterComponent={SegmentList}
+      />
+    </Screen>
   );
 }

@@ -2,13 +2,14 @@ import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 import { Choice } from '../components/Choice';
 import { Block, Caption, Heading } from '../components/layout';
-import { Page } from '../components/Page';
-import { useAppDispatch, useAppSelector, useUnits } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { Settings } from '../store/settings/settings';
 import { settingsChanged } from '../store/settings/slice';
 import { ClearOfflineData } from '../views/settings/ClearOfflineData';
 import { WIND_UNIT_NAMES } from '../views/format';
 import { WeatherCredit } from '../views/forecast/WeatherCredit';
+import { useUnits } from '../views/useUnits';
+import { Screen } from './Screen';
 
 const Setting = <Value extends string>(props: ComponentProps<typeof Choice<Value>>) => (
   <Block>
@@ -23,7 +24,7 @@ export function SettingsScreen() {
   const units = useUnits();
   const change = (changes: Partial<Settings>) => dispatch(settingsChanged(changes));
   return (
-    <Page title="Settings">
+    <Screen title="Settings">
       <ScrollView>
         <Setting
           label="Temperature"
@@ -60,6 +61,6 @@ export function SettingsScreen() {
           <WeatherCredit />
         </Block>
       </ScrollView>
-    </Page>
+    </Screen>
   );
 }

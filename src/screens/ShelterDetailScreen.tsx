@@ -1,57 +1,59 @@
-import { useCallback } from 'react';
-import { ScrollView } from 'react-native';
-import { Button } from '../components/buttons';
-import { EmptyState } from '../components/EmptyState';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { FlatList } from 'react-native';
 import { Block, Caption } from '../components/layout';
-import { List } from '../components/List';
-import { Notice } from '../components/Notice';
-import { Page } from '../components/Page';
-import { useAppSelector, useShelterUpdate } from '../store/hooks';
+import { usePullToUpdate } from '../components/usePullToUpdate';
 import { daysFrom } from '../store/forecasts/forecast';
+import { selectForecastAt } from '../store/forecasts/selectors';
+import { useAppSelector } from '../store/hooks';
+import { placeWithId } from '../store/trail/places';
 import { DayRow } from '../views/forecast/DayRow';
-import { formatMile } from '../views/format';
-import { FreshnessLine } from '../views/forecast/FreshnessLine';
-import { PrefetchChip } from '../views/forecast/PrefetchChip';
+import { NoForecast } from '../views/forecast/NoForecast';
 import { ShelterSign } from '../views/forecast/ShelterSign';
-import { StarButton } from '../views/saved/StarButton';
 import { WeatherCredit } from '../views/forecast/WeatherCredit';
+import { formatMile } from '../views/format';
+import { StarButton } from '../views/saved/StarButton';
+import { PlaceStatus } from '../views/status/PlaceStatus';
+import { useRangeAhead, useUpdates } from '../views/status/useUpdates';
 import type { ScreenProps } from './routes';
+import { Screen } from './Screen';
 
 export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterDetail'>) {
-  const { shelter } = route.params;
-  const { updating, retry } = useShelterUpdate(shelter);
-  const forecast = useAppSelector(state => state.forecasts[shelter.id]);
-  const offline = useAppSelector(state => state.session.offline);
+  const { placeId } = route.params;
+  const place = placeWithId(placeId);
+  const range = useRangeAhead(place);
+  const update = useUpdates(range, useIsFocused());
+  useEffect(update, [update]);
+  const forecast = useAppSelector(state => selectForecastAt(state, placeId));
   const today = useAppSelector(state => state.session.today);
   const days = daysFrom(forecast, today);
-  const hasForecast = forecast !== undefined && days.length > 0;
   const openDay = useCallback(
-    (date: string) => navigation.navigate('Hourly', { shelter, date }),
-    [navigation, shelter],
+    (date: string) => navigation.navigate('Hourly', { placeId, date }),
+    [navigation, placeId],
   );
 
   return (
-    <Page
-      title={`Mile ${formatMile(shelter.mile)}`}
+    <Screen
+      title={`Mile ${formatMile(place.mile)}`}
       onBack={navigation.goBack}
-      action={<StarButton shelterId={shelter.id} />}
+      action={<StarButton shelterId={placeId} />}
     >
-      <ScrollView>
-        <ShelterSign shelter={shelter} />
-        <Block>
-          {offline && (
-            <Notice role="alert" icon="signal-off" look="band">
-              Offline
-            </Notice>
-          )}
-          {hasForecast && <FreshnessLine forecast={forecast} />}
-          <PrefetchChip shelter={shelter} />
-        </Block>
-        {hasForecast ? (
-          <List>
-            {days.map(day => (
-              <DayRow key={day.date} day={day} isToday={day.date === today} onOpen={openDay} />
-            ))}
+      <FlatList
+        data={days}
+        keyExtractor={({ date }) => date}
+        refreshControl={usePullToUpdate(update)}
+        renderItem={({ item }) => (
+          <DayRow day={item} isToday={item.date === today} onOpen={openDay} />
+        )}
+        ListHeaderComponent={
+          <>
+            <ShelterSign shelter={place} />
+            <PlaceStatus range={range} onUpdate={update} />
+          </>
+        }
+        ListEmptyComponent={<NoForecast placeId={placeId} onRetry={update} />}
+        ListFooterComponent={
+          days.length === 0 ? undefined : (
             <Block>
               <Caption>
                 Highs and lows run midnight to midnight. High ground can be colder and windier. This
@@ -59,18 +61,9 @@ export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterD
               </Caption>
               <WeatherCredit />
             </Block>
-          </List>
-        ) : updating ? (
-          <EmptyState icon="spinner" title="Getting the forecast…" />
-        ) : (
-          <EmptyState
-            icon="cloud-off-outline"
-            title="No saved forecast for this shelter. Open it once with signal."
-          >
-            <Button onPress={retry}>Try again</Button>
-          </EmptyState>
-        )}
-      </ScrollView>
-    </Page>
+          )
+        }
+      />
+    </Screen>
   );
 }

@@ -4,14 +4,15 @@ import type {
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
-import type { Place } from '../store/trail/places';
+import type { StateCode } from '../store/trail/places';
 
 export type TabRoutes = { Find: undefined; Saved: undefined; Settings: undefined };
 
 export type StackRoutes = {
   Tabs: undefined;
-  ShelterDetail: { shelter: Place };
-  Hourly: { shelter: Place; date: string };
+  State: { state: StateCode };
+  ShelterDetail: { placeId: string };
+  Hourly: { placeId: string; date: string };
 };
 
 export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
@@ -19,10 +20,9 @@ export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProp
   Route
 >;
 
-export function useOpenShelter() {
-  const navigation = useNavigation<NativeStackNavigationProp<StackRoutes>>();
-  return useCallback(
-    (shelter: Place) => navigation.navigate('ShelterDetail', { shelter }),
-    [navigation],
-  );
+export const useStack = () => useNavigation<NativeStackNavigationProp<StackRoutes>>();
+
+export function useOpenPlace() {
+  const stack = useStack();
+  return useCallback((placeId: string) => stack.navigate('ShelterDetail', { placeId }), [stack]);
 }

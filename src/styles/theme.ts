@@ -4,7 +4,6 @@ import { dayPalette, nightPalette, type Palette } from './palettes';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const TOUCH_TARGET = 48;
-export const TAB_BAR_HEIGHT = 80;
 
 /** Fills the Material roles that the app's Paper controls use. A new control may need more. */
 function createTheme(base: MD3Theme, palette: Palette) {

@@ -1,5 +1,7 @@
+import type { Air } from '../store/forecasts/forecast';
 import { asUtcDate, DAY_MS, HOUR_MS, MINUTE_MS } from '../store/trail/calendar';
-import type { Direction, Units } from '../store/settings/settings';
+import type { Units } from '../store/settings/settings';
+import type { Direction } from '../store/trail/range';
 
 export const DASH = '—';
 
@@ -30,6 +32,12 @@ export function formatSpeed(mph: number | null, units: Units) {
 export const formatCompass = (degrees: number | null) =>
   degrees === null ? DASH : (COMPASS.at(Math.round(degrees / 22.5) % 16) ?? DASH);
 
+export function formatWind({ windMph, windDirDeg }: Air, units: Units) {
+  if (windMph === null) return DASH;
+  const speed = formatSpeed(windMph, units);
+  return speed.startsWith('0 ') ? 'Calm' : `${formatCompass(windDirDeg)} ${speed}`;
+}
+
 export const weekdayOf = (date: string) => WEEKDAYS[asUtcDate(date).getUTCDay()] ?? DASH;
 
 export function formatDate(date: string) {
@@ -41,15 +49,25 @@ export const formatDay = (date: string) => `${weekdayOf(date).slice(0, 3)}, ${fo
 
 export const formatHour = (hour: number) => `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;
 
-export function formatAge(age: number) {
-  if (age < 0) return 'at an unknown time';
-  if (age < MINUTE_MS) return 'just now';
-  if (age < HOUR_MS) return `${Math.floor(age / MINUTE_MS)} min ago`;
-  if (age < 2 * DAY_MS) return `${Math.floor(age / HOUR_MS)} h ago`;
-  return `${Math.floor(age / DAY_MS)} d ago`;
+function formatSpan(ms: number) {
+  if (ms < HOUR_MS) return `${Math.floor(ms / MINUTE_MS)} min`;
+  return ms < 2 * DAY_MS ? `${Math.floor(ms / HOUR_MS)} h` : `${Math.floor(ms / DAY_MS)} d`;
 }
 
+export function formatAge(age: number) {
+  if (age < 0) return 'at an unknown time';
+  return age < MINUTE_MS ? 'just now' : `${formatSpan(age)} ago`;
+}
+
+export const formatOldness = (age: number) =>
+  age < 0 ? 'of unknown age' : `${formatSpan(age)} old`;
+
+export const joined = (...parts: (string | false | null | undefined)[]) =>
+  parts.filter(Boolean).join(' · ');
+
 export const formatMile = (mile: number) => mile.toFixed(1);
+
+export const formatDistance = (miles: number) => `${miles.toFixed(1)} mi`;
 
 export const formatFeet = (feet: number) => `${String(feet).replace(/\B(?=\d{3}$)/, ',')} ft`;
 

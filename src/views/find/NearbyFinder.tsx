@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
-import { Linking, ScrollView } from 'react-native';
+import { FlatList, ScrollView } from 'react-native';
 import { Button } from '../../components/buttons';
-import { EmptyState } from '../../components/EmptyState';
-import { Block, Caption } from '../../components/layout';
-import { List } from '../../components/List';
-import { useFix } from '../../store/hooks';
+import { isApproximate } from '../../store/location/fix';
 import { sheltersNear } from '../../store/trail/search';
-import { formatMile } from '../format';
+import { formatDistance } from '../format';
+import { FixLine } from './FixLine';
+import { NoFix } from './NoFix';
 import { PlaceRow, type OpensPlace } from './PlaceRow';
+import { useLocation } from './useLocation';
 
 interface Props extends OpensPlace {
   visible: boolean;
@@ -15,57 +15,33 @@ interface Props extends OpensPlace {
 }
 
 export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
-  const { fix, retry } = useFix(visible);
-  const nearest = useMemo(() => (fix?.status === 'found' ? sheltersNear(fix.position) : []), [fix]);
-  const mileageButton = (
-    <Button mode="text" onPress={onUseMileage}>
-      Use Mileage
-    </Button>
-  );
+  const { fix, status, locate } = useLocation(visible);
+  const nearest = useMemo(() => (fix ? sheltersNear(fix) : []), [fix]);
+  if (!fix || status === 'denied') {
+    return (
+      <ScrollView>
+        <NoFix status={status} onRetry={locate}>
+          <Button mode="text" onPress={onUseMileage}>
+            Use Mileage
+          </Button>
+        </NoFix>
+      </ScrollView>
+    );
+  }
+  const hedge = isApproximate(fix) ? 'Roughly ' : '';
   return (
-    <ScrollView>
-      {!fix && (
-        <EmptyState
-          icon="spinner"
-          title="Finding your position…"
-          detail="GPS needs no signal, but it does need open sky."
+    <FlatList
+      data={nearest}
+      initialNumToRender={7}
+      keyExtractor={({ shelter }) => shelter.id}
+      ListHeaderComponent={<FixLine fix={fix} status={status} onLocate={locate} />}
+      renderItem={({ item: { shelter, distanceMi } }) => (
+        <PlaceRow
+          place={shelter}
+          remark={`${hedge}${formatDistance(distanceMi)} straight-line`}
+          onOpen={onOpen}
         />
       )}
-      {fix?.status === 'denied' && (
-        <EmptyState
-          icon="map-marker-off-outline"
-          title="Location permission is off"
-          detail="Nearby needs your position, which never leaves this phone. Allow it in settings, or search by mileage instead."
-        >
-          <Button onPress={() => Linking.openSettings()}>Open settings</Button>
-          {mileageButton}
-        </EmptyState>
-      )}
-      {fix?.status === 'unavailable' && (
-        <EmptyState
-          icon="crosshairs-question"
-          title="Location unavailable"
-          detail="Check that location is on, and move under open sky."
-        >
-          <Button onPress={retry}>Try again</Button>
-          {mileageButton}
-        </EmptyState>
-      )}
-      {fix?.status === 'found' && (
-        <List>
-          <Block>
-            <Caption>Distances are straight-line. The trail is longer.</Caption>
-          </Block>
-          {nearest.map(({ shelter, distanceMi }) => (
-            <PlaceRow
-              key={shelter.id}
-              shelter={shelter}
-              remark={`${formatMile(distanceMi)} mi straight-line`}
-              onOpen={onOpen}
-            />
-          ))}
-        </List>
-      )}
-    </ScrollView>
+    />
   );
 }

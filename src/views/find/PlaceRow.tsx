@@ -1,51 +1,53 @@
 import { memo } from 'react';
 import type { PressableProps } from 'react-native';
-import { Column, Line, Stretch, Wrap } from '../../components/layout';
+import { Caption, Column, Line, Stretch, Wrap } from '../../components/layout';
 import { PressableRow } from '../../components/Row';
 import { Text } from '../../components/Text';
-import { useAppSelector, useUnits } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
-import { selectIsStaleAt, selectTodayAt } from '../../store/forecasts/selectors';
-import { DASH, formatMile, formatTemp, KIND_NAMES } from '../format';
+import { selectOldAgeAt, selectTodayAt } from '../../store/forecasts/selectors';
+import { DASH, formatMile, formatOldness, formatTemp, KIND_NAMES } from '../format';
+import { useUnits } from '../useUnits';
 import { sentence, speakHighLow, speakSky } from '../speech';
 import { WeatherGlyph } from '../forecast/WeatherGlyph';
 
 export interface OpensPlace {
-  onOpen(shelter: Place): void;
+  onOpen(placeId: string): void;
 }
 
 interface Props extends OpensPlace, Omit<PressableProps, 'style'> {
-  shelter: Place;
+  place: Place;
   /** Why the row is here: its distance, or the user's note. */
   remark?: string;
 }
 
-export const PlaceRow = memo(({ shelter, remark, onOpen, ...actions }: Props) => {
+export const PlaceRow = memo(({ place, remark, onOpen, ...actions }: Props) => {
   const units = useUnits();
-  const today = useAppSelector(state => selectTodayAt(state, shelter.id));
-  const isStale = useAppSelector(state => selectIsStaleAt(state, shelter.id));
-  const mile = formatMile(shelter.mile);
+  const today = useAppSelector(state => selectTodayAt(state, place.id));
+  const age = useAppSelector(state => selectOldAgeAt(state, place.id));
+  const oldness = age !== undefined && formatOldness(age);
+  const mile = formatMile(place.mile);
   const label = sentence(
-    shelter.name,
-    `${shelter.kind} at mile ${mile} in ${STATE_NAMES[shelter.state]}`,
+    place.name,
+    `${place.kind} at mile ${mile} in ${STATE_NAMES[place.state]}`,
     remark,
     today
       ? `today ${speakSky(today)}, ${speakHighLow(today, units)}`
       : 'no forecast saved for today',
-    today && isStale && 'stale',
+    today && oldness,
   );
   return (
     <PressableRow
       testID="shelter-row"
       aria-label={label}
-      onPress={() => onOpen(shelter)}
+      onPress={() => onOpen(place.id)}
       {...actions}
     >
       <Wrap>
         <Stretch $least={160}>
-          <Text variant="titleMedium">{shelter.name}</Text>
+          <Text variant="titleMedium">{place.name}</Text>
           <Text tone="mutedText">
-            {KIND_NAMES[shelter.kind]} · Mile {mile} · {shelter.state}
+            {KIND_NAMES[place.kind]} · Mile {mile} · {place.state}
           </Text>
           {remark ? <Text tone="accent">{remark}</Text> : null}
         </Stretch>
@@ -56,11 +58,7 @@ export const PlaceRow = memo(({ shelter, remark, onOpen, ...actions }: Props) =>
               <Text variant="titleMedium" heavy>
                 {formatTemp(today.highF, units)} / {formatTemp(today.lowF, units)}
               </Text>
-              {isStale && (
-                <Text variant="labelMedium" tone="error" heavy>
-                  Stale
-                </Text>
-              )}
+              {oldness && <Caption>{oldness}</Caption>}
             </Column>
           </Line>
         ) : (

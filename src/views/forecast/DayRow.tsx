@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { PressableRow } from '../../components/Row';
-import { useUnits } from '../../store/hooks';
+import { useUnits } from '../useUnits';
 import type { DayForecast } from '../../store/forecasts/forecast';
 import { formatDate, formatDay, formatSpeed, formatTemp, weekdayOf } from '../format';
 import { sentence, speakHighLow, speakSky, speakWind, spoken } from '../speech';

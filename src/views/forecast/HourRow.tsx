@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { Row } from '../../components/Row';
-import { useUnits } from '../../store/hooks';
+import { useUnits } from '../useUnits';
 import type { HourForecast } from '../../store/forecasts/forecast';
 import { formatHour, formatTemp } from '../format';
 import { sentence, speakSky, speakWind, spoken } from '../speech';

@@ -1,14 +1,14 @@
 import styled from 'styled-components/native';
 import { Column, Line, Stretch, Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
-import type { Weather } from '../../store/forecasts/forecast';
+import type { Air } from '../../store/forecasts/forecast';
 import type { Units } from '../../store/settings/settings';
 import type { Tone } from '../../styles/theme';
-import { DASH, formatCompass, formatSpeed } from '../format';
+import { DASH, formatWind } from '../format';
 import { WeatherGlyph } from './WeatherGlyph';
 
 interface Props {
-  weather: Weather;
+  weather: Air;
   units: Units;
   title: string;
   titleTone?: Tone;
@@ -41,9 +41,7 @@ export const WeatherLine = ({ weather, units, title, titleTone, temp, low, gusts
           )}
         </Column>
         <Column $width={104}>
-          <Text style={LEVEL_WITH_TEMP}>
-            {formatCompass(weather.windDirDeg)} {formatSpeed(weather.windMph, units)}
-          </Text>
+          <Text style={LEVEL_WITH_TEMP}>{formatWind(weather, units)}</Text>
           {gusts && <Text tone="mutedText">Gusts {gusts}</Text>}
         </Column>
       </Figures>

@@ -1,49 +1,61 @@
+import uniq from 'lodash/uniq';
+import { shallowEqual } from 'react-redux';
 import { IconButton } from '../../components/buttons';
 import { Glyph } from '../../components/Glyph';
 import { Fill } from '../../components/layout';
-import { NOTICE_LOOKS } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
+import type { Coverage } from '../../store/downloads/coverage';
+import type { Stretch } from '../../store/downloads/segment';
+import { selectCoverage } from '../../store/downloads/selectors';
+import { deleteSegments } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { isStale } from '../../store/forecasts/forecast';
-import { oldestAgeMs, segmentProgress, type Segment } from '../../store/downloads/segment';
-import { deleteSegment } from '../../store/downloads/thunks';
-import { countOf, DIRECTION_NAMES, formatAge, formatMile } from '../format';
-import { SEGMENT_STATUSES } from '../segmentStatuses';
+import { countOf, DIRECTION_NAMES, formatAge, formatMile, joined } from '../format';
 import { sentence } from '../speech';
+import { markOf } from '../status/StatusLine';
 
-export function SegmentRow({ segment }: { segment: Segment }) {
+function statusOf({ isPending, isEmpty, saved, total }: Coverage, wasRefused: boolean) {
+  if (isPending) return saved < total ? 'Saving' : 'Updating';
+  if (saved === total) return 'Complete';
+  return isEmpty && wasRefused ? 'Failed' : 'Partial';
+}
+
+export function SegmentRow({ stretch: { segments, fromMile, toMile } }: { stretch: Stretch }) {
   const dispatch = useAppDispatch();
-  const forecasts = useAppSelector(state => state.forecasts);
-  const now = useAppSelector(state => state.session.now);
-  const age = oldestAgeMs(segment, forecasts, now);
-  const { status, done, total } = segmentProgress(segment, forecasts);
-  const { name, icon, look } = SEGMENT_STATUSES[status];
-  const { tone } = NOTICE_LOOKS[look];
+  const extent = {
+    siteIds: uniq(segments.flatMap(({ siteIds }) => siteIds)),
+    openedIds: segments.map(({ openedId }) => openedId),
+  };
+  const coverage = useAppSelector(state => selectCoverage(state, extent), shallowEqual);
+  const { saved, total, oldestAge, hasStale } = coverage;
+  const status = statusOf(
+    coverage,
+    segments.every(({ refused }) => refused),
+  );
+  const [icon, tone, mark] = markOf(coverage);
 
-  const miles = `Mile ${formatMile(segment.fromMile)}–${formatMile(segment.toMile)}`;
-  const direction = DIRECTION_NAMES[segment.direction];
-  const count = `${done < total ? `${done} of ` : ''}${countOf(total, 'shelter')}`;
-  const totals = age === undefined ? count : `${count}, saved ${formatAge(age)}`;
-  const stale = age !== undefined && isStale(age);
+  const miles = `Mile ${formatMile(fromMile)}–${formatMile(toMile)}`;
+  const direction = uniq(segments.map(segment => DIRECTION_NAMES[segment.direction])).join(' and ');
+  const count = `${saved < total ? `${saved} of ` : ''}${countOf(total, 'shelter')}`;
+  const totals = saved === 0 ? count : `${count}, saved ${formatAge(oldestAge)}`;
   return (
     <Row testID="segment-row">
-      <Glyph name={icon} tone={tone} />
+      <Glyph testID={`mark-${mark}`} name={icon} tone={tone} />
       <Fill
         accessible
         role="group"
-        aria-label={sentence(`${miles} ${direction}`, name, totals, stale && 'stale')}
+        aria-label={sentence(`${miles} ${direction}`, status, totals, hasStale && 'stale')}
       >
         <Text variant="titleMedium">{miles}</Text>
-        <Text tone={tone}>
-          {name} · {direction}
+        <Text tone={status === 'Failed' ? 'error' : status === 'Partial' ? 'warning' : 'text'}>
+          {joined(status, direction)}
         </Text>
-        <Text tone={stale ? 'error' : 'mutedText'}>{stale ? `${totals} · Stale` : totals}</Text>
+        <Text tone={hasStale ? 'error' : 'mutedText'}>{joined(totals, hasStale && 'Stale')}</Text>
       </Fill>
       <IconButton
         icon="trash-can-outline"
         label={`Delete segment ${miles}`}
-        onPress={() => dispatch(deleteSegment(segment))}
+        onPress={() => dispatch(deleteSegments(segments))}
       />
     </Row>
   );

@@ -4,7 +4,7 @@ import { Dialog } from '../../components/Dialog';
 import { Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { starFor, shelterUnstarred } from '../../store/stars/slice';
-import { starShelter } from '../../store/downloads/thunks';
+import { starShelter } from '../../store/stars/thunks';
 
 export function StarButton({ shelterId }: { shelterId: string }) {
   const dispatch = useAppDispatch();

@@ -28,7 +28,7 @@ export const StarredRow = memo(({ shelter, note, onOpen }: Props) => {
         {swiped => (
           <PlaceRow
             disabled={swiped}
-            shelter={shelter}
+            place={shelter}
             remark={note}
             onOpen={onOpen}
             onLongPress={edit}

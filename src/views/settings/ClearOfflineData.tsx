@@ -9,7 +9,7 @@ import { countOf } from '../format';
 
 export function ClearOfflineData() {
   const dispatch = useAppDispatch();
-  const count = useAppSelector(state => Object.keys(state.forecasts).length);
+  const count = useAppSelector(state => Object.keys(state.forecasts.stored).length);
   const [asking, setAsking] = useState(false);
   return (
     <Block>

@@ -1,0 +1,224 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  goToTab,
+  launch,
+  leave,
+  leaveAndReturn,
+  open,
+  openAndSave,
+  press,
+  pullDown,
+  requestsReach,
+  returnToApp,
+  rows,
+  see,
+  segmentTexts,
+  statusText,
+  world,
+} from '../support/app';
+import { after, AHEAD, holdRequests, MOUNTAINEER, SAVED, script, SPRINGER } from '../support/sites';
+import { DAY, HOUR, MINUTE } from '../support/world';
+
+const hasTick = () => screen.queryByTestId('mark-tick', { includeHiddenElements: true }) !== null;
+
+beforeEach(() => launch());
+
+test.each([
+  ['the opened shelter', ['drop']],
+  ['the third request', [undefined, undefined, 'drop']],
+  ['three in a row', [undefined, 'drop', 'dropMidBody', 'loginPage']],
+])('dropping %s costs nothing, and is not "Offline"', async (_, faults) => {
+  world.standIn.behaviour.fault = script(...faults);
+  let wasOffline = false;
+  world.store.subscribe(() => (wasOffline ||= world.store.getState().run.offline));
+  await openAndSave(SPRINGER, /^Saved next 100 mi northbound · (\d+) of \1$/);
+  expect(wasOffline).toBe(false);
+  expect(screen.queryByText("Couldn't update forecast")).toBeNull();
+  expect(hasTick()).toBe(true);
+});
+
+test('a dead link is tried with growing pauses for two minutes, at most 15 times', async () => {
+  const times = [];
+  world.standIn.behaviour.fault = () => times.push(Date.now()) && 'drop';
+  await open(MOUNTAINEER);
+  await see('Offline');
+  await world.live(4 * MINUTE);
+  const pauses = times.slice(4).map((time, at) => time - times[at + 3]);
+  expect(times.length).toBeLessThanOrEqual(15);
+  expect(pauses).toEqual([...new Set(pauses)].sort((a, b) => a - b));
+  expect(times.at(-1) - times[0]).toBeGreaterThan(100_000);
+  expect(times.at(-1) - times[0]).toBeLessThanOrEqual(2 * MINUTE);
+});
+
+test('signal that comes back within two minutes finishes the save with no tap', async () => {
+  world.standIn.behaviour.fault = after(4, 'drop');
+  await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD}`);
+  await world.live(30_000);
+  world.standIn.behaviour = {};
+  await world.live(30_000);
+  await see(new RegExp(`^${SAVED}`));
+  expect(screen.queryByText('Offline')).toBeNull();
+});
+
+test.each([
+  ['coming back to the app', () => leaveAndReturn(MINUTE)],
+  ['Update', () => press('Update')],
+])('after the app has given up, %s resumes the save', async (_, resume) => {
+  world.standIn.behaviour.fault = after(4, 'drop');
+  await openAndSave(MOUNTAINEER, /^Partly saved/);
+  await world.live(3 * MINUTE);
+  world.standIn.behaviour = {};
+  await resume();
+  await see(/^Saved next/);
+});
+
+test('Detail and Hourly can be pulled down, and Hourly has the control too', async () => {
+  await openAndSave(MOUNTAINEER);
+  let requests = AHEAD + 1;
+  await pullDown();
+  await requestsReach(++requests);
+  await world.quiet();
+  await fireEvent.press(rows('day-row')[1]);
+  await pullDown();
+  await requestsReach(++requests);
+  await world.quiet();
+  await press('Update');
+  await requestsReach(++requests);
+});
+
+test('coming back updates the open shelter only if it is due', async () => {
+  await openAndSave(MOUNTAINEER);
+  await leaveAndReturn(2 * HOUR);
+  await world.quiet();
+  expect(world.standIn.requests).toHaveLength(AHEAD + 1);
+  await leaveAndReturn(2 * HOUR);
+  await see('Updated just now');
+});
+
+test('with the screen locked and no timers, the save goes on through dropped requests', async () => {
+  const provider = holdRequests();
+  world.standIn.behaviour.fault = provider.fault;
+  await open(MOUNTAINEER);
+  await requestsReach(1);
+  await leave({ stopTimers: true });
+  world.standIn.behaviour.fault = script('drop', undefined, 'drop');
+  provider.answerAll();
+  await world.until(() => expect(world.device.forecastIds()).toHaveLength(AHEAD + 1));
+  expect(world.device.disk.get('sample:segments')).toContain(MOUNTAINEER.id);
+
+  await world.standIn.stop();
+  await returnToApp(30 * HOUR);
+  await see('Offline');
+  expect(screen.getByText('Stale · Updated 30 h ago')).toBeOnTheScreen();
+  expect(screen.getByText(`${SAVED}, 30 h old`)).toBeOnTheScreen();
+  expect(hasTick()).toBe(false);
+});
+
+test('a reply handled 30 hours after its request has the age of the request', async () => {
+  const provider = holdRequests();
+  world.standIn.behaviour.fault = provider.fault;
+  await open(MOUNTAINEER);
+  await requestsReach(1);
+  await leave({ stopTimers: true });
+  jest.setSystemTime(Date.now() + 30 * HOUR);
+  world.clockError = 30 * HOUR;
+  provider.answerAll();
+  await see('Stale · Updated 30 h ago');
+});
+
+describe('a body that trickles', () => {
+  async function trickle(packets, gapMs) {
+    let release;
+    const link = {
+      roundTrip() {},
+      carry: () => new Promise(done => (release = done)),
+      packetBytes: 500,
+    };
+    world.standIn.behaviour = { link };
+    await open(MOUNTAINEER);
+    await world.until(() => expect(release).toBeDefined());
+    const [request] = world.device.network.open;
+    release();
+    await world.until(() => {});
+    for (let sent = 0; sent < packets; sent += 1) {
+      const { length } = request.responseText;
+      await world.pass(gapMs);
+      if (!world.device.network.open.has(request)) break;
+      release();
+      await world.until(() => expect(request.responseText.length).toBeGreaterThan(length));
+    }
+    link.carry = () => {};
+    release();
+  }
+
+  test('for 60 seconds is saved', async () => {
+    await trickle(6, 10_000);
+    await see(/^Saved next/);
+    expect(world.standIn.requests).toHaveLength(AHEAD + 1);
+  });
+
+  test('for over 90 seconds is tried again', async () => {
+    await trickle(7, 14_000);
+    await see(/^Saved next/);
+    expect(world.standIn.requests).toHaveLength(AHEAD + 2);
+  });
+});
+
+test('15 seconds of silence narrow the pool for that run, and the sites are tried again', async () => {
+  const provider = holdRequests({ except: 1 });
+  world.standIn.behaviour.fault = provider.fault;
+  await open(MOUNTAINEER);
+  await requestsReach(5);
+  await world.pass(14_999);
+  expect(world.device.network.open.size).toBe(4);
+  await world.pass(1001);
+  await requestsReach(6);
+  provider.held.pop()();
+  await requestsReach(7);
+  expect(world.device.network.open.size).toBe(1);
+  world.standIn.behaviour = {};
+  provider.answerAll();
+  await see(/^Saved next/);
+});
+
+describe('the status line says what is on the phone', () => {
+  beforeEach(() => openAndSave(MOUNTAINEER));
+
+  test.each([
+    [1, `${SAVED}, 10 h old`],
+    [4, `Updated 3 of ${AHEAD}; the rest are 10 h old · next 100 mi northbound`],
+  ])('when the signal drops after %i replies of an update', async (replies, words) => {
+    await world.pass(10 * HOUR);
+    world.standIn.behaviour.fault = after(replies, 'drop');
+    await openAndSave(MOUNTAINEER, words);
+    expect((await segmentTexts())[0]).toContain(
+      `Complete · northbound${AHEAD} shelters, saved 10 h ago`,
+    );
+  });
+
+  test('before any reply, two days later', async () => {
+    world.standIn.behaviour.fault = 'hang';
+    await leaveAndReturn(2 * DAY);
+    await see(`Updating 0 of ${AHEAD} · next 100 mi northbound`);
+    expect(hasTick()).toBe(false);
+  });
+
+  test('16 days later', async () => {
+    await world.standIn.stop();
+    await leaveAndReturn(16 * DAY);
+    await see(/^No saved forecast/);
+    expect(statusText()).toContain('Nothing saved for the next 100 mi northbound');
+    expect(hasTick()).toBe(false);
+    expect(await segmentTexts()).toEqual([]);
+  });
+
+  test('for a shelter whose own 100 miles were never asked for', async () => {
+    await world.standIn.stop();
+    await goToTab('Find');
+    await press(/^Moreland Gap Shelter/);
+    await see('Offline');
+    expect(statusText()).toMatch(
+      new RegExp(`Partly saved next 100 mi northbound · ${AHEAD - 1} of \\d+`),
+    );
+  });
+});

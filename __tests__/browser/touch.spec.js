@@ -1,0 +1,127 @@
+import { MOUNTAINEER, PICKLE_BRANCH, SAUNDERS } from '../support/sites';
+import { expect, test } from './fixtures';
+
+test.describe('a double tap does one thing', () => {
+  test.use({ viewport: { width: 375, height: 667 } });
+
+  test('wherever it lands on "Clear offline data", the dialog waits', async ({ app, page }) => {
+    await app.openAndSave(MOUNTAINEER);
+    await app.goToTab('Settings');
+    const clear = app.button('Clear offline data');
+    await clear.click();
+    const confirm = await app.button('Clear').boundingBox();
+    await app.button('Cancel').click();
+    // Scrolled so that the dialog's own button will come to lie under the finger.
+    const { y } = await clear.boundingBox();
+    await page.mouse.wheel(0, y - confirm.y);
+    await expect
+      .poll(async () => Math.abs((await clear.boundingBox()).y - confirm.y))
+      .toBeLessThan(20);
+    await app.doubleTap(clear, confirm.x + confirm.width / 2);
+    await expect(app.text('Clear offline data?')).toBeVisible();
+    await expect(page.getByText(/^[1-9]\d forecasts on this phone/)).toBeAttached();
+  });
+
+  test("on a dialog's button, nothing behind it changes", async ({ app, page }) => {
+    await app.goToTab('Settings');
+    const chosen = () => page.getByRole('radio', { checked: true }).allTextContents();
+    const before = await chosen();
+    await app.button('Clear offline data').click();
+    const cancel = await app.button('Cancel').boundingBox();
+    await app.button('Cancel').click();
+    const night = page.getByRole('radio', { name: 'Night' });
+    await page.mouse.wheel(0, (await night.boundingBox()).y - cancel.y);
+    await page.waitForTimeout(600);
+    await app.button('Clear offline data').dispatchEvent('click');
+    await app.doubleTap(app.button('Cancel'));
+    await expect(app.text('Clear offline data?')).toBeHidden();
+    expect(await chosen()).toEqual(before);
+  });
+
+  test("on a segment's bin, one goes, and Undo brings it back", async ({ app }) => {
+    await app.openAndSave(MOUNTAINEER);
+    await app.openAndSave(PICKLE_BRANCH);
+    await app.goToTab('Saved');
+    await app.doubleTap(app.button('Delete segment Mile 404.3–504.3'));
+    await expect(app.rows('segment-row')).toHaveText([/Mile 698.8/]);
+    await app.button('Undo').tap();
+    await expect(app.rows('segment-row')).toHaveCount(2);
+  });
+
+  test('on a state, no shelter opens; on the star, it is starred', async ({ app, standIn }) => {
+    await app.doubleTap(app.text('Virginia'));
+    await expect(app.row(SAUNDERS)).toBeVisible();
+    expect(standIn.requests).toEqual([]);
+    await app.row(SAUNDERS).tap();
+    await app.doubleTap(app.button('Save shelter'));
+    await expect(app.button('Unsave shelter')).toBeVisible();
+  });
+});
+
+test.describe('a list keeps its place', () => {
+  test('the states, after Maine', async ({ app }) => {
+    await app.text('Maine').click();
+    await app.goBack();
+    await expect(app.text('Maine')).toBeInViewport();
+    await expect(app.text('Georgia')).not.toBeInViewport();
+  });
+
+  test("a state's sites, far down", async ({ app }) => {
+    await app.text('Virginia').click();
+    await app.row(PICKLE_BRANCH).click();
+    await app.goBack();
+    await expect(app.row(PICKLE_BRANCH)).toBeInViewport();
+  });
+
+  test('a mileage list, while forecasts arrive and after Back; only a search moves it', async ({
+    app,
+    standIn,
+  }) => {
+    const closest = app.text('Closest to mile 404.3');
+    const last = app.rows('shelter-row').nth(19);
+    standIn.behaviour.delayMs = 1500;
+    await app.open(MOUNTAINEER);
+    await app.goBack();
+    await last.scrollIntoViewIfNeeded();
+    await expect(app.row(SAUNDERS)).toContainText('°');
+    await expect(closest).not.toBeInViewport();
+
+    await last.click();
+    await app.goBack();
+    await expect(last).toBeInViewport();
+    await expect(closest).not.toBeInViewport();
+    await app.button('Search').click();
+    await expect(closest).toBeInViewport();
+  });
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('a toast lies at the bottom, and on its own screen only', async ({ app, page, standIn }) => {
+    await app.openAndSave(MOUNTAINEER);
+    standIn.behaviour.fault = 'serverError';
+    await app.button('Update').click();
+    const toast = await app.rows('toast').boundingBox();
+    expect(toast.y).toBeGreaterThan(440);
+    await app.goToTab('Settings');
+    await expect(page.getByTestId('toast')).toHaveCount(0, { timeout: 500 });
+  });
+
+  test('the keyboard cannot leave a dialog, and its last line is whole', async ({ app, page }) => {
+    await app.goToTab('Settings');
+    await app.button('Clear offline data').click();
+    await expect(page.getByText(/notes and settings stay/)).toBeInViewport({ ratio: 1 });
+    for (let presses = 0; presses < 5; presses += 1) {
+      await page.keyboard.press('Tab');
+      await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1);
+    }
+  });
+});
+
+test('in airplane mode, "Offline" shows', async ({ app, page, context }) => {
+  await app.searchMile('404.3');
+  await context.setOffline(true);
+  await app.row(MOUNTAINEER).click();
+  await expect(page.getByTestId('status-line')).toContainText('Offline');
+});
