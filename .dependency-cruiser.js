@@ -34,7 +34,9 @@ module.exports = {
     rule(
       'services-stay-in-store',
       { path: '^src/(screens|views)/' },
-      { path: '^src/store/(services|sources/.+/|sources/http|storage/|location/gps)' },
+      {
+        path: '^src/store/(services|sources/.+/|sources/http|storage/|location/gps|alerts/(client|checker))',
+      },
     ),
     rule(
       'rules-are-pure',

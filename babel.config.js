@@ -1,10 +1,7 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    [
-      'transform-inline-environment-variables',
-      { include: ['FORECAST_URL', 'VISUAL_CROSSING_KEY'] },
-    ],
+    ['transform-inline-environment-variables', { include: require('./buildVariables.json') }],
     // Must come last.
     'react-native-worklets/plugin',
   ],

@@ -13,6 +13,8 @@ const store = createStore(
     { os: Platform.OS, storage: AsyncStorage, gps: Geolocation, XMLHttpRequest, now: Date.now },
     {
       forecastUrl: process.env.FORECAST_URL,
+      openMeteoUrl: process.env.OPEN_METEO_URL,
+      alertsUrl: process.env.ALERTS_URL,
       apiKey: process.env.VISUAL_CROSSING_KEY,
     },
   ),

@@ -3,7 +3,7 @@ const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
 // Metro's cache does not notice an inlined value changing, so a removed key would still ship.
 const cacheVersion = createHash('sha256')
-  .update(JSON.stringify([process.env.FORECAST_URL, process.env.VISUAL_CROSSING_KEY]))
+  .update(JSON.stringify(require('./buildVariables.json').map(name => process.env[name])))
   .digest('hex');
 
 // The native projects already hold the icon font, and the package's main entry would add it again.

@@ -4,8 +4,7 @@ module.exports = {
   testDir: '__tests__/browser',
   testMatch: '*.spec.js',
   reporter: 'list',
-  // Each worker would build the app, and Vite allows one build at a time.
-  workers: 1,
+  fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {

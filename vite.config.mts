@@ -1,6 +1,7 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import buildVariables from './buildVariables.json' with { type: 'json' };
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const webFirst = [...extensions.map(extension => `.web${extension}`), ...extensions];
@@ -27,8 +28,7 @@ export default defineConfig(({ mode }) => ({
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),
-    'process.env.FORECAST_URL': inlined('FORECAST_URL'),
-    'process.env.VISUAL_CROSSING_KEY': inlined('VISUAL_CROSSING_KEY'),
+    ...Object.fromEntries(buildVariables.map(name => [`process.env.${name}`, inlined(name)])),
   },
   resolve: {
     alias: { 'react-native': 'react-native-web' },

@@ -10,6 +10,7 @@ const NATIVE_LIBRARIES = [
   'react-native-reanimated',
   'react-native-safe-area-context',
   'react-native-screens',
+  'react-native-svg',
   'react-native-worklets',
 ];
 

@@ -2,7 +2,7 @@ import { createServer } from 'vite';
 import { startFromCommandLine } from './standIn/fromCommandLine';
 
 async function main() {
-  process.env.FORECAST_URL = (await startFromCommandLine(0)).url;
+  Object.assign(process.env, (await startFromCommandLine(0)).variables);
   const preview = await createServer();
   await preview.listen();
   preview.printUrls();

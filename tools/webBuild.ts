@@ -10,14 +10,14 @@ export const launchOptions = {
 };
 
 /** Builds the preview for production, pointed at a stand-in, and serves it. */
-export async function serveWebBuild(name: string, forecastUrl: string, apiKey = '') {
+export async function serveWebBuild(name: string, variables: Record<string, string>) {
   const outDir = resolve('build/web', name);
   execFileSync(process.execPath, ['node_modules/vite/bin/vite.js', 'build', '--outDir', outDir], {
     env: {
       ...process.env,
       NODE_ENV: 'production',
-      FORECAST_URL: forecastUrl,
-      VISUAL_CROSSING_KEY: apiKey,
+      VISUAL_CROSSING_KEY: '',
+      ...variables,
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
@@ -27,5 +27,5 @@ export async function serveWebBuild(name: string, forecastUrl: string, apiKey = 
     build: { outDir },
     preview: { host: '127.0.0.1', port: 0 },
   });
-  return { url: server.resolvedUrls!.local[0]!, close: () => server.close() };
+  return { outDir, url: server.resolvedUrls!.local[0]!, close: () => server.close() };
 }

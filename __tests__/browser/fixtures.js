@@ -6,7 +6,17 @@ export { expect };
 
 const DOUBLE_TAP_MS = 500;
 
-function drive(page) {
+/** Monday 10 May 2027, 10 AM on the trail. */
+export const NOW = Date.parse('2027-05-10T14:00:00Z');
+
+/** Moves only the date, from the next load on. Playwright's own clock would take over every timer. */
+export const setClock = (page, time) =>
+  page.addInitScript(start => {
+    const loadedAt = performance.now();
+    Date.now = () => start + Math.round(performance.now() - loadedAt);
+  }, time);
+
+export function drive(page) {
   const button = name => page.getByRole('button', { name, exact: true });
   const app = {
     button,
@@ -14,6 +24,10 @@ function drive(page) {
     rows: testID => page.getByTestId(testID).filter({ visible: true }),
     row: shelter => app.rows('shelter-row').filter({ hasText: shelter.name }),
     choose: name => page.getByRole('radio', { name, exact: true }).click(),
+    async relaunchAt(time) {
+      await setClock(page, time);
+      await page.goto(page.url().split('?')[0]);
+    },
     async goBack() {
       await button('Back').click();
       // Any sooner, and the next tap in that corner would be half of a double tap.
@@ -97,8 +111,8 @@ function drive(page) {
 export const test = base.extend({
   build: [
     async ({ browserName }, provide, { workerIndex }) => {
-      const standIn = await startStandIn();
-      const site = await serveWebBuild(`${browserName}-${workerIndex}`, standIn.url);
+      const standIn = await startStandIn({ now: () => NOW });
+      const site = await serveWebBuild(`${browserName}-${workerIndex}`, standIn.variables);
       await provide({ standIn, url: site.url });
       await Promise.all([site.close(), standIn.stop()]);
     },
@@ -106,7 +120,7 @@ export const test = base.extend({
   ],
   async standIn({ build: { standIn } }, provide) {
     await standIn.resume();
-    Object.assign(standIn, { behaviour: {}, requests: [] });
+    standIn.reset();
     await provide(standIn);
     await standIn.stop();
   },
@@ -114,9 +128,12 @@ export const test = base.extend({
     const problems = [];
     page.on('pageerror', error => problems.push(error.message));
     page.on('request', request => {
-      const isOurs = [build.url, standIn.url].some(url => request.url().startsWith(url));
+      const isOurs = [build.url, ...Object.values(standIn.variables)].some(url =>
+        request.url().startsWith(url),
+      );
       if (!isOurs) problems.push(`asked for ${request.url()}`);
     });
+    await setClock(page, NOW);
     await page.goto(build.url);
     await provide(drive(page));
     expect(problems).toEqual([]);

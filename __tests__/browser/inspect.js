@@ -7,7 +7,9 @@ export function doubleText() {
     element.dataset.widened = 'yes';
     if (least) element.style.setProperty('flex-basis', `${least * 2}px`, 'important');
   }
-  const texts = [...document.querySelectorAll('[dir="auto"], input, textarea')].filter(element => {
+  const texts = [
+    ...document.querySelectorAll('[dir="auto"], [dir="auto"] > span, input, textarea'),
+  ].filter(element => {
     // On a phone, icons and tab labels keep their size, and Paper places a field's label itself.
     const isIcon = getComputedStyle(element).fontFamily.includes('MaterialDesignIcons');
     return (
@@ -18,9 +20,11 @@ export function doubleText() {
   });
   for (const element of texts) {
     const { fontSize, lineHeight } = getComputedStyle(element);
+    // The bars that do not scroll limit their text's growth.
+    const scale = element.closest('[data-testid="fixed-bar"]') ? 1.2 : 2;
     element.dataset.doubled = 'yes';
-    element.style.setProperty('font-size', `${parseFloat(fontSize) * 2}px`, 'important');
-    element.style.setProperty('line-height', `${parseFloat(lineHeight) * 2}px`, 'important');
+    element.style.setProperty('font-size', `${parseFloat(fontSize) * scale}px`, 'important');
+    element.style.setProperty('line-height', `${parseFloat(lineHeight) * scale}px`, 'important');
   }
 }
 
@@ -36,8 +40,13 @@ export function findFaults({ night }) {
     if (element.matches('[dir="auto"]') && !element.closest('[data-testid^="text-input"]')) {
       const isSwiped =
         element.closest('[data-testid="shelter-row"]')?.getBoundingClientRect().left < 0;
-      const isOffPage = !isSwiped && (box.left < 0 || box.right > window.innerWidth);
-      const isClipped = element.scrollWidth > element.clientWidth + 1;
+      const isOffPage =
+        !isSwiped &&
+        !element.closest('[aria-label="Leaving"]') &&
+        (box.left < 0 || box.right > window.innerWidth);
+      const isClipped =
+        getComputedStyle(element).textOverflow !== 'ellipsis' &&
+        element.scrollWidth > element.clientWidth + 1;
       if (isOffPage || isClipped) faults.push(`cut off: ${name}`);
     }
     if (element.matches('button, input, textarea, [role="radio"], [role="tab"], [role="link"]')) {

@@ -100,7 +100,7 @@ test.describe('on a small phone', () => {
 
   test('a toast lies at the bottom, and on its own screen only', async ({ app, page, standIn }) => {
     await app.openAndSave(MOUNTAINEER);
-    standIn.behaviour.fault = 'serverError';
+    standIn.reset({ fault: 'serverError' });
     await app.button('Update').click();
     const toast = await app.rows('toast').boundingBox();
     expect(toast.y).toBeGreaterThan(440);

@@ -7,12 +7,14 @@ export function site(name) {
 }
 
 /** The site that a request to the stand-in asked for. */
-export const siteOf = ({ lat, lon }) =>
-  PLACES.find(shelter => shelter.lat === lat && shelter.lon === lon);
+export const siteOf = ({ places }) => siteAt(places[0]);
 
-/** Mile 404.3, with nine sites in the next 100 miles. */
+export const siteAt = ({ lat, lon }) =>
+  PLACES.find(place => place.lat === lat && place.lon === lon);
+
+/** Mile 404.3, with nine sites and two high points in the next 100 miles. */
 export const MOUNTAINEER = site('Mountaineer Falls Shelter');
-export const AHEAD = 9;
+export const AHEAD = 11;
 export const SAVED = `Saved next 100 mi northbound · ${AHEAD} of ${AHEAD}`;
 export const SPRINGER = site('Springer Mountain Shelter');
 /** Mile 480.5. */

@@ -6,10 +6,15 @@ import { IconButton } from './buttons';
 import { Fill, Ground, Line } from './layout';
 import { Text } from './Text';
 
-export type PageProps = PropsWithChildren<{ title: string; onBack?(): void; action?: ReactNode }>;
+export type PageProps = PropsWithChildren<{
+  title: string;
+  subtitle?: string;
+  onBack?(): void;
+  action?: ReactNode;
+}>;
 
 /** A screen and its top bar. Paper's app bar would cut large text off. */
-export function Page({ title, onBack, action, children }: PageProps) {
+export function Page({ title, subtitle, onBack, action, children }: PageProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // A page with a way back covers the tab bar, which otherwise clears the home bar.
   const paddingBottom = onBack ? bottom : 0;
@@ -21,11 +26,11 @@ export function Page({ title, onBack, action, children }: PageProps) {
         ) : (
           <Blaze />
         )}
-        <Fill>
+        <Fill testID="fixed-bar">
           {/* The bar does not scroll, so a long name must leave room for the page. */}
           <Text
             role="heading"
-            testID="page-title"
+
             variant="titleLarge"
             tone="onBand"
             heavy
@@ -33,6 +38,11 @@ export function Page({ title, onBack, action, children }: PageProps) {
           >
             {title}
           </Text>
+          {subtitle && (
+            <Text tone="mutedOnBand" maxFontSizeMultiplier={1.2}>
+              {subtitle}
+            </Text>
+          )}
         </Fill>
         {action}
       </TopBar>

@@ -33,7 +33,7 @@ export const IconButton = ({ icon, label, tone, ...rest }: IconButtonProps) => (
 
 export const Link = ({ url, children }: { url: string; children: string }) => (
   <Touchable role="link" style={styles.link} onPress={() => Linking.openURL(url)}>
-    <Text tone="accent" style={styles.underlined}>
+    <Text variant="bodySmall" tone="accent" style={styles.underlined}>
       {children}
     </Text>
   </Touchable>

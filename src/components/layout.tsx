@@ -17,6 +17,10 @@ export const Block = styled.View`
   padding: ${space.md}px ${space.lg}px;
 `;
 
+export const Inset = styled.View`
+  padding: 0 ${space.lg}px;
+`;
+
 export const Line = styled.View`
   flex-direction: row;
   align-items: center;
@@ -26,7 +30,7 @@ export const Line = styled.View`
 
 /** A line whose parts drop below each other when large text needs the room. */
 export const Wrap = styled(Line)`
-  flex: 1;
+  flex-grow: 1;
   flex-wrap: wrap;
   row-gap: ${space.xs}px;
 `;
@@ -36,17 +40,10 @@ export const Stretch = styled.View<{ $least: number }>`
   flex: 1 1 ${({ $least }) => $least * PixelRatio.getFontScale()}px;
 `;
 
-/** Right-aligned figures that line up from row to row. */
-export const Column = styled.View<{ $width: number }>`
-  align-items: flex-end;
-  flex-shrink: 1;
-  min-width: ${({ $width }) => $width}px;
-`;
-
 export const Band = styled(Block)`
-  gap: ${space.xs}px;
+  gap: 0;
   padding-top: 0;
-  padding-bottom: ${space.lg}px;
+  padding-bottom: ${space.xs}px;
   background-color: ${({ theme }) => theme.colors.band};
 `;
 

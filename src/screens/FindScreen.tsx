@@ -1,12 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { ScrollView } from 'react-native';
 import { Choice } from '../components/Choice';
 import { Block } from '../components/layout';
-import { STATES, type StateCode } from '../store/trail/places';
+import type { StateCode } from '../store/trail/places';
 import { MileageFinder, type MileSearch } from '../views/find/MileageFinder';
 import { NearbyFinder } from '../views/find/NearbyFinder';
-import { StateRow } from '../views/find/StateRow';
+import { StateFinder } from '../views/find/StateFinder';
 import { useOpenPlace, useStack } from './routes';
 import { Screen } from './Screen';
 
@@ -26,13 +25,7 @@ export function FindScreen() {
       <Block>
         <Choice label="Find by" options={MODES} value={mode} onChange={setMode} />
       </Block>
-      {mode === 'state' && (
-        <ScrollView>
-          {STATES.map(state => (
-            <StateRow key={state} state={state} onOpen={openState} />
-          ))}
-        </ScrollView>
-      )}
+      {mode === 'state' && <StateFinder onOpen={openPlace} onOpenState={openState} />}
       {mode === 'mileage' && (
         <MileageFinder search={search} onSearch={setSearch} onOpen={openPlace} />
       )}

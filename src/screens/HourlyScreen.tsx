@@ -1,54 +1,47 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo } from 'react';
-import { FlatList } from 'react-native';
-import { EmptyState } from '../components/EmptyState';
-import { Block, Caption } from '../components/layout';
-import { usePullToUpdate } from '../components/usePullToUpdate';
-import { hoursOn } from '../store/forecasts/hours';
+import { Pager } from '../components/Pager';
+import { daysFrom } from '../store/forecasts/forecast';
 import { selectForecastAt } from '../store/forecasts/selectors';
 import { useAppSelector } from '../store/hooks';
 import { placeWithId } from '../store/trail/places';
-import { HourRow } from '../views/forecast/HourRow';
-import { ShelterSign } from '../views/forecast/ShelterSign';
-import { WeatherCredit } from '../views/forecast/WeatherCredit';
-import { formatDay } from '../views/format';
+import { formatDay } from '../views/formatTime';
+import { HourList } from '../views/hourly/HourList';
 import { PlaceStatus } from '../views/status/PlaceStatus';
 import { useRangeAhead, useUpdates } from '../views/status/useUpdates';
 import type { ScreenProps } from './routes';
 import { Screen } from './Screen';
 
-export function HourlyScreen({ route, navigation }: ScreenProps<'Hourly'>) {
-  const { placeId, date } = route.params;
-  const place = placeWithId(placeId);
+export function HourlyScreen({ route: { params }, navigation }: ScreenProps<'Hourly'>) {
+  const place = placeWithId(params.placeId);
   const range = useRangeAhead(place);
   const update = useUpdates(range, useIsFocused());
-  const forecast = useAppSelector(state => selectForecastAt(state, placeId));
-  const hours = useMemo(() => (forecast ? hoursOn(forecast, date) : []), [forecast, date]);
+  const today = useAppSelector(state => state.session.today);
+  const forecast = useAppSelector(state => selectForecastAt(state, place.id));
+  // A day that has passed gives way to today.
+  const date = params.date < today ? today : params.date;
+  const dates = daysFrom(forecast, today).map(day => day.date);
+  const leadTo = (other?: string) =>
+    other
+      ? { title: formatDay(other), onPress: () => navigation.setParams({ date: other }) }
+      : undefined;
+
   return (
-    <Screen title={formatDay(date)} onBack={navigation.goBack}>
-      <FlatList
-        data={hours}
-        refreshControl={usePullToUpdate(update)}
-        renderItem={({ item }) => <HourRow hour={item} />}
-        ListHeaderComponent={
-          <>
-            <ShelterSign shelter={place} />
-            <PlaceStatus range={range} onUpdate={update} />
-          </>
-        }
-        ListEmptyComponent={
-          <EmptyState
-            icon="clock-remove-outline"
-            title="No hourly forecast for this day."
-            detail="Go back for the day's high, low and wind."
-          />
-        }
-        ListFooterComponent={
-          <Block>
-            <Caption>Times are US Eastern.</Caption>
-            <WeatherCredit />
-          </Block>
-        }
+    <Screen
+      title={formatDay(date)}
+      subtitle={place.name}
+      onBack={navigation.goBack}
+      footer={
+        <Pager
+          previous={leadTo(dates.filter(other => other < date).at(-1))}
+          next={leadTo(dates.find(other => other > date))}
+        />
+      }
+    >
+      <HourList
+        place={place}
+        date={date}
+        status={<PlaceStatus range={range} onUpdate={update} />}
+        onUpdate={update}
       />
     </Screen>
   );

@@ -3,14 +3,18 @@ import { FlatList } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
 import { Block, Caption, Heading } from '../components/layout';
 import { useAppSelector } from '../store/hooks';
+import { inOrderFrom } from '../store/trail/miles';
 import { findPlace } from '../store/trail/places';
+import { ListCredits } from '../views/find/ListCredits';
 import { SegmentList } from '../views/saved/SegmentList';
 import { StarredRow } from '../views/saved/StarredRow';
+import { useUnits } from '../views/useUnits';
 import { useOpenPlace } from './routes';
 import { Screen } from './Screen';
 
 export function SavedScreen() {
   const openPlace = useOpenPlace();
+  const { origin } = useUnits();
   const starred = useAppSelector(state => state.stars.items).flatMap(({ shelterId, note }) => {
     const shelter = findPlace(shelterId);
     return shelter ? [{ shelter, note }] : [];
@@ -18,7 +22,10 @@ export function SavedScreen() {
   return (
     <Screen title="Saved">
       <FlatList
-        data={sortBy(starred, ({ shelter }) => shelter.mile)}
+        data={inOrderFrom(
+          origin,
+          sortBy(starred, ({ shelter }) => shelter.mile),
+        )}
         initialNumToRender={7}
         // A row's note dialog takes its taps through this list.
         keyboardShouldPersistTaps="handled"
@@ -35,7 +42,12 @@ export function SavedScreen() {
         ListEmptyComponent={
           <EmptyState icon="star-outline" title="Star a shelter to keep it here." />
         }
-        ListFooterComponent={SegmentList}
+        ListFooterComponent={
+          <>
+            <ListCredits places={starred.map(({ shelter }) => shelter)} />
+            <SegmentList />
+          </>
+        }
       />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 import { Choice } from '../components/Choice';
@@ -5,22 +6,32 @@ import { Block, Caption, Heading } from '../components/layout';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import type { Settings } from '../store/settings/settings';
 import { settingsChanged } from '../store/settings/slice';
+import { SOURCES } from '../store/sources/catalogue';
+import { About } from '../views/settings/About';
 import { ClearOfflineData } from '../views/settings/ClearOfflineData';
 import { WIND_UNIT_NAMES } from '../views/format';
-import { WeatherCredit } from '../views/forecast/WeatherCredit';
 import { useUnits } from '../views/useUnits';
 import { Screen } from './Screen';
 
-const Setting = <Value extends string>(props: ComponentProps<typeof Choice<Value>>) => (
+type SettingProps<Value extends string> = ComponentProps<typeof Choice<Value>> & { note?: string };
+
+const Setting = <Value extends string>({ note, ...choice }: SettingProps<Value>) => (
   <Block>
-    <Heading>{props.label}</Heading>
-    <Choice {...props} />
+    <Heading>{choice.label}</Heading>
+    <Choice {...choice} />
+    {note && <Caption>{note}</Caption>}
   </Block>
 );
+
+const SOURCE_NAMES = mapValues(SOURCES, ({ name }) => name);
+const SOURCE_NOTE = `${Object.values(SOURCES)
+  .map(({ name, offers }) => `${name}: ${offers}.`)
+  .join(' ')} If one refuses, the other is used.`;
 
 export function SettingsScreen() {
   const dispatch = useAppDispatch();
   const settings = useAppSelector(state => state.settings);
+  const hasSeveralSources = useAppSelector(state => state.session.sourceIds.length > 1);
   const units = useUnits();
   const change = (changes: Partial<Settings>) => dispatch(settingsChanged(changes));
   return (
@@ -45,21 +56,28 @@ export function SettingsScreen() {
           onChange={direction => change({ direction })}
         />
         <Setting
+          label="Count miles from"
+          options={{ springer: 'Springer', katahdin: 'Katahdin' }}
+          value={settings.origin}
+          onChange={origin => change({ origin })}
+        />
+        {hasSeveralSources && (
+          <Setting
+            label="Forecast source"
+            options={SOURCE_NAMES}
+            note={SOURCE_NOTE}
+            value={settings.source}
+            onChange={source => change({ source })}
+          />
+        )}
+        <Setting
           label="Theme"
           options={{ system: 'System', light: 'Light', night: 'Night' }}
           value={settings.theme}
           onChange={theme => change({ theme })}
         />
         <ClearOfflineData />
-        <Block>
-          <Heading>Credits</Heading>
-          <Caption>
-            Sites and mileage: National Park Service and Appalachian Trail Conservancy. States: US
-            Census Bureau. One location © OpenStreetMap contributors. For general reference, not
-            navigation.
-          </Caption>
-          <WeatherCredit />
-        </Block>
+        <About />
       </ScrollView>
     </Screen>
   );

@@ -1,17 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { FlatList } from 'react-native';
-import { Block, Caption } from '../components/layout';
-import { usePullToUpdate } from '../components/usePullToUpdate';
-import { daysFrom } from '../store/forecasts/forecast';
-import { selectForecastAt } from '../store/forecasts/selectors';
-import { useAppSelector } from '../store/hooks';
-import { placeWithId } from '../store/trail/places';
-import { DayRow } from '../views/forecast/DayRow';
-import { NoForecast } from '../views/forecast/NoForecast';
-import { ShelterSign } from '../views/forecast/ShelterSign';
-import { WeatherCredit } from '../views/forecast/WeatherCredit';
-import { formatMile } from '../views/format';
+import { Chip } from '../components/Chip';
+import { Pager } from '../components/Pager';
+import { useAppDispatch } from '../store/hooks';
+import { startAt } from '../store/plan/thunks';
+import { milesAhead } from '../store/trail/miles';
+import { placeWithId, type Place } from '../store/trail/places';
+import { isInWhites, neighboursOf } from '../store/trail/search';
+import { AlertList } from '../views/alerts/AlertList';
+import { DayList } from '../views/forecast/DayList';
+import { HigherSummits } from '../views/forecast/HigherSummits';
+import { PlaceSign } from '../views/forecast/PlaceSign';
+import { formatTrailMiles } from '../views/format';
 import { StarButton } from '../views/saved/StarButton';
 import { PlaceStatus } from '../views/status/PlaceStatus';
 import { useRangeAhead, useUpdates } from '../views/status/useUpdates';
@@ -20,48 +20,51 @@ import { Screen } from './Screen';
 
 export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterDetail'>) {
   const { placeId } = route.params;
+  const dispatch = useAppDispatch();
   const place = placeWithId(placeId);
   const range = useRangeAhead(place);
   const update = useUpdates(range, useIsFocused());
   useEffect(update, [update]);
-  const forecast = useAppSelector(state => selectForecastAt(state, placeId));
-  const today = useAppSelector(state => state.session.today);
-  const days = daysFrom(forecast, today);
   const openDay = useCallback(
     (date: string) => navigation.navigate('Hourly', { placeId, date }),
     [navigation, placeId],
   );
 
+  function startHere() {
+    dispatch(startAt(place.mile));
+    navigation.popTo('Tabs', { screen: 'Ahead' });
+  }
+
+  const leadTo = (site?: Place) =>
+    site && {
+      title: site.name,
+      detail: formatTrailMiles(milesAhead(place.mile, site.mile, range.direction)),
+      onPress: () => navigation.setParams({ placeId: site.id }),
+    };
+  const [south, north] = neighboursOf(place).map(leadTo);
+  const [previous, next] = range.direction === 'NOBO' ? [south, north] : [north, south];
+
   return (
     <Screen
-      title={`Mile ${formatMile(place.mile)}`}
+      title={place.name}
       onBack={navigation.goBack}
       action={<StarButton shelterId={placeId} />}
+      footer={<Pager previous={previous} next={next} />}
     >
-      <FlatList
-        data={days}
-        keyExtractor={({ date }) => date}
-        refreshControl={usePullToUpdate(update)}
-        renderItem={({ item }) => (
-          <DayRow day={item} isToday={item.date === today} onOpen={openDay} />
-        )}
-        ListHeaderComponent={
+      <DayList
+        key={placeId}
+        place={place}
+        onOpen={openDay}
+        onUpdate={update}
+        header={
           <>
-            <ShelterSign shelter={place} />
+            <PlaceSign place={place}>
+              <Chip label="I'm here" icon="map-marker" onPress={startHere} />
+            </PlaceSign>
             <PlaceStatus range={range} onUpdate={update} />
+            <AlertList places={[place]} />
+            {isInWhites(place) && <HigherSummits />}
           </>
-        }
-        ListEmptyComponent={<NoForecast placeId={placeId} onRetry={update} />}
-        ListFooterComponent={
-          days.length === 0 ? undefined : (
-            <Block>
-              <Caption>
-                Highs and lows run midnight to midnight. High ground can be colder and windier. This
-                does not replace official warnings.
-              </Caption>
-              <WeatherCredit />
-            </Block>
-          )
         }
       />
     </Screen>

@@ -1,9 +1,12 @@
 import { FlatList } from 'react-native';
 import { Block } from '../components/layout';
 import { Text } from '../components/Text';
+import { inOrderFrom } from '../store/trail/miles';
 import { STATE_NAMES } from '../store/trail/places';
 import { sheltersBesideState, sheltersInState } from '../store/trail/search';
+import { ListCredits } from '../views/find/ListCredits';
 import { PlaceRow } from '../views/find/PlaceRow';
+import { useUnits } from '../views/useUnits';
 import { useOpenPlace, type ScreenProps } from './routes';
 import { Screen } from './Screen';
 
@@ -12,6 +15,7 @@ export function StateScreen({ route, navigation }: ScreenProps<'State'>) {
   const openPlace = useOpenPlace();
   const shelters = sheltersInState(state);
   const isEmpty = shelters.length === 0;
+  const listed = inOrderFrom(useUnits().origin, isEmpty ? sheltersBesideState(state) : shelters);
   return (
     <Screen title={STATE_NAMES[state]} onBack={navigation.goBack}>
       {isEmpty && (
@@ -22,7 +26,9 @@ export function StateScreen({ route, navigation }: ScreenProps<'State'>) {
         </Block>
       )}
       <FlatList
-        data={isEmpty ? sheltersBesideState(state) : shelters}
+        data={listed}
+        initialNumToRender={8}
+        ListFooterComponent={<ListCredits places={listed} />}
         renderItem={({ item }) => <PlaceRow place={item} onOpen={openPlace} />}
       />
     </Screen>

@@ -1,15 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useCallback } from 'react';
+import { useAppSelector } from '../store/hooks';
 import type { StateCode } from '../store/trail/places';
 
-export type TabRoutes = { Find: undefined; Saved: undefined; Settings: undefined };
+export type TabRoutes = {
+  Ahead: undefined;
+  Find: undefined;
+  Saved: undefined;
+  Settings: undefined;
+};
 
 export type StackRoutes = {
-  Tabs: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   State: { state: StateCode };
   ShelterDetail: { placeId: string };
   Hourly: { placeId: string; date: string };
@@ -26,3 +32,7 @@ export function useOpenPlace() {
   const stack = useStack();
   return useCallback((placeId: string) => stack.navigate('ShelterDetail', { placeId }), [stack]);
 }
+
+/** Once a start is set, the app opens on Ahead. */
+export const useFirstTab = (): keyof TabRoutes =>
+  useAppSelector(state => (state.plan.start ? 'Ahead' : 'Find'));

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST } from 'redux-persist';
+import { createAlertChecker } from './alerts/checker';
 import { createDownloader } from './downloads/downloader';
 import { resumeSaving } from './downloads/thunks';
 import { createForecastCache } from './forecasts/cache';
@@ -20,13 +21,14 @@ export function createStore(services: Services) {
   };
   const persistence = createPersistence(services, access);
   const cache = createForecastCache(services, access);
-  const downloader = createDownloader(services, cache, access);
+  const alertChecker = createAlertChecker(services, access);
+  const downloader = createDownloader(services, cache, alertChecker.onSignal, access);
 
   const store = configureStore({
     reducer: persistence.reducers,
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { services, cache, downloader } },
+        thunk: { extraArgument: { services, cache, downloader, alertChecker } },
         // These development checks would walk every forecast on every action.
         immutableCheck: false,
         serializableCheck: {
@@ -39,7 +41,10 @@ export function createStore(services: Services) {
   persistence.start(store, cache.load()).then(() => {
     const sourceIds = services.sources.map(({ id }) => id);
     store.dispatch(tick());
-    store.dispatch(launched({ isSample: services.isSample, sourceIds }));
+    store.dispatch(
+      launched({ isSample: services.isSample, sourceIds, hasAlerts: !!services.fetchAlerts }),
+    );
+    cache.rewriteUpgraded();
     store.dispatch(resumeSaving());
   });
   return store;

@@ -1,9 +1,11 @@
 import type { Dispatch, StateFromReducersMapObject } from '@reduxjs/toolkit';
+import { alertsSlice } from './alerts/slice';
 import { limitsSlice } from './downloads/limitsSlice';
 import { segmentsSlice } from './downloads/segmentsSlice';
 import { runSlice } from './downloads/slice';
 import { forecastsSlice } from './forecasts/slice';
 import { locationSlice } from './location/slice';
+import { planSlice } from './plan/slice';
 import { sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
 import { starsSlice } from './stars/slice';
@@ -14,6 +16,8 @@ export const reducers = {
   segments: segmentsSlice.reducer,
   limits: limitsSlice.reducer,
   forecasts: forecastsSlice.reducer,
+  alerts: alertsSlice.reducer,
+  plan: planSlice.reducer,
   run: runSlice.reducer,
   location: locationSlice.reducer,
   session: sessionSlice.reducer,

@@ -1,4 +1,5 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { AlertChecker } from './alerts/checker';
 import type { Downloader } from './downloads/downloader';
 import type { ForecastCache } from './forecasts/cache';
 import type { Services } from './services';
@@ -8,6 +9,7 @@ interface Context {
   services: Services;
   cache: ForecastCache;
   downloader: Downloader;
+  alertChecker: AlertChecker;
 }
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>;

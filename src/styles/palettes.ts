@@ -1,4 +1,4 @@
-// Granite and blaze orange; LOOK.md says how each role is used.
+// Granite and blaze orange; docs/look.md says how each role is used.
 
 export const dayPalette = {
   background: '#FFFFFF',
@@ -18,7 +18,10 @@ export const dayPalette = {
   warningGround: '#FFF1C9',
   error: '#B0121E',
   errorGround: '#FFE4E2',
-  sun: '#A86400',
+  rainGround: '#E1EDFC',
+  nightShade: '#EBEDF2',
+  cloud: '#8A9399',
+  sun: '#D98200',
   rain: '#1660B8',
   snow: '#0A7485',
   backdrop: '#00000080',
@@ -44,6 +47,9 @@ export const nightPalette: Palette = {
   warningGround: '#281E04',
   error: '#FF9791',
   errorGround: '#330C0C',
+  rainGround: '#0B1E36',
+  nightShade: '#15182A',
+  cloud: '#8E979D',
   sun: '#F0C25A',
   rain: '#86B8FA',
   snow: '#93DCE8',

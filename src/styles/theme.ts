@@ -26,7 +26,6 @@ function createTheme(base: MD3Theme, palette: Palette) {
       outlineVariant: palette.rule,
       // Toasts stay dark at night, where Material would invert them.
       inverseSurface: base.dark ? palette.rule : palette.band,
-      inverseOnSurface: palette.onBand,
       elevation: {
         level0: 'transparent',
         level1: raised,

@@ -1,26 +1,28 @@
-import type { DayForecast, Air } from '../store/forecasts/forecast';
+import type { DaySummary } from '../store/forecasts/daySummary';
+import type { Figures } from '../store/forecasts/forecast';
 import type { Units } from '../store/settings/settings';
-import { DASH, formatCompass, formatSpeed, formatTemp, formatWind } from './format';
+import { DASH, formatCompass, formatSpeed, formatTemp, formatWind, type Phrase } from './format';
 
 const POINTS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
 /** Joins phrases into what a screen reader says for a row. */
-export const sentence = (...phrases: (string | false | undefined)[]) =>
-  `${phrases.filter(Boolean).join(', ')}.`;
+export const sentence = (...phrases: Phrase[]) =>
+  `${phrases.filter(Boolean).join(', ')}.`
+    .replaceAll(' · ', ', ')
+    .replace(/([\dM°])–/g, '$1 to ')
+    .replace(/(\d)%/g, '$1% chance')
+    .replace(/(\.\d+|snow \d+|rain \d+) in\b(?! [A-Z])/gi, '$1 inches');
 
 export const spoken = (value: string) => (value === DASH ? 'unknown' : value);
 
-/** Thunder is reported only in the icon, which a screen reader cannot see. */
-export const speakSky = ({ conditions, icon }: Air) =>
-  `${conditions ?? 'conditions unknown'}${icon?.includes('thunder') ? ', thunder' : ''}`;
+export const speakHighLow = ({ highF, lowF, lowOf }: DaySummary, units: Units) =>
+  `high ${spoken(formatTemp(highF, units))}, ${lowOf}'s low ${spoken(formatTemp(lowF, units))}`;
 
-export const speakHighLow = (day: DayForecast, units: Units) =>
-  `high ${spoken(formatTemp(day.highF, units))}, low ${spoken(formatTemp(day.lowF, units))}`;
-
-export function speakWind({ windMph, windDirDeg }: Air, units: Units) {
-  if (formatWind({ windMph, windDirDeg } as Air, units) === 'Calm') return 'calm';
+export function speakWind(figures: Figures, units: Units) {
+  const { windMph, windDirDeg } = figures;
+  if (formatWind(figures, units) === 'Calm') return 'calm';
   const wind = `wind ${spoken(formatSpeed(windMph, units))}`;
-  if (windDirDeg === null) return wind;
+  if (windMph === null || windDirDeg === null) return wind;
   const points = [...formatCompass(windDirDeg)].map(letter => POINTS[letter]);
   return `${wind} from the ${points.join('-')}`;
 }

@@ -1,19 +1,17 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import meanBy from 'lodash/meanBy';
-import memoize from 'lodash/memoize';
 import pick from 'lodash/pick';
-import { airAt, HOUR_MS, noise, skyOf, tenth, type Air } from './weather';
+import sumBy from 'lodash/sumBy';
+import { airAt, HOUR_MS, localTime, noise, tenth, TIME_ZONE, type Air } from './weather';
 
-const TIME_ZONE = 'America/New_York';
-
-// Swedish writes dates as the provider does: 2027-03-14 01:00:00.
-const localTime = memoize((time: number) => {
-  const [date = '', clock = ''] = new Date(time)
-    .toLocaleString('sv-SE', { timeZone: TIME_ZONE })
-    .split(' ');
-  return { time, date, clock, hour: parseInt(clock, 10) };
-});
+/** Observations come from a station in the valley. */
+const VALLEY_WARMTH_F = 9;
+const FALLING_NAMES: Record<string, string> = {
+  rain: 'Rain',
+  snow: 'Snow',
+  freezingrain: 'Freezing Drizzle/Freezing Rain',
+};
 
 /** Real hours grouped by local date, so clock-change days have 23 or 25. */
 function localDays(now: number, count: number) {
@@ -27,68 +25,90 @@ function localDays(now: number, count: number) {
     .slice(0, count);
 }
 
+function iconOf(
+  { windspeed, cloud, falling, hasThunder, isFoggy }: Air,
+  hour: number,
+  icons2: boolean,
+) {
+  const light = hour >= 7 && hour < 19 ? 'day' : 'night';
+  const isSteady = !icons2 || cloud > 0.8;
+  if (falling === 'snow') return isSteady ? 'snow' : `snow-showers-${light}`;
+  if (icons2 && hasThunder) return isSteady ? 'thunder-rain' : `thunder-showers-${light}`;
+  if (falling) return isSteady ? 'rain' : `showers-${light}`;
+  if (windspeed > 22) return 'wind';
+  if (cloud > 0.62) return isFoggy ? 'fog' : 'cloudy';
+  return cloud > 0.32 ? `partly-cloudy-${light}` : `clear-${light}`;
+}
+
 /** What the app does not ask for, so that an all-fields reply weighs what a real one does. */
 function otherFields(air: Air, time: number, hour: number) {
-  const step = time / HOUR_MS;
   const solarradiation = tenth(Math.max(0, 700 - (hour - 13) ** 2 * 24) * (1 - air.cloud));
-  const dew = tenth(air.temp - 18 * (1 - air.cloud));
   return {
     datetimeEpoch: time / 1000,
     feelslike: tenth(air.temp - air.windspeed / 3),
     humidity: Math.round(4000 + 5800 * air.cloud) / 100,
-    dew,
-    precip: air.wet > 0.4 ? Math.round(air.wet * 40) / 1000 : 0,
-    precipprob: Math.round(air.cloud * 5) * 10,
-    snow: 0,
+    dew: tenth(air.temp - 18 * (1 - air.cloud)),
     snowdepth: 0,
-    preciptype: air.wet > 0.4 ? [air.temp <= 32 ? 'snow' : 'rain'] : null,
-    pressure: Math.round(1000 + 30 * noise(step / 30, 11)),
-    visibility: air.wet > 0.4 ? tenth(10 - air.wet * 8) : 10.1,
+    pressure: Math.round(1000 + 30 * noise(time / HOUR_MS / 30, 11)),
+    visibility: air.falling ? tenth(10 - air.chance / 12) : 10.1,
     cloudcover: tenth(air.cloud * 100),
     solarradiation,
     solarenergy: tenth(solarradiation * 0.0036),
     uvindex: Math.round(solarradiation / 100),
     severerisk: 10,
     stations: null,
-    source: 'fcst',
   };
 }
 
 function describe(air: Air, time: number, hour: number, icons2: boolean) {
+  const cover = air.cloud > 0.62 ? 'Overcast' : air.cloud > 0.32 ? 'Partially cloudy' : 'Clear';
   return {
-    ...pick(air, 'temp', 'windgust', 'windspeed', 'winddir'),
+    ...pick(air, 'temp', 'windgust', 'windspeed', 'winddir', 'snow'),
     ...otherFields(air, time, hour),
-    ...skyOf(air, hour, icons2),
+    precip: air.amount,
+    precipprob: air.chance,
+    preciptype: air.falling ? [air.falling] : null,
+    conditions: air.falling ? `${FALLING_NAMES[air.falling]}, ${cover}` : cover,
+    icon: iconOf(air, hour, icons2),
   };
-}
-
-export interface TimelineRequest {
-  lat: number;
-  lon: number;
-  query: URLSearchParams;
 }
 
 export type Timeline = ReturnType<typeof timelineFor>;
 
-/** A reply in the provider's wire format, from local midnight. */
-export function timelineFor({ lat, lon, query }: TimelineRequest, now: number, dayCount = 15) {
+/** A reply in Visual Crossing's wire format, from local midnight. */
+export function timelineFor(
+  { lat, lon, query }: { lat: number; lon: number; query: URLSearchParams },
+  now: number,
+  dayCount = 15,
+) {
   const icons2 = query.get('iconSet') === 'icons2';
   const elements = query.get('elements')?.split(',');
-  const asked = (fields: Record<string, unknown>) => (elements ? pick(fields, elements) : fields);
+  const asked = (fields: Record<string, unknown>) =>
+    elements
+      ? Object.fromEntries(
+          elements.filter(name => name in fields).map(name => [name, fields[name]]),
+        )
+      : fields;
 
   const days = localDays(now, dayCount).map(([date, times]) => {
-    const hours = times.map(at => ({
-      ...at,
-      ...airAt(lat, lon, at.time, at.hour),
-    }));
-    const most = (field: keyof Air) => maxBy(hours, field)![field];
+    const hours = times.map(at => {
+      const air = airAt(lat, lon, at.time);
+      const isObserved = at.time + HOUR_MS <= now;
+      return {
+        ...at,
+        ...air,
+        isObserved,
+        temp: tenth(air.temp + (isObserved ? VALLEY_WARMTH_F : 0)),
+      };
+    });
+    const most = (field: 'temp' | 'windspeed' | 'windgust') => maxBy(hours, field)![field];
     const day: Air = {
+      ...maxBy(hours, 'chance')!,
       temp: tenth(meanBy(hours, 'temp')),
       windspeed: most('windspeed'),
       windgust: most('windgust'),
-      winddir: hours[12]!.winddir,
-      cloud: meanBy(hours, 'cloud'),
-      wet: most('wet'),
+      amount: Math.round(sumBy(hours, 'amount') * 1000) / 1000,
+      snow: tenth(sumBy(hours, 'snow')),
     };
     return {
       ...asked({
@@ -96,11 +116,13 @@ export function timelineFor({ lat, lon, query }: TimelineRequest, now: number, d
         tempmax: most('temp'),
         tempmin: Math.min(...hours.map(({ temp }) => temp)),
         ...describe(day, hours[0]!.time, 12, icons2),
+        source: hours[0]!.isObserved ? 'comb' : 'fcst',
       }),
       hours: hours.map(hour =>
         asked({
           datetime: hour.clock,
           ...describe(hour, hour.time, hour.hour, icons2),
+          source: hour.isObserved ? 'obs' : 'fcst',
         }),
       ),
     };

@@ -1,6 +1,17 @@
 // Invented weather: smooth in time and along the trail, and the same for the same place and hour.
+import memoize from 'lodash/memoize';
+import { PLACES } from '../../src/store/trail/places';
 
 export const HOUR_MS = 3_600_000;
+export const TIME_ZONE = 'America/New_York';
+
+// Swedish writes dates as Visual Crossing does: 2027-03-14 01:00:00.
+export const localTime = memoize((time: number) => {
+  const [date = '', clock = ''] = new Date(time)
+    .toLocaleString('sv-SE', { timeZone: TIME_ZONE })
+    .split(' ');
+  return { time, date, clock, hour: parseInt(clock, 10) };
+});
 
 function hash(step: number, channel: number) {
   const wave = Math.sin(step * 12.9898 + channel * 78.233) * 43758.5453;
@@ -16,53 +27,39 @@ export function noise(position: number, channel: number) {
 
 export const tenth = (value: number) => Math.round(value * 10) / 10;
 
-export interface Air {
-  temp: number;
-  windspeed: number;
-  windgust: number;
-  winddir: number;
-  /** Both from 0 to 1. */
-  cloud: number;
-  wet: number;
-}
+const thousandsOfFeet = memoize(
+  (lat: number) => (PLACES.find(place => place.lat === lat)?.elevationFt ?? 2000) / 1000,
+);
 
-export function airAt(lat: number, lon: number, time: number, localHour: number): Air {
+export type Air = ReturnType<typeof airAt>;
+
+export function airAt(lat: number, lon: number, time: number) {
   // Fronts travel up the trail from the south-west.
   const hours = time / HOUR_MS - (lat + lon) * 2;
+  const height = thousandsOfFeet(lat);
+  const own = (channel: number) => noise(hours, lat * 100 + channel);
   const yearAngle = ((time / HOUR_MS / 24 - 18) / 365.25) * 2 * Math.PI;
-  const seasonal = 55 - (lat - 35) * 1.5 - 19 * Math.cos(yearAngle);
+  const seasonal = 64 - (lat - 35) * 1.5 - 3 * height - 17 * Math.cos(yearAngle);
   const cloud = noise(hours / 22, 1) * 0.85 + noise(hours / 3, 2) * 0.15;
-  const sun = Math.cos(((localHour - 15) / 12) * Math.PI) * (11 - 7 * cloud);
-  const windspeed = 1 + 24 * noise(hours / 17, 3) ** 2 + 4 * noise(hours / 2, 4);
+  const sun = Math.cos(((localTime(time).hour - 15) / 12) * Math.PI) * (11 - 7 * cloud);
+  const temp = tenth(seasonal + sun + 34 * (noise(hours / 55, 5) - 0.5) + own(6));
+  const windspeed = tenth(1 + (14 + 3 * height) * noise(hours / 17, 3) ** 2 + 2 * own(4));
+
+  const chance = Math.round(Math.min(Math.max((cloud - 0.5) * 330 * noise(hours / 9, 10), 0), 100));
+  const amount = chance < 30 ? 0 : Math.round((chance / 100) ** 3 * 220) / 1000;
+  const kind = temp <= 30 ? 'snow' : temp <= 32.5 ? 'freezingrain' : 'rain';
   return {
-    temp: tenth(seasonal + sun + 28 * (noise(hours / 55, 5) - 0.5) + noise(hours, 6)),
-    windspeed: tenth(windspeed),
+    temp,
+    windspeed,
     windgust: tenth(windspeed * (1.4 + 0.5 * noise(hours / 4, 7))),
-    winddir: Math.round((140 + 260 * noise(hours / 26, 8) + 14 * noise(hours, 9)) % 360),
+    winddir: Math.round((140 + 260 * noise(hours / 26, 8) + 14 * own(9)) % 360),
+    /** From 0 to 1. */
     cloud,
-    wet: cloud > 0.62 ? noise(hours / 9, 10) : 0,
-  };
-}
-
-function iconOf({ temp, windspeed, cloud, wet }: Air, light: string, icons2: boolean) {
-  if (wet > 0.4) {
-    const steady = !icons2 || cloud > 0.76;
-    if (temp <= 32) return steady ? 'snow' : `snow-showers-${light}`;
-    if (icons2 && temp > 50 && wet > 0.7) {
-      return steady ? 'thunder-rain' : `thunder-showers-${light}`;
-    }
-    return steady ? 'rain' : `showers-${light}`;
-  }
-  if (windspeed > 22) return 'wind';
-  if (cloud > 0.62) return windspeed < 5 ? 'fog' : 'cloudy';
-  return cloud > 0.32 ? `partly-cloudy-${light}` : `clear-${light}`;
-}
-
-export function skyOf(air: Air, localHour: number, icons2: boolean) {
-  const cover = air.cloud > 0.7 ? 'Overcast' : air.cloud > 0.32 ? 'Partially cloudy' : 'Clear';
-  const falling = air.temp <= 32 ? 'Snow' : 'Rain';
-  return {
-    conditions: air.wet > 0.4 ? `${falling}, ${cover}` : cover,
-    icon: iconOf(air, localHour >= 7 && localHour < 19 ? 'day' : 'night', icons2),
+    chance,
+    amount,
+    snow: kind === 'snow' ? Math.round(amount * 1000) / 100 : 0,
+    falling: chance >= 50 ? kind : undefined,
+    hasThunder: chance >= 70 && temp > 40,
+    isFoggy: cloud > 0.62 && windspeed < 3,
   };
 }

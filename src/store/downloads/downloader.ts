@@ -3,6 +3,7 @@ import keyBy from 'lodash/keyBy';
 import zipObject from 'lodash/zipObject';
 import type { ForecastCache } from '../forecasts/cache';
 import { clockAt } from '../forecasts/forecast';
+import { packHours } from '../forecasts/hours';
 import { judge } from '../forecasts/replacement';
 import type { Services } from '../services';
 import { clockTicked, problemOccurred } from '../session/slice';
@@ -24,6 +25,7 @@ const shownHasFailed = (run: Run) => run.shown !== null && !!failureAt(run, run.
 export function createDownloader(
   services: Services,
   cache: ForecastCache,
+  onSignal: () => void,
   { dispatch, getState }: StoreAccess,
 ) {
   const { now } = services;
@@ -84,11 +86,19 @@ export function createDownloader(
     dispatch(clockTicked(now()));
     report(events.requestEnded({ request, outcomes, at: now() }));
     followOpens(request, outcomes);
+    if (wasAnswered(reply)) onSignal();
     advance(); // the link need not wait for the disk
 
     placeIds.forEach(async (placeId, at) => {
       if (verdicts[at]?.kind !== 'ok' || !weather[at]) return;
-      const isSaved = await cache.save({ ...weather[at], placeId, fetchedAt: sentAt, sourceId });
+      const { days, hours } = weather[at];
+      const isSaved = await cache.save({
+        placeId,
+        fetchedAt: sentAt,
+        sourceId,
+        days,
+        packedHours: packHours(hours),
+      });
       report(events.writeEnded({ placeId, outcome: { kind: isSaved ? 'ok' : 'unwritten' } }));
     });
   }

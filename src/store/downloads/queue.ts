@@ -1,6 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { SOURCES } from '../sources/catalogue';
-import type { SourceId } from '../sources/source';
+import { SOURCES, type SourceId } from '../sources/catalogue';
 import { DAY_MS } from '../trail/calendar';
 import { isDead } from './link';
 import { sourceFor, type Request, type Run } from './run';

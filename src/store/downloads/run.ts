@@ -1,4 +1,5 @@
-import type { Failure, Outcome, SourceId } from '../sources/source';
+import type { SourceId } from '../sources/catalogue';
+import type { Failure, Outcome } from '../sources/source';
 import type { Range } from '../trail/range';
 import { LIVE_LINK, type Link } from './link';
 

@@ -2,7 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import difference from 'lodash/difference';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
-import { wasAnswered, type Failure, type Outcome, type SourceId } from '../sources/source';
+import type { SourceId } from '../sources/catalogue';
+import { wasAnswered, type Failure, type Outcome } from '../sources/source';
 import { isSameRange, type Range } from '../trail/range';
 import { isDead, LIVE_LINK } from './link';
 import {

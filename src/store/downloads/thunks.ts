@@ -1,32 +1,44 @@
 import difference from 'lodash/difference';
+import sortBy from 'lodash/sortBy';
+import { selectAlertsCheckedAt } from '../alerts/selectors';
 import { isDue, isUsable } from '../forecasts/forecast';
 import { appReturned, toastDismissed, undoOffered } from '../session/slice';
 import { tick } from '../session/thunks';
 import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
+import { MINUTE_MS } from '../trail/calendar';
 import { findPlace } from '../trail/places';
-import type { Range } from '../trail/range';
+import { idsIn, type Range } from '../trail/range';
 import { placeIdsOf, type Segment } from './segment';
 import { segmentsRestored } from './segmentsSlice';
 import { downloadsCleared, rangeOpened, resumed, screenLeft, segmentsDeleted } from './slice';
 import { recentSegments, wantedIds } from './wanted';
 
-const sourceIdsOf = ({ session }: RootState) => session.sourceIds;
+const ALERTS_DUE_AFTER_MS = 15 * MINUTE_MS;
+
+/** The chosen source, and then its backup. */
+const sourceIdsOf = ({ session, settings }: RootState) =>
+  sortBy(session.sourceIds, id => id !== settings.source);
 
 /** Fetches the opened place, and then what is due in its range. */
 export const updateRange =
   (range: Range): Thunk =>
-  (dispatch, getState, { downloader }) => {
+  (dispatch, getState, { downloader, alertChecker }) => {
     if (getState().session.toast?.kind === 'updateFailed') dispatch(toastDismissed());
     dispatch(rangeOpened({ range, sourceIds: sourceIdsOf(getState()) }));
     downloader.advance();
+    alertChecker.check(idsIn(range));
   };
 
+/** With no forecast due, alerts are still checked unless they just were. */
 export const updateIfDue =
   (range: Range, placeIds: string[]): Thunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, { alertChecker }) => {
     const { forecasts, session } = getState();
+    const checkedAt = selectAlertsCheckedAt(getState(), idsIn(range)) ?? 0;
     if (placeIds.some(id => isDue(forecasts.stored[id], session))) dispatch(updateRange(range));
+    else if (Math.abs(session.now - checkedAt) > ALERTS_DUE_AFTER_MS)
+      alertChecker.check(idsIn(range));
   };
 
 /** Goes on with an unfinished run, and fills the holes that an earlier launch left. */
@@ -77,7 +89,8 @@ export const restoreSegments =
 
 export const clearOfflineData =
   (): Thunk<Promise<unknown>> =>
-  (dispatch, _, { downloader, cache }) => {
+  (dispatch, _, { downloader, alertChecker, cache }) => {
+    alertChecker.cancel();
     downloader.cancelAll();
     dispatch(downloadsCleared());
     return cache.clear();

@@ -27,12 +27,14 @@ export function createForecastCache(
   // In turn, so that no earlier write lands after a clear.
   const inTurn = pLimit(1);
   const keysOfNewerVersions = new Set<string>();
+  const upgraded: Forecast[] = [];
 
   /** Key by key, so that an unreadable entry costs only itself. */
   async function readOne(key: string) {
     const opened = readForecast((await disk.read(key).catch(() => null)) ?? '');
-    if (opened !== 'newer') return opened?.value;
-    keysOfNewerVersions.add(key);
+    if (opened === 'newer') keysOfNewerVersions.add(key);
+    else if (opened?.wasUpgraded) upgraded.push(opened.value);
+    return opened === 'newer' ? undefined : opened?.value;
   }
 
   async function load() {
@@ -75,6 +77,8 @@ export function createForecastCache(
 
   return {
     load: () => load().catch(() => dispatch(problemOccurred('unreadable'))),
+    /** So that the next launch need not upgrade them again. */
+    rewriteUpgraded: () => upgraded.splice(0).forEach(forecast => inTurn(write, forecast)),
     /** False if the disk refused, which leaves the earlier forecast on it. */
     save: (forecast: Forecast) => inTurn(save, forecast),
     clear: () => inTurn(clear).catch(() => dispatch(problemOccurred('clearFailed'))),

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import type { SourceId } from '../sources/catalogue';
 import { DAY_MS, HOUR_MS, trailDate } from '../trail/calendar';
 
 export const MAX_DAYS = 15;
@@ -8,38 +9,61 @@ const REFETCH_AFTER_MS = 3 * HOUR_MS;
 const AGING_AFTER_MS = 6 * HOUR_MS;
 const STALE_AFTER_MS = DAY_MS;
 
-/** Null is a value that the provider did not give. */
-export interface Air {
-  conditions: string | null;
-  icon: string | null;
+export const SKIES = [
+  'cloudy',
+  'partlyCloudy',
+  'clear',
+  'fog',
+  'rain',
+  'snow',
+  'rainAndSnow',
+  'ice',
+  'thunder',
+] as const;
+
+export type Sky = (typeof SKIES)[number];
+
+/** Null is a value that the source did not give. */
+export interface Figures {
+  sky: Sky | null;
+  /** Of rain or snow, in percent. */
+  chance: number | null;
+  /** All that falls, as water. */
+  amountIn: number | null;
+  snowIn: number | null;
   windMph: number | null;
   windDirDeg: number | null;
-}
-
-export interface DayForecast extends Air {
-  date: string;
-  highF: number | null;
-  lowF: number | null;
   gustMph: number | null;
 }
 
-export interface HourForecast extends Air {
-  hour: number;
+/** A source's own figures, midnight to midnight. What the app shows is a `DaySummary`. */
+export interface Day extends Figures {
+  date: string;
+  highF: number | null;
+  lowF: number | null;
+}
+
+export interface Hour extends Figures {
+  /** When it begins. */
+  time: number;
   tempF: number | null;
+  isObserved: boolean;
 }
 
 /** What a source says of one place. */
 export interface Weather {
-  days: DayForecast[];
-  /** Every day's hours; see hours.ts. */
-  packedHours: string;
+  days: Day[];
+  hours: Hour[];
 }
 
-export interface Forecast extends Weather {
+export interface Forecast {
   placeId: string;
   /** When the request was sent. */
   fetchedAt: number;
-  sourceId: string;
+  sourceId: SourceId;
+  days: Day[];
+  /** See hours.ts. */
+  packedHours: string;
 }
 
 export type ForecastsById = Partial<Record<string, Forecast>>;
@@ -62,8 +86,8 @@ export function freshnessOf(age: number) {
 export const isStale = (forecast: Forecast, clock: Clock) =>
   freshnessOf(ageOf(forecast, clock)) === 'stale';
 
-export const daysFrom = (weather: Weather | undefined, today: string) =>
-  weather?.days.filter(day => day.date >= today) ?? [];
+export const daysFrom = (forecast: Forecast | undefined, today: string) =>
+  forecast?.days.filter(day => day.date >= today) ?? [];
 
 /** It has a day left. */
 export const isUsable = (forecast: Forecast | undefined, { today }: Clock): forecast is Forecast =>

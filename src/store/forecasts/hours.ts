@@ -1,52 +1,41 @@
-import * as v from 'valibot';
-import type { HourForecast, Weather } from './forecast';
-import { readJson, storedFigure, storedText } from '../storage/schema';
+import { readJson } from '../storage/schema';
+import { addDays, HOUR_MS, instantOf } from '../trail/calendar';
+import { ColumnsSchema, toColumns, toRows } from './columns';
+import { toHour } from './figures';
+import type { Forecast, Hour } from './forecast';
 
-// Hours are most of a forecast, and only one day's are ever on screen.
-// They are kept as columns in one string, which launch need not parse.
+// Hours are most of a forecast, so they stay in one string, which launch need not parse.
 
-type Sky = [conditions: string | null, icon: string | null];
+/** `step` is the hours since the row before, or since 1970 in the first. */
+export const packHours = (hours: Hour[]) =>
+  JSON.stringify(
+    toColumns(
+      hours.map(({ time, ...rest }, at) => ({
+        step: (time - (hours[at - 1]?.time ?? 0)) / HOUR_MS,
+        ...rest,
+      })),
+    ),
+  );
 
-const figures = v.array(storedFigure);
-const wholes = v.array(v.number());
-
-const PackedHours = v.object({
-  skies: v.array(v.tuple([storedText, storedText])),
-  days: v.array(v.unknown()),
-});
-
-/** Hour, index into `skies`, °F, mph, degrees. */
-const DayColumns = v.tuple([wholes, wholes, figures, figures, figures]);
-
-export function packHours(hoursByDay: HourForecast[][]) {
-  const skies: Sky[] = [];
-  const skyIndex = ({ conditions, icon }: HourForecast) => {
-    const known = skies.findIndex(sky => sky[0] === conditions && sky[1] === icon);
-    return known >= 0 ? known : skies.push([conditions, icon]) - 1;
-  };
-  const days = hoursByDay.map(hours => [
-    // Empty when the hours simply count up from midnight.
-    hours.every(({ hour }, index) => hour === index) ? [] : hours.map(({ hour }) => hour),
-    hours.map(skyIndex),
-    hours.map(({ tempF }) => tempF),
-    hours.map(({ windMph }) => windMph),
-    hours.map(({ windDirDeg }) => windDirDeg),
-  ]);
-  return JSON.stringify({ skies, days });
+function unpackHours(packed: string) {
+  let time = 0;
+  return toRows(readJson(ColumnsSchema, packed) ?? {}).map(row => {
+    time += Number(row.step) * HOUR_MS;
+    return toHour(time, row);
+  });
 }
 
-export function hoursOn(forecast: Weather, date: string): HourForecast[] {
-  const packed = readJson(PackedHours, forecast.packedHours);
-  const columns = packed?.days[forecast.days.findIndex(d => d.date === date)];
-  if (!packed || !v.is(DayColumns, columns)) return [];
+const unpacked = new WeakMap<Forecast, Hour[]>();
 
-  const [hours, skyIndexes, temps, winds, directions] = columns;
-  return skyIndexes.map((sky, index) => ({
-    hour: hours[index] ?? index,
-    conditions: packed.skies[sky]?.[0] ?? null,
-    icon: packed.skies[sky]?.[1] ?? null,
-    tempF: temps[index] ?? null,
-    windMph: winds[index] ?? null,
-    windDirDeg: directions[index] ?? null,
-  }));
+/** From `from` up to, but not including, `to`. */
+export function hoursBetween(forecast: Forecast, from: number, to = Infinity) {
+  const hours = unpacked.get(forecast) ?? unpackHours(forecast.packedHours);
+  unpacked.set(forecast, hours);
+  return hours.filter(({ time }) => time >= from && time < to);
 }
+
+export const hoursOn = (forecast: Forecast, date: string) =>
+  hoursBetween(forecast, instantOf(date, 0), instantOf(addDays(date, 1), 0));
+
+/** Observed hours come from stations up to 50 miles away, at any height. */
+export const withoutObserved = (hours: Hour[]) => hours.filter(hour => !hour.isObserved);

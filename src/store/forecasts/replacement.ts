@@ -1,26 +1,30 @@
-import sumBy from 'lodash/sumBy';
 import type { Outcome } from '../sources/source';
-import { addDays } from '../trail/calendar';
-import { daysFrom, type Clock, type Weather } from './forecast';
-import { hoursOn } from './hours';
+import { addDays, instantOf } from '../trail/calendar';
+import type { Clock, Day, Forecast, Hour, Weather } from './forecast';
+import { hoursBetween } from './hours';
 
-function amountAhead(weather: Weather | undefined, today: string) {
-  const days = daysFrom(weather, today);
-  const hoursWithFigures = (date: string) =>
-    weather ? hoursOn(weather, date).filter(({ tempF }) => tempF !== null).length : 0;
-  return {
-    days: days.filter(day => day.highF !== null && day.lowF !== null).length,
-    hours: sumBy(days, ({ date }) => hoursWithFigures(date)),
-  };
-}
+const daysAhead = (days: Day[], today: string) =>
+  days.filter(day => day.date >= today && day.highF !== null && day.lowF !== null).length;
+
+const hoursAhead = (hours: Hour[], from: number) =>
+  hours.filter(hour => hour.time >= from && hour.tempF !== null).length;
 
 /** Whether a reply may replace the stored forecast, by the clock when it was asked for. */
-export function judge(reply: Weather | undefined, stored: Weather | undefined, { today }: Clock) {
+export function judge(
+  reply: Weather | undefined,
+  stored: Forecast | undefined,
+  clock: Clock,
+): Outcome {
+  const { today } = clock;
   const firstDay = reply?.days[0]?.date;
-  if (firstDay && (firstDay < addDays(today, -1) || firstDay > addDays(today, 1))) {
-    return { kind: 'wrongDate', firstDay } satisfies Outcome;
+  if (!reply || !firstDay) return { kind: 'unusable' };
+  if (firstDay < addDays(today, -1) || firstDay > addDays(today, 1)) {
+    return { kind: 'wrongDate', firstDay };
   }
-  const [offered, held] = [amountAhead(reply, today), amountAhead(stored, today)];
-  const isEnough = offered.days >= Math.max(held.days / 2, 1) && offered.hours >= held.hours / 2;
-  return { kind: isEnough ? 'ok' : 'unusable' } satisfies Outcome;
+  const midnight = instantOf(today, 0);
+  const heldHours = stored ? hoursBetween(stored, midnight) : [];
+  const isEnough =
+    daysAhead(reply.days, today) >= Math.max(daysAhead(stored?.days ?? [], today) / 2, 1) &&
+    hoursAhead(reply.hours, midnight) >= hoursAhead(heldHours, midnight) / 2;
+  return { kind: isEnough ? 'ok' : 'unusable' };
 }

@@ -1,52 +1,28 @@
 import * as v from 'valibot';
-import { openVersioned, storedFigure as figure, storedText as text } from '../storage/schema';
+import { SOURCE_IDS } from '../sources/catalogue';
+import { openVersioned, versionOf, type Format } from '../storage/schema';
+import { ColumnsSchema, toColumns, toRows } from './columns';
+import { toDay } from './figures';
 import type { Forecast } from './forecast';
+import { upgradeForecastV1 } from './upgradeV1';
 
-const schema = v.pipe(
-  v.object({
-    shelterId: v.string(),
-    fetchedAt: v.pipe(v.string(), v.transform(Date.parse), v.number()),
-    source: v.string(),
-    days: v.array(v.tuple([v.string(), figure, figure, text, text, figure, figure, figure])),
+const FORMAT: Format<Forecast> = {
+  upgrades: [upgradeForecastV1],
+  schema: v.object({
+    placeId: v.string(),
+    fetchedAt: v.number(),
+    sourceId: v.picklist(SOURCE_IDS),
+    days: v.pipe(
+      ColumnsSchema,
+      v.transform(toRows),
+      v.check(rows => rows.every(({ date }) => /^\d{4}-\d\d-\d\d$/.test(String(date)))),
+      v.mapItems(row => toDay(String(row.date), row)),
+    ),
     packedHours: v.string(),
   }),
-  v.transform((stored): Forecast => ({
-    placeId: stored.shelterId,
-    fetchedAt: stored.fetchedAt,
-    sourceId: stored.source,
-    packedHours: stored.packedHours,
-    days: stored.days.map(
-      ([date, highF, lowF, conditions, icon, windMph, windDirDeg, gustMph]) => ({
-        date,
-        highF,
-        lowF,
-        conditions,
-        icon,
-        windMph,
-        windDirDeg,
-        gustMph,
-      }),
-    ),
-  })),
-);
+};
 
-export const readForecast = (stored: string) => openVersioned(stored, { upgrades: [], schema });
+export const readForecast = (text: string) => openVersioned(text, FORMAT);
 
 export const writeForecast = (forecast: Forecast) =>
-  JSON.stringify({
-    version: 1,
-    shelterId: forecast.placeId,
-    fetchedAt: new Date(forecast.fetchedAt).toISOString(),
-    source: forecast.sourceId,
-    packedHours: forecast.packedHours,
-    days: forecast.days.map(day => [
-      day.date,
-      day.highF,
-      day.lowF,
-      day.conditions,
-      day.icon,
-      day.windMph,
-      day.windDirDeg,
-      day.gustMph,
-    ]),
-  });
+  JSON.stringify({ version: versionOf(FORMAT), ...forecast, days: toColumns(forecast.days) });

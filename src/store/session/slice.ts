@@ -1,11 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Segment } from '../downloads/segment';
-import type { SourceId } from '../sources/source';
+import type { SourceId } from '../sources/catalogue';
 import type { StorageProblem } from '../storage/documentStorage';
 import { trailDate } from '../trail/calendar';
 
 export type Problem = StorageProblem | 'updateFailed' | 'clearFailed';
 
+type AlertCheck = 'idle' | 'pending' | 'failed';
 type Toast = { kind: Problem } | { kind: 'segmentsDeleted'; segments: Segment[] };
 
 /** What lasts only until the app quits. */
@@ -16,6 +17,8 @@ export const sessionSlice = createSlice({
     isSample: false,
     /** The sources that this build can reach. */
     sourceIds: [] as SourceId[],
+    hasAlerts: false,
+    alertCheck: 'idle' as AlertCheck,
     now: 0,
     today: '',
     inFront: true,
@@ -24,12 +27,18 @@ export const sessionSlice = createSlice({
     toast: null as Toast | null,
   },
   reducers: {
-    launched(state, { payload }: PayloadAction<{ isSample: boolean; sourceIds: SourceId[] }>) {
+    launched(
+      state,
+      { payload }: PayloadAction<{ isSample: boolean; sourceIds: SourceId[]; hasAlerts: boolean }>,
+    ) {
       Object.assign(state, payload, { ready: true });
     },
     clockTicked(state, { payload: now }: PayloadAction<number>) {
       state.now = now;
       state.today = trailDate(now);
+    },
+    alertCheckChanged(state, { payload }: PayloadAction<AlertCheck>) {
+      state.alertCheck = payload;
     },
     appLeft(state) {
       state.inFront = false;
@@ -53,6 +62,7 @@ export const sessionSlice = createSlice({
 export const {
   launched,
   clockTicked,
+  alertCheckChanged,
   appLeft,
   appReturned,
   problemOccurred,

@@ -1,4 +1,6 @@
 import * as v from 'valibot';
+import { SOURCE_IDS } from '../sources/catalogue';
+import { ORIGINS } from '../trail/miles';
 import { DIRECTIONS } from '../trail/range';
 
 /** Each field falls back to its default alone. */
@@ -8,6 +10,9 @@ export const SettingsSchema = v.object({
   windUnit: v.fallback(v.nullable(v.picklist(['mph', 'kmh'])), null),
   direction: v.fallback(v.picklist(DIRECTIONS), 'NOBO'),
   theme: v.fallback(v.picklist(['system', 'light', 'night']), 'system'),
+  source: v.fallback(v.picklist(SOURCE_IDS), 'visualcrossing'),
+  /** Where the miles that are shown or typed count from. */
+  origin: v.fallback(v.picklist(ORIGINS), 'springer'),
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
@@ -15,11 +20,13 @@ export type Settings = v.InferOutput<typeof SettingsSchema>;
 export interface Units {
   temp: Settings['tempUnit'];
   wind: NonNullable<Settings['windUnit']>;
+  origin: Settings['origin'];
 }
 
 export const DEFAULT_SETTINGS: Settings = v.getFallbacks(SettingsSchema);
 
-export const unitsOf = ({ tempUnit, windUnit }: Settings): Units => ({
+export const unitsOf = ({ tempUnit, windUnit, origin }: Settings): Units => ({
+  origin,
   temp: tempUnit,
   wind: windUnit ?? (tempUnit === 'F' ? 'mph' : 'kmh'),
 });

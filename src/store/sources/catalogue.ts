@@ -1,15 +1,39 @@
-import type { SourceId, SourceInfo } from './source';
+export const SOURCE_IDS = ['visualcrossing', 'noaa'] as const;
+
+export type SourceId = (typeof SOURCE_IDS)[number];
+
+export interface SourceInfo {
+  id: SourceId;
+  name: string;
+  /** What sets it apart, for Settings. */
+  offers: string;
+  credit: { text: string; url: string };
+  /** How many requests may run at once. */
+  width: number;
+  /** How many places share a request. The opened one always goes alone. */
+  batchSize: number;
+}
 
 /** What is known of each source, whether or not this build can reach it. */
 export const SOURCES: Record<SourceId, SourceInfo> = {
   visualcrossing: {
     id: 'visualcrossing',
     name: 'Visual Crossing',
+    offers: '15 days',
     credit: {
       text: 'Weather data provided by Visual Crossing',
       url: 'https://www.visualcrossing.com/',
     },
     width: 4,
     batchSize: 1,
+  },
+  noaa: {
+    id: 'noaa',
+    name: 'NOAA',
+    offers: '10 days and a quicker save',
+    credit: { text: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' },
+    // The server runs one at a time; those waiting behind it keep the link busy.
+    width: 3,
+    batchSize: 6,
   },
 };

@@ -1,9 +1,6 @@
 import type { Weather } from '../forecasts/forecast';
 import type { Position } from '../trail/places';
-
-export const SOURCE_IDS = ['visualcrossing'] as const;
-
-export type SourceId = (typeof SOURCE_IDS)[number];
+import type { SourceInfo } from './catalogue';
 
 /** Why a request left no new forecast. */
 export type Failure =
@@ -20,16 +17,6 @@ export type Outcome = { kind: 'ok' } | Failure;
 
 /** One entry for each place asked for, in order; undefined where its data was unusable. */
 export type Reply = { kind: 'ok'; weather: (Weather | undefined)[] } | Failure;
-
-export interface SourceInfo {
-  id: SourceId;
-  name: string;
-  credit: { text: string; url: string };
-  /** How many requests may run at once. */
-  width: number;
-  /** How many places share a request. */
-  batchSize: number;
-}
 
 export interface Source extends SourceInfo {
   /** Never rejects. */

@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import { AlertSchema } from '../alerts/alert';
 import { SegmentSchema, upgradeSegmentsV1 } from '../downloads/segment';
+import { PlanSchema } from '../plan/plan';
 import { SettingsSchema } from '../settings/settings';
 import { StarSchema } from '../stars/star';
 import { listOfValid, type Format } from './schema';
@@ -24,6 +26,15 @@ export const DOCUMENTS = {
     upgrades: [upgradeSegmentsV1],
     schema: v.object({ items: listOfValid(SegmentSchema) }),
   },
+  alerts: {
+    key: 'alerts',
+    upgrades: [],
+    schema: v.object({
+      items: listOfValid(AlertSchema),
+      checkedAt: v.record(v.string(), v.number()),
+    }),
+  },
+  plan: { key: 'plan', upgrades: [], schema: PlanSchema },
   limits: {
     key: 'limits',
     upgrades: [],

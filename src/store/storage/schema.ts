@@ -1,8 +1,5 @@
 import * as v from 'valibot';
 
-export const storedText = v.nullable(v.string());
-export const storedFigure = v.nullable(v.number());
-
 /** A list in which a bad item costs only that item. */
 export const listOfValid = <Item extends v.GenericSchema>(item: Item) =>
   v.pipe(

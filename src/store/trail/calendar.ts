@@ -1,27 +1,54 @@
+import memoize from 'lodash/memoize';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
 // The whole trail is on US Eastern time, whatever the phone is set to.
-const easternDate = new Intl.DateTimeFormat('en-US', {
+const easternHour = new Intl.DateTimeFormat('en-US', {
   timeZone: 'America/New_York',
-  year: 'numeric',
-  month: '2-digit',
-  day: '2-digit',
+  hour: '2-digit',
+  hour12: false,
 });
 
-/** The trail's date at an instant, as YYYY-MM-DD. */
-export function trailDate(now: number) {
-  // Not formatToParts, which is unreliable in Hermes on iOS.
-  const [month, day, year] = easternDate.format(now).match(/\d+/g) ?? [];
-  return `${year}-${month}-${day}`;
+// Not formatToParts, which is unreliable in Hermes on iOS.
+const measureHoursBehind = (hourIndex: number) =>
+  (hourIndex - Number(easternHour.format(hourIndex * HOUR_MS).match(/\d+/)?.[0]) + 48) % 24;
+
+const hoursBehindAtStartOf = memoize((dayIndex: number) => measureHoursBehind(dayIndex * 24));
+
+/** Intl is slow, so it is asked hour by hour only on the days when the clocks change. */
+function hoursBehindUtc(time: number) {
+  const dayIndex = Math.floor(time / DAY_MS);
+  const atStart = hoursBehindAtStartOf(dayIndex);
+  const isSteady = atStart === hoursBehindAtStartOf(dayIndex + 1);
+  return isSteady ? atStart : measureHoursBehind(Math.floor(time / HOUR_MS));
 }
+
+/** The trail's wall clock at an instant, to be read with the UTC getters alone. */
+export const wallClock = (time: number) => new Date(time - hoursBehindUtc(time) * HOUR_MS);
+
+export const isDaylightTime = (time: number) => hoursBehindUtc(time) === 4;
+
+/** The trail's date at an instant, as YYYY-MM-DD. */
+export const trailDate = (time: number) => wallClock(time).toISOString().slice(0, 10);
+
+export const trailHour = (time: number) => wallClock(time).getUTCHours();
+
+export const startOfHour = (time: number) => Math.floor(time / HOUR_MS) * HOUR_MS;
 
 /** A YYYY-MM-DD date as a Date, to be read with the UTC getters alone. */
 export const asUtcDate = (date: string) => new Date(`${date}T00:00:00Z`);
 
+/** When the trail's clocks first show this hour on this date. */
+export function instantOf(date: string, hour: number) {
+  const inSummer = asUtcDate(date).getTime() + (hour + 4) * HOUR_MS;
+  return isDaylightTime(inSummer) ? inSummer : inSummer + HOUR_MS;
+}
+
 /** False for 31 February, which engines either refuse or roll into March. */
-export const isCalendarDate = (date: string) => asUtcDate(date).toJSON()?.slice(0, 10) === date;
+export const isCalendarDate = (date: string) =>
+  /^2\d{3}-/.test(date) && asUtcDate(date).toJSON()?.slice(0, 10) === date;
 
 export const addDays = (date: string, days: number) =>
   new Date(asUtcDate(date).getTime() + days * DAY_MS).toISOString().slice(0, 10);

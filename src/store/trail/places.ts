@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+import highPoints from './highPoints.json';
 import table from './shelters.json';
 
 /** The trail's states, south to north. */
@@ -25,11 +27,10 @@ export interface Position {
   lon: number;
 }
 
-/** A shelter or a campsite. */
 export interface Place extends Position {
   id: string;
   name: string;
-  kind: 'shelter' | 'campsite';
+  kind: 'shelter' | 'campsite' | 'highPoint';
   mile: number;
   state: StateCode;
   elevationFt: number;
@@ -38,10 +39,11 @@ export interface Place extends Position {
 export const STATES = Object.keys(STATE_NAMES) as StateCode[];
 export const TRAIL_LENGTH_MI = table.trailLengthMi;
 
-/** In mile order. */
+/** The shelters and campsites, in mile order. */
 export const SHELTERS = table.shelters as readonly Place[];
 
-export const PLACES = SHELTERS;
+/** Those and the high points, in mile order. */
+export const PLACES: readonly Place[] = sortBy([...SHELTERS, ...(highPoints as Place[])], 'mile');
 
 const placesById = new Map(PLACES.map(place => [place.id, place]));
 

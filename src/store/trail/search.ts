@@ -1,6 +1,15 @@
 import sortBy from 'lodash/sortBy';
 import { straightLineMiles } from './geo';
-import { SHELTERS, STATES, toTenths, type Position, type Place, type StateCode } from './places';
+import {
+  PLACES,
+  placeWithId,
+  SHELTERS,
+  STATES,
+  toTenths,
+  type Position,
+  type Place,
+  type StateCode,
+} from './places';
 
 const MILEAGE_RESULTS = 20;
 const NEARBY_RESULTS = 10;
@@ -30,3 +39,19 @@ export function sheltersNear(position: Position) {
   }));
   return sortBy(measured, 'distanceMi').slice(0, NEARBY_RESULTS);
 }
+
+export const placeNearestMile = (mile: number) =>
+  PLACES.reduce((best, place) =>
+    Math.abs(place.mile - mile) < Math.abs(best.mile - mile) ? place : best,
+  );
+
+/** The sites to either side, south first. */
+export function neighboursOf(place: Place) {
+  const at = PLACES.indexOf(place);
+  const isSite = ({ kind }: Place) => kind !== 'highPoint';
+  return [PLACES.slice(0, at).filter(isSite).at(-1), PLACES.slice(at + 1).find(isSite)];
+}
+
+/** From Mount Moosilauke to the Maine line, where forecasts like ours understate the wind. */
+export const isInWhites = ({ state, mile }: Place) =>
+  state === 'NH' && mile >= placeWithId('hp-mount-moosilauke').mile;

@@ -5,9 +5,16 @@ import { Announced } from '../../components/Announced';
 import { Button } from '../../components/buttons';
 import { Block, Caption, Fill, Line } from '../../components/layout';
 import { parseMile, type MileProblem } from '../../store/trail/mileInput';
+import { recount } from '../../store/trail/miles';
 import { TRAIL_LENGTH_MI } from '../../store/trail/places';
+import { useUnits } from '../useUnits';
 
 const LEVEL_WITH_FIELD = { marginTop: 6 };
+
+const COUNTING = {
+  springer: 'Miles count north from Springer Mountain.',
+  katahdin: 'Miles count south from Katahdin.',
+};
 
 const PROBLEMS: Record<MileProblem, string> = {
   empty: 'Enter a mile, such as 1000.5.',
@@ -19,12 +26,17 @@ const PROBLEMS: Record<MileProblem, string> = {
 
 interface Props {
   action: string;
+  /** This and the submitted mile count from Springer, whatever the user types. */
   mile?: number;
   onSubmit(mile: number): void;
 }
 
-export function MileField({ action, mile, onSubmit }: Props) {
-  const [typed, setTyped] = useState(mile === undefined ? '' : String(mile));
+/** What was typed means another place once the origin changes, so the field starts afresh. */
+export const MileField = (props: Props) => <Field key={useUnits().origin} {...props} />;
+
+function Field({ action, mile, onSubmit }: Props) {
+  const { origin } = useUnits();
+  const [typed, setTyped] = useState(mile === undefined ? '' : String(recount(mile, origin)));
   const [problem, setProblem] = useState<MileProblem>();
 
   function edit(text: string) {
@@ -36,7 +48,7 @@ export function MileField({ action, mile, onSubmit }: Props) {
     const parsed = parseMile(typed);
     if ('problem' in parsed) return setProblem(parsed.problem);
     Keyboard.dismiss();
-    onSubmit(parsed.mile);
+    onSubmit(recount(parsed.mile, origin));
   }
 
   return (
@@ -62,7 +74,7 @@ export function MileField({ action, mile, onSubmit }: Props) {
       {problem ? (
         <Announced tone="error">{PROBLEMS[problem]}</Announced>
       ) : (
-        <Caption>Miles count north from Springer Mountain.</Caption>
+        <Caption>{COUNTING[origin]}</Caption>
       )}
     </Block>
   );

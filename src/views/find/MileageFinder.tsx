@@ -1,8 +1,11 @@
 import { memo } from 'react';
 import { Divider } from 'react-native-paper';
 import { RevealList } from '../../components/RevealList';
+import { inOrderFrom } from '../../store/trail/miles';
 import { sheltersAroundMile } from '../../store/trail/search';
 import { formatMile } from '../format';
+import { useUnits } from '../useUnits';
+import { ListCredits } from './ListCredits';
 import { MileField } from './MileField';
 import { PlaceRow, type OpensPlace } from './PlaceRow';
 
@@ -15,17 +18,20 @@ interface Props extends OpensPlace {
 }
 
 const Results = memo(({ mile, onOpen }: OpensPlace & { mile: number }) => {
-  const { shelters, closest } = sheltersAroundMile(mile);
+  const units = useUnits();
+  const { shelters: northward, closest } = sheltersAroundMile(mile);
+  const shelters = inOrderFrom(units.origin, northward);
   return (
     <RevealList
       data={shelters}
+      ListFooterComponent={<ListCredits places={shelters} />}
       reveal={shelters.findIndex(shelter => shelter === closest)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       renderItem={({ item }) => (
         <PlaceRow
           place={item}
-          remark={item === closest ? `Closest to mile ${formatMile(mile)}` : undefined}
+          remark={item === closest ? `Closest to mile ${formatMile(mile, units)}` : undefined}
           onOpen={onOpen}
         />
       )}

@@ -1,13 +1,20 @@
 import { useMemo } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 import { Button } from '../../components/buttons';
+import { useAppSelector } from '../../store/hooks';
 import { isApproximate } from '../../store/location/fix';
+import { milesAhead } from '../../store/trail/miles';
+import type { Place } from '../../store/trail/places';
 import { sheltersNear } from '../../store/trail/search';
-import { formatDistance } from '../format';
+import { projectOntoTrail } from '../../store/trail/trailLine';
+import { formatDistance, formatTrailMiles, joined } from '../format';
 import { FixLine } from './FixLine';
+import { ListCredits } from './ListCredits';
 import { NoFix } from './NoFix';
 import { PlaceRow, type OpensPlace } from './PlaceRow';
 import { useLocation } from './useLocation';
+
+const ON_TRAIL_MI = 2;
 
 interface Props extends OpensPlace {
   visible: boolean;
@@ -17,6 +24,8 @@ interface Props extends OpensPlace {
 export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
   const { fix, status, locate } = useLocation(visible);
   const nearest = useMemo(() => (fix ? sheltersNear(fix) : []), [fix]);
+  const onTrail = useMemo(() => fix && projectOntoTrail(fix), [fix]);
+  const direction = useAppSelector(state => state.settings.direction);
   if (!fix || status === 'denied') {
     return (
       <ScrollView>
@@ -29,18 +38,22 @@ export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
     );
   }
   const hedge = isApproximate(fix) ? 'Roughly ' : '';
+  const mile = onTrail && onTrail.offTrailMi <= ON_TRAIL_MI ? onTrail.mile : undefined;
+  const describe = (site: Place, distanceMi: number) =>
+    hedge +
+    joined(
+      mile !== undefined && `${formatTrailMiles(milesAhead(mile, site.mile, direction))} by trail`,
+      `${formatDistance(distanceMi)} straight-line`,
+    );
   return (
     <FlatList
       data={nearest}
       initialNumToRender={7}
       keyExtractor={({ shelter }) => shelter.id}
-      ListHeaderComponent={<FixLine fix={fix} status={status} onLocate={locate} />}
+      ListHeaderComponent={<FixLine mile={mile} fix={fix} status={status} onLocate={locate} />}
+      ListFooterComponent={<ListCredits places={nearest.map(({ shelter }) => shelter)} />}
       renderItem={({ item: { shelter, distanceMi } }) => (
-        <PlaceRow
-          place={shelter}
-          remark={`${hedge}${formatDistance(distanceMi)} straight-line`}
-          onOpen={onOpen}
-        />
+        <PlaceRow place={shelter} remark={describe(shelter, distanceMi)} onOpen={onOpen} />
       )}
     />
   );

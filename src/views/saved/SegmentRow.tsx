@@ -10,7 +10,9 @@ import type { Stretch } from '../../store/downloads/segment';
 import { selectCoverage } from '../../store/downloads/selectors';
 import { deleteSegments } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { countOf, DIRECTION_NAMES, formatAge, formatMile, joined } from '../format';
+import { countOf, DIRECTION_NAMES, formatMiles, joined } from '../format';
+import { formatAge } from '../formatTime';
+import { useUnits } from '../useUnits';
 import { sentence } from '../speech';
 import { markOf } from '../status/StatusLine';
 
@@ -34,9 +36,9 @@ export function SegmentRow({ stretch: { segments, fromMile, toMile } }: { stretc
   );
   const [icon, tone, mark] = markOf(coverage);
 
-  const miles = `Mile ${formatMile(fromMile)}–${formatMile(toMile)}`;
+  const miles = formatMiles([fromMile, toMile], useUnits());
   const direction = uniq(segments.map(segment => DIRECTION_NAMES[segment.direction])).join(' and ');
-  const count = `${saved < total ? `${saved} of ` : ''}${countOf(total, 'shelter')}`;
+  const count = `${saved < total ? `${saved} of ` : ''}${countOf(total, 'place')}`;
   const totals = saved === 0 ? count : `${count}, saved ${formatAge(oldestAge)}`;
   return (
     <Row testID="segment-row">

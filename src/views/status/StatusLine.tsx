@@ -8,7 +8,8 @@ import type { Coverage } from '../../store/downloads/coverage';
 import { freshnessOf } from '../../store/forecasts/forecast';
 import { useAppSelector } from '../../store/hooks';
 import { space, type Tone } from '../../styles/theme';
-import { formatAge, joined } from '../format';
+import { joined } from '../format';
+import { formatAge } from '../formatTime';
 
 const AGE_TONES = { fresh: 'text', aging: 'warning', stale: 'error' } as const;
 
@@ -88,6 +89,5 @@ const Words = styled(Fill)`
 `;
 
 const Headline = styled(Wrap)`
-  flex: none;
   row-gap: 0;
 `;

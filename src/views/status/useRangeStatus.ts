@@ -5,7 +5,11 @@ import { idsIn, type Range } from '../../store/trail/range';
 import { describeHindrance } from './words';
 
 export const useCause = (placeIds: string[]) =>
-  useAppSelector(state => describeHindrance(selectHindrance(state, placeIds), state.session.today));
+  useAppSelector(state =>
+    state.session.sourceIds.length === 0
+      ? 'This build of the app has no forecast source.'
+      : describeHindrance(selectHindrance(state, placeIds), state.session.today),
+  );
 
 export function useRangeStatus(range: Range) {
   const extent = { siteIds: range.siteIds, openedIds: [range.openedId] };

@@ -4,7 +4,8 @@ import { SOURCES } from '../../store/sources/catalogue';
 import { MINUTE_MS } from '../../store/trail/calendar';
 import { toTenths } from '../../store/trail/places';
 import type { Range } from '../../store/trail/range';
-import { DIRECTION_NAMES, formatDate, formatOldness } from '../format';
+import { DIRECTION_NAMES } from '../format';
+import { formatDate, formatOldness } from '../formatTime';
 
 type Hindrance = ReturnType<typeof selectHindrance>;
 

@@ -9,7 +9,8 @@ export const VISUAL_CROSSING_URL =
 // `elements` cuts a reply to under half; `icons2` is the only icon set with thunder.
 const QUERY =
   'unitGroup=us&include=days,hours&iconSet=icons2' +
-  '&elements=datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust';
+  '&elements=datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust' +
+  ',precipprob,precip,preciptype,snow,source';
 
 export function createVisualCrossing(http: Http, baseUrl: string, apiKey?: string): Source {
   const query = apiKey ? `${QUERY}&key=${encodeURIComponent(apiKey)}` : QUERY;

@@ -1,76 +1,55 @@
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import * as v from 'valibot';
-import { isCalendarDate } from '../../trail/calendar';
-import { MAX_DAYS, type Air, type Weather } from '../../forecasts/forecast';
-import { packHours } from '../../forecasts/hours';
+import { toDay, toHour } from '../../forecasts/figures';
+import { MAX_DAYS, type Hour, type Weather } from '../../forecasts/forecast';
 import { listOfValid, readJson } from '../../storage/schema';
+import { HOUR_MS, instantOf, isCalendarDate, trailHour } from '../../trail/calendar';
+import { skyOf } from './sky';
 
 const MAX_HOURS_IN_A_DAY = 25;
-const MAX_TEXT_LENGTH = 200;
 
-const orNull = <Schema extends v.GenericSchema>(schema: Schema) =>
-  v.fallback(v.nullable(schema), null);
+const Hours = listOfValid(v.looseObject({ datetime: v.pipe(v.string(), v.isoTimeSecond()) }));
+const Days = listOfValid(v.looseObject({ datetime: v.pipe(v.string(), v.check(isCalendarDate)) }));
+const Timeline = v.object({ days: v.array(v.unknown()) });
 
-const within = (least: number, most: number) =>
-  orNull(v.pipe(v.number(), v.minValue(least), v.maxValue(most)));
-const [temp, speed] = [within(-80, 130), within(0, 250)];
-const text = orNull(v.pipe(v.string(), v.nonEmpty(), v.maxLength(MAX_TEXT_LENGTH)));
-const weatherFields = { conditions: text, icon: text, windspeed: speed, winddir: within(0, 360) };
-
-const Hour = v.object({
-  ...weatherFields,
-  datetime: v.pipe(v.string(), v.isoTimeSecond()),
-  temp,
-});
-
-const Day = v.object({
-  ...weatherFields,
-  datetime: v.pipe(v.string(), v.isoDate(), v.check(isCalendarDate)),
-  tempmax: temp,
-  tempmin: temp,
-  windgust: speed,
-  hours: v.fallback(listOfValid(Hour), []),
-});
-
-const Timeline = v.object({ days: listOfValid(Day) });
-
-const toWeather = (period: v.InferOutput<typeof Hour | typeof Day>): Air => ({
-  conditions: period.conditions,
-  icon: period.icon,
+const figuresOf = (period: Record<string, unknown>) => ({
+  sky: skyOf(period),
+  chance: period.precipprob,
+  amountIn: period.precip,
+  snowIn: period.snow,
   windMph: period.windspeed,
   windDirDeg: period.winddir,
+  gustMph: period.windgust,
+  tempF: period.temp,
+  highF: period.tempmax,
+  lowF: period.tempmin,
+  isObserved: period.source === 'obs',
 });
 
-/** Undefined unless the body is whole and has a dated day with a high and a low. */
-export function parseTimeline(body: string): Weather | undefined {
-  const listed = uniqBy(readJson(Timeline, body)?.days, 'datetime');
-  const days = sortBy(listed, 'datetime')
-    .slice(0, MAX_DAYS)
-    .map(day =>
-      (day.tempmax ?? Infinity) < (day.tempmin ?? -Infinity)
-        ? { ...day, tempmax: null, tempmin: null }
-        : day,
-    );
-  if (!days.some(day => day.tempmax !== null && day.tempmin !== null)) {
-    return undefined;
+function readHours(date: string, listed: unknown) {
+  const periods = Array.isArray(listed) ? v.parse(Hours, listed.slice(0, MAX_HOURS_IN_A_DAY)) : [];
+  const hours: Hour[] = [];
+  for (const period of sortBy(periods, 'datetime')) {
+    const clockHour = Number(period.datetime.slice(0, 2));
+    const first = instantOf(date, clockHour);
+    // When the clocks go back, 1 AM comes twice.
+    const time = Math.max(first, (hours.at(-1)?.time ?? 0) + HOUR_MS);
+    if (trailHour(time) === clockHour) hours.push(toHour(time, figuresOf(period)));
   }
+  return hours;
+}
+
+export function readDays(listed: unknown[]): Weather {
+  const days = sortBy(uniqBy(v.parse(Days, listed), 'datetime'), 'datetime').slice(0, MAX_DAYS);
   return {
-    days: days.map(day => ({
-      ...toWeather(day),
-      date: day.datetime,
-      highF: day.tempmax,
-      lowF: day.tempmin,
-      gustMph: day.windgust,
-    })),
-    packedHours: packHours(
-      days.map(day =>
-        day.hours.slice(0, MAX_HOURS_IN_A_DAY).map(hour => ({
-          ...toWeather(hour),
-          hour: Number(hour.datetime.slice(0, 2)),
-          tempF: hour.temp,
-        })),
-      ),
-    ),
+    days: days.map(day => toDay(day.datetime, figuresOf(day))),
+    hours: days.flatMap(day => readHours(day.datetime, day.hours)),
   };
+}
+
+/** Undefined unless the body is whole and has a dated day with a high and a low. */
+export function parseTimeline(body: string) {
+  const weather = readDays(readJson(Timeline, body)?.days ?? []);
+  return weather.days.some(day => day.highF !== null && day.lowF !== null) ? weather : undefined;
 }

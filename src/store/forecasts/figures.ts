@@ -1,0 +1,56 @@
+import { SKIES, type Day, type Figures, type Hour, type Sky } from './forecast';
+
+// Everything from a source or from the disk passes through here. An impossible value is missing.
+
+type Raw<Shape> = Partial<Record<keyof Shape, unknown>>;
+
+export const within = (value: unknown, least: number, most: number) =>
+  typeof value === 'number' && value >= least && value <= most ? value : null;
+
+const temperature = (value: unknown) => within(value, -80, 130);
+
+const figuresOf = (raw: Raw<Figures>): Figures => ({
+  sky: SKIES.includes(raw.sky as Sky) ? (raw.sky as Sky) : null,
+  chance: within(raw.chance, 0, 100),
+  amountIn: within(raw.amountIn, 0, 60),
+  snowIn: within(raw.snowIn, 0, 60),
+  windMph: within(raw.windMph, 0, 250),
+  windDirDeg: within(raw.windDirDeg, 0, 360),
+  gustMph: within(raw.gustMph, 0, 250),
+});
+
+export const toHour = (time: number, raw: Raw<Hour>): Hour =>
+  Object.assign(figuresOf(raw), {
+    time,
+    tempF: temperature(raw.tempF),
+    isObserved: raw.isObserved === true,
+  });
+
+export function toDay(date: string, raw: Raw<Day>): Day {
+  const [highF, lowF] = [temperature(raw.highF), temperature(raw.lowF)];
+  const isUpsideDown = highF !== null && lowF !== null && highF < lowF;
+  return Object.assign(figuresOf(raw), {
+    date,
+    highF: isUpsideDown ? null : highF,
+    lowF: isUpsideDown ? null : lowF,
+  });
+}
+
+type Figure = Exclude<keyof Figures, 'sky'> | 'tempF';
+
+const valuesOf = (hours: Hour[], figure: Figure) => hours.flatMap(hour => hour[figure] ?? []);
+const unlessEmpty = (values: number[], reduce: (...values: number[]) => number) =>
+  values.length > 0 ? reduce(...values) : null;
+
+export const highest = (hours: Hour[], figure: Figure) =>
+  unlessEmpty(valuesOf(hours, figure), Math.max);
+
+export const lowest = (hours: Hour[], figure: Figure) =>
+  unlessEmpty(valuesOf(hours, figure), Math.min);
+
+/** Summed in thousandths, so that ten tenths of an inch make an inch. */
+export const total = (hours: Hour[], figure: Figure) =>
+  unlessEmpty(
+    valuesOf(hours, figure),
+    (...values) => values.reduce((sum, value) => sum + Math.round(value * 1000), 0) / 1000,
+  );

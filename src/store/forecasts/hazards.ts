@@ -1,0 +1,100 @@
+import { highest, total } from './figures';
+import type { Figures, Hour } from './forecast';
+import { hoursOfSky, spansOf, type Span } from './outlook';
+
+// These thresholds are the app's own.
+const HEAVY_IN = 1;
+const COLD_RAIN_F = 45;
+const COLD_RAIN_CHANCE = 50;
+const STRONG_GUST_MPH = 40;
+const BITTER_F = 10;
+const HEAT_F = 90;
+const NOTABLE_CHILL_F = 5;
+
+/** Worst first. */
+const KINDS = [
+  'thunder',
+  'ice',
+  'snow',
+  'heavyRain',
+  'coldRain',
+  'gusts',
+  'bitterCold',
+  'heat',
+] as const;
+
+export type HazardKind = (typeof KINDS)[number];
+
+export interface Hazard {
+  kind: HazardKind;
+  /** Empty if only a daily figure shows it. */
+  spans: Span[];
+  /** Inches, mph or °F, as the kind has it. */
+  figure: number | null;
+}
+
+/** The National Weather Service's wind chill, where it applies; otherwise the temperature. */
+export function feelsLikeF({ tempF, windMph }: Pick<Hour, 'tempF' | 'windMph'>) {
+  if (tempF === null || windMph === null || tempF > 50 || windMph <= 3) return tempF;
+  const wind = windMph ** 0.16;
+  return 35.74 + 0.6215 * tempF - 35.75 * wind + 0.4275 * tempF * wind;
+}
+
+/** The wind chill, when it is far enough below the temperature to show. */
+export function notableChillF(hour: Hour) {
+  const feels = feelsLikeF(hour);
+  return feels !== null && feels <= (hour.tempF ?? 0) - NOTABLE_CHILL_F ? feels : null;
+}
+
+const isFrozen = ({ sky, snowIn }: Figures) =>
+  sky === 'snow' || sky === 'ice' || (sky !== 'rain' && sky !== 'rainAndSnow' && !!snowIn);
+
+/** An amount includes melted snow, which is not rain. */
+export function rainIn(periods: Hour[] | Figures) {
+  if (!Array.isArray(periods)) return isFrozen(periods) ? null : periods.amountIn;
+  return total(
+    periods.filter(hour => !isFrozen(hour)),
+    'amountIn',
+  );
+}
+
+/** What is known beyond the hours: the whole day's sums, and a source's daily figures. */
+export type Known = Partial<Pick<Figures, 'sky' | 'snowIn' | 'gustMph'>> &
+  Partial<Record<'rainIn' | 'highF' | 'lowF', number | null>>;
+
+/** Worst first. */
+export function hazardsOf(hours: Hour[], known: Known = {}): Hazard[] {
+  const where = (test: (hour: Hour) => boolean) => hours.filter(test);
+  const snow = known.snowIn ?? total(hours, 'snowIn') ?? 0;
+  const rain = known.rainIn ?? rainIn(hours) ?? 0;
+  const gust = Math.max(known.gustMph ?? 0, highest(hours, 'gustMph') ?? 0);
+  const high = Math.max(known.highF ?? -Infinity, highest(hours, 'tempF') ?? -Infinity);
+  const feels = Math.min(known.lowF ?? Infinity, ...hours.flatMap(hour => feelsLikeF(hour) ?? []));
+  const thunder = hoursOfSky(hours, 'thunder');
+  const ice = hoursOfSky(hours, 'ice');
+  const coldRain = where(
+    ({ sky, tempF, chance }) =>
+      (sky === 'rain' || sky === 'rainAndSnow') &&
+      (tempF ?? Infinity) <= COLD_RAIN_F &&
+      (chance ?? 0) >= COLD_RAIN_CHANCE,
+  );
+
+  const rules: Record<HazardKind, [holds: boolean, during: Hour[], figure?: number]> = {
+    thunder: [thunder.length > 0 || known.sky === 'thunder', thunder],
+    ice: [ice.length > 0 || known.sky === 'ice', ice],
+    snow: [snow >= HEAVY_IN, hoursOfSky(hours, 'snow'), snow],
+    heavyRain: [rain >= HEAVY_IN, where(({ sky }) => sky === 'rain' || sky === 'thunder'), rain],
+    coldRain: [coldRain.length > 0, coldRain],
+    gusts: [gust >= STRONG_GUST_MPH, where(hour => (hour.gustMph ?? 0) >= STRONG_GUST_MPH), gust],
+    bitterCold: [
+      feels <= BITTER_F,
+      where(hour => (feelsLikeF(hour) ?? Infinity) <= BITTER_F),
+      feels,
+    ],
+    heat: [high >= HEAT_F, where(hour => (hour.tempF ?? 0) >= HEAT_F), high],
+  };
+  return KINDS.flatMap(kind => {
+    const [holds, during, figure = null] = rules[kind];
+    return holds ? [{ kind, spans: spansOf(during), figure }] : [];
+  });
+}

@@ -1,0 +1,32 @@
+import { addDays, DAY_MS, HOUR_MS, startOfHour, trailHour } from '../trail/calendar';
+import { NIGHT_ENDS, nightAfter, summaryOn } from './daySummary';
+import { lowest } from './figures';
+import type { Clock, Forecast } from './forecast';
+import { hoursBetween, withoutObserved } from './hours';
+import { outlookOf } from './outlook';
+
+/** How cold it is now and tonight, and the worst that will fall in the next 24 hours. */
+export function headlineOf(forecast: Forecast, { now, today }: Clock) {
+  const thisHour = startOfHour(now);
+  const coming = withoutObserved(hoursBetween(forecast, thisHour, thisHour + DAY_MS));
+  // If this hour has been observed, that was somewhere else: the next one stands for it.
+  const [current] = coming.filter(({ time }) => time <= thisHour + HOUR_MS);
+  const day = summaryOn(forecast, today);
+  const nightLowF = day?.lowOf === 'night' ? day.lowF : null;
+  const endingNight = withoutObserved(nightAfter(forecast, addDays(today, -1)));
+  const {
+    sky,
+    spans: [span],
+  } = outlookOf(coming);
+  return {
+    nowF: current?.tempF ?? null,
+    tonightF: trailHour(now) < NIGHT_ENDS ? lowest(endingNight, 'tempF') : nightLowF,
+    wet: sky &&
+      span && {
+        sky,
+        ...span,
+        hasBegun: span.from <= thisHour,
+        hasEnd: span.to < thisHour + DAY_MS,
+      },
+  };
+}

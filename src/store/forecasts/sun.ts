@@ -1,0 +1,15 @@
+import { getTimes } from 'suncalc';
+import { HOUR_MS, instantOf } from '../trail/calendar';
+import type { Position } from '../trail/places';
+
+export type Sun = ReturnType<typeof sunOn>;
+
+/** `dark` is the end of civil twilight. The trail is too far south for any of these to be missing. */
+export function sunOn({ lat, lon }: Position, date: string) {
+  const { sunrise, sunset, dusk } = getTimes(new Date(instantOf(date, 12)), lat, lon);
+  return { rise: Number(sunrise), set: Number(sunset), dark: Number(dusk) };
+}
+
+/** By the middle of the hour that begins at `time`. */
+export const isDaylight = (time: number, sun: Sun) =>
+  time + HOUR_MS / 2 >= sun.rise && time + HOUR_MS / 2 <= sun.set;

@@ -1,0 +1,78 @@
+import minBy from 'lodash/minBy';
+import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import { nightAfter, summaryOn, type DaySummary } from '../forecasts/daySummary';
+import { highest, lowest } from '../forecasts/figures';
+import type { Forecast, ForecastsById, Hour } from '../forecasts/forecast';
+import { hazardsOf } from '../forecasts/hazards';
+import { hoursBetween, withoutObserved } from '../forecasts/hours';
+import { outlookOf } from '../forecasts/outlook';
+import { isDaylight, sunOn } from '../forecasts/sun';
+import { addDays, HOUR_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
+import { PLACES, toTenths, type Place } from '../trail/places';
+import { mileAt, reachedAt, type Leg } from './legs';
+
+const FURTHEST_BORROWED_MI = 10;
+
+const hourAt = (forecast: Forecast | undefined, time: number): Hour | undefined =>
+  forecast && hoursBetween(forecast, time, time + HOUR_MS)[0];
+
+/** Nearest first. */
+function savedNear(mile: number, forecasts: ForecastsById) {
+  const gap = (place: Place) => Math.abs(toTenths(place.mile) - toTenths(mile));
+  const near = PLACES.filter(place => gap(place) <= toTenths(FURTHEST_BORROWED_MI));
+  return sortBy(near, gap).flatMap(({ id }) => forecasts[id] ?? []);
+}
+
+/** Each hour comes from the saved place nearest to where the hiker will then be. */
+export function walkingWeather(leg: Leg, forecasts: ForecastsById) {
+  if (leg.miles === 0) return undefined;
+  const end = Math.min(reachedAt(leg, leg.miles), instantOf(addDays(leg.date, 1), 0));
+  const times = range(startOfHour(leg.beginsAt), end, HOUR_MS);
+  const found = times.flatMap(time => {
+    const forecast = savedNear(mileAt(leg, time), forecasts).find(near => hourAt(near, time));
+    const hour = hourAt(forecast, time);
+    return hour ? [{ hour, day: summaryOn(forecast, leg.date) }] : [];
+  });
+  const hours = withoutObserved(found.map(({ hour }) => hour));
+  if (hours.length === 0) return undefined;
+  // Snow and rain are hazards by the day's sum, whenever they fall.
+  const most = (sum: 'snowIn' | 'rainIn') => Math.max(...found.map(({ day }) => day?.[sum] ?? 0));
+  return {
+    ...outlookOf(hours),
+    lowF: lowest(hours, 'tempF'),
+    highF: highest(hours, 'tempF'),
+    hazards: hazardsOf(hours, { snowIn: most('snowIn'), rainIn: most('rainIn') }),
+    hasGaps: found.length < times.length,
+  };
+}
+
+/** A place's own weather when the hiker passes it. `time` is null if that is after midnight. */
+export function passingWeather(leg: Leg, place: Place, forecast: Forecast | undefined) {
+  const miles = Math.abs(toTenths(place.mile) - toTenths(leg.fromMile)) / 10;
+  const nearestHour = startOfHour(reachedAt(leg, miles) + HOUR_MS / 2);
+  const time = trailDate(nearestHour) === leg.date ? nearestHour : null;
+  const hour = time === null ? undefined : hourAt(forecast, time);
+  return {
+    isNight: !isDaylight(nearestHour, sunOn(place, leg.date)),
+    miles,
+    time,
+    hour: hour?.isObserved ? undefined : hour,
+    day: summaryOn(forecast, leg.date),
+  };
+}
+
+export function nightWeather(leg: Leg, forecast: Forecast | undefined) {
+  const day = summaryOn(forecast, leg.date);
+  if (!forecast || !day) return undefined;
+  const hours = withoutObserved(nightAfter(forecast, leg.date));
+  return { ...outlookOf(hours), lowF: day.lowF, lowOf: day.lowOf, hazards: hazardsOf(hours) };
+}
+
+/** Among the stops whose night is known, if there are two or more. */
+export function coldestNight(legs: Leg[], forecasts: ForecastsById) {
+  const nights = legs
+    .map(({ stop, date }) => stop && summaryOn(forecasts[stop.id], date))
+    .filter((day): day is DaySummary => day?.lowOf === 'night');
+  return nights.length > 1 ? minBy(nights, 'lowF')?.date : undefined;
+}

@@ -1,0 +1,18 @@
+import { TRAIL_LENGTH_MI, toTenths } from './places';
+import type { Direction } from './range';
+
+export const ORIGINS = ['springer', 'katahdin'] as const;
+
+export type Origin = (typeof ORIGINS)[number];
+
+/** Between stored miles, which count from Springer, and those shown or typed. It works both ways. */
+export const recount = (mile: number, origin: Origin) =>
+  origin === 'springer' ? mile : (toTenths(TRAIL_LENGTH_MI) - toTenths(mile)) / 10;
+
+/** A south-to-north list, in the order of the miles shown. */
+export const inOrderFrom = <Item>(origin: Origin, items: readonly Item[]) =>
+  origin === 'springer' ? items : [...items].reverse();
+
+/** Negative if `to` lies behind. */
+export const milesAhead = (from: number, to: number, direction: Direction) =>
+  (direction === 'NOBO' ? toTenths(to) - toTenths(from) : toTenths(from) - toTenths(to)) / 10;

@@ -1,0 +1,46 @@
+import minBy from 'lodash/minBy';
+import once from 'lodash/once';
+import { straightLineMiles } from './geo';
+import { PLACES, SHELTERS, toTenths, type Position } from './places';
+import line from './trailLine.json';
+
+/** Nearer than this to a site is at it, though the site may lie off the trail. */
+const AT_SITE_MI = 0.1;
+
+type Point = Position & { mile: number };
+
+const points = once((): Point[] => [
+  ...PLACES.slice(0, 1),
+  ...line.points.map(([lat = 0, lon = 0], at) => ({
+    lat,
+    lon,
+    mile: line.firstMile + at * line.stepMi,
+  })),
+  ...PLACES.slice(-1),
+]);
+
+/** Flat geometry is exact enough over half a mile. */
+function nearestBetween(a: Point, b: Point, here: Position, lonScale: number) {
+  const [dx, dy] = [(b.lon - a.lon) * lonScale, b.lat - a.lat];
+  const [px, py] = [(here.lon - a.lon) * lonScale, here.lat - a.lat];
+  const along = Math.max(0, Math.min(1, (px * dx + py * dy) / (dx * dx + dy * dy || 1)));
+  return {
+    lat: a.lat + along * dy,
+    lon: a.lon + along * (b.lon - a.lon),
+    mile: a.mile + along * (b.mile - a.mile),
+    gap: (px - along * dx) ** 2 + (py - along * dy) ** 2,
+  };
+}
+
+/** The nearest trail mile, and how far away that is in a straight line. */
+export function projectOntoTrail(here: Position) {
+  const site = minBy(SHELTERS, shelter => straightLineMiles(here, shelter));
+  if (site && straightLineMiles(here, site) <= AT_SITE_MI)
+    return { mile: site.mile, offTrailMi: 0 };
+
+  const lonScale = Math.cos((here.lat * Math.PI) / 180);
+  const nearest = points()
+    .map((point, at, all) => nearestBetween(point, all[at + 1] ?? point, here, lonScale))
+    .reduce((best, next) => (next.gap < best.gap ? next : best));
+  return { mile: toTenths(nearest.mile) / 10, offTrailMi: straightLineMiles(here, nearest) };
+}

@@ -1,0 +1,58 @@
+import { Caption, Inset } from '../../components/layout';
+import { alertsOver } from '../../store/alerts/alert';
+import { selectAlertsCheckedAt } from '../../store/alerts/selectors';
+import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/state';
+import type { Place } from '../../store/trail/places';
+import { space } from '../../styles/theme';
+import { formatMiles } from '../format';
+import { formatAge } from '../formatTime';
+import { useUnits } from '../useUnits';
+import { AlertRow } from './AlertRow';
+
+const SNUG = { paddingTop: space.xs, paddingBottom: space.xs };
+
+/** Never just "No alerts": a thunderstorm warning lasts under an hour, and the app does not watch. */
+function describeCheck(state: RootState, places: Place[]) {
+  const { now, alertCheck } = state.session;
+  const at = selectAlertsCheckedAt(
+    state,
+    places.map(({ id }) => id),
+  );
+  const last = at === undefined ? '' : `checked ${formatAge(now - at)}`;
+  if (alertCheck === 'pending') return `Checking official alerts…${last && ` Last ${last}.`}`;
+  if (alertCheck === 'failed') return `Couldn't check official alerts.${last && ` Last ${last}.`}`;
+  return last ? `Official alerts ${last}.` : 'Official alerts not checked yet.';
+}
+
+/** For several places, each alert gives the miles that it covers. */
+export function AlertList({ places }: { places: Place[] }) {
+  const units = useUnits();
+  const alerts = useAppSelector(state => state.alerts.items);
+  const now = useAppSelector(state => state.session.now);
+  const check = useAppSelector(state => state.session.hasAlerts && describeCheck(state, places));
+  return (
+    <>
+      {alertsOver(alerts, places, now).map(({ alert, places: covered }) => (
+        <AlertRow
+          key={alert.id}
+          alert={alert}
+          now={now}
+          where={
+            places.length > 1
+              ? formatMiles(
+                  covered.map(({ mile }) => mile),
+                  units,
+                )
+              : undefined
+          }
+        />
+      ))}
+      {check && (
+        <Inset style={SNUG}>
+          <Caption>{check}</Caption>
+        </Inset>
+      )}
+    </>
+  );
+}
