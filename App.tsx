@@ -3,7 +3,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { SingleTapProvider } from './src/components/singleTap';
-import { Navigation } from './src/navigation/Navigation';
+import { Navigation, type NavigationProps } from './src/navigation/Navigation';
 import type { AppStore } from './src/store/createStore';
 import { useAppSelector } from './src/store/hooks';
 import { AppThemeProvider } from './src/styles/AppThemeProvider';
@@ -11,7 +11,7 @@ import { nightPalette } from './src/styles/palettes';
 import { SampleWarning } from './src/views/shell/SampleWarning';
 import { useAppLifecycle } from './src/views/shell/useAppLifecycle';
 
-function Content() {
+function Content({ linking }: NavigationProps) {
   const ready = useAppSelector(state => state.session.ready);
   const { theme } = useAppSelector(state => state.settings);
   useAppLifecycle();
@@ -26,18 +26,18 @@ function Content() {
       {/* Measures the insets that are left under the warning. */}
       <SafeAreaProvider>
         <SingleTapProvider>
-          <Navigation />
+          <Navigation linking={linking} />
         </SingleTapProvider>
       </SafeAreaProvider>
     </AppThemeProvider>
   );
 }
 
-export const App = ({ store }: { store: AppStore }) => (
+export const App = ({ store, linking }: NavigationProps & { store: AppStore }) => (
   <GestureHandlerRootView style={styles.root}>
     <Provider store={store}>
       <SafeAreaProvider>
-        <Content />
+        <Content linking={linking} />
       </SafeAreaProvider>
     </Provider>
   </GestureHandlerRootView>

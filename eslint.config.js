@@ -30,7 +30,9 @@ module.exports = [
       globals: {
         document: 'readonly',
         getComputedStyle: 'readonly',
+        GeolocationPosition: 'readonly',
         localStorage: 'readonly',
+        performance: 'readonly',
       },
     },
   },

@@ -20,4 +20,9 @@ const store = createStore(
   ),
 );
 
-AppRegistry.registerComponent(name, () => () => createElement(App, { store }));
+AppRegistry.registerComponent(
+  name,
+  () =>
+    ({ linking }) =>
+      createElement(App, { store, linking }),
+);

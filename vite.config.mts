@@ -1,6 +1,7 @@
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
 import buildVariables from './buildVariables.json' with { type: 'json' };
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
@@ -20,11 +21,34 @@ const worklets: Plugin = {
   },
 };
 
+// It caches the app and no forecast reply. A new version is fetched whole, and runs from the next launch.
+const installable = VitePWA({
+  registerType: 'autoUpdate',
+  injectRegister: 'inline',
+  workbox: {
+    globPatterns: ['**/*.{html,js,css,ttf,svg,png}'],
+    skipWaiting: true,
+    clientsClaim: true,
+  },
+  manifest: {
+    name: 'Trail Weather Forecast',
+    short_name: 'Trail Weather',
+    description: 'Appalachian Trail forecasts that stay readable without signal.',
+    theme_color: '#272B2E',
+    background_color: '#090A0B',
+    icons: [192, 512].map(size => ({
+      src: `icon-${size}.png`,
+      sizes: `${size}x${size}`,
+      type: 'image/png',
+    })),
+  },
+});
+
 export default defineConfig(({ mode }) => ({
   root: 'preview',
   base: './',
   cacheDir: '../node_modules/.vite',
-  plugins: [react(), worklets],
+  plugins: [react(), worklets, installable],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),

@@ -21,11 +21,17 @@ export async function serveWebBuild(name: string, variables: Record<string, stri
     },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
+  return { outDir, ...(await serveFolder(outDir)) };
+}
+
+/** As a plain static host would: a path that is not a file is a 404. */
+export async function serveFolder(folder: string) {
   const { preview } = await import('vite');
   const server = await preview({
     configFile: false,
-    build: { outDir },
+    appType: 'mpa',
+    build: { outDir: resolve(folder) },
     preview: { host: '127.0.0.1', port: 0 },
   });
-  return { outDir, url: server.resolvedUrls!.local[0]!, close: () => server.close() };
+  return { url: server.resolvedUrls!.local[0]!, close: () => server.close() };
 }

@@ -103,7 +103,7 @@ describe('Nearby', () => {
     await world.until(() => {});
     await act(() => gps().deliver(position));
   };
-  const AT_SAUNDERS = /^0.0 mi straight-line/;
+  const AT_SAUNDERS = / 0.0 mi straight-line/;
 
   test('asks for an accurate fix on every visit, and neither sends nor stores it', async () => {
     allow(SAUNDERS);
@@ -119,7 +119,7 @@ describe('Nearby', () => {
     // At 36.7° north, 0.02° is 1.11 miles east to west, and 1.38 north to south.
     allow({ lat: SAUNDERS.lat, lon: SAUNDERS.lon - 0.02 });
     await choose('Nearby');
-    await see(/^1.1 mi straight-line/);
+    await see(/ 1.1 mi straight-line/);
     expect(names()[0]).toBe(SAUNDERS.name);
   });
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { PLACES } from '../../src/store/trail/places';
+import { PLACES, SHELTERS } from '../../src/store/trail/places';
 import {
   goToTab,
   labelsOf,
@@ -25,7 +25,7 @@ import {
   SAUNDERS,
   SAVED,
   script,
-  siteOf,
+  siteAt,
   SPRINGER,
 } from '../support/sites';
 import { DAY, HOUR } from '../support/world';
@@ -35,7 +35,7 @@ const NEXT = PLACES[PLACES.indexOf(MOUNTAINEER) + 1];
 const sentNames = () =>
   world.device.network.urls.map(url => {
     const [lat, lon] = /([\d.-]+),([\d.-]+)\?/.exec(url).slice(1).map(Number);
-    return siteOf({ lat, lon }).name;
+    return siteAt({ lat, lon }).name;
   });
 
 /** Opens Mountaineer Falls, with the four requests that follow its own held. */
@@ -56,7 +56,8 @@ test('with no key, sites are asked for nearest first, for the needed fields', as
     unitGroup: 'us',
     include: 'days,hours',
     iconSet: 'icons2',
-    elements: 'datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust',
+    elements:
+      'datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust,precipprob,precip,preciptype,snow,source',
   });
 });
 
@@ -112,7 +113,7 @@ test('opening a site that is in flight does not ask for it again', async () => {
 test('five shelters opened and left on a hanging link cost one timeout, not five', async () => {
   world.standIn.behaviour.fault = 'hang';
   await launch();
-  const five = [0, 30, 60, 90, 120].map(index => PLACES[index]);
+  const five = [0, 30, 60, 90, 120].map(index => SHELTERS[index]);
   for (const shelter of five) await open(shelter);
   expect(sentNames()).toEqual(five.map(({ name }) => name));
   expect(world.device.network.open.size).toBe(4);
@@ -125,9 +126,9 @@ test('thirty quick opens fetch the last range and 25 other sites, not the whole 
   const provider = holdRequests();
   world.standIn.behaviour = { fault: provider.fault, dayCount: 1 };
   await launch();
-  for (let index = 0; index < 300; index += 10) await open(PLACES[index]);
+  for (let index = 0; index < 300; index += 10) await open(SHELTERS[index]);
   const lastRange = PLACES.filter(
-    ({ mile }) => mile >= PLACES[290].mile && mile <= PLACES[290].mile + 100,
+    ({ mile }) => mile >= SHELTERS[290].mile && mile <= SHELTERS[290].mile + 100,
   );
   await requestsReach(30);
   world.standIn.behaviour = { dayCount: 1 };

@@ -75,7 +75,7 @@ describe('stars and notes', () => {
     await screenReaderAction(rowOf(MOUNTAINEER), 'edit');
     await fireEvent.changeText(screen.getByLabelText('Note'), 'Half a thought');
     await escape();
-    await fireEvent(screen.getByTestId('dialog'), 'requestClose');
+    await fireEvent(screen.root.queryAll(node => node.type === 'Modal')[0], 'requestClose');
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
     // Only a native modal keeps both platforms' screen readers in.
     expect(screen.root.queryAll(node => node.type === 'Modal')).toHaveLength(1);

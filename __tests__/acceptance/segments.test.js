@@ -56,7 +56,8 @@ test('the range is clipped at the end of the trail', async () => {
 });
 
 test('the last site makes no segment and says that none lie further', async () => {
-  await openAndSave(SHELTERS.at(-1), 'No sites lie further northbound.');
+  await setSetting('Southbound');
+  await openAndSave(SHELTERS[0], 'No sites lie further southbound.');
   expect(await segmentTexts()).toEqual([]);
 });
 
@@ -64,7 +65,7 @@ test('a segment fails when the provider refuses every site, and the next open re
   world.standIn.behaviour.fault = 'serverError';
   await open(MOUNTAINEER);
   await world.quiet();
-  expect((await segmentTexts())[0]).toContain(`Failed · northbound0 of ${AHEAD} shelters`);
+  expect((await segmentTexts())[0]).toContain(`Failed · northbound0 of ${AHEAD} places`);
 
   world.standIn.behaviour = {};
   await openAndSave(PICKLE_BRANCH);
@@ -77,7 +78,7 @@ test('a segment is not complete without its opened shelter', async () => {
   await open(MOUNTAINEER);
   await world.quiet();
   expect((await segmentTexts())[0]).toContain(
-    `Partial · northbound${AHEAD} of ${AHEAD + 1} shelters`,
+    `Partial · northbound${AHEAD} of ${AHEAD + 1} places`,
   );
 });
 
@@ -88,7 +89,7 @@ test('a run cut short by quitting is partial at the next launch, and resumes wit
   await world.standIn.stop();
   await restart();
   await world.quiet();
-  expect((await segmentTexts())[0]).toContain(`Partial · northbound2 of ${AHEAD} shelters`);
+  expect((await segmentTexts())[0]).toContain(`Partial · northbound2 of ${AHEAD} places`);
 
   world.standIn.behaviour = {};
   await world.standIn.resume();

@@ -25,12 +25,12 @@ test('storage written by version 0.1.0 opens whole', async () => {
 
   await goToTab('Settings');
   const chosen = screen.getAllByRole('radio', { checked: true }).map(textOf);
-  expect(chosen).toEqual(['°C', 'mph', 'Southbound', 'Night']);
+  expect(chosen).toEqual(['°C', 'mph', 'Southbound', 'Springer', 'Visual Crossing', 'Night']);
   expect(screen.getByText('5 forecasts on this phone.')).toBeOnTheScreen();
 
   expect(await segmentTexts()).toEqual([
-    expect.stringContaining('Mile 0.0–8.2Complete · southbound3 shelters, saved 5 h ago'),
-    expect.stringContaining('Mile 2092.5–2192.5Partial · southbound0 of 16 shelters'),
+    expect.stringContaining('Mile 0.0–8.2Complete · southbound3 places, saved 5 h ago'),
+    expect.stringContaining('Mile 2092.5–2192.5Partial · southbound0 of 16 places'),
   ]);
   expect(labelsOf('shelter-row')).toEqual([
     expect.stringMatching(/^Hawk Mountain Campsite, .+, Resupply 🥾, today/),
@@ -42,11 +42,11 @@ test('storage written by version 0.1.0 opens whole', async () => {
   expect(screen.getByText('Updated 1 h ago')).toBeOnTheScreen();
   expect(rows('day-row')).toHaveLength(15);
   expect(labelsOf('day-row')[2]).toBe(
-    'Sunday Mar 14, Partially cloudy, high 15°, low 6°, wind 8 mph from the west-south-west, gusts 14 mph.',
+    "Sunday Mar 14, Partly cloudy, high 15°, night's low 3°, wind 8 mph from the west-south-west, gusts 14 mph.",
   );
   await fireEvent.press(rows('day-row')[2]);
   expect(rows('hour-row')).toHaveLength(23);
   expect(labelsOf('hour-row')[2]).toBe(
-    '3 AM, 8°, Partially cloudy, wind 7 mph from the south-south-west.',
+    '3 AM, 8°, Partly cloudy, wind 7 mph from the south-south-west.',
   );
 });

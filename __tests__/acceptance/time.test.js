@@ -44,11 +44,11 @@ describe.each([
 
   test.each([
     ['2027-03-14T05:00:00Z', 'Sunday Mar 14', 23, ['12 AM', '1 AM', '3 AM', '4 AM']],
-    ['2027-11-07T04:00:00Z', 'Sunday Nov 7', 25, ['12 AM', '1 AM', '1 AM', '2 AM']],
+    ['2027-11-07T04:00:00Z', 'Sunday Nov 7', 25, ['12 AM', '1 AM EDT', '1 AM EST', '2 AM']],
   ])('the day from %s, %s, has %i hours', async (midnight, name, length, firstHours) => {
     await saveAt(midnight);
     await fireEvent.press(rows('day-row')[0]);
-    const hours = labelsOf('hour-row').map(label => label.split(',')[0]);
+    const hours = labelsOf('hour-row').map(label => label.replace('Now, ', '').split(',')[0]);
     expect(hours).toHaveLength(length);
     expect(hours.slice(0, 4)).toEqual(firstHours);
 
@@ -78,7 +78,7 @@ describe('ages', () => {
   });
 
   test("a list row follows today's date, gives its age after 6 hours, and ends as a dash", async () => {
-    const [, highLow] = /(high .+°, low .+?°)/.exec(labelsOf('day-row')[2]);
+    const [, highLow] = /(high .+°, night's low .+?°)/.exec(labelsOf('day-row')[2]);
     await press('Back');
     await leaveAndReturn(6 * HOUR);
     expect(textOf(rowOf(MOUNTAINEER))).not.toContain('old');

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking, useColorScheme } from 'react-native';
 import { dayPalette, nightPalette } from '../../src/styles/palettes';
 import {
@@ -20,14 +20,17 @@ const chosen = () => screen.getAllByRole('radio', { checked: true }).map(textOf)
 beforeEach(() => launch());
 afterEach(() => useColorScheme.mockReturnValue('light'));
 
-test('missing values show as dashes, never as 0 or N', async () => {
+test('missing and impossible values show as dashes, never as 0 or N', async () => {
   world.standIn.behaviour = {
     fault: 'nullFields',
-    edit: ({ days }) => Object.assign(days[1], { tempmax: null, tempmin: -0.4 }),
+    edit: ({ days }) => {
+      Object.assign(days[14], { tempmax: 131, tempmin: -0.4 });
+      days[14].hours.forEach(hour => (hour.temp = -9999));
+    },
   };
   await openAndSave(MOUNTAINEER);
-  const day = rows('day-row')[1];
-  expect(textOf(day)).toMatch(/Tue, May 11——0°—Gusts —$/);
+  const day = rows('day-row')[14];
+  expect(textOf(day)).toMatch(/May 24low 0°—.*—$/);
   await fireEvent.press(day);
   expect(labelsOf('hour-row')[0]).toBe('12 AM, unknown, conditions unknown, wind unknown.');
 });
@@ -44,19 +47,33 @@ test('a wind of 0 is "Calm"', async () => {
   expect(labelsOf('hour-row')[0]).toContain('calm');
 });
 
-test('each kind of weather has its own glyph, and unknown kinds share a neutral one', async () => {
-  const icons =
-    `clear-day clear-night partly-cloudy-day partly-cloudy-night cloudy fog wind rain snow
-    showers-day showers-night snow-showers-day snow-showers-night thunder-rain thunder-showers-day
-    thunder-showers-night hail constructor`.split(/\s+/);
+test("the provider's icons become the app's own skies, and an unknown one is neutral", async () => {
+  const skies = {
+    'clear-night': 'moon',
+    'partly-cloudy-night': 'cloudedMoon',
+    cloudy: 'cloudy',
+    fog: 'fog',
+    rain: 'rain',
+    'showers-night': 'rain',
+    snow: 'snow',
+    'snow-showers-day': 'snow',
+    'thunder-rain': 'thunder',
+    'thunder-showers-day': 'thunder',
+    'clear-day': 'clear',
+    'partly-cloudy-day': 'partlyCloudy',
+    hail: 'unknown',
+    constructor: 'unknown',
+  };
   world.standIn.behaviour.edit = ({ days }) =>
-    icons.forEach((icon, at) => (days[0].hours[at].icon = icon));
+    Object.keys(skies).forEach((icon, at) =>
+      Object.assign(days[1].hours[at], { icon, conditions: null, preciptype: null }),
+    );
   await openAndSave(MOUNTAINEER);
-  await fireEvent.press(rows('day-row')[0]);
-  const glyphs = rows('hour-row').map(row => [...textOf(row)][0]);
-  expect(new Set(glyphs.slice(0, 17)).size).toBe(17);
-  expect(glyphs[17]).toBe(glyphs[16]);
-  expect(labelsOf('hour-row')[13]).toContain('thunder');
+  await fireEvent.press(rows('day-row')[1]);
+  const glyphs = rows('hour-row').map(
+    row => within(row).getByTestId(/^sky-/, { includeHiddenElements: true }).props.testID,
+  );
+  expect(glyphs.slice(0, 14)).toEqual(Object.values(skies).map(sky => `sky-${sky}`));
 });
 
 test('a day without hours says so', async () => {
@@ -70,9 +87,7 @@ test('the linked credit stands under the days, under the hours and in Settings',
   const credit = () =>
     screen.getByRole('link', { name: 'Weather data provided by Visual Crossing' });
   await openAndSave(MOUNTAINEER);
-  expect(
-    screen.getByText(/midnight to midnight.+colder and windier.+official warnings/),
-  ).toBeOnTheScreen();
+  expect(screen.getByText(/6 PM to 9 AM.+colder and windier.+official warnings/)).toBeOnTheScreen();
   await fireEvent.press(credit());
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.visualcrossing.com/');
 
@@ -85,13 +100,13 @@ test('the linked credit stands under the days, under the hours and in Settings',
 
 test('wind follows the temperature unit until it is chosen, and settings survive a restart', async () => {
   await goToTab('Settings');
-  expect(chosen()).toEqual(['°F', 'mph', 'Northbound', 'System']);
+  expect(chosen()).toEqual(['°F', 'mph', 'Northbound', 'Springer', 'System']);
   await choose('°C');
-  expect(chosen()).toEqual(['°C', 'km/h', 'Northbound', 'System']);
+  expect(chosen()).toEqual(['°C', 'km/h', 'Northbound', 'Springer', 'System']);
   for (const option of ['km/h', '°F', 'Southbound', 'Night']) await choose(option);
   await restart();
   await goToTab('Settings');
-  expect(chosen()).toEqual(['°F', 'km/h', 'Southbound', 'Night']);
+  expect(chosen()).toEqual(['°F', 'km/h', 'Southbound', 'Springer', 'Night']);
 });
 
 test('the System theme follows the phone, and Light overrides it', async () => {

@@ -192,7 +192,7 @@ describe('the status line says what is on the phone', () => {
     world.standIn.behaviour.fault = after(replies, 'drop');
     await openAndSave(MOUNTAINEER, words);
     expect((await segmentTexts())[0]).toContain(
-      `Complete · northbound${AHEAD} shelters, saved 10 h ago`,
+      `Complete · northbound${AHEAD} places, saved 10 h ago`,
     );
   });
 

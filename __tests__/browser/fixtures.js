@@ -14,6 +14,7 @@ export const setClock = (page, time) =>
   page.addInitScript(start => {
     const loadedAt = performance.now();
     Date.now = () => start + Math.round(performance.now() - loadedAt);
+    Object.defineProperty(GeolocationPosition.prototype, 'timestamp', { get: () => Date.now() });
   }, time);
 
 export function drive(page) {
@@ -113,7 +114,7 @@ export const test = base.extend({
     async ({ browserName }, provide, { workerIndex }) => {
       const standIn = await startStandIn({ now: () => NOW });
       const site = await serveWebBuild(`${browserName}-${workerIndex}`, standIn.variables);
-      await provide({ standIn, url: site.url });
+      await provide({ standIn, ...site });
       await Promise.all([site.close(), standIn.stop()]);
     },
     { scope: 'worker' },

@@ -47,6 +47,9 @@ const steps = fc.array(
       fc.record({ tempUnit: fc.constantFrom('F', 'C'), theme: fc.constantFrom('light', 'night') }),
     ),
     step(2, 'star', fc.tuple(shelter, fc.string({ unit: 'grapheme', maxLength: 20 }))),
+    step(2, 'change', fc.record({ source: fc.constantFrom('noaa', 'noaa', 'visualcrossing') })),
+    step(1, 'startHere', shelter),
+    step(1, 'stepPace', fc.constantFrom(-1, 1)),
     step(1, 'unstar', shelter),
     step(2, 'deleteSegment', fc.nat(3)),
     step(1, 'clear'),
@@ -63,6 +66,7 @@ const steps = fc.array(
 
 const build = fc.record({
   apiKey: fc.constantFrom(undefined, 'made-up'),
+  services: fc.constantFrom('all', 'all', 'all', 'one'),
   cacheCap: fc.constantFrom(400, 400, 6),
 });
 

@@ -34,9 +34,9 @@ export const script =
     faults.shift();
 
 /** A stand-in fault that spares the first `count` requests. */
-export function after(count, fault) {
+export function after(count, fault, until) {
   let seen = 0;
-  return () => (++seen > count ? fault : undefined);
+  return () => (++seen > count ? fault : until);
 }
 
 /** A stand-in fault that holds each request until the test answers it. */

@@ -15,13 +15,15 @@ function contrast(...colors) {
 }
 
 const TEXT_ON = {
-  background: ['text', 'mutedText', 'accent', 'warning', 'error', 'sun', 'rain', 'snow'],
-  raised: ['text', 'mutedText', 'accent', 'error'],
+  background: ['text', 'mutedText', 'accent', 'warning', 'error', 'rain', 'snow'],
+  nightShade: ['text', 'mutedText', 'rain', 'snow'],
+  rainGround: ['rain'],
+  raised: ['text', 'mutedText', 'accent', 'warning', 'error'],
   band: ['onBand', 'mutedOnBand', 'blaze'],
   accentGround: ['onAccentGround'],
   warningGround: ['warning'],
   errorGround: ['error'],
-  inverseSurface: ['inverseOnSurface'],
+  inverseSurface: ['onBand', 'blaze'],
 };
 
 test('black on white measures 21', () => expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21));

@@ -21,3 +21,24 @@ test.each([undefined, ''])(
     expect(isSample).toBe(false);
   },
 );
+
+const SAMPLE = 'http://127.0.0.1:1/sample';
+
+test.each([
+  [{}, ['visualcrossing', 'noaa'], true, false],
+  [{ openMeteoUrl: 'off' }, ['visualcrossing'], true, false],
+  [{ forecastUrl: 'off', alertsUrl: 'off' }, ['noaa'], false, false],
+  [{ forecastUrl: SAMPLE }, ['visualcrossing'], false, true],
+  [{ openMeteoUrl: SAMPLE }, ['noaa'], false, true],
+  [{ alertsUrl: SAMPLE }, [], true, true],
+])(
+  'a build with %j has the sources %j; alerts: %s; a sample: %s',
+  (build, ids, hasAlerts, isSample) => {
+    const services = createServices(createDevice().boot(), build);
+    expect([
+      services.sources.map(({ id }) => id),
+      !!services.fetchAlerts,
+      services.isSample,
+    ]).toEqual([ids, hasAlerts, isSample]);
+  },
+);

@@ -1,8 +1,9 @@
 import { rangeAhead } from '../../src/store/trail/range';
-import { SHELTERS, STATES } from '../../src/store/trail/places';
+import { codesOf } from '../../src/store/alerts/alert';
+import { PLACES, SHELTERS, STATES } from '../../src/store/trail/places';
 
-test('the table has 328 distinct sites in mile order, in known states', () => {
-  expect(new Set(SHELTERS.map(({ id }) => id)).size).toBe(328);
+test('the table has 329 distinct sites in mile order, in known states', () => {
+  expect(new Set(SHELTERS.map(({ id }) => id)).size).toBe(329);
   expect(SHELTERS).toEqual([...SHELTERS].sort((a, b) => a.mile - b.mile));
   expect(SHELTERS.filter(({ state }) => !STATES.includes(state))).toEqual([]);
 });
@@ -19,4 +20,11 @@ test('a site exactly 100.0 miles away is in range, in both directions', () => {
     expect(rangeAhead(south, 'NOBO').siteIds).toContain(north.id);
     expect(rangeAhead(north, 'SOBO').siteIds).toContain(south.id);
   }
+});
+
+test('with the 32 high points, every place has a zone and a county for alerts', () => {
+  expect(PLACES).toHaveLength(329 + 32);
+  expect(
+    PLACES.filter(({ id }) => !/..Z\d.+..C\d|..C\d.+..Z\d/.test(codesOf([id]).join())),
+  ).toEqual([]);
 });

@@ -9,14 +9,20 @@ interface Props extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   label: string;
   icon?: GlyphName;
   isChosen?: boolean;
+  maxFontSizeMultiplier?: number;
 }
 
 /** A small button on the top band, within a target of full size. */
-export const Chip = ({ label, icon, isChosen, ...rest }: Props) => (
+export const Chip = ({ label, icon, isChosen, maxFontSizeMultiplier, ...rest }: Props) => (
   <Target aria-label={label} {...rest}>
     <Face $isChosen={isChosen}>
       {icon && <Glyph name={icon} tone="blaze" size={18} />}
-      <Text variant="labelLarge" tone={isChosen ? 'blaze' : 'onBand'} heavy={isChosen}>
+      <Text
+        variant="labelLarge"
+        tone={isChosen ? 'blaze' : 'onBand'}
+        heavy={isChosen}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+      >
         {label}
       </Text>
     </Face>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { space } from '../styles/theme';
+import { BAR_TEXT, space } from '../styles/theme';
 import { IconButton } from './buttons';
 import { Fill, Ground, Line } from './layout';
 import { Text } from './Text';
@@ -20,26 +20,25 @@ export function Page({ title, subtitle, onBack, action, children }: PageProps) {
   const paddingBottom = onBack ? bottom : 0;
   return (
     <Ground style={{ paddingLeft: left, paddingRight: right, paddingBottom }}>
-      <TopBar $top={top}>
+      <TopBar testID="fixed-bar" $top={top}>
         {onBack ? (
           <IconButton icon="arrow-left" label="Back" tone="onBand" onPress={onBack} />
         ) : (
           <Blaze />
         )}
-        <Fill testID="fixed-bar">
-          {/* The bar does not scroll, so a long name must leave room for the page. */}
+        <Fill>
           <Text
             role="heading"
 
             variant="titleLarge"
             tone="onBand"
             heavy
-            maxFontSizeMultiplier={1.2}
+            {...BAR_TEXT}
           >
             {title}
           </Text>
           {subtitle && (
-            <Text tone="mutedOnBand" maxFontSizeMultiplier={1.2}>
+            <Text tone="mutedOnBand" {...BAR_TEXT}>
               {subtitle}
             </Text>
           )}

@@ -1,5 +1,5 @@
 import styled from 'styled-components/native';
-import { space, TOUCH_TARGET } from '../styles/theme';
+import { BAR_TEXT, space, TOUCH_TARGET } from '../styles/theme';
 import { Glyph } from './Glyph';
 import { Fill } from './layout';
 import { Text } from './Text';
@@ -23,17 +23,11 @@ function Side({ to, isNext }: { to?: Neighbour; isNext?: boolean }) {
       <Glyph name={isNext ? 'chevron-right' : 'chevron-left'} tone="accent" />
       {/* The bar does not scroll, so it keeps to its two lines. */}
       <Fill testID="fixed-bar">
-        <Text variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={1.2} style={align}>
+        <Text variant="labelLarge" numberOfLines={1} {...BAR_TEXT} style={align}>
           {to.title}
         </Text>
         {to.detail && (
-          <Text
-            variant="bodySmall"
-            tone="mutedText"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={align}
-          >
+          <Text variant="bodySmall" tone="mutedText" numberOfLines={1} {...BAR_TEXT} style={align}>
             {to.detail}
           </Text>
         )}

@@ -12,6 +12,7 @@ export const Button = ({ onPress, ...rest }: ComponentProps<typeof PaperButton>)
   <PaperButton
     mode="contained-tonal"
     contentStyle={styles.target}
+    accessibilityLabel={typeof rest.children === 'string' ? rest.children : undefined}
     onPress={useSingleTap(onPress)}
     {...rest}
   />

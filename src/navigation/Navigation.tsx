@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
 import { HourlyScreen } from '../screens/HourlyScreen';
@@ -10,8 +10,15 @@ import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
-export const Navigation = () => (
-  <NavigationContainer theme={navigationThemeOf(useTheme())} documentTitle={{ enabled: false }}>
+/** Only the web build has addresses. */
+export type NavigationProps = { linking?: LinkingOptions<StackRoutes> };
+
+export const Navigation = ({ linking }: NavigationProps) => (
+  <NavigationContainer
+    linking={linking}
+    theme={navigationThemeOf(useTheme())}
+    documentTitle={{ enabled: false }}
+  >
     <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="State" component={StateScreen} />

@@ -4,7 +4,7 @@ import { Chip } from '../components/Chip';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectLegs } from '../store/plan/selectors';
 import { startAt } from '../store/plan/thunks';
-import { space } from '../styles/theme';
+import { BAR_TEXT, space } from '../styles/theme';
 import { PlanList } from '../views/ahead/PlanList';
 import { StartChooser } from '../views/ahead/StartChooser';
 import { useOpenPlace, useStack } from './routes';
@@ -39,7 +39,15 @@ export function AheadScreen() {
   return (
     <Screen
       title="Ahead"
-      action={<Chip label="Change start" icon="map-marker" style={AT_EDGE} onPress={changeStart} />}
+      action={
+        <Chip
+          label="Change start"
+          icon="map-marker"
+          style={AT_EDGE}
+          {...BAR_TEXT}
+          onPress={changeStart}
+        />
+      }
     >
       <PlanList
         start={start}

@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { Pager } from '../components/Pager';
 import { daysFrom } from '../store/forecasts/forecast';
-import { selectForecastAt } from '../store/forecasts/selectors';
+import { selectForecastAt, selectOldAgeAt } from '../store/forecasts/selectors';
 import { useAppSelector } from '../store/hooks';
 import { placeWithId } from '../store/trail/places';
-import { formatDay } from '../views/formatTime';
+import { joined } from '../views/format';
+import { formatDay, formatOldness } from '../views/formatTime';
 import { HourList } from '../views/hourly/HourList';
 import { PlaceStatus } from '../views/status/PlaceStatus';
 import { useRangeAhead, useUpdates } from '../views/status/useUpdates';
@@ -17,6 +18,7 @@ export function HourlyScreen({ route: { params }, navigation }: ScreenProps<'Hou
   const update = useUpdates(range, useIsFocused());
   const today = useAppSelector(state => state.session.today);
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
+  const age = useAppSelector(state => selectOldAgeAt(state, place.id));
   // A day that has passed gives way to today.
   const date = params.date < today ? today : params.date;
   const dates = daysFrom(forecast, today).map(day => day.date);
@@ -28,7 +30,8 @@ export function HourlyScreen({ route: { params }, navigation }: ScreenProps<'Hou
   return (
     <Screen
       title={formatDay(date)}
-      subtitle={place.name}
+      // On a small screen, the status line has scrolled away by the time that Now is in view.
+      subtitle={joined(place.name, age !== undefined && formatOldness(age))}
       onBack={navigation.goBack}
       footer={
         <Pager

@@ -4,6 +4,8 @@ import { dayPalette, nightPalette, type Palette } from './palettes';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const TOUCH_TARGET = 48;
+/** Bars that do not scroll limit their text's growth, to leave room for the page. */
+export const BAR_TEXT = { maxFontSizeMultiplier: 1.2 };
 
 /** Fills the Material roles that the app's Paper controls use. A new control may need more. */
 function createTheme(base: MD3Theme, palette: Palette) {

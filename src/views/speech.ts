@@ -8,9 +8,8 @@ const POINTS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: '
 /** Joins phrases into what a screen reader says for a row. */
 export const sentence = (...phrases: Phrase[]) =>
   `${phrases.filter(Boolean).join(', ')}.`
-    .replaceAll(' · ', ', ')
+    .replace(/ · |\n/g, ', ')
     .replace(/([\dM°])–/g, '$1 to ')
-    .replace(/(\d)%/g, '$1% chance')
     .replace(/(\.\d+|snow \d+|rain \d+) in\b(?! [A-Z])/gi, '$1 inches');
 
 export const spoken = (value: string) => (value === DASH ? 'unknown' : value);

@@ -43,7 +43,7 @@ const VARIABLES: Record<string, [unit: string, (air: Air, before: Air, jitter: n
     wind_gusts_10m: ['mp/h', (_, before) => before.windgust],
     thunderstorm_probability: [
       '%',
-      (_, before, jitter) => Math.round(jitter * 3) + (before.hasThunder ? 30 : 0),
+      (_, before, jitter) => Math.round(jitter * 9) + (before.hasThunder ? 30 : 0),
     ],
     freezing_rain_probability: ['%', (_, before) => (before.falling === 'freezingrain' ? 60 : 0)],
   };

@@ -34,9 +34,9 @@ export function createDownloader(
   let pause: ReturnType<typeof setTimeout> | undefined;
   let lastRequestId = 0;
 
-  function report(event: Parameters<typeof dispatch>[0]) {
+  function reporting(change: () => void) {
     const before = getState().run;
-    dispatch(event);
+    change();
     const { run } = getState();
     if (shownHasFailed(run) && !shownHasFailed(before) && !(before.offline && run.offline)) {
       dispatch(problemOccurred('updateFailed'));
@@ -84,8 +84,10 @@ export function createDownloader(
     const outcomes = zipObject(placeIds, verdicts);
     // Against the last minute tick, the new forecast would be from the future.
     dispatch(clockTicked(now()));
-    report(events.requestEnded({ request, outcomes, at: now() }));
-    followOpens(request, outcomes);
+    reporting(() => {
+      dispatch(events.requestEnded({ request, outcomes, at: now() }));
+      followOpens(request, outcomes);
+    });
     if (wasAnswered(reply)) onSignal();
     advance(); // the link need not wait for the disk
 
@@ -99,7 +101,8 @@ export function createDownloader(
         days,
         packedHours: packHours(hours),
       });
-      report(events.writeEnded({ placeId, outcome: { kind: isSaved ? 'ok' : 'unwritten' } }));
+      const outcome = { kind: isSaved ? 'ok' : 'unwritten' } as const;
+      reporting(() => dispatch(events.writeEnded({ placeId, outcome })));
     });
   }
 

@@ -80,6 +80,8 @@ export const wasCrowdedOut = (request: Request, outcome: Outcome) =>
 
 export const troubleOf = (source: Standing) => source.stoppedBy ?? source.failingBy;
 
+const isInDoubt = (source: Standing) => source.errorsInARow > 0 && !troubleOf(source);
+
 /** The source that a waiting place will be asked from, if any is left to ask. */
 export function sourceFor({ sources, jobs }: Run, placeId: string) {
   const job = jobs[placeId];
@@ -127,5 +129,12 @@ export function failureAt(run: Run, placeId: string) {
   const outcome = run.jobs[placeId]?.outcome;
   if (!outcome || outcome.kind === 'ok') return undefined;
   if (outcome.kind === 'timeout' || (outcome.kind === 'dropped' && run.offline)) return outcome;
-  return isQueued(run, placeId) || isUnderway(run.jobs[placeId]) ? undefined : outcome;
+  const isPending = (id: string) => isQueued(run, id) || isUnderway(run.jobs[id]);
+  // The next few replies may yet bring in a backup for it.
+  const mayBeRescued =
+    run.sources.length > 1 &&
+    outcome.kind !== 'unwritten' &&
+    run.sources.some(isInDoubt) &&
+    run.queue.some(isPending);
+  return isPending(placeId) || mayBeRescued ? undefined : outcome;
 }

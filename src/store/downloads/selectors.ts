@@ -1,6 +1,6 @@
 import type { RootState } from '../state';
 import { coverageOf, type Extent } from './coverage';
-import { failureAt, isQueued, isUnderway, troubleOf } from './run';
+import { failureAt, troubleOf } from './run';
 
 /** The one account of what is saved, for Detail and Saved alike. */
 export const selectCoverage = ({ forecasts, run, session }: RootState, extent: Extent) =>
@@ -10,8 +10,10 @@ export const selectFailureAt = ({ run }: RootState, placeId: string) => failureA
 
 /** True until the place's latest request has had an outcome worth telling. */
 export const selectIsAwaitedAt = ({ run }: RootState, placeId: string) =>
-  !run.jobs[placeId] ||
-  (!failureAt(run, placeId) && (isQueued(run, placeId) || isUnderway(run.jobs[placeId])));
+  run.sources.length > 0 &&
+  run.jobs[placeId]?.stage !== 'done' &&
+  !failureAt(run, placeId) &&
+  !run.sources.every(({ stoppedBy }) => stoppedBy);
 
 /** What keeps these places from being saved, other than the signal. */
 export function selectHindrance({ run }: RootState, placeIds: string[]) {

@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS, trailDate } from '../trail/calendar';
 
 export const MAX_DAYS = 15;
 export const CACHE_CAP = 400;
+export const FREEZING_F = 32;
 
 const REFETCH_AFTER_MS = 3 * HOUR_MS;
 const AGING_AFTER_MS = 6 * HOUR_MS;

@@ -1,5 +1,5 @@
 import { highest, total } from './figures';
-import type { Figures, Hour } from './forecast';
+import { FREEZING_F, type Figures, type Hour } from './forecast';
 import { hoursOfSky, spansOf, type Span } from './outlook';
 
 // These thresholds are the app's own.
@@ -74,7 +74,7 @@ export function hazardsOf(hours: Hour[], known: Known = {}): Hazard[] {
   const ice = hoursOfSky(hours, 'ice');
   const coldRain = where(
     ({ sky, tempF, chance }) =>
-      (sky === 'rain' || sky === 'rainAndSnow') &&
+      (sky === 'rain' || (sky === 'rainAndSnow' && (tempF ?? 0) > FREEZING_F)) &&
       (tempF ?? Infinity) <= COLD_RAIN_F &&
       (chance ?? 0) >= COLD_RAIN_CHANCE,
   );

@@ -24,13 +24,15 @@ function savedNear(mile: number, forecasts: ForecastsById) {
   return sortBy(near, gap).flatMap(({ id }) => forecasts[id] ?? []);
 }
 
-/** Each hour comes from the saved place nearest to where the hiker will then be. */
+/** Each hour comes from the saved place nearest to where the hiker will be halfway through it. */
 export function walkingWeather(leg: Leg, forecasts: ForecastsById) {
   if (leg.miles === 0) return undefined;
   const end = Math.min(reachedAt(leg, leg.miles), instantOf(addDays(leg.date, 1), 0));
   const times = range(startOfHour(leg.beginsAt), end, HOUR_MS);
   const found = times.flatMap(time => {
-    const forecast = savedNear(mileAt(leg, time), forecasts).find(near => hourAt(near, time));
+    const forecast = savedNear(mileAt(leg, time + HOUR_MS / 2), forecasts).find(near =>
+      hourAt(near, time),
+    );
     const hour = hourAt(forecast, time);
     return hour ? [{ hour, day: summaryOn(forecast, leg.date) }] : [];
   });

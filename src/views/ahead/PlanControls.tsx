@@ -11,11 +11,13 @@ import { paceStepped } from '../../store/plan/slice';
 import { leaveOn } from '../../store/plan/thunks';
 import { addDays } from '../../store/trail/calendar';
 import { PLACES } from '../../store/trail/places';
+import { space } from '../../styles/theme';
 import { DIRECTION_NAMES, formatMile, joined } from '../format';
 import { formatDay, formatWeekday } from '../formatTime';
 import { useUnits } from '../useUnits';
 
-const CHIPS = { alignItems: 'center', gap: 6 } as const;
+const CHIPS = { alignItems: 'center', gap: 6, paddingHorizontal: space.lg } as const;
+const TO_THE_EDGES = { marginHorizontal: -space.lg };
 
 function Pace() {
   const dispatch = useAppDispatch();
@@ -64,6 +66,7 @@ const Leaving = memo(({ chosen, today }: { chosen: string; today: string }) => {
       role="radiogroup"
       aria-label="Leaving"
       showsHorizontalScrollIndicator={false}
+      style={TO_THE_EDGES}
       contentContainerStyle={CHIPS}
     >
       <Text tone="mutedOnBand">Leaving</Text>

@@ -67,7 +67,7 @@ function Walk({ leg, isToday }: Pick<Props, 'leg' | 'isToday'>) {
       <View style={styles.title}>
         <Text variant="titleLarge" tone={isToday ? 'accent' : 'text'} heavy>
           {day}
-          <Text tone="mutedText"> {date}</Text>
+          <Text tone="mutedText">{`  ${date}`}</Text>
         </Text>
         <Text variant="titleMedium">{miles}</Text>
       </View>

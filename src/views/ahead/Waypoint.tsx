@@ -46,7 +46,7 @@ export function Waypoint({
       </Text>
       <View style={styles.rail}>
         <View style={[styles.trail, { backgroundColor: rule }]} />
-        <View style={{ backgroundColor: background }}>
+        <View style={[isQuiet ? styles.dot : styles.mark, { backgroundColor: background }]}>
           <Glyph name={icon} size={isQuiet ? 12 : 22} tone={isQuiet ? 'outline' : 'accent'} />
         </View>
       </View>
@@ -72,15 +72,21 @@ export function Waypoint({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: 6,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
   },
-  miles: { minWidth: 26 * PixelRatio.getFontScale(), flexShrink: 0, textAlign: 'right' },
-  rail: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', width: 24 },
+  miles: {
+    minWidth: 26 * PixelRatio.getFontScale(),
+    flexShrink: 0,
+    paddingTop: 16,
+    textAlign: 'right',
+  },
+  rail: { alignItems: 'center', width: 24 },
   trail: { position: 'absolute', top: 0, bottom: 0, width: 2 },
-  body: { flex: 1, paddingVertical: 6 },
+  dot: { marginTop: 18 },
+  mark: { marginTop: 12 },
+  body: { flex: 1, justifyContent: 'center', paddingTop: 11, paddingBottom: 9 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale() },
 });

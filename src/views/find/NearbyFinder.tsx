@@ -7,7 +7,7 @@ import { milesAhead } from '../../store/trail/miles';
 import type { Place } from '../../store/trail/places';
 import { sheltersNear } from '../../store/trail/search';
 import { projectOntoTrail } from '../../store/trail/trailLine';
-import { formatDistance, formatTrailMiles, joined } from '../format';
+import { formatDistance, formatTrailMiles } from '../format';
 import { FixLine } from './FixLine';
 import { ListCredits } from './ListCredits';
 import { NoFix } from './NoFix';
@@ -39,12 +39,10 @@ export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
   }
   const hedge = isApproximate(fix) ? 'Roughly ' : '';
   const mile = onTrail && onTrail.offTrailMi <= ON_TRAIL_MI ? onTrail.mile : undefined;
-  const describe = (site: Place, distanceMi: number) =>
-    hedge +
-    joined(
-      mile !== undefined && `${formatTrailMiles(milesAhead(mile, site.mile, direction))} by trail`,
-      `${formatDistance(distanceMi)} straight-line`,
-    );
+  const byTrail = (site: Place) =>
+    mile === undefined
+      ? ''
+      : `${hedge}${formatTrailMiles(milesAhead(mile, site.mile, direction))} by trail\n`;
   return (
     <FlatList
       data={nearest}
@@ -53,7 +51,11 @@ export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
       ListHeaderComponent={<FixLine mile={mile} fix={fix} status={status} onLocate={locate} />}
       ListFooterComponent={<ListCredits places={nearest.map(({ shelter }) => shelter)} />}
       renderItem={({ item: { shelter, distanceMi } }) => (
-        <PlaceRow place={shelter} remark={describe(shelter, distanceMi)} onOpen={onOpen} />
+        <PlaceRow
+          place={shelter}
+          remark={`${byTrail(shelter)}${hedge}${formatDistance(distanceMi)} straight-line`}
+          onOpen={onOpen}
+        />
       )}
     />
   );

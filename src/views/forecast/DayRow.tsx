@@ -34,7 +34,12 @@ export const DayRow = memo(({ day, isToday, onOpen, ...scale }: Props) => {
     gusts && gusts.toLowerCase(),
   );
   return (
-    <PressableRow testID="day-row" aria-label={label} onPress={() => onOpen(date)}>
+    <PressableRow
+      testID="day-row"
+      aria-label={label}
+      style={styles.row}
+      onPress={() => onOpen(date)}
+    >
       <SkyGlyph sky={day.sky} size={36} />
       <View style={styles.body}>
         <View style={styles.line}>
@@ -45,7 +50,7 @@ export const DayRow = memo(({ day, isToday, onOpen, ...scale }: Props) => {
           <View style={styles.temps}>
             <Text variant="titleMedium" style={styles.low}>
               <Text variant="bodySmall" tone="mutedText">
-                {day.lowOf === 'night' ? 'night ' : "day's low "}
+                {day.lowOf === 'night' ? 'night ' : 'low '}
               </Text>
               {formatTemp(lowF, units)}
             </Text>
@@ -72,6 +77,7 @@ export const DayRow = memo(({ day, isToday, onOpen, ...scale }: Props) => {
 const textScale = PixelRatio.getFontScale();
 
 const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
   body: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   day: { flexBasis: 98 * textScale },

@@ -39,7 +39,7 @@ export function PlaceSign({ place, children }: PropsWithChildren<{ place: Place 
   return (
     <Band>
       {headline !== '' && (
-        <Text testID="headline" variant="titleMedium" tone="onBand" heavy style={LARGER}>
+        <Text testID="headline" variant="titleMedium" tone="onBand" heavy style={ONE_LINE}>
           {headline}
         </Text>
       )}
@@ -58,4 +58,4 @@ export function PlaceSign({ place, children }: PropsWithChildren<{ place: Place 
   );
 }
 
-const LARGER = { fontSize: 18, letterSpacing: 0 };
+const ONE_LINE = { letterSpacing: -0.1 };

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-
-export const FREEZING_F = 32;
+import { FREEZING_F } from '../../store/forecasts/forecast';
 
 /** The ends of the scale that all rows share. */
 export interface Scale {

@@ -52,7 +52,7 @@ export function describeHazard({ kind, spans, figure }: Hazard, units: Units) {
 }
 
 export const describeChance = ({ chance }: Figures) =>
-  chance !== null && chance >= LEAST_CHANCE && `${Math.round(chance)}%`;
+  chance !== null && chance >= LEAST_CHANCE && `${Math.round(chance)}% chance`;
 
 /** Chance and amount can disagree, so each is given as it came. A hazard's figure is not repeated. */
 export function describeWetness(figures: Figures, units: Units, hazards: Hazard[] = []) {

@@ -2,13 +2,12 @@ import { Fragment, memo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Line, Path, Rect, Text, type TextProps } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import type { Hour } from '../../store/forecasts/forecast';
+import { FREEZING_F, type Hour } from '../../store/forecasts/forecast';
 import type { Hazard } from '../../store/forecasts/hazards';
 import type { Sun } from '../../store/forecasts/sun';
 import { addDays, HOUR_MS, instantOf } from '../../store/trail/calendar';
 import { space, type Tone } from '../../styles/theme';
 import { HAZARD_TONES } from '../forecast/HazardTags';
-import { FREEZING_F } from '../forecast/TempBar';
 import { describeChance, HAZARD_NAMES } from '../forecast/words';
 import { formatTemp } from '../format';
 import { formatHour } from '../formatTime';
@@ -82,7 +81,7 @@ export const HourChart = memo(({ date, hours, hazards, sun, now }: Props) => {
             y={barTop(wettest.chance) - 4}
             tone="rain"
           >
-            {`${describeChance(wettest)} chance`}
+            {describeChance(wettest)}
           </Label>
         )}
         {showsFreezing && (
@@ -107,12 +106,12 @@ export const HourChart = memo(({ date, hours, hazards, sun, now }: Props) => {
           strokeWidth={2.5}
           strokeLinejoin="round"
         />
-        {extremes.map(({ time, tempF }) => (
+        {extremes.map(({ time, tempF }, at) => (
           <Fragment key={time}>
             <Circle cx={x(time)} cy={y(tempF)} r={3.5} fill={colors.accent} />
             <Label
               x={inside(x(time), 18)}
-              y={y(tempF) - 8}
+              y={y(tempF) + (at === 0 ? 18 : -8)}
               tone="text"
               fontSize={14}
               fontWeight="bold"

@@ -23,7 +23,7 @@ import { useUnits } from '../useUnits';
 export const HourRow = memo(
   ({ hour, isNow, isNight }: { hour: Hour; isNow: boolean; isNight: boolean }) => {
     const units = useUnits();
-    const { accentGround } = useTheme().colors;
+    const { blaze } = useTheme().colors;
     const hazards = hour.isObserved ? [] : hazardsOf([hour]);
     const [worst] = hazards.filter(({ kind }) => kind !== 'gusts');
     const isGale = hasHazard(hazards, 'gusts');
@@ -59,7 +59,7 @@ export const HourRow = memo(
         accessible
         role="group"
         aria-label={label}
-        style={[styles.row, isNow && { borderLeftColor: accentGround, ...styles.now }]}
+        style={[styles.row, isNow && { borderLeftColor: blaze, ...styles.now }]}
       >
         <View style={styles.lead}>
           <Text
@@ -81,7 +81,7 @@ export const HourRow = memo(
           </Text>
           {detail !== '' && (
             <Text variant="bodySmall" tone="mutedText">
-              {detail}
+              {detail.replaceAll(' · ', detail.length > 24 ? '\n' : ' · ')}
             </Text>
           )}
         </View>
@@ -110,10 +110,10 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     paddingVertical: 6,
   },
-  now: { borderLeftWidth: 6, paddingLeft: space.lg - 6 },
+  now: { borderLeftWidth: 4, paddingLeft: space.lg - 4 },
   lead: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   time: { flexBasis: 44 * textScale, width: 44 * textScale, flexShrink: 0 },
   temp: { minWidth: 36 * textScale, textAlign: 'right' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale },
-  wind: { alignItems: 'flex-end', marginLeft: 'auto' },
+  wind: { alignItems: 'flex-end' },
 });

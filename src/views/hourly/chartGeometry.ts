@@ -2,14 +2,13 @@ import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
-import type { Hour } from '../../store/forecasts/forecast';
+import { FREEZING_F, type Hour } from '../../store/forecasts/forecast';
 import { HOUR_MS } from '../../store/trail/calendar';
 import { space } from '../../styles/theme';
-import { FREEZING_F } from '../forecast/TempBar';
 
 const LINE_TOP = 26;
 const LINE_BOTTOM = 76;
-const FLOOR = 128;
+const FLOOR = 144;
 const TALLEST_BAR = 34;
 /** So that a steady day looks steady. */
 const LEAST_RANGE_F = 12;

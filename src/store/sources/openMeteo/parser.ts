@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import * as v from 'valibot';
 import { highest, lowest, toDay, toHour, within } from '../../forecasts/figures';
-import { MAX_DAYS, type Hour, type Sky, type Weather } from '../../forecasts/forecast';
+import { FREEZING_F, MAX_DAYS, type Hour, type Sky, type Weather } from '../../forecasts/forecast';
 import { readJson } from '../../storage/schema';
 import { addDays, HOUR_MS, instantOf, trailDate } from '../../trail/calendar';
 
@@ -39,7 +39,7 @@ function skyOf(hour: Hour, atStart: Reading, during: Reading): Sky | null {
   const chance = hour.chance ?? 0;
   if (percent(during('thunderstorm_probability')) >= 15) return 'thunder';
   if (chance >= 20 && percent(during('freezing_rain_probability')) >= 20) return 'ice';
-  if (chance >= 30) return hour.snowIn || (hour.tempF ?? Infinity) <= 32 ? 'snow' : 'rain';
+  if (chance >= 30) return hour.snowIn || (hour.tempF ?? Infinity) <= FREEZING_F ? 'snow' : 'rain';
   if (FOG_CODES.includes(atStart('weather_code'))) return 'fog';
   const cloud = within(atStart('cloud_cover'), 0, 100);
   if (cloud === null) return null;

@@ -1,0 +1,126 @@
+import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { serveFolder } from '../../tools/webBuild';
+import { MOUNTAINEER, site } from '../support/sites';
+import { drive, expect, NOW, setClock, test } from './fixtures';
+
+const FONTANA = site('Fontana Dam Shelter');
+const HOST = 'build/web/host';
+const FOLDER = `${HOST}/some/folder`;
+
+test.describe('from a folder of a static host', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  let host;
+  test.beforeEach(async ({ build, page, standIn }) => {
+    standIn.reset();
+    rmSync(HOST, { recursive: true, force: true });
+    cpSync(build.outDir, FOLDER, { recursive: true });
+    host = await serveFolder(HOST);
+    await setClock(page, NOW);
+    await page.addInitScript(() => {
+      navigator.storage.persist = () => (window.askedToPersist = true);
+    });
+    await page.goto(`${host.url}some/folder/`);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
+    await drive(page).openAndSave(FONTANA);
+    await drive(page).button("I'm here").click();
+  });
+  test.afterEach(() => host.close());
+
+  test('the app installs, and reads Ahead after a reload with no network', async ({
+    page,
+    context,
+    standIn,
+  }) => {
+    const app = drive(page);
+    const devtools = await context.newCDPSession(page);
+    const { installabilityErrors } = await devtools.send('Page.getInstallabilityErrors');
+    expect(installabilityErrors.filter(({ errorId }) => errorId !== 'in-incognito')).toEqual([]);
+    expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
+    const cached = await page.evaluate(async () => {
+      const all = await Promise.all(
+        (await window.caches.keys()).map(name => window.caches.open(name)),
+      );
+      return (await Promise.all(all.map(cache => cache.keys()))).flat().map(({ url }) => url);
+    });
+    expect(cached.filter(url => !url.startsWith(`${host.url}some/folder/`))).toEqual([]);
+    expect(cached.join()).toContain('.ttf');
+
+    await Promise.all([host.close(), standIn.stop(), context.setOffline(true)]);
+    await app.relaunchAt(NOW + 24 * 3_600_000);
+    await expect(app.text('Offline')).toBeVisible();
+    await expect(app.rows('plan-stop').first()).toHaveAccessibleName(/stop after .+ low \d+°/);
+    await page.goto(`${host.url}some/folder/?go=place/${FONTANA.id}`);
+    await expect(app.rows('day-row').first()).toBeVisible();
+  });
+
+  test('a new version is taken without losing data', async ({ page }) => {
+    const edit = (file, from, to) =>
+      writeFileSync(
+        `${FOLDER}/${file}`,
+        readFileSync(`${FOLDER}/${file}`, 'utf8').replace(from, to),
+      );
+    edit('index.html', '<title>', '<title>Next ');
+    edit('sw.js', /(index\.html.,\s*.?revision.?:\s*.)\w/, '$1next');
+    await expect(async () => {
+      await page.reload();
+      await page.evaluate(async () => (await navigator.serviceWorker.ready).update());
+      await expect(page).toHaveTitle(/^Next/, { timeout: 1000 });
+    }).toPass({ timeout: 30_000 });
+    await expect(drive(page).rows('plan-stop').first()).toHaveAccessibleName(/low \d+°/);
+  });
+});
+
+test("the browser's Back and Forward work", async ({ app, page }) => {
+  await app.text('Tennessee').click();
+  await app.row(MOUNTAINEER).click();
+  await app.rows('day-row').nth(1).click();
+  await expect(page).toHaveURL(new RegExp(`\\?go=place/${MOUNTAINEER.id}/2027-05-11$`));
+  await page.goBack();
+  await expect(app.text('Shelter · Mile 404.3')).toBeVisible();
+  await page.goBack();
+  await expect(app.row(MOUNTAINEER)).toBeVisible();
+  await page.goForward();
+  await expect(app.button("I'm here")).toBeVisible();
+});
+
+test("a shared address opens its place and leaves the hiker's start; a bad one opens the app", async ({
+  app,
+  page,
+  build,
+}) => {
+  await app.openAndSave(FONTANA);
+  await app.button("I'm here").click();
+  await page.goto(`${build.url}?go=place/${MOUNTAINEER.id}/2027-05-11&from=a-friend`);
+  await expect(app.rows('hour-row').first()).toBeVisible();
+  await app.goBack();
+  await app.goBack();
+  await expect(app.text('From Fontana Dam Shelter')).toBeVisible();
+  for (const bad of ['place/nowhere', `place/${FONTANA.id}/soon`, 'state/constructor', '%']) {
+    await page.goto(`${build.url}?go=${bad}`);
+    await expect(app.text('From Fontana Dam Shelter')).toBeVisible();
+  }
+});
+
+test('a star made in a second tab is not written over by the first', async ({
+  app,
+  page,
+  context,
+  build,
+}) => {
+  await app.openAndSave(FONTANA);
+  const second = await context.newPage();
+  await setClock(second, NOW);
+  await second.goto(`${build.url}?go=place/${MOUNTAINEER.id}`);
+  await drive(second).button('Save shelter').click();
+  await expect(drive(second).text(/^Saved next/)).toBeVisible();
+  await second.close();
+  // Every tab of a headless browser always has the focus.
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.evaluate(() => window.dispatchEvent(new window.Event('focus'))),
+  ]);
+  await app.button('Save shelter').click();
+  await app.goToTab('Saved');
+  await expect(app.rows('shelter-row')).toHaveCount(2);
+});

@@ -1,0 +1,33 @@
+import compact from 'lodash/compact';
+import { ALERTS_URL, createAlertService } from '../alerts/client';
+import type { Http } from './http';
+import { createOpenMeteo, OPEN_METEO_URL } from './openMeteo/client';
+import { createVisualCrossing, VISUAL_CROSSING_URL } from './visualCrossing/client';
+
+/** The build-time variables. An address replaces the service's own, and `off` removes it. */
+export type Build = Partial<
+  Record<'forecastUrl' | 'openMeteoUrl' | 'alertsUrl' | 'apiKey', string>
+>;
+
+export function createClients(http: Http, os: string, build: Build) {
+  // The real services are only reached over TLS, so plain HTTP is a test server.
+  const isSample = [build.forecastUrl, build.openMeteoUrl, build.alertsUrl].some(url =>
+    /^\s*http:/i.test(url ?? ''),
+  );
+  function address(given: string | undefined, real: string) {
+    // Sample and real weather never mix.
+    const url = given?.trim() || (isSample ? 'off' : real);
+    return url.toLowerCase() === 'off' ? undefined : url.replace(/\/$/, '');
+  }
+  const timeline = address(build.forecastUrl, VISUAL_CROSSING_URL);
+  const openMeteo = address(build.openMeteoUrl, OPEN_METEO_URL);
+  const alerts = address(build.alertsUrl, ALERTS_URL);
+  return {
+    isSample,
+    sources: compact([
+      timeline && createVisualCrossing(http, timeline, build.apiKey),
+      openMeteo && createOpenMeteo(http, openMeteo),
+    ]),
+    fetchAlerts: alerts ? createAlertService(http, alerts, os) : undefined,
+  };
+}
