@@ -9,7 +9,10 @@ const whole = (least: number) => v.pipe(v.string(), v.toNumber(), v.integer(), v
 /** NAME, or SERVICE:NAME. */
 const FaultFlag = v.pipe(
   v.string(),
-  v.transform(flag => ({ fault: flag.split(':').at(-1), service: flag.split(':').at(-2) })),
+  v.transform((flag): unknown => ({
+    fault: flag.split(':').at(-1),
+    service: flag.split(':').at(-2),
+  })),
   v.object({
     fault: v.picklist(FAULTS),
     service: v.optional(v.picklist(['visualcrossing', 'noaa', 'alerts'])),

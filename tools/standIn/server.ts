@@ -33,7 +33,7 @@ function createService<Reply>(url: string, protocol: Protocol<Reply>, now: () =>
       active += 1;
       response.once('close', () => (active -= 1));
     }
-    const work = () => delayMs && sleep(delayMs);
+    const work = () => (delayMs ? sleep(delayMs) : undefined);
     const waits = [
       protocol.isSerial ? (lastInLine = lastInLine.then(work)) : work(),
       link?.roundTrip(),
