@@ -268,6 +268,7 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
       cacheCap = Infinity;
       await hike.take('restart');
     },
+    savedCount: () => Object.values(known).filter(({ isUsable }) => isUsable).length,
     /** The sites with no forecast, of `last`'s range and of every segment of the last 7 days. */
     holes(last) {
       const recent = state().segments.items.filter(

@@ -63,7 +63,9 @@ function otherFields(air: Air, time: number, hour: number) {
 function describe(air: Air, time: number, hour: number, icons2: boolean) {
   const cover = air.cloud > 0.62 ? 'Overcast' : air.cloud > 0.32 ? 'Partially cloudy' : 'Clear';
   return {
-    ...pick(air, 'temp', 'windgust', 'windspeed', 'winddir', 'snow'),
+    ...pick(air, 'temp', 'windgust', 'windspeed', 'snow'),
+    // In steps, so that a reply weighs what a real one does.
+    winddir: Math.round(air.winddir / 5) * 5,
     ...otherFields(air, time, hour),
     precip: air.amount,
     precipprob: air.chance,
