@@ -11,9 +11,9 @@ const easternHour = new Intl.DateTimeFormat('en-US', {
   hour12: false,
 });
 
-// Not formatToParts, which is unreliable in Hermes on iOS.
+// Not formatToParts, which is unreliable in Hermes on iOS. Modulo 12, so that a 12-hour clock does no harm.
 const measureHoursBehind = (hourIndex: number) =>
-  (hourIndex - Number(easternHour.format(hourIndex * HOUR_MS).match(/\d+/)?.[0]) + 48) % 24;
+  (hourIndex - Number(easternHour.format(hourIndex * HOUR_MS).match(/\d+/)?.[0]) + 48) % 12;
 
 const hoursBehindAtStartOf = memoize((dayIndex: number) => measureHoursBehind(dayIndex * 24));
 
