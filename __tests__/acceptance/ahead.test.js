@@ -203,6 +203,16 @@ describe("the phone's location", () => {
     await see('From Fontana Dam Shelter');
   });
 
+  test('found later for Nearby does not become the start', async () => {
+    await locateAt(undefined);
+    await goToTab('Find');
+    await choose('Nearby');
+    await act(() => world.device.gps.deliver(FONTANA));
+    await see('You are at mile 166.1');
+    await goToTab('Ahead');
+    expect(screen.getByText('Where do you start?')).toBeOnTheScreen();
+  });
+
   test('gives Nearby the mile and the trail miles to each site, and no high point', async () => {
     Object.assign(world.device.gps, {
       permission: 'precise',

@@ -5,7 +5,7 @@ import { Block, Caption, Heading } from '../components/layout';
 import { useAppSelector } from '../store/hooks';
 import { inOrderFrom } from '../store/trail/miles';
 import { findPlace } from '../store/trail/places';
-import { ListCredits } from '../views/find/ListCredits';
+import { Credits } from '../views/forecast/Credits';
 import { SegmentList } from '../views/saved/SegmentList';
 import { StarredRow } from '../views/saved/StarredRow';
 import { useUnits } from '../views/useUnits';
@@ -44,7 +44,7 @@ export function SavedScreen() {
         }
         ListFooterComponent={
           <>
-            <ListCredits places={starred.map(({ shelter }) => shelter)} />
+            <Credits places={starred.map(({ shelter }) => shelter)} />
             <SegmentList />
           </>
         }

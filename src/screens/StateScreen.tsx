@@ -4,7 +4,7 @@ import { Text } from '../components/Text';
 import { inOrderFrom } from '../store/trail/miles';
 import { STATE_NAMES } from '../store/trail/places';
 import { sheltersBesideState, sheltersInState } from '../store/trail/search';
-import { ListCredits } from '../views/find/ListCredits';
+import { Credits } from '../views/forecast/Credits';
 import { PlaceRow } from '../views/find/PlaceRow';
 import { useUnits } from '../views/useUnits';
 import { useOpenPlace, type ScreenProps } from './routes';
@@ -28,7 +28,7 @@ export function StateScreen({ route, navigation }: ScreenProps<'State'>) {
       <FlatList
         data={listed}
         initialNumToRender={8}
-        ListFooterComponent={<ListCredits places={listed} />}
+        ListFooterComponent={<Credits places={listed} />}
         renderItem={({ item }) => <PlaceRow place={item} onOpen={openPlace} />}
       />
     </Screen>

@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import {
-  ageOf,
+  worstAgeOf,
   isDue,
   isStale,
   isUsable,
@@ -26,14 +26,15 @@ export function coverageOf(extent: Extent, forecasts: ForecastsById, run: Run, c
     ? [...new Set([...extent.siteIds, ...extent.openedIds.filter(id => !isSaved(id))])]
     : extent.siteIds;
   const saved = compact(countedIds.filter(isSaved).map(id => forecasts[id]));
-  const ages = saved.map(forecast => ageOf(forecast, clock));
   const onPhone = compact(allIds.filter(isSaved).map(id => forecasts[id]));
   return {
     total: countedIds.length,
     saved: saved.length,
     current: saved.filter(forecast => !isDue(forecast, clock)).length,
-    /** Of the least trustworthy forecast; negative if one is from the future. */
-    oldestAge: ages.find(age => age < 0) ?? Math.max(0, ...ages),
+    oldestAge: worstAgeOf(saved, clock),
+    /** The opened places included. */
+    oldestOfAll: worstAgeOf(onPhone, clock),
+    isCurrent: allIds.every(id => !isDue(forecasts[id], clock)),
     hasStale: onPhone.some(forecast => isStale(forecast, clock)),
     isEmpty: onPhone.length === 0,
     isPending: allIds.some(id => isUnderway(run.jobs[id]) || (!run.offline && isQueued(run, id))),

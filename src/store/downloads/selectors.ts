@@ -6,8 +6,6 @@ import { failureAt, troubleOf } from './run';
 export const selectCoverage = ({ forecasts, run, session }: RootState, extent: Extent) =>
   coverageOf(extent, forecasts.stored, run, session);
 
-export const selectFailureAt = ({ run }: RootState, placeId: string) => failureAt(run, placeId);
-
 /** True until the place's latest request has had an outcome worth telling. */
 export const selectIsAwaitedAt = ({ run }: RootState, placeId: string) =>
   run.sources.length > 0 &&

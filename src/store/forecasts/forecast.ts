@@ -78,6 +78,12 @@ export const clockAt = (now: number): Clock => ({ now, today: trailDate(now) });
 
 export const ageOf = (forecast: Forecast, { now }: Clock) => now - forecast.fetchedAt;
 
+/** Of the least trustworthy forecast; negative if one is from the future. */
+export function worstAgeOf(forecasts: Forecast[], clock: Clock) {
+  const ages = forecasts.map(forecast => ageOf(forecast, clock));
+  return ages.find(age => age < 0) ?? Math.max(0, ...ages);
+}
+
 /** An age that cannot be known is trusted no more than an old one. */
 export function freshnessOf(age: number) {
   if (age < 0 || age > STALE_AFTER_MS) return 'stale';

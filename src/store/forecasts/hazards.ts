@@ -59,7 +59,7 @@ export function rainIn(periods: Hour[] | Figures) {
 }
 
 /** What is known beyond the hours: the whole day's sums, and a source's daily figures. */
-export type Known = Partial<Pick<Figures, 'sky' | 'snowIn' | 'gustMph'>> &
+type Known = Partial<Pick<Figures, 'sky' | 'snowIn' | 'gustMph'>> &
   Partial<Record<'rainIn' | 'highF' | 'lowF', number | null>>;
 
 /** Worst first. */

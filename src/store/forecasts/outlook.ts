@@ -5,7 +5,7 @@ import { highest, total } from './figures';
 import { SKIES, type Figures, type Hour, type Sky } from './forecast';
 
 /** Worst first. */
-export const WET_SKIES: Sky[] = ['thunder', 'ice', 'snow', 'rainAndSnow', 'rain'];
+const WET_SKIES: Sky[] = ['thunder', 'ice', 'snow', 'rainAndSnow', 'rain'];
 
 /** From the start of one hour to the end of the same or a later one. */
 export interface Span {

@@ -96,8 +96,8 @@ export function PlanList({ start, legs, todayMile, isVisible, onChangeStart, onO
               A day's walk begins at 8 AM, at a tenth of your pace each hour. Hazards are named by
               this app's own thresholds, and do not replace official warnings.
             </Caption>
-            <Credits places={places} />
           </Block>
+          <Credits places={places} />
         </>
       }
     />

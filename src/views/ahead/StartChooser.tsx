@@ -21,9 +21,9 @@ interface Props {
   onCancel?(): void;
 }
 
-function StartByLocation({ isVisible, onStart }: Pick<Props, 'isVisible' | 'onStart'>) {
+function StartByLocation({ onStart }: Pick<Props, 'onStart'>) {
   const units = useUnits();
-  const { fix, status, locate } = useLocation(isVisible);
+  const { fix, status, locate } = useLocation(true);
   // A fix from before this search may be miles behind.
   const found = status === 'found' ? fix : null;
   const onTrail = useMemo(() => found && projectOntoTrail(found), [found]);
@@ -59,6 +59,8 @@ function StartByLocation({ isVisible, onStart }: Pick<Props, 'isVisible' | 'onSt
 /** The three ways to set a start. */
 export function StartChooser({ isVisible, onStart, onFind, onCancel }: Props) {
   const [isLocating, setLocating] = useState(false);
+  // Otherwise a fix found later for Nearby would move the start.
+  if (isLocating && !isVisible) setLocating(false);
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Block>
@@ -71,7 +73,7 @@ export function StartChooser({ isVisible, onStart, onFind, onCancel }: Props) {
         </Text>
       </Block>
       {isLocating ? (
-        <StartByLocation isVisible={isVisible} onStart={onStart} />
+        <StartByLocation onStart={onStart} />
       ) : (
         <Block>
           <Button icon="crosshairs-gps" onPress={() => setLocating(true)}>

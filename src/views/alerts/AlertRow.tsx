@@ -12,7 +12,7 @@ import { sentence } from '../speech';
 export const alertTone = ({ severity }: Alert) =>
   severity === 'Extreme' || severity === 'Severe' ? 'error' : 'warning';
 
-export function describeAlert(alert: Alert, now: number) {
+function describeAlert(alert: Alert, now: number) {
   const { event, onset, ends } = alert;
   if (mayHaveEnded(alert, now)) return `${event} may have ended`;
   const from = onset !== null && onset > now ? ` from ${formatMoment(onset, now)}` : '';

@@ -5,7 +5,7 @@ import { inOrderFrom } from '../../store/trail/miles';
 import { sheltersAroundMile } from '../../store/trail/search';
 import { formatMile } from '../format';
 import { useUnits } from '../useUnits';
-import { ListCredits } from './ListCredits';
+import { Credits } from '../forecast/Credits';
 import { MileField } from './MileField';
 import { PlaceRow, type OpensPlace } from './PlaceRow';
 
@@ -24,7 +24,7 @@ const Results = memo(({ mile, onOpen }: OpensPlace & { mile: number }) => {
   return (
     <RevealList
       data={shelters}
-      ListFooterComponent={<ListCredits places={shelters} />}
+      ListFooterComponent={<Credits places={shelters} />}
       reveal={shelters.findIndex(shelter => shelter === closest)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

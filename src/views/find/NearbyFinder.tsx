@@ -9,7 +9,7 @@ import { sheltersNear } from '../../store/trail/search';
 import { projectOntoTrail } from '../../store/trail/trailLine';
 import { formatDistance, formatTrailMiles } from '../format';
 import { FixLine } from './FixLine';
-import { ListCredits } from './ListCredits';
+import { Credits } from '../forecast/Credits';
 import { NoFix } from './NoFix';
 import { PlaceRow, type OpensPlace } from './PlaceRow';
 import { useLocation } from './useLocation';
@@ -49,7 +49,7 @@ export function NearbyFinder({ visible, onUseMileage, onOpen }: Props) {
       initialNumToRender={7}
       keyExtractor={({ shelter }) => shelter.id}
       ListHeaderComponent={<FixLine mile={mile} fix={fix} status={status} onLocate={locate} />}
-      ListFooterComponent={<ListCredits places={nearest.map(({ shelter }) => shelter)} />}
+      ListFooterComponent={<Credits places={nearest.map(({ shelter }) => shelter)} />}
       renderItem={({ item: { shelter, distanceMi } }) => (
         <PlaceRow
           place={shelter}

@@ -7,7 +7,7 @@ import { inOrderFrom } from '../../store/trail/miles';
 import { placesNamed } from '../../store/trail/names';
 import { STATES, type StateCode } from '../../store/trail/places';
 import { useUnits } from '../useUnits';
-import { ListCredits } from './ListCredits';
+import { Credits } from '../forecast/Credits';
 import { PlaceRow, type OpensPlace } from './PlaceRow';
 import { StateRow } from './StateRow';
 
@@ -39,7 +39,7 @@ function Matches({ typed, onOpen }: OpensPlace & { typed: string }) {
           detail="Try a part of it, or search by mileage."
         />
       }
-      ListFooterComponent={<ListCredits places={matches.map(({ place }) => place)} />}
+      ListFooterComponent={<Credits places={matches.map(({ place }) => place)} />}
     />
   );
 }

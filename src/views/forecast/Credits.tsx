@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq';
 import { shallowEqual } from 'react-redux';
 import { Link } from '../../components/buttons';
+import { Inset } from '../../components/layout';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { SOURCES, type SourceId } from '../../store/sources/catalogue';
@@ -16,5 +17,11 @@ export function Credits({ places }: { places: readonly { id: string }[] }) {
     state => uniq(places.flatMap(({ id }) => selectForecastAt(state, id)?.sourceId ?? [])),
     shallowEqual,
   );
-  return sourceIds.map(id => <Credit key={id} sourceId={id} />);
+  return (
+    <Inset>
+      {sourceIds.map(id => (
+        <Credit key={id} sourceId={id} />
+      ))}
+    </Inset>
+  );
 }

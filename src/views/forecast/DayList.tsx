@@ -54,13 +54,15 @@ export function DayList({ place, header, onOpen, onUpdate }: Props) {
       ListEmptyComponent={<NoForecast placeId={place.id} onRetry={onUpdate} />}
       ListFooterComponent={
         days.length === 0 ? undefined : (
-          <Block>
-            <Caption>
-              A night runs from 6 PM to 9 AM, and the mark on a bar is freezing. High ground can be
-              colder and windier. This does not replace official warnings.
-            </Caption>
+          <>
+            <Block>
+              <Caption>
+                A night runs from 6 PM to 9 AM, and the mark on a bar is freezing. High ground can
+                be colder and windier. This does not replace official warnings.
+              </Caption>
+            </Block>
             <Credits places={[place]} />
-          </Block>
+          </>
         )
       }
     />

@@ -92,10 +92,12 @@ export function HourList({ place, date, status, onUpdate }: Props) {
           />
         }
         ListFooterComponent={
-          <Block>
-            <Caption>Times are US Eastern.</Caption>
+          <>
+            <Block>
+              <Caption>Times are US Eastern.</Caption>
+            </Block>
             <Credits places={[place]} />
-          </Block>
+          </>
         }
       />
     </>

@@ -13,7 +13,7 @@ import {
   describeWetness,
   hasHazard,
   HAZARD_NAMES,
-  SKY_NAMES,
+  describeSky,
 } from '../forecast/words';
 import { DASH, formatTemp, formatWind, joined } from '../format';
 import { formatRowHour } from '../formatTime';
@@ -31,10 +31,8 @@ export const HourRow = memo(
 
     const time = formatRowHour(hour.time);
     const temp = formatTemp(hour.tempF, units);
-    const isSaidByHazard =
-      hasHazard(hazards, hour.sky ?? '') || (hour.sky === 'rain' && worst?.kind.endsWith('Rain'));
     const sky = joined(
-      !isSaidByHazard && hour.sky && SKY_NAMES[hour.sky],
+      describeSky({ sky: hour.sky, spans: [] }, worst ? [{ ...worst, spans: [] }] : []),
       worst && HAZARD_NAMES[worst.kind],
     );
     const chillF = notableChillF(hour);

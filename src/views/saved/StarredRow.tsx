@@ -1,8 +1,7 @@
 import { memo, useState } from 'react';
-import { NoteDialog } from '../../components/NoteDialog';
+import { NoteDialog } from './NoteDialog';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { useAppDispatch } from '../../store/hooks';
-import { NOTE_LIMIT, noteLength } from '../../store/stars/star';
 import type { Place } from '../../store/trail/places';
 import { noteEdited, shelterUnstarred } from '../../store/stars/slice';
 import { PlaceRow, type OpensPlace } from '../find/PlaceRow';
@@ -44,8 +43,6 @@ export const StarredRow = memo(({ shelter, note, onOpen }: Props) => {
         <NoteDialog
           subject={shelter.name}
           note={note}
-          limit={NOTE_LIMIT}
-          lengthOf={noteLength}
           onCancel={() => setEditing(false)}
           onSave={text => {
             dispatch(noteEdited({ shelterId: shelter.id, note: text }));

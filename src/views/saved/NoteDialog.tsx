@@ -1,23 +1,22 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native-paper';
-import { Announced } from './Announced';
-import { Dialog } from './Dialog';
-import { Text } from './Text';
+import { Announced } from '../../components/Announced';
+import { Dialog } from '../../components/Dialog';
+import { Text } from '../../components/Text';
+import { NOTE_LIMIT, noteLength } from '../../store/stars/star';
 
 interface Props {
   subject: string;
   note: string;
-  limit: number;
-  lengthOf(note: string): number;
   onSave(note: string): void;
   onCancel(): void;
 }
 
 /** A note that is too long is refused rather than cut, so no emoji is ever split. */
-export function NoteDialog({ subject, note, limit, lengthOf, onSave, onCancel }: Props) {
+export function NoteDialog({ subject, note, onSave, onCancel }: Props) {
   const [draft, setDraft] = useState(note);
-  const length = lengthOf(draft);
-  const tooLong = length > limit;
+  const length = noteLength(draft);
+  const tooLong = length > NOTE_LIMIT;
   const save = () => {
     if (!tooLong) onSave(draft);
   };
@@ -45,9 +44,9 @@ export function NoteDialog({ subject, note, limit, lengthOf, onSave, onCancel }:
         onSubmitEditing={save}
       />
       {tooLong ? (
-        <Announced tone="error">{`A note holds ${limit} characters. Remove ${length - limit}.`}</Announced>
+        <Announced tone="error">{`A note holds ${NOTE_LIMIT} characters. Remove ${length - NOTE_LIMIT}.`}</Announced>
       ) : (
-        <Text tone="mutedText">{`${length}/${limit}`}</Text>
+        <Text tone="mutedText">{`${length}/${NOTE_LIMIT}`}</Text>
       )}
     </Dialog>
   );
