@@ -27,6 +27,11 @@ const reply = fc.oneof(
   { weight: 1, arbitrary: fc.constantFrom('healthy', 'healthy', 'busy') },
 );
 
+// Line breaks become spaces, which has its own test.
+const note = fc
+  .string({ unit: 'grapheme', maxLength: 20 })
+  .filter(text => !/[\u2028\u2029]/.test(text));
+
 const step = (weight, name, argument = fc.constant(undefined)) => ({
   weight,
   arbitrary: fc.tuple(fc.constant(name), argument),
@@ -46,7 +51,7 @@ const steps = fc.array(
       'change',
       fc.record({ tempUnit: fc.constantFrom('F', 'C'), theme: fc.constantFrom('light', 'night') }),
     ),
-    step(2, 'star', fc.tuple(shelter, fc.string({ unit: 'grapheme', maxLength: 20 }))),
+    step(2, 'star', fc.tuple(shelter, note)),
     step(2, 'change', fc.record({ source: fc.constantFrom('noaa', 'noaa', 'visualcrossing') })),
     step(1, 'startHere', shelter),
     step(1, 'stepPace', fc.constantFrom(-1, 1)),

@@ -1,21 +1,28 @@
-import styled, { css } from 'styled-components/native';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { space, TOUCH_TARGET } from '../styles/theme';
 import { Touchable } from './Touchable';
 
-const row = css`
-  flex-direction: row;
-  align-items: center;
-  gap: ${space.md}px;
-  min-height: ${TOUCH_TARGET + space.sm}px;
-  padding: 10px ${space.lg}px;
-  border-bottom-width: 1px;
-  border-bottom-color: ${({ theme }) => theme.colors.rule};
-`;
+// Plain styles, since rows are drawn by the dozen.
+const useRowStyle = () => [styles.row, { borderBottomColor: useTheme().colors.rule }];
 
-export const Row = styled.View`
-  ${row}
-`;
+export const Row = ({ style, ...rest }: ViewProps) => (
+  <View style={[useRowStyle(), style]} {...rest} />
+);
 
-export const PressableRow = styled(Touchable)`
-  ${row}
-`;
+export const PressableRow = ({ style, ...rest }: ComponentProps<typeof Touchable>) => (
+  <Touchable style={[useRowStyle(), style]} {...rest} />
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.md,
+    minHeight: TOUCH_TARGET + space.sm,
+    paddingVertical: 10,
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+  },
+});

@@ -14,15 +14,14 @@ export function createAlertChecker({ fetchAlerts, now }: Services, { dispatch }:
   let canceller = new AbortController();
   let awaitingSignal: string[] | undefined;
 
-  function cancel() {
+  function stop() {
     canceller.abort();
     awaitingSignal = undefined;
-    dispatch(alertCheckChanged('idle'));
   }
 
   async function check(codes: string[], waitsForSignal: boolean) {
     if (!fetchAlerts) return;
-    cancel();
+    stop();
     const { signal } = (canceller = new AbortController());
     const at = now();
     dispatch(alertCheckChanged('pending'));
@@ -42,6 +41,9 @@ export function createAlertChecker({ fetchAlerts, now }: Services, { dispatch }:
     check: (placeIds: string[]) => check(codesOf(placeIds), true),
     /** A check that found no signal is made once more when a forecast gets through. */
     onSignal: () => awaitingSignal && check(awaitingSignal, false),
-    cancel,
+    cancel() {
+      stop();
+      dispatch(alertCheckChanged('idle'));
+    },
   };
 }

@@ -38,7 +38,8 @@ export function toDay(date: string, raw: Raw<Day>): Day {
 
 type Figure = Exclude<keyof Figures, 'sky'> | 'tempF';
 
-const valuesOf = (hours: Hour[], figure: Figure) => hours.flatMap(hour => hour[figure] ?? []);
+const valuesOf = (hours: Hour[], figure: Figure) =>
+  hours.map(hour => hour[figure]).filter(value => value !== null);
 const unlessEmpty = (values: number[], reduce: (...values: number[]) => number) =>
   values.length > 0 ? reduce(...values) : null;
 

@@ -57,7 +57,7 @@ export function NightStop({
         ...hazards.map(hazard => describeHazard(hazard, units)),
       )}
       miles={miles}
-      icon={stop.kind === 'shelter' ? 'home-roof' : 'tent'}
+      icon={stop.kind === 'shelter' ? 'home-variant' : 'tent'}
       name={stop.name}
       detail={words}
       figure={
