@@ -50,7 +50,7 @@ describe('with NOAA chosen', () => {
     await openAndSave(MOUNTAINEER, SAVED);
     const batches = noaa().requests.map(({ places }) => places.map(place => siteAt(place).name));
     expect(batches[0]).toEqual([MOUNTAINEER.name]);
-    expect(batches.length).toBeLessThanOrEqual(4);
+    expect(batches.map(({ length }) => length)).toEqual([1, 3, 8]);
     expect(batches.flat()).toEqual(namesFrom(MOUNTAINEER, AHEAD + 1));
     expect(Object.fromEntries(noaa().requests[0].query)).toMatchObject({
       elevation: 'nan',

@@ -57,7 +57,9 @@ export function nextStep(
   if (isFull && first !== urgent) return undefined;
 
   const goesAlone = isDead(link) || run.awaited.some(({ openedId }) => openedId === first);
-  const batch = waiting.filter(id => sourceFor(run, id) === usual).slice(0, batchSize);
+  // Batches grow as 1, 3, 9…, so that a link cut at any moment leaves the nearest places saved.
+  const size = Math.min(2 * (run.queue.length - waiting.length) + 1, batchSize);
+  const batch = waiting.filter(id => sourceFor(run, id) === usual).slice(0, size);
   return {
     request: { sourceId, placeIds: goesAlone ? [first] : batch, isCrowded: !isNarrow || isFull },
     displaced: isFull ? pool.at(-1) : undefined,

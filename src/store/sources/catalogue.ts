@@ -10,7 +10,7 @@ export interface SourceInfo {
   credit: { text: string; url: string };
   /** How many requests may run at once. */
   width: number;
-  /** How many places share a request. The opened one always goes alone. */
+  /** The most places that share a request. */
   batchSize: number;
 }
 
@@ -32,8 +32,8 @@ export const SOURCES: Record<SourceId, SourceInfo> = {
     name: 'NOAA',
     offers: '10 days and a quicker save',
     credit: { text: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' },
-    // The server runs one at a time; those waiting behind it keep the link busy.
-    width: 3,
-    batchSize: 6,
+    // The server runs one at a time; the one waiting behind it keeps the link busy.
+    width: 2,
+    batchSize: 12,
   },
 };
