@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, SHOULD_AUTOBATCH, type Middleware } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST } from 'redux-persist';
 import { createAlertChecker } from './alerts/checker';
 import { createDownloader } from './downloads/downloader';
@@ -12,6 +12,10 @@ import type { StoreAccess } from './state';
 import { createPersistence } from './storage/persistence';
 
 export type AppStore = ReturnType<typeof createStore>;
+
+/** One open or reply is several actions. Every row on screen should look at the store only once. */
+const inOneBatch: Middleware = () => next => action =>
+  next({ ...(action as object), meta: { [SHOULD_AUTOBATCH]: true } });
 
 /** The store starts reading the disk at once, and is `ready` when it has. */
 export function createStore(services: Services) {
@@ -35,7 +39,8 @@ export function createStore(services: Services) {
           ignoreState: true,
           ignoredActions: [FLUSH, PERSIST, forecastsLoaded.type],
         },
-      }).concat(persistence.writeAtOnce),
+      }).concat(persistence.writeAtOnce, inOneBatch),
+    enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
   });
 
   persistence.start(store, cache.load()).then(() => {
