@@ -18,9 +18,9 @@ const hourAt = (forecast: Forecast | undefined, time: number): Hour | undefined 
   forecast && hoursBetween(forecast, time, time + HOUR_MS)[0];
 
 /** Nearest first. */
-function savedNear(mile: number, forecasts: ForecastsById) {
+function savedNear(mile: number, places: Place[], forecasts: ForecastsById) {
   const gap = (place: Place) => Math.abs(toTenths(place.mile) - toTenths(mile));
-  const near = PLACES.filter(place => gap(place) <= toTenths(FURTHEST_BORROWED_MI));
+  const near = places.filter(place => gap(place) <= toTenths(FURTHEST_BORROWED_MI));
   return sortBy(near, gap).flatMap(({ id }) => forecasts[id] ?? []);
 }
 
@@ -29,8 +29,12 @@ export function walkingWeather(leg: Leg, forecasts: ForecastsById) {
   if (leg.miles === 0) return undefined;
   const end = Math.min(reachedAt(leg, leg.miles), instantOf(addDays(leg.date, 1), 0));
   const times = range(startOfHour(leg.beginsAt), end, HOUR_MS);
+  const middle = (leg.fromMile + leg.toMile) / 2;
+  const places = PLACES.filter(
+    ({ mile }) => Math.abs(mile - middle) < leg.miles + FURTHEST_BORROWED_MI,
+  );
   const found = times.flatMap(time => {
-    const forecast = savedNear(mileAt(leg, time + HOUR_MS / 2), forecasts).find(near =>
+    const forecast = savedNear(mileAt(leg, time + HOUR_MS / 2), places, forecasts).find(near =>
       hourAt(near, time),
     );
     const hour = hourAt(forecast, time);

@@ -51,7 +51,10 @@ export function PlanList({ start, legs, todayMile, isVisible, onChangeStart, onO
       data={legs}
       initialNumToRender={2}
       maxToRenderPerBatch={2}
-      keyExtractor={({ date }) => date}
+      // Every day on hand is redrawn when the plan changes, so only a screenful each way is kept.
+      windowSize={3}
+      // By the miles, so that waiting a day redraws the weather and keeps the places.
+      keyExtractor={({ fromMile, toMile }) => `${fromMile}-${toMile}`}
       refreshControl={usePullToUpdate(update)}
       renderItem={({ item: leg }) => (
         <PlanDay

@@ -64,10 +64,10 @@ export const SkyGlyph = memo(({ sky, isNight, size = 32 }: Props) => {
       viewBox="0 0 32 32"
       style={RIGID}
     >
-      {SHAPES[look].map(([d, tone, width]) =>
+      {SHAPES[look].map(([d, tone, width], at) =>
         width ? (
           <Path
-            key={d}
+            key={at}
             d={d}
             fill="none"
             stroke={colors[tone]}
@@ -75,7 +75,7 @@ export const SkyGlyph = memo(({ sky, isNight, size = 32 }: Props) => {
             strokeLinecap="round"
           />
         ) : (
-          <Path key={d} d={d} fill={colors[tone]} />
+          <Path key={at} d={d} fill={colors[tone]} />
         ),
       )}
     </Svg>
