@@ -62,11 +62,15 @@ test.describe('from a folder of a static host', () => {
       );
     edit('index.html', '<title>', '<title>Next ');
     edit('sw.js', /(index\.html.,\s*.?revision.?:\s*.)\w/, '$1next');
-    await expect(async () => {
-      await page.reload();
-      await page.evaluate(async () => (await navigator.serviceWorker.ready).update());
-      await expect(page).toHaveTitle(/^Next/, { timeout: 1000 });
-    }).toPass({ timeout: 30_000 });
+    // The page stays open until the new worker has taken over, as it would in a hiker's hand.
+    await page.evaluate(async () => {
+      const { serviceWorker } = navigator;
+      const takenOver = new Promise(done => (serviceWorker.oncontrollerchange = done));
+      await (await serviceWorker.ready).update();
+      await takenOver;
+    });
+    await page.reload();
+    await expect(page).toHaveTitle(/^Next/);
     await expect(drive(page).rows('plan-stop').first()).toHaveAccessibleName(/low \d+°/);
   });
 });

@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
   time: { flexBasis: 44 * textScale, width: 44 * textScale, flexShrink: 0 },
   temp: { minWidth: 36 * textScale, textAlign: 'right' },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale },
-  wind: { alignItems: 'flex-end' },
+  wind: { alignItems: 'flex-end', marginLeft: 'auto' },
 });
