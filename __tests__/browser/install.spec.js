@@ -9,6 +9,8 @@ const FOLDER = `${HOST}/some/folder`;
 
 test.describe('from a folder of a static host', () => {
   test.use({ serviceWorkers: 'allow' });
+  // Chromium decides when a new worker takes over, and can put it off for minutes.
+  test.describe.configure({ retries: 1 });
 
   let host;
   test.beforeEach(async ({ build, page, standIn }) => {
