@@ -8,10 +8,9 @@ export const selectCoverage = ({ forecasts, run, session }: RootState, extent: E
 
 /** True until the place's latest request has had an outcome worth telling. */
 export const selectIsAwaitedAt = ({ run }: RootState, placeId: string) =>
-  run.sources.length > 0 &&
   run.jobs[placeId]?.stage !== 'done' &&
   !failureAt(run, placeId) &&
-  !run.sources.every(({ stoppedBy }) => stoppedBy);
+  run.sources.some(({ stoppedBy }) => !stoppedBy);
 
 /** What keeps these places from being saved, other than the signal. */
 export function selectHindrance({ run }: RootState, placeIds: string[]) {

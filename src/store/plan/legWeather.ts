@@ -9,7 +9,8 @@ import { hoursBetween, withoutObserved } from '../forecasts/hours';
 import { outlookOf } from '../forecasts/outlook';
 import { isDaylight, sunOn } from '../forecasts/sun';
 import { addDays, HOUR_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
-import { PLACES, toTenths, type Place } from '../trail/places';
+import { milesBetween } from '../trail/miles';
+import { PLACES, type Place } from '../trail/places';
 import { mileAt, reachedAt, type Leg } from './legs';
 
 const FURTHEST_BORROWED_MI = 10;
@@ -19,8 +20,8 @@ const hourAt = (forecast: Forecast | undefined, time: number): Hour | undefined 
 
 /** Nearest first. */
 function savedNear(mile: number, places: Place[], forecasts: ForecastsById) {
-  const gap = (place: Place) => Math.abs(toTenths(place.mile) - toTenths(mile));
-  const near = places.filter(place => gap(place) <= toTenths(FURTHEST_BORROWED_MI));
+  const gap = (place: Place) => milesBetween(place.mile, mile);
+  const near = places.filter(place => gap(place) <= FURTHEST_BORROWED_MI);
   return sortBy(near, gap).flatMap(({ id }) => forecasts[id] ?? []);
 }
 
@@ -55,7 +56,7 @@ export function walkingWeather(leg: Leg, forecasts: ForecastsById) {
 
 /** A place's own weather when the hiker passes it. `time` is null if that is after midnight. */
 export function passingWeather(leg: Leg, place: Place, forecast: Forecast | undefined) {
-  const miles = Math.abs(toTenths(place.mile) - toTenths(leg.fromMile)) / 10;
+  const miles = milesBetween(place.mile, leg.fromMile);
   const nearestHour = startOfHour(reachedAt(leg, miles) + HOUR_MS / 2);
   const time = trailDate(nearestHour) === leg.date ? nearestHour : null;
   const hour = time === null ? undefined : hourAt(forecast, time);

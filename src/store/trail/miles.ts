@@ -16,3 +16,5 @@ export const inOrderFrom = <Item>(origin: Origin, items: readonly Item[]) =>
 /** Negative if `to` lies behind. */
 export const milesAhead = (from: number, to: number, direction: Direction) =>
   (direction === 'NOBO' ? toTenths(to) - toTenths(from) : toTenths(from) - toTenths(to)) / 10;
+
+export const milesBetween = (a: number, b: number) => Math.abs(milesAhead(a, b, 'NOBO'));

@@ -1,11 +1,11 @@
 import sortBy from 'lodash/sortBy';
 import { straightLineMiles } from './geo';
+import { milesBetween } from './miles';
 import {
   PLACES,
   placeWithId,
   SHELTERS,
   STATES,
-  toTenths,
   type Position,
   type Place,
   type StateCode,
@@ -26,9 +26,10 @@ export function sheltersBesideState(state: StateCode): Place[] {
 }
 
 export function sheltersAroundMile(mile: number) {
-  const closestFirst = sortBy(SHELTERS, shelter =>
-    Math.abs(toTenths(shelter.mile) - toTenths(mile)),
-  ).slice(0, MILEAGE_RESULTS);
+  const closestFirst = sortBy(SHELTERS, shelter => milesBetween(shelter.mile, mile)).slice(
+    0,
+    MILEAGE_RESULTS,
+  );
   return { shelters: sortBy(closestFirst, 'mile'), closest: closestFirst[0] };
 }
 
