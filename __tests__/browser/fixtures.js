@@ -17,6 +17,19 @@ export const setClock = (page, time) =>
     Object.defineProperty(GeolocationPosition.prototype, 'timestamp', { get: () => Date.now() });
   }, time);
 
+/**
+ * Playwright clicks faster than any hiker, so two clicks in about the same place would be a double
+ * tap. Each click of the mouse is stamped far from every other; touches keep their own times.
+ */
+function spaceClicksOut() {
+  let value = 0;
+  const restamp = click => {
+    value -= 1000;
+    if (click.pointerType === 'mouse') Object.defineProperty(click, 'timeStamp', { value });
+  };
+  window.addEventListener('click', restamp, { capture: true });
+}
+
 export function drive(page) {
   const button = name => page.getByRole('button', { name, exact: true });
   const app = {
@@ -29,11 +42,7 @@ export function drive(page) {
       await setClock(page, time);
       await page.goto(page.url().split('?')[0]);
     },
-    async goBack() {
-      await button('Back').click();
-      // Any sooner, and the next tap in that corner would be half of a double tap.
-      await page.waitForTimeout(DOUBLE_TAP_MS);
-    },
+    goBack: () => button('Back').click(),
     async goToTab(name) {
       while (await button('Back').isVisible()) await app.goBack();
       await page.getByRole('tab', { name }).click();
@@ -110,6 +119,10 @@ export function drive(page) {
 }
 
 export const test = base.extend({
+  async context({ context }, provide) {
+    await context.addInitScript(spaceClicksOut);
+    await provide(context);
+  },
   build: [
     async ({ browserName }, provide, { workerIndex }) => {
       const standIn = await startStandIn({ now: () => NOW });

@@ -147,10 +147,8 @@ for (const colorScheme of ['light', 'dark']) {
         await look('detail-blizzard-days', /^Bitter cold/);
         await app.rows('day-row').first().click();
         await look('hourly-blizzard', /^Now/);
-        for (const day of ['Tue, May 11', 'Wed, May 12']) {
-          await page.waitForTimeout(600);
-          await app.button(`Next: ${day}`).click();
-        }
+        await app.button('Next: Tue, May 11').click();
+        await app.button('Next: Wed, May 12').click();
         await look('hourly-empty', 'No hourly forecast for this day.');
 
         standIn.reset({ fault: 'hang' });
