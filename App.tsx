@@ -10,6 +10,7 @@ import { AppThemeProvider } from './src/styles/AppThemeProvider';
 import { nightPalette } from './src/styles/palettes';
 import { SampleWarning } from './src/views/shell/SampleWarning';
 import { useAppLifecycle } from './src/views/shell/useAppLifecycle';
+import { UnitsProvider } from './src/views/useUnits';
 
 function Content({ linking }: NavigationProps) {
   const ready = useAppSelector(state => state.session.ready);
@@ -26,7 +27,9 @@ function Content({ linking }: NavigationProps) {
       {/* Measures the insets that are left under the warning. */}
       <SafeAreaProvider>
         <SingleTapProvider>
-          <Navigation linking={linking} />
+          <UnitsProvider>
+            <Navigation linking={linking} />
+          </UnitsProvider>
         </SingleTapProvider>
       </SafeAreaProvider>
     </AppThemeProvider>

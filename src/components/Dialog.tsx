@@ -1,29 +1,25 @@
 import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { space } from '../styles/theme';
 import { Button } from './buttons';
-import { Fill } from './layout';
-import { Text } from './Text';
+import { Box, Fill, Wrap } from './layout';
+import { Headline } from './Text';
 
-type Props = PropsWithChildren<{
+interface Props extends PropsWithChildren {
   title: string;
   confirmLabel: string;
   /** Stops Back and a screen reader's escape from discarding typed text. */
   hasChanges?: boolean;
   onConfirm(): void;
   onCancel(): void;
-}>;
-
-const CONTENT = { gap: space.md, padding: space.xl, paddingBottom: space.sm };
+}
 
 /** The platform's modal, which a screen reader cannot leave. Paper's also cuts text off on iOS. */
 export function Dialog({ title, confirmLabel, hasChanges, onConfirm, onCancel, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
-  function escape() {
-    if (!hasChanges) onCancel();
-  }
+  const escape = hasChanges ? () => {} : onCancel;
   return (
     <Modal
       transparent
@@ -34,24 +30,18 @@ export function Dialog({ title, confirmLabel, hasChanges, onConfirm, onCancel, c
       onRequestClose={escape}
     >
       <Backdrop behavior="padding">
-        <Centre style={{ marginTop: top, marginBottom: bottom }}>
+        <Fill style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
           <Card testID="dialog" accessibilityViewIsModal onAccessibilityEscape={escape}>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
-              <Text role="heading" variant="titleLarge" heavy>
-                {title}
-              </Text>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              <Headline role="heading">{title}</Headline>
               {children}
             </ScrollView>
-            <Actions>
-              <Button mode="text" onPress={onCancel}>
-                Cancel
-              </Button>
-              <Button mode="text" onPress={onConfirm}>
-                {confirmLabel}
-              </Button>
-            </Actions>
+            <Wrap style={styles.actions}>
+              <Button mode="text" label="Cancel" onPress={onCancel} />
+              <Button mode="text" label={confirmLabel} onPress={onConfirm} />
+            </Wrap>
           </Card>
-        </Centre>
+        </Fill>
       </Backdrop>
     </Modal>
   );
@@ -62,23 +52,15 @@ const Backdrop = styled(KeyboardAvoidingView)`
   background-color: ${({ theme }) => theme.colors.backdrop};
 `;
 
-const Centre = styled(Fill)`
-  align-items: center;
-  justify-content: center;
-  padding: ${space.lg}px;
-`;
-
-const Card = styled.View`
+const Card = styled(Box).attrs({ ground: 'raised' })`
   flex-shrink: 1;
   width: 100%;
   max-width: 448px;
   border-radius: 14px;
-  background-color: ${({ theme }) => theme.colors.raised};
 `;
 
-const Actions = styled.View`
-  flex-flow: row wrap;
-  justify-content: flex-end;
-  gap: ${space.sm}px;
-  padding: ${space.sm}px ${space.lg}px;
-`;
+const styles = StyleSheet.create({
+  centre: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
+  content: { gap: space.md, padding: space.xl, paddingBottom: space.sm },
+  actions: { flexShrink: 0, justifyContent: 'flex-end', margin: space.sm, marginRight: space.lg },
+});

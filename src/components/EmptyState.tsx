@@ -1,45 +1,36 @@
 import type { PropsWithChildren } from 'react';
-import { ActivityIndicator } from 'react-native';
-import styled, { useTheme } from 'styled-components/native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { space } from '../styles/theme';
-import { useAnnouncement } from './Announced';
 import { Glyph, type GlyphName } from './Glyph';
-import { Text } from './Text';
+import { Announced, Muted, Title } from './Text';
 
-type Props = PropsWithChildren<{
+interface Props extends PropsWithChildren {
   icon: GlyphName | 'spinner';
   title: string;
   detail?: string;
   isProblem?: boolean;
-}>;
+}
 
 /** Stands in for a list; its children are the ways forward. */
 export function EmptyState({ icon, title, detail, isProblem, children }: Props) {
-  const { colors } = useTheme();
-  useAnnouncement(isProblem && title);
+  const { accent } = useTheme().colors;
+  const words = { style: styles.centred, children: title };
   return (
-    <Frame>
+    <View style={styles.frame}>
       {icon === 'spinner' ? (
-        <ActivityIndicator size="large" color={colors.accent} aria-label={title} />
+        <ActivityIndicator size="large" color={accent} aria-label={title} />
       ) : (
         <Glyph name={icon} size={44} tone="outline" />
       )}
-      <Centred variant="titleMedium" role={isProblem ? 'alert' : undefined}>
-        {title}
-      </Centred>
-      {detail && <Centred tone="mutedText">{detail}</Centred>}
+      {isProblem ? <Announced as={Title} {...words} /> : <Title {...words} />}
+      <Muted style={styles.centred}>{detail}</Muted>
       {children}
-    </Frame>
+    </View>
   );
 }
 
-const Frame = styled.View`
-  align-items: center;
-  gap: ${space.md}px;
-  padding: ${space.xl}px ${space.lg}px;
-`;
-
-const Centred = styled(Text)`
-  max-width: 100%;
-  text-align: center;
-`;
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', gap: space.md, padding: space.lg, paddingVertical: space.xl },
+  centred: { maxWidth: '100%', textAlign: 'center' },
+});

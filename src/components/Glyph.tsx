@@ -1,21 +1,13 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons';
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
+import type { ComponentProps } from 'react';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from '../styles/theme';
 
-export type GlyphName = MaterialDesignIconsIconName;
+type Props = ComponentProps<typeof MaterialDesignIcons> & { tone?: Tone };
 
-interface Props {
-  name: GlyphName;
-  tone?: Tone;
-  size?: number;
-  testID?: string;
-}
+export type GlyphName = Props['name'];
 
 /** A decorative icon: the text beside it carries its meaning. */
-export function Glyph({ name, tone = 'mutedText', size = 24, testID }: Props) {
-  const color = useTheme().colors[tone];
-  return <MaterialDesignIcons aria-hidden testID={testID} name={name} size={size} color={color} />;
-}
+export const Glyph = ({ tone = 'mutedText', ...rest }: Props) => (
+  <MaterialDesignIcons aria-hidden size={24} color={useTheme().colors[tone]} {...rest} />
+);

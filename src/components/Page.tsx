@@ -1,65 +1,45 @@
 import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import { BAR_TEXT, space } from '../styles/theme';
 import { IconButton } from './buttons';
-import { Fill, Ground, Line } from './layout';
-import { Text } from './Text';
+import { Box, Fill, Line } from './layout';
+import { Headline, Text } from './Text';
 
-export type PageProps = PropsWithChildren<{
+export interface PageProps extends PropsWithChildren {
   title: string;
   subtitle?: string;
   onBack?(): void;
   action?: ReactNode;
-}>;
+}
 
 /** A screen and its top bar. Paper's app bar would cut large text off. */
 export function Page({ title, subtitle, onBack, action, children }: PageProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // A page with a way back covers the tab bar, which otherwise clears the home bar.
-  const paddingBottom = onBack ? bottom : 0;
+  const insets = { paddingLeft: left, paddingRight: right, paddingBottom: onBack ? bottom : 0 };
+  const barInsets = { paddingTop: top, minHeight: top + 56 };
   return (
-    <Ground style={{ paddingLeft: left, paddingRight: right, paddingBottom }}>
-      <TopBar testID="fixed-bar" $top={top}>
-        {onBack ? (
-          <IconButton icon="arrow-left" label="Back" tone="onBand" onPress={onBack} />
-        ) : (
-          <Blaze />
-        )}
+    <Fill ground="background" style={insets}>
+      <Line testID="fixed-bar" ground="band" style={[styles.bar, barInsets]}>
+        {onBack && <IconButton icon="arrow-left" label="Back" tone="onBand" onPress={onBack} />}
+        {!onBack && <Box ground="blaze" style={styles.blaze} />}
         <Fill>
-          <Text
-            role="heading"
-
-            variant="titleLarge"
-            tone="onBand"
-            heavy
-            {...BAR_TEXT}
-          >
+          <Headline role="heading" tone="onBand" {...BAR_TEXT}>
             {title}
+          </Headline>
+          <Text tone="mutedOnBand" {...BAR_TEXT}>
+            {subtitle}
           </Text>
-          {subtitle && (
-            <Text tone="mutedOnBand" {...BAR_TEXT}>
-              {subtitle}
-            </Text>
-          )}
         </Fill>
         {action}
-      </TopBar>
+      </Line>
       {children}
-    </Ground>
+    </Fill>
   );
 }
 
-const TopBar = styled(Line)<{ $top: number }>`
-  flex-shrink: 0;
-  min-height: ${({ $top }) => $top + 56}px;
-  padding: ${({ $top }) => $top}px ${space.xs}px 0;
-  background-color: ${({ theme }) => theme.colors.band};
-`;
-
-const Blaze = styled.View`
-  width: 8px;
-  height: 24px;
-  margin: 0 ${space.xs}px 0 ${space.md}px;
-  background-color: ${({ theme }) => theme.colors.blaze};
-`;
+const styles = StyleSheet.create({
+  bar: { flexShrink: 0, paddingHorizontal: space.xs },
+  blaze: { width: 8, height: 24, marginLeft: space.md, marginRight: space.xs },
+});

@@ -1,59 +1,42 @@
-import styled from 'styled-components/native';
-import { BAR_TEXT, space, TOUCH_TARGET } from '../styles/theme';
+import { StyleSheet } from 'react-native';
+import { BAR_TEXT, space } from '../styles/theme';
 import { Glyph } from './Glyph';
-import { Fill } from './layout';
-import { Text } from './Text';
+import { Fill, Line } from './layout';
+import { Caption, Label } from './Text';
 import { Touchable } from './Touchable';
 
-export interface Neighbour {
-  title: string;
-  detail?: string;
-  onPress(): void;
-}
+type Neighbour = { title: string; detail?: string; onPress(): void };
 
 function Side({ to, isNext }: { to?: Neighbour; isNext?: boolean }) {
   if (!to) return <Fill />;
-  const align = { textAlign: isNext ? 'right' : 'left' } as const;
+  const name = [to.title, to.detail].filter(Boolean).join(', ');
+  // The bar does not scroll, so it keeps to its two lines.
+  const oneLine = { numberOfLines: 1, ...BAR_TEXT, style: isNext && styles.right };
   return (
-    <Target
-      $isNext={isNext}
-      aria-label={`${isNext ? 'Next' : 'Previous'}: ${[to.title, to.detail].filter(Boolean).join(', ')}`}
+    <Touchable
+      aria-label={`${isNext ? 'Next' : 'Previous'}: ${name}`}
+      style={[styles.side, isNext && styles.reversed]}
       onPress={to.onPress}
     >
       <Glyph name={isNext ? 'chevron-right' : 'chevron-left'} tone="accent" />
-      {/* The bar does not scroll, so it keeps to its two lines. */}
       <Fill testID="fixed-bar">
-        <Text variant="labelLarge" numberOfLines={1} {...BAR_TEXT} style={align}>
-          {to.title}
-        </Text>
-        {to.detail && (
-          <Text variant="bodySmall" tone="mutedText" numberOfLines={1} {...BAR_TEXT} style={align}>
-            {to.detail}
-          </Text>
-        )}
+        <Label {...oneLine}>{to.title}</Label>
+        <Caption {...oneLine}>{to.detail}</Caption>
       </Fill>
-    </Target>
+    </Touchable>
   );
 }
 
 /** A bar at the foot of a page that leads to the pages on either side. */
 export const Pager = ({ previous, next }: { previous?: Neighbour; next?: Neighbour }) => (
-  <Bar>
+  <Line ground="raised">
     <Side to={previous} />
     <Side to={next} isNext />
-  </Bar>
+  </Line>
 );
 
-const Bar = styled.View`
-  flex-direction: row;
-  gap: ${space.sm}px;
-  background-color: ${({ theme }) => theme.colors.raised};
-`;
-
-const Target = styled(Touchable)<{ $isNext?: boolean }>`
-  flex: 1;
-  flex-direction: ${({ $isNext }) => ($isNext ? 'row-reverse' : 'row')};
-  align-items: center;
-  min-height: ${TOUCH_TARGET + space.xs}px;
-  padding: 0 ${space.xs}px;
-`;
+const styles = StyleSheet.create({
+  side: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: 52, padding: space.xs },
+  reversed: { flexDirection: 'row-reverse' },
+  right: { textAlign: 'right' },
+});

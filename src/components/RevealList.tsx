@@ -3,29 +3,27 @@ import { FlatList, View, type FlatListProps, type ViewProps } from 'react-native
 
 /** How much of the list stays in view above the revealed row. */
 const PEEK = 56;
-const SCREENFUL = 8;
+const SCREENFUL = 7;
 
 const OnCellLayout = createContext((_index: number, _y: number) => {});
 
-type CellProps = Pick<ViewProps, 'onLayout' | 'style' | 'children'> & { index: number };
-
-function Cell({ index, onLayout, style, children }: CellProps) {
+function Cell({ index, onLayout, style, children }: ViewProps & { index: number }) {
   const report = use(OnCellLayout);
+  const measured: typeof onLayout = event => {
+    onLayout?.(event);
+    report(index, event.nativeEvent.layout.y);
+  };
   return (
-    <View
-      style={style}
-      onLayout={event => {
-        onLayout?.(event);
-        report(index, event.nativeEvent.layout.y);
-      }}
-    >
+    <View style={style} onLayout={measured}>
       {children}
     </View>
   );
 }
 
-/** A list that brings one row into view when it mounts, and never moves by itself again. */
-export function RevealList<Item>({ reveal, ...rest }: FlatListProps<Item> & { reveal: number }) {
+type Props<Item> = FlatListProps<Item> & { reveal?: number };
+
+/** A list that may bring one row into view when it mounts, and never moves by itself again. */
+export function RevealList<Item>({ reveal = -1, ...rest }: Props<Item>) {
   const list = useRef<FlatList<Item>>(null);
   const target = useRef(reveal);
   // Rows differ in height, so the row is scrolled to once it has been measured.
@@ -34,14 +32,10 @@ export function RevealList<Item>({ reveal, ...rest }: FlatListProps<Item> & { re
     target.current = -1;
     list.current?.scrollToOffset({ offset: Math.max(y - PEEK, 0), animated: false });
   });
+  const first = Math.max(reveal, 0) + SCREENFUL;
   return (
     <OnCellLayout value={revealOnce}>
-      <FlatList
-        ref={list}
-        CellRendererComponent={Cell}
-        initialNumToRender={Math.max(reveal, 0) + SCREENFUL}
-        {...rest}
-      />
+      <FlatList ref={list} CellRendererComponent={Cell} initialNumToRender={first} {...rest} />
     </OnCellLayout>
   );
 }

@@ -2,7 +2,8 @@ import { useState, type ReactNode } from 'react';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled from 'styled-components/native';
 import { space } from '../styles/theme';
-import { Text } from './Text';
+import { Box } from './layout';
+import { Strong } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props {
@@ -16,9 +17,7 @@ export function SwipeToDelete({ onDelete, children }: Props) {
   const [swiped, setSwiped] = useState(false);
   const renderButton = () => (
     <DeleteButton aria-hidden={!swiped} onPress={onDelete}>
-      <Text variant="labelLarge" tone="error" heavy>
-        Delete
-      </Text>
+      <Strong tone="error">Delete</Strong>
     </DeleteButton>
   );
   return (
@@ -29,17 +28,14 @@ export function SwipeToDelete({ onDelete, children }: Props) {
       onSwipeableClose={() => setSwiped(false)}
     >
       {/* Only a closed row is touched, and a cancelled swipe closes with no event. */}
-      <Cover onTouchStart={() => setSwiped(false)}>{children(swiped)}</Cover>
+      <Box ground="background" onTouchStart={() => setSwiped(false)}>
+        {children(swiped)}
+      </Box>
     </ReanimatedSwipeable>
   );
 }
 
-const Cover = styled.View`
-  background-color: ${({ theme }) => theme.colors.background};
-`;
-
 const DeleteButton = styled(Touchable)`
-  justify-content: center;
   padding: 0 ${space.xl}px;
   background-color: ${({ theme }) => theme.colors.errorGround};
 `;

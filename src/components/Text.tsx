@@ -1,37 +1,39 @@
-import memoize from 'lodash/memoize';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { MD3LightTheme, type MD3TypescaleKey } from 'react-native-paper';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from '../styles/theme';
 
-interface Props extends TextProps {
-  variant?: `${MD3TypescaleKey}`;
-  tone?: Tone;
-  heavy?: boolean;
+type Props = TextProps & { tone?: Tone; heavy?: boolean };
+
+/** Material type in a palette colour, with figures of equal width. Empty text takes no room. */
+function textIn(variant: `${MD3TypescaleKey}`, usual: Props = {}) {
+  const { face, bold } = StyleSheet.create({
+    face: { ...MD3LightTheme.fonts[variant], fontVariant: ['tabular-nums'], flexShrink: 1 },
+    bold: { fontWeight: '700' },
+  });
+  return function Type({ tone = usual.tone, heavy = usual.heavy, style, ...rest }: Props) {
+    const look = [face, useTheme().inks[tone ?? 'text'], heavy && bold, style];
+    return rest.children ? <NativeText role={usual.role} style={look} {...rest} /> : null;
+  };
 }
 
-// Made once for each look: Paper's Text rebuilds its style on every row.
-const styleOf = memoize(
-  (variant: `${MD3TypescaleKey}`, color: string, heavy: boolean) =>
-    StyleSheet.create({
-      text: {
-        ...MD3LightTheme.fonts[variant],
-        ...(heavy && { fontWeight: '700' }),
-        color,
-        fontVariant: ['tabular-nums'],
-        flexShrink: 1,
-      },
-    }).text,
-  (...look) => look.join(),
-);
+export const Headline = textIn('titleLarge', { heavy: true });
+export const Heading = textIn('titleSmall', { tone: 'accent', heavy: true, role: 'heading' });
+export const Title = textIn('titleMedium');
+export const Figure = textIn('titleMedium', { heavy: true });
+export const Label = textIn('labelLarge');
+export const Strong = textIn('labelLarge', { heavy: true });
+export const Text = textIn('bodyMedium');
+export const Muted = textIn('bodyMedium', { tone: 'mutedText' });
+export const Caption = textIn('bodySmall', { tone: 'mutedText' });
 
-/** Material type in a palette colour, with figures of equal width. */
-export function Text({
-  variant = 'bodyMedium',
-  tone = 'text',
-  heavy = false,
-  style,
-  ...rest
-}: Props) {
-  return <NativeText style={[styleOf(variant, useTheme().colors[tone], heavy), style]} {...rest} />;
+type AnnouncedProps = Props & { as?: typeof Text; children?: string | false };
+
+/** Spoken as soon as it appears. Live regions do nothing on iOS, so phones are told outright. */
+export function Announced({ as: Face = Text, ...props }: AnnouncedProps) {
+  useEffect(() => {
+    if (props.children) AccessibilityInfo.announceForAccessibility(props.children);
+  }, [props.children]);
+  return <Face role="alert" {...props} />;
 }

@@ -1,38 +1,32 @@
 import { useEffect } from 'react';
 import styled from 'styled-components/native';
-import { space, TOUCH_TARGET } from '../styles/theme';
-import { Announced } from './Announced';
-import { Fill, Line } from './layout';
-import { Text } from './Text';
+import { space } from '../styles/theme';
+import { Line } from './layout';
+import { Announced, Strong } from './Text';
 import { Touchable } from './Touchable';
 
 const SHOWN_MS = 5000;
-const SHOWN_WITH_ACTION_MS = 10_000;
+const SHOWN_WITH_UNDO_MS = 10_000;
+const MESSAGE = { flex: 1, paddingVertical: 14 };
 
-interface Props {
-  message: string;
-  action?: { label: string; onPress(): void };
-  onDismiss(): void;
-}
+type Props = { message: string; onUndo?(): void; onDismiss(): void };
 
 /** Lies over the bottom of its parent. */
-export function Toast({ message, action, onDismiss }: Props) {
-  const shownMs = action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
+export function Toast({ message, onUndo, onDismiss }: Props) {
+  const shownMs = onUndo ? SHOWN_WITH_UNDO_MS : SHOWN_MS;
   useEffect(() => {
     const timer = setTimeout(onDismiss, shownMs);
     return () => clearTimeout(timer);
   }, [message, shownMs, onDismiss]);
   return (
     <Frame testID="toast">
-      <Message>
-        <Announced tone="onBand">{message}</Announced>
-      </Message>
-      {action && (
-        <Action onPress={action.onPress}>
-          <Text variant="labelLarge" tone="blaze" heavy>
-            {action.label}
-          </Text>
-        </Action>
+      <Announced tone="onBand" style={MESSAGE}>
+        {message}
+      </Announced>
+      {onUndo && (
+        <Touchable onPress={onUndo}>
+          <Strong tone="blaze">Undo</Strong>
+        </Touchable>
       )}
     </Frame>
   );
@@ -43,16 +37,7 @@ const Frame = styled(Line)`
   right: ${space.sm}px;
   bottom: ${space.sm}px;
   left: ${space.sm}px;
+  padding: 0 ${space.sm}px 0 ${space.lg}px;
   border-radius: 8px;
   background-color: ${({ theme }) => theme.colors.inverseSurface};
-`;
-
-const Message = styled(Fill)`
-  padding: 14px ${space.lg}px;
-`;
-
-const Action = styled(Touchable)`
-  justify-content: center;
-  min-height: ${TOUCH_TARGET}px;
-  padding: 0 ${space.lg}px;
 `;

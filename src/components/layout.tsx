@@ -1,60 +1,26 @@
-import type { PropsWithChildren } from 'react';
-import { PixelRatio } from 'react-native';
-import styled from 'styled-components/native';
-import { space } from '../styles/theme';
-import { Text } from './Text';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { forText, space, type Tone } from '../styles/theme';
 
-export const Fill = styled.View`
-  flex: 1;
-`;
+/** Plain styles, since these are drawn by the hundred: a styled one works out its CSS each time. */
+function boxOf(look: ViewStyle, usualGround?: Tone) {
+  const { box } = StyleSheet.create({ box: look });
+  return function Frame({ ground = usualGround, style, ...rest }: ViewProps & { ground?: Tone }) {
+    const { grounds } = useTheme();
+    return <View style={[box, ground && grounds[ground], style]} {...rest} />;
+  };
+}
 
-export const Ground = styled(Fill)`
-  background-color: ${({ theme }) => theme.colors.background};
-`;
+const LINE = { flexDirection: 'row', alignItems: 'center', flexShrink: 1 } as const;
 
-export const Block = styled.View`
-  gap: ${space.sm}px;
-  padding: ${space.md}px ${space.lg}px;
-`;
-
-export const Inset = styled.View`
-  padding: 0 ${space.lg}px;
-`;
-
-export const Line = styled.View`
-  flex-direction: row;
-  align-items: center;
-  flex-shrink: 1;
-  gap: ${space.sm}px;
-`;
-
+export const Box = boxOf({});
+export const Fill = boxOf({ flex: 1 });
+export const Inset = boxOf({ paddingHorizontal: space.lg });
+export const Block = boxOf({ gap: space.sm, padding: space.lg, paddingVertical: space.md });
+/** Continues the top bar. */
+export const Band = boxOf({ paddingHorizontal: space.lg, paddingBottom: space.xs }, 'band');
+export const Line = boxOf({ ...LINE, gap: space.sm });
 /** A line whose parts drop below each other when large text needs the room. */
-export const Wrap = styled(Line)`
-  flex-grow: 1;
-  flex-wrap: wrap;
-  row-gap: ${space.xs}px;
-`;
-
-/** The part of a `Wrap` that takes the spare width, and at least `$least` of it. */
-export const Stretch = styled.View<{ $least: number }>`
-  flex: 1 1 ${({ $least }) => $least * PixelRatio.getFontScale()}px;
-`;
-
-export const Band = styled(Block)`
-  gap: 0;
-  padding-top: 0;
-  padding-bottom: ${space.xs}px;
-  background-color: ${({ theme }) => theme.colors.band};
-`;
-
-export const Heading = ({ children }: PropsWithChildren) => (
-  <Text role="heading" variant="titleSmall" tone="accent" heavy>
-    {children}
-  </Text>
-);
-
-export const Caption = ({ children }: PropsWithChildren) => (
-  <Text variant="bodySmall" tone="mutedText">
-    {children}
-  </Text>
-);
+export const Wrap = boxOf({ ...LINE, flexWrap: 'wrap', columnGap: space.sm });
+/** The part of a `Wrap` that takes the spare width. */
+export const Stretch = boxOf({ flexGrow: 1, flexShrink: 1, flexBasis: forText(150) });

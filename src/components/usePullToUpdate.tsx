@@ -4,14 +4,6 @@ import { useTheme } from 'styled-components/native';
 /** The spinner goes at once: a weak link can take minutes, and the status line tells the rest. */
 export function usePullToUpdate(onUpdate: () => void) {
   const { accent, raised } = useTheme().colors;
-  return (
-    <RefreshControl
-      testID="pull-to-update"
-      refreshing={false}
-      onRefresh={onUpdate}
-      tintColor={accent}
-      colors={[accent]}
-      progressBackgroundColor={raised}
-    />
-  );
+  const look = { tintColor: accent, colors: [accent], progressBackgroundColor: raised };
+  return <RefreshControl refreshing={false} onRefresh={onUpdate} {...look} />;
 }

@@ -5,7 +5,6 @@ import { HourlyScreen } from '../screens/HourlyScreen';
 import type { StackRoutes } from '../screens/routes';
 import { ShelterDetailScreen } from '../screens/ShelterDetailScreen';
 import { StateScreen } from '../screens/StateScreen';
-import { navigationThemeOf } from '../styles/theme';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -13,12 +12,8 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Only the web build has addresses. */
 export type NavigationProps = { linking?: LinkingOptions<StackRoutes> };
 
-export const Navigation = ({ linking }: NavigationProps) => (
-  <NavigationContainer
-    linking={linking}
-    theme={navigationThemeOf(useTheme())}
-    documentTitle={{ enabled: false }}
-  >
+export const Navigation = (props: NavigationProps) => (
+  <NavigationContainer theme={useTheme().navigation} documentTitle={{ enabled: false }} {...props}>
     <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="State" component={StateScreen} />

@@ -1,61 +1,37 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { Chip } from '../components/Chip';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
-import { selectLegs } from '../store/plan/selectors';
-import { startAt } from '../store/plan/thunks';
+import { useState } from 'react';
+import { Chip } from '../components/buttons';
+import { useAppSelector } from '../store/hooks';
+import { selectItinerary } from '../store/plan/selectors';
 import { BAR_TEXT, space } from '../styles/theme';
 import { PlanList } from '../views/ahead/PlanList';
 import { StartChooser } from '../views/ahead/StartChooser';
-import { useOpenPlace, useStack } from './routes';
+import { useStack } from './routes';
 import { Screen } from './Screen';
 
-const AT_EDGE = { marginRight: space.md };
+const ON_BAR = { style: { marginRight: space.md }, textLimit: BAR_TEXT.maxFontSizeMultiplier };
 
 export function AheadScreen() {
-  const dispatch = useAppDispatch();
   const stack = useStack();
-  const openPlace = useOpenPlace();
   const isVisible = useIsFocused();
-  const start = useAppSelector(state => state.plan.start);
-  const walked = useAppSelector(selectLegs);
+  const itinerary = useAppSelector(selectItinerary);
   // The start that the user wants to change: once any other is set, the plan shows again.
-  const [doubted, setDoubted] = useState<typeof start>(null);
-  const setStart = useCallback((mile: number) => dispatch(startAt(mile)), [dispatch]);
+  const [doubted, setDoubted] = useState<object>();
 
-  if (!start || !walked || start === doubted) {
+  if (!itinerary || itinerary.start === doubted) {
+    const find = () => stack.navigate('Tabs', { screen: 'Find' });
+    const cancel = itinerary ? () => setDoubted(undefined) : undefined;
     return (
       <Screen title="Ahead">
-        <StartChooser
-          isVisible={isVisible}
-          onStart={setStart}
-          onFind={() => stack.navigate('Tabs', { screen: 'Find' })}
-          onCancel={start ? () => setDoubted(null) : undefined}
-        />
+        <StartChooser isVisible={isVisible} onFind={find} onCancel={cancel} />
       </Screen>
     );
   }
-  const changeStart = () => setDoubted(start);
+  const changeStart = () => setDoubted(itinerary.start);
+  const action = <Chip label="Change start" icon="map-marker" onPress={changeStart} {...ON_BAR} />;
   return (
-    <Screen
-      title="Ahead"
-      action={
-        <Chip
-          label="Change start"
-          icon="map-marker"
-          style={AT_EDGE}
-          {...BAR_TEXT}
-          onPress={changeStart}
-        />
-      }
-    >
-      <PlanList
-        start={start}
-        {...walked}
-        isVisible={isVisible}
-        onChangeStart={changeStart}
-        onOpen={openPlace}
-      />
+    <Screen title="Ahead" action={action}>
+      <PlanList {...itinerary} isVisible={isVisible} onChangeStart={changeStart} />
     </Screen>
   );
 }

@@ -1,41 +1,33 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { Choice } from '../components/Choice';
 import { Block } from '../components/layout';
-import type { StateCode } from '../store/trail/places';
 import { MileageFinder, type MileSearch } from '../views/find/MileageFinder';
 import { NearbyFinder } from '../views/find/NearbyFinder';
 import { StateFinder } from '../views/find/StateFinder';
-import { useOpenPlace, useStack } from './routes';
+import { useStack } from './routes';
 import { Screen } from './Screen';
 
 const MODES = { state: 'State', mileage: 'Mileage', nearby: 'Nearby' };
 
+// Apart, so that the other modes are not redrawn whenever the screen is covered.
+const Nearby = (props: { onUseMileage(): void }) => (
+  <NearbyFinder isVisible={useIsFocused()} {...props} />
+);
+
 export function FindScreen() {
   const stack = useStack();
-  const openPlace = useOpenPlace();
-  const openState = useCallback((state: StateCode) => stack.navigate('State', { state }), [stack]);
-  const focused = useIsFocused();
   const [mode, setMode] = useState<keyof typeof MODES>('state');
   // Held here so that it outlasts a look at another mode.
   const [search, setSearch] = useState<MileSearch>();
-
   return (
     <Screen title="Find a shelter">
       <Block>
         <Choice label="Find by" options={MODES} value={mode} onChange={setMode} />
       </Block>
-      {mode === 'state' && <StateFinder onOpen={openPlace} onOpenState={openState} />}
-      {mode === 'mileage' && (
-        <MileageFinder search={search} onSearch={setSearch} onOpen={openPlace} />
-      )}
-      {mode === 'nearby' && (
-        <NearbyFinder
-          visible={focused}
-          onUseMileage={() => setMode('mileage')}
-          onOpen={openPlace}
-        />
-      )}
+      {mode === 'state' && <StateFinder onOpen={state => stack.navigate('State', { state })} />}
+      {mode === 'mileage' && <MileageFinder search={search} onSearch={setSearch} />}
+      {mode === 'nearby' && <Nearby onUseMileage={() => setMode('mileage')} />}
     </Screen>
   );
 }

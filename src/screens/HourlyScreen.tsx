@@ -3,49 +3,32 @@ import { Pager } from '../components/Pager';
 import { daysFrom } from '../store/forecasts/forecast';
 import { selectForecastAt, selectOldAgeAt } from '../store/forecasts/selectors';
 import { useAppSelector } from '../store/hooks';
-import { placeWithId } from '../store/trail/places';
 import { joined } from '../views/format';
 import { formatDay, formatOldness } from '../views/formatTime';
 import { HourList } from '../views/hourly/HourList';
-import { PlaceStatus } from '../views/status/PlaceStatus';
-import { useRangeAhead, useUpdates } from '../views/status/useUpdates';
-import type { ScreenProps } from './routes';
+import { usePlaceUpdates } from '../views/status/useUpdates';
+import type { RouteProps } from './routes';
 import { Screen } from './Screen';
 
-export function HourlyScreen({ route: { params }, navigation }: ScreenProps<'Hourly'>) {
-  const place = placeWithId(params.placeId);
-  const range = useRangeAhead(place);
-  const update = useUpdates(range, useIsFocused());
+export function HourlyScreen({ route: { params }, navigation }: RouteProps<'Hourly'>) {
+  const shown = usePlaceUpdates(params.placeId, useIsFocused());
   const today = useAppSelector(state => state.session.today);
-  const forecast = useAppSelector(state => selectForecastAt(state, place.id));
-  const age = useAppSelector(state => selectOldAgeAt(state, place.id));
+  const forecast = useAppSelector(state => selectForecastAt(state, params.placeId));
+  const age = useAppSelector(state => selectOldAgeAt(state, params.placeId));
   // A day that has passed gives way to today.
   const date = params.date < today ? today : params.date;
-  const dates = daysFrom(forecast, today).map(day => day.date);
-  const leadTo = (other?: string) =>
-    other
-      ? { title: formatDay(other), onPress: () => navigation.setParams({ date: other }) }
-      : undefined;
-
+  const days = daysFrom(forecast, today).map(day => ({
+    date: day.date,
+    title: formatDay(day.date),
+    onPress: () => navigation.setParams({ date: day.date }),
+  }));
+  const previous = days.filter(day => day.date < date).at(-1);
+  const footer = <Pager previous={previous} next={days.find(day => day.date > date)} />;
+  // On a small screen, the status line has scrolled away by the time that Now is in view.
+  const subtitle = joined(shown.place.name, age !== undefined && formatOldness(age));
   return (
-    <Screen
-      title={formatDay(date)}
-      // On a small screen, the status line has scrolled away by the time that Now is in view.
-      subtitle={joined(place.name, age !== undefined && formatOldness(age))}
-      onBack={navigation.goBack}
-      footer={
-        <Pager
-          previous={leadTo(dates.filter(other => other < date).at(-1))}
-          next={leadTo(dates.find(other => other > date))}
-        />
-      }
-    >
-      <HourList
-        place={place}
-        date={date}
-        status={<PlaceStatus range={range} onUpdate={update} />}
-        onUpdate={update}
-      />
+    <Screen title={formatDay(date)} subtitle={subtitle} onBack={navigation.goBack} footer={footer}>
+      <HourList {...shown} date={date} />
     </Screen>
   );
 }

@@ -1,31 +1,24 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, type ReactNode } from 'react';
 import { Fill } from '../components/layout';
 import { Page, type PageProps } from '../components/Page';
-import { useAppDispatch } from '../store/hooks';
-import { toastDismissed } from '../store/session/slice';
+import { OpenPlace } from '../views/OpenPlace';
 import { AppToast } from '../views/shell/AppToast';
+import { useStack } from './routes';
 
-function OwnToast() {
-  const dispatch = useAppDispatch();
-  useFocusEffect(
-    useCallback(
-      () => () => {
-        dispatch(toastDismissed());
-      },
-      [dispatch],
-    ),
+const OwnToast = () => <AppToast isVisible={useIsFocused()} />;
+
+/** What every route shares: a page, a way to open a place, and a toast of its own. */
+export function Screen({ children, footer, ...page }: PageProps & { footer?: ReactNode }) {
+  const { navigate } = useStack();
+  const open = useCallback((placeId: string) => navigate('ShelterDetail', { placeId }), [navigate]);
+  return (
+    <Page {...page}>
+      <Fill>
+        <OpenPlace value={open}>{children}</OpenPlace>
+        <OwnToast />
+      </Fill>
+      {footer}
+    </Page>
   );
-  return useIsFocused() && <AppToast />;
 }
-
-/** What every route shares: a page, and a toast that does not follow the user to the next. */
-export const Screen = ({ children, footer, ...page }: PageProps & { footer?: ReactNode }) => (
-  <Page {...page}>
-    <Fill>
-      {children}
-      <OwnToast />
-    </Fill>
-    {footer}
-  </Page>
-);

@@ -1,81 +1,56 @@
 import mapValues from 'lodash/mapValues';
-import type { ComponentProps } from 'react';
 import { ScrollView } from 'react-native';
 import { Choice } from '../components/Choice';
-import { Block, Caption, Heading } from '../components/layout';
+import { Block } from '../components/layout';
+import { Caption, Heading } from '../components/Text';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import type { Settings } from '../store/settings/settings';
+import { unitsOf, type Settings } from '../store/settings/settings';
 import { settingsChanged } from '../store/settings/slice';
 import { SOURCES } from '../store/sources/catalogue';
+import { WIND_UNIT_NAMES } from '../views/format';
 import { About } from '../views/settings/About';
 import { ClearOfflineData } from '../views/settings/ClearOfflineData';
-import { WIND_UNIT_NAMES } from '../views/format';
-import { useUnits } from '../views/useUnits';
 import { Screen } from './Screen';
 
-type SettingProps<Value extends string> = ComponentProps<typeof Choice<Value>> & { note?: string };
+const OPTIONS: { [Key in keyof Settings]: [string, Record<NonNullable<Settings[Key]>, string>] } = {
+  tempUnit: ['Temperature', { F: '°F', C: '°C' }],
+  windUnit: ['Wind', WIND_UNIT_NAMES],
+  direction: ['Hiking direction', { NOBO: 'Northbound', SOBO: 'Southbound' }],
+  origin: ['Count miles from', { springer: 'Springer', katahdin: 'Katahdin' }],
+  source: ['Forecast source', mapValues(SOURCES, ({ name }) => name)],
+  theme: ['Theme', { system: 'System', light: 'Light', night: 'Night' }],
+};
 
-const Setting = <Value extends string>({ note, ...choice }: SettingProps<Value>) => (
-  <Block>
-    <Heading>{choice.label}</Heading>
-    <Choice {...choice} />
-    {note && <Caption>{note}</Caption>}
-  </Block>
-);
+const OFFERS = Object.values(SOURCES).map(({ name, offers }) => `${name}: ${offers}.`);
+const SOURCE_NOTE = `${OFFERS.join(' ')} If one refuses, the other is used.`;
 
-const SOURCE_NAMES = mapValues(SOURCES, ({ name }) => name);
-const SOURCE_NOTE = `${Object.values(SOURCES)
-  .map(({ name, offers }) => `${name}: ${offers}.`)
-  .join(' ')} If one refuses, the other is used.`;
+function Setting({ name, note }: { name: keyof Settings; note?: string }) {
+  const dispatch = useAppDispatch();
+  const value = useAppSelector(
+    ({ settings }) => ({ ...settings, windUnit: unitsOf(settings).wind })[name],
+  );
+  const [label, options]: [string, Record<string, string>] = OPTIONS[name];
+  const change = (chosen: string) => dispatch(settingsChanged({ [name]: chosen }));
+  return (
+    <Block>
+      <Heading>{label}</Heading>
+      <Choice label={label} options={options} value={value} onChange={change} />
+      <Caption>{note}</Caption>
+    </Block>
+  );
+}
 
 export function SettingsScreen() {
-  const dispatch = useAppDispatch();
-  const settings = useAppSelector(state => state.settings);
   const hasSeveralSources = useAppSelector(state => state.session.sourceIds.length > 1);
-  const units = useUnits();
-  const change = (changes: Partial<Settings>) => dispatch(settingsChanged(changes));
   return (
     <Screen title="Settings">
       <ScrollView>
-        <Setting
-          label="Temperature"
-          options={{ F: '°F', C: '°C' }}
-          value={units.temp}
-          onChange={tempUnit => change({ tempUnit })}
-        />
-        <Setting
-          label="Wind"
-          options={WIND_UNIT_NAMES}
-          value={units.wind}
-          onChange={windUnit => change({ windUnit })}
-        />
-        <Setting
-          label="Hiking direction"
-          options={{ NOBO: 'Northbound', SOBO: 'Southbound' }}
-          value={settings.direction}
-          onChange={direction => change({ direction })}
-        />
-        <Setting
-          label="Count miles from"
-          options={{ springer: 'Springer', katahdin: 'Katahdin' }}
-          value={settings.origin}
-          onChange={origin => change({ origin })}
-        />
-        {hasSeveralSources && (
-          <Setting
-            label="Forecast source"
-            options={SOURCE_NAMES}
-            note={SOURCE_NOTE}
-            value={settings.source}
-            onChange={source => change({ source })}
-          />
-        )}
-        <Setting
-          label="Theme"
-          options={{ system: 'System', light: 'Light', night: 'Night' }}
-          value={settings.theme}
-          onChange={theme => change({ theme })}
-        />
+        <Setting name="tempUnit" />
+        <Setting name="windUnit" />
+        <Setting name="direction" />
+        <Setting name="origin" />
+        {hasSeveralSources && <Setting name="source" note={SOURCE_NOTE} />}
+        <Setting name="theme" />
         <ClearOfflineData />
         <About />
       </ScrollView>

@@ -1,30 +1,24 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
-import { Chip } from '../components/Chip';
 import { Pager } from '../components/Pager';
 import { useAppDispatch } from '../store/hooks';
 import { startAt } from '../store/plan/thunks';
 import { milesAhead } from '../store/trail/miles';
-import { placeWithId, type Place } from '../store/trail/places';
-import { isInWhites, neighboursOf } from '../store/trail/search';
-import { AlertList } from '../views/alerts/AlertList';
+import type { Place } from '../store/trail/places';
+import { neighboursOf } from '../store/trail/search';
 import { DayList } from '../views/forecast/DayList';
-import { HigherSummits } from '../views/forecast/HigherSummits';
-import { PlaceSign } from '../views/forecast/PlaceSign';
 import { formatTrailMiles } from '../views/format';
 import { StarButton } from '../views/saved/StarButton';
-import { PlaceStatus } from '../views/status/PlaceStatus';
-import { useRangeAhead, useUpdates } from '../views/status/useUpdates';
-import type { ScreenProps } from './routes';
+import { usePlaceUpdates } from '../views/status/useUpdates';
+import type { RouteProps } from './routes';
 import { Screen } from './Screen';
 
-export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterDetail'>) {
+export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDetail'>) {
   const { placeId } = route.params;
   const dispatch = useAppDispatch();
-  const place = placeWithId(placeId);
-  const range = useRangeAhead(place);
-  const update = useUpdates(range, useIsFocused());
-  useEffect(update, [update]);
+  const shown = usePlaceUpdates(placeId, useIsFocused());
+  const { place, range, onUpdate } = shown;
+  useEffect(onUpdate, [onUpdate]);
   const openDay = useCallback(
     (date: string) => navigation.navigate('Hourly', { placeId, date }),
     [navigation, placeId],
@@ -43,30 +37,11 @@ export function ShelterDetailScreen({ route, navigation }: ScreenProps<'ShelterD
     };
   const [south, north] = neighboursOf(place).map(leadTo);
   const [previous, next] = range.direction === 'NOBO' ? [south, north] : [north, south];
-
+  const footer = <Pager previous={previous} next={next} />;
+  const star = <StarButton shelterId={placeId} />;
   return (
-    <Screen
-      title={place.name}
-      onBack={navigation.goBack}
-      action={<StarButton shelterId={placeId} />}
-      footer={<Pager previous={previous} next={next} />}
-    >
-      <DayList
-        key={placeId}
-        place={place}
-        onOpen={openDay}
-        onUpdate={update}
-        header={
-          <>
-            <PlaceSign place={place}>
-              <Chip label="I'm here" icon="map-marker" onPress={startHere} />
-            </PlaceSign>
-            <PlaceStatus range={range} onUpdate={update} />
-            <AlertList places={[place]} />
-            {isInWhites(place) && <HigherSummits />}
-          </>
-        }
-      />
+    <Screen title={place.name} onBack={navigation.goBack} action={star} footer={footer}>
+      <DayList key={placeId} {...shown} onOpen={openDay} onStartHere={startHere} />
     </Screen>
   );
 }

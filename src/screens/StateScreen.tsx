@@ -1,36 +1,23 @@
-import { FlatList } from 'react-native';
 import { Block } from '../components/layout';
-import { Text } from '../components/Text';
-import { inOrderFrom } from '../store/trail/miles';
+import { Muted } from '../components/Text';
 import { STATE_NAMES } from '../store/trail/places';
 import { sheltersBesideState, sheltersInState } from '../store/trail/search';
-import { Credits } from '../views/forecast/Credits';
-import { PlaceRow } from '../views/find/PlaceRow';
-import { useUnits } from '../views/useUnits';
-import { useOpenPlace, type ScreenProps } from './routes';
+import { PlaceList } from '../views/find/PlaceList';
+import type { RouteProps } from './routes';
 import { Screen } from './Screen';
 
-export function StateScreen({ route, navigation }: ScreenProps<'State'>) {
-  const { state } = route.params;
-  const openPlace = useOpenPlace();
-  const shelters = sheltersInState(state);
-  const isEmpty = shelters.length === 0;
-  const listed = inOrderFrom(useUnits().origin, isEmpty ? sheltersBesideState(state) : shelters);
+export function StateScreen({ route: { params }, navigation }: RouteProps<'State'>) {
+  const name = STATE_NAMES[params.state];
+  const own = sheltersInState(params.state);
+  const listed = own.length > 0 ? own : sheltersBesideState(params.state);
   return (
-    <Screen title={STATE_NAMES[state]} onBack={navigation.goBack}>
-      {isEmpty && (
+    <Screen title={name} onBack={navigation.goBack}>
+      {listed !== own && (
         <Block>
-          <Text tone="mutedText">
-            {STATE_NAMES[state]} has no shelter or campsite. These are the nearest on each side.
-          </Text>
+          <Muted>{name} has no shelter or campsite. These are the nearest on each side.</Muted>
         </Block>
       )}
-      <FlatList
-        data={listed}
-        initialNumToRender={8}
-        ListFooterComponent={<Credits places={listed} />}
-        renderItem={({ item }) => <PlaceRow place={item} onOpen={openPlace} />}
-      />
+      <PlaceList listings={listed.map(place => ({ place }))} />
     </Screen>
   );
 }

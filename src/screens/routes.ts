@@ -1,18 +1,9 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
-import type {
-  NativeStackNavigationProp,
-  NativeStackScreenProps,
-} from '@react-navigation/native-stack';
-import { useCallback } from 'react';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useAppSelector } from '../store/hooks';
 import type { StateCode } from '../store/trail/places';
 
-export type TabRoutes = {
-  Ahead: undefined;
-  Find: undefined;
-  Saved: undefined;
-  Settings: undefined;
-};
+export type TabRoutes = Record<'Ahead' | 'Find' | 'Saved' | 'Settings', undefined>;
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -21,18 +12,9 @@ export type StackRoutes = {
   Hourly: { placeId: string; date: string };
 };
 
-export type ScreenProps<Route extends keyof StackRoutes> = NativeStackScreenProps<
-  StackRoutes,
-  Route
->;
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
 
-export const useStack = () => useNavigation<NativeStackNavigationProp<StackRoutes>>();
-
-export function useOpenPlace() {
-  const stack = useStack();
-  return useCallback((placeId: string) => stack.navigate('ShelterDetail', { placeId }), [stack]);
-}
+export const useStack = useNavigation<RouteProps<'Tabs'>['navigation']>;
 
 /** Once a start is set, the app opens on Ahead. */
-export const useFirstTab = (): keyof TabRoutes =>
-  useAppSelector(state => (state.plan.start ? 'Ahead' : 'Find'));
+export const useFirstTab = () => useAppSelector(state => (state.plan.start ? 'Ahead' : 'Find'));

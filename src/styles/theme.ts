@@ -1,4 +1,6 @@
 import { DarkTheme, DefaultTheme as LightTheme } from '@react-navigation/native';
+import mapValues from 'lodash/mapValues';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { dayPalette, nightPalette, type Palette } from './palettes';
 
@@ -7,13 +9,19 @@ export const TOUCH_TARGET = 48;
 /** Bars that do not scroll limit their text's growth, to leave room for the page. */
 export const BAR_TEXT = { maxFontSizeMultiplier: 1.2 };
 
+/** A width that grows with the user's text. */
+export const forText = (width: number) => width * PixelRatio.getFontScale();
+
 /** Fills the Material roles that the app's Paper controls use. A new control may need more. */
-function createTheme(base: MD3Theme, palette: Palette) {
+function createTheme(base: MD3Theme, navigation: typeof LightTheme, palette: Palette) {
   const { background, raised, text, accent, accentGround, onAccentGround } = palette;
   return {
     ...base,
     mode: 'exact' as const,
     roundness: 2,
+    navigation: { ...navigation, colors: { ...navigation.colors, background } },
+    inks: StyleSheet.create(mapValues(palette, color => ({ color }))),
+    grounds: StyleSheet.create(mapValues(palette, backgroundColor => ({ backgroundColor }))),
     colors: {
       ...base.colors,
       ...palette,
@@ -28,29 +36,16 @@ function createTheme(base: MD3Theme, palette: Palette) {
       outlineVariant: palette.rule,
       // Toasts stay dark at night, where Material would invert them.
       inverseSurface: base.dark ? palette.rule : palette.band,
-      elevation: {
-        level0: 'transparent',
-        level1: raised,
-        level2: raised,
-        level3: raised,
-        level4: raised,
-        level5: raised,
-      },
+      elevation: { ...mapValues(base.colors.elevation, () => raised), level0: 'transparent' },
     },
   };
 }
 
-type AppTheme = ReturnType<typeof createTheme>;
 export type Tone = keyof Palette;
 
-export const dayTheme = createTheme(MD3LightTheme, dayPalette);
-export const nightTheme = createTheme(MD3DarkTheme, nightPalette);
-
-export function navigationThemeOf({ dark, colors }: AppTheme) {
-  const base = dark ? DarkTheme : LightTheme;
-  return { ...base, colors: { ...base.colors, background: colors.background } };
-}
+export const dayTheme = createTheme(MD3LightTheme, LightTheme, dayPalette);
+export const nightTheme = createTheme(MD3DarkTheme, DarkTheme, nightPalette);
 
 declare module 'styled-components/native' {
-  export interface DefaultTheme extends AppTheme {}
+  export interface DefaultTheme extends ReturnType<typeof createTheme> {}
 }

@@ -1,24 +1,30 @@
 import type { Figures } from '../store/forecasts/forecast';
 import type { Units } from '../store/settings/settings';
 import { recount } from '../store/trail/miles';
-import type { Direction } from '../store/trail/range';
 
 export const DASH = '—';
 
 const KMH_PER_MPH = 1.609;
 const MM_PER_IN = 25.4;
 const COMPASS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+const POINTS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
-export const DIRECTION_NAMES: Record<Direction, string> = {
-  NOBO: 'northbound',
-  SOBO: 'southbound',
-};
+export const DIRECTION_NAMES = { NOBO: 'northbound', SOBO: 'southbound' };
 export const WIND_UNIT_NAMES = { mph: 'mph', kmh: 'km/h' };
 export const KIND_NAMES = { shelter: 'Shelter', campsite: 'Campsite', highPoint: 'High point' };
 
 export type Phrase = string | false | null | undefined;
 
 export const joined = (...phrases: Phrase[]) => phrases.filter(Boolean).join(' · ');
+
+/** Joins phrases into what a screen reader says for a row. */
+export const sentence = (...phrases: (Phrase | Phrase[])[]) =>
+  `${phrases.flat().filter(Boolean).join(', ')}.`
+    .replace(/ · |\n/g, ', ')
+    .replace(/([\dM°])–/g, '$1 to ')
+    .replace(/(\.\d+|snow \d+|rain \d+) in\b(?! [A-Z])/gi, '$1 inches');
+
+export const spoken = (value: string) => (value === DASH ? 'unknown' : value);
 
 export function formatTemp(tempF: number | null, units: Units) {
   if (tempF === null) return DASH;
@@ -39,6 +45,13 @@ export function formatWind({ windMph, windDirDeg }: Figures, units: Units) {
   if (windMph === null) return DASH;
   if (inWindUnit(windMph, units) === 0) return 'Calm';
   return `${formatCompass(windDirDeg)} ${formatSpeed(windMph, units)}`;
+}
+
+export function speakWind({ windMph, windDirDeg }: Figures, units: Units) {
+  if (windMph === null) return 'wind unknown';
+  if (inWindUnit(windMph, units) === 0) return 'calm';
+  const points = [...formatCompass(windDirDeg)].map(letter => POINTS[letter]).join('-');
+  return `wind ${formatSpeed(windMph, units)}${points && ` from the ${points}`}`;
 }
 
 const toPlaces = (value: number, places: number) => Number(value.toFixed(places));

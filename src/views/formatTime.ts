@@ -7,7 +7,6 @@ import {
   MINUTE_MS,
   trailDate,
   trailHour,
-  wallClock,
 } from '../store/trail/calendar';
 
 const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
@@ -38,7 +37,7 @@ export function formatRowHour(time: number) {
 }
 
 export const formatClock = (time: number) =>
-  `${onDial(time)}:${String(wallClock(time).getUTCMinutes()).padStart(2, '0')} ${halfOf(time)}`;
+  `${onDial(time)}:${String(new Date(time).getUTCMinutes()).padStart(2, '0')} ${halfOf(time)}`;
 
 /** "Tue 6 PM"; a weekday alone would mislead beyond a week. */
 export function formatMoment(time: number, now: number) {

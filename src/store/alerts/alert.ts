@@ -43,7 +43,7 @@ export const shownUntil = ({ ends, expires }: Alert) => ends ?? expires + DAY_MS
 export const mayHaveEnded = ({ ends, expires }: Alert, now: number) =>
   ends === null && now > expires;
 
-export function covers({ codes, box }: Alert, { id, lat, lon }: Place) {
+function covers({ codes, box }: Alert, { id, lat, lon }: Place) {
   const isInBox =
     !box || (lon >= box.west && lon <= box.east && lat >= box.south && lat <= box.north);
   return isInBox && codes.some(code => AREAS[id]?.includes(code));
@@ -65,6 +65,7 @@ export function alertsOver(alerts: Alert[], places: Place[], now: number) {
   ]);
   return uniqBy(worstFirst, wordingOf).map(alert => {
     const twins = standing.filter(other => wordingOf(other) === wordingOf(alert));
-    return { alert, places: places.filter(place => twins.some(twin => covers(twin, place))) };
+    const covered = places.filter(place => twins.some(twin => covers(twin, place)));
+    return { alert, miles: covered.map(({ mile }) => mile) };
   });
 }

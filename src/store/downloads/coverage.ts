@@ -1,32 +1,31 @@
 import compact from 'lodash/compact';
+import union from 'lodash/union';
 import {
-  worstAgeOf,
   isDue,
   isStale,
   isUsable,
+  worstAgeOf,
   type Clock,
   type ForecastsById,
 } from '../forecasts/forecast';
+import type { Range } from '../trail/range';
 import { isQueued, isUnderway, type Run } from './run';
-
-/** Sites to count, and opened places that must be saved too for them to be complete. */
-export interface Extent {
-  siteIds: string[];
-  openedIds: string[];
-}
 
 export type Coverage = ReturnType<typeof coverageOf>;
 
 /** Counted from the forecasts on disk, never stored, so it cannot overstate what is saved. */
-export function coverageOf(extent: Extent, forecasts: ForecastsById, run: Run, clock: Clock) {
-  const isSaved = (id: string) => isUsable(forecasts[id], clock);
-  const allIds = [...extent.openedIds, ...extent.siteIds];
+export function coverageOf(ranges: Range[], stored: ForecastsById, run: Run, clock: Clock) {
+  const isSaved = (id: string) => isUsable(stored[id], clock);
+  const siteIds = union(...ranges.map(range => range.siteIds));
+  const allIds = union(
+    siteIds,
+    ranges.map(range => range.openedId),
+  );
   // An opened place is counted only when it alone is missing, so that "9 of 9" is always whole.
-  const countedIds = extent.siteIds.every(isSaved)
-    ? [...new Set([...extent.siteIds, ...extent.openedIds.filter(id => !isSaved(id))])]
-    : extent.siteIds;
-  const saved = compact(countedIds.filter(isSaved).map(id => forecasts[id]));
-  const onPhone = compact(allIds.filter(isSaved).map(id => forecasts[id]));
+  const missingIds = allIds.filter(id => !isSaved(id));
+  const countedIds = siteIds.every(isSaved) ? [...siteIds, ...missingIds] : siteIds;
+  const saved = compact(countedIds.filter(isSaved).map(id => stored[id]));
+  const onPhone = compact(allIds.filter(isSaved).map(id => stored[id]));
   return {
     total: countedIds.length,
     saved: saved.length,
@@ -34,9 +33,18 @@ export function coverageOf(extent: Extent, forecasts: ForecastsById, run: Run, c
     oldestAge: worstAgeOf(saved, clock),
     /** The opened places included. */
     oldestOfAll: worstAgeOf(onPhone, clock),
-    isCurrent: allIds.every(id => !isDue(forecasts[id], clock)),
+    isCurrent: allIds.every(id => !isDue(stored[id], clock)),
     hasStale: onPhone.some(forecast => isStale(forecast, clock)),
     isEmpty: onPhone.length === 0,
     isPending: allIds.some(id => isUnderway(run.jobs[id]) || (!run.offline && isQueued(run, id))),
   };
+}
+
+export type Mark = 'pending' | 'partial' | 'stale' | 'tick';
+
+/** The tick is only for a range that is whole, settled and not stale. */
+export function markOf({ isPending, saved, total, hasStale }: Coverage): Mark {
+  if (isPending) return 'pending';
+  if (saved < total) return 'partial';
+  return hasStale ? 'stale' : 'tick';
 }

@@ -1,10 +1,11 @@
 import type { RootState } from '../state';
-import { coverageOf, type Extent } from './coverage';
+import type { Range } from '../trail/range';
+import { coverageOf } from './coverage';
 import { failureAt, troubleOf } from './run';
 
 /** The one account of what is saved, for Detail and Saved alike. */
-export const selectCoverage = ({ forecasts, run, session }: RootState, extent: Extent) =>
-  coverageOf(extent, forecasts.stored, run, session);
+export const selectCoverage = ({ forecasts, run, session }: RootState, ranges: Range[]) =>
+  coverageOf(ranges, forecasts.stored, run, session);
 
 /** True until the place's latest request has had an outcome worth telling. */
 export const selectIsAwaitedAt = ({ run }: RootState, placeId: string) =>

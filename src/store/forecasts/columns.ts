@@ -6,15 +6,11 @@ const SHORTEST_RUN = 4;
 const LONGEST_RUN = 1000;
 
 type Cell = string | number | boolean | null;
-type Column = (Cell | [Cell, number])[];
 
-export const ColumnsSchema = v.record(
-  v.string(),
-  v.custom<unknown[]>(column => Array.isArray(column)),
-);
+export const ColumnsSchema = v.record(v.string(), v.custom<unknown[]>(Array.isArray));
 
 function shorten(cells: Cell[]) {
-  const column: Column = [];
+  const column: (Cell | [Cell, number])[] = [];
   for (let at = 0, end = 0; at < cells.length; at = end) {
     const cell = cells[at] ?? null;
     while (end < cells.length && (cells[end] ?? null) === cell) end += 1;
@@ -24,25 +20,24 @@ function shorten(cells: Cell[]) {
   return column;
 }
 
-function lengthen(column: unknown[]) {
-  const cells: unknown[] = [];
-  for (const entry of column) {
-    if (!Array.isArray(entry)) cells.push(entry);
-    else for (let left = Math.min(entry[1], LONGEST_RUN); left > 0; left -= 1) cells.push(entry[0]);
-  }
-  return cells;
-}
-
 /** One column for each field, under the field's name. */
 export function toColumns<Row extends { [Field in keyof Row]: Cell }>(rows: Row[]) {
   const fields = Object.keys(rows[0] ?? {}) as (keyof Row)[];
   return Object.fromEntries(fields.map(field => [field, shorten(rows.map(row => row[field]))]));
 }
 
-export function toRows(columns: v.InferOutput<typeof ColumnsSchema>) {
-  const rows: Record<string, unknown>[] = [];
-  for (const [field, column] of Object.entries(columns)) {
-    lengthen(column).forEach((cell, at) => ((rows[at] ??= {})[field] = cell));
+/** The rows in turn, each made only when it is asked for. */
+export function* rowsOf(columns: Record<string, unknown[]>) {
+  const cursors = Object.entries(columns).map(([field, runs]) => ({ field, runs, at: 0, used: 0 }));
+  while (cursors.some(({ runs, at }) => at < runs.length)) {
+    const row: Record<string, unknown> = {};
+    for (const cursor of cursors) {
+      const run = cursor.runs[cursor.at];
+      row[cursor.field] = Array.isArray(run) ? run[0] : run;
+      const hasMore = Array.isArray(run) && cursor.used + 1 < Math.min(run[1], LONGEST_RUN);
+      cursor.used = hasMore ? cursor.used + 1 : 0;
+      if (!hasMore) cursor.at += 1;
+    }
+    yield row;
   }
-  return rows;
 }

@@ -14,19 +14,15 @@ export function headlineOf(forecast: Forecast, { now, today }: Clock) {
   const day = summaryOn(forecast, today);
   const nightLowF = day?.lowOf === 'night' ? day.lowF : null;
   const endingNight = withoutObserved(nightAfter(forecast, addDays(today, -1)));
-  const {
-    sky,
-    spans: [span],
-  } = outlookOf(coming);
+  const { sky, spans } = outlookOf(coming);
+  // Null is weather that has begun, or that does not end within the 24 hours.
+  const [wetHours] = spans.map(({ from, to }) => ({
+    from: from > thisHour ? from : null,
+    to: to < thisHour + DAY_MS ? to : null,
+  }));
   return {
     nowF: current?.tempF ?? null,
     tonightF: trailHour(now) < NIGHT_ENDS ? lowest(endingNight, 'tempF') : nightLowF,
-    wet: sky &&
-      span && {
-        sky,
-        ...span,
-        hasBegun: span.from <= thisHour,
-        hasEnd: span.to < thisHour + DAY_MS,
-      },
+    wet: sky && wetHours && { sky, ...wetHours },
   };
 }

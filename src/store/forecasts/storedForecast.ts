@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { SOURCE_IDS } from '../sources/catalogue';
 import { openVersioned, versionOf, type Format } from '../storage/schema';
-import { ColumnsSchema, toColumns, toRows } from './columns';
+import { ColumnsSchema, rowsOf, toColumns } from './columns';
 import { toDay } from './figures';
 import type { Forecast } from './forecast';
 import { upgradeForecastV1 } from './upgradeV1';
@@ -14,7 +14,7 @@ const FORMAT: Format<Forecast> = {
     sourceId: v.picklist(SOURCE_IDS),
     days: v.pipe(
       ColumnsSchema,
-      v.transform(toRows),
+      v.transform(columns => [...rowsOf(columns)]),
       v.check(rows => rows.every(({ date }) => /^\d{4}-\d\d-\d\d$/.test(String(date)))),
       v.mapItems(row => toDay(String(row.date), row)),
     ),

@@ -1,6 +1,7 @@
 import type Geolocation from '@react-native-community/geolocation';
 import type { GeolocationError, GeolocationResponse } from '@react-native-community/geolocation';
-import { isApproximate, type Fix, type News } from './fix';
+import { projectOntoTrail } from '../trail/position';
+import { isApproximate, type News } from './fix';
 
 const PATIENCE_MS = 20_000;
 export const LISTEN_MS = 90_000;
@@ -8,10 +9,7 @@ const MAX_FIX_AGE_MS = 60_000;
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
 
-export type Gps = Pick<
-  typeof Geolocation,
-  'getCurrentPosition' | 'watchPosition' | 'clearWatch' | 'setRNConfiguration'
->;
+export type Gps = typeof Geolocation;
 
 /**
  * `getCurrentPosition` comes first because it asks for permission itself and always reports a
@@ -34,8 +32,8 @@ function seek(gps: Gps, isAndroid: boolean, now: () => number, tell: (news: News
   function take({ coords, timestamp }: GeolocationResponse) {
     // iOS begins with the last place where it was asked, which can be hours old.
     if (!isWanted || now() - timestamp > MAX_FIX_AGE_MS) return;
-    const { latitude: lat, longitude: lon, accuracy: accuracyM } = coords;
-    const fix: Fix = { lat, lon, accuracyM, at: Math.min(timestamp, now()) };
+    const here = { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
+    const fix = { ...here, ...projectOntoTrail(here), at: Math.min(timestamp, now()) };
     clearTimeout(patience);
     if (!isApproximate(fix)) stopListening();
     tell({ status: 'found', fix });

@@ -1,12 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { appLeft } from '../session/slice';
-import type { Fix, News } from './fix';
+import type { Fix, News, SearchStatus } from './fix';
 
 /** In memory only: the position is never stored or sent. */
 export const locationSlice = createSlice({
   name: 'location',
   initialState: {
-    status: 'idle' as 'idle' | 'seeking' | News['status'],
+    status: 'idle' as SearchStatus,
     /** The latest fix, kept while another is sought. */
     fix: null as Fix | null,
     soughtAt: 0,

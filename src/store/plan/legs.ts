@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy';
 import { addDays, HOUR_MS, instantOf, trailDate } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
-import { PLACES, SHELTERS, TRAIL_LENGTH_MI, type Place } from '../trail/places';
+import { isSite, PLACES, TRAIL_LENGTH_MI, type Place } from '../trail/places';
 import { REACH_MI, type Direction } from '../trail/range';
 import type { Start } from './plan';
 
@@ -31,53 +31,38 @@ export function mileAt(leg: Leg, time: number) {
   return leg.fromMile + Math.sign(leg.toMile - leg.fromMile) * walked;
 }
 
-const inWalkingOrder = (places: readonly Place[], direction: Direction) =>
-  direction === 'NOBO' ? places : [...places].reverse();
-
 /** Every day from the start to the trail's end. */
 function* walk(start: Start, pace: number, direction: Direction): Generator<Leg> {
   const endMile = direction === 'NOBO' ? TRAIL_LENGTH_MI : 0;
-  const places = inWalkingOrder(PLACES, direction);
-  const stops: { mile: number; site?: Place }[] = [
-    ...inWalkingOrder(SHELTERS, direction).map(site => ({ mile: site.mile, site })),
-    { mile: endMile },
-  ];
+  const places = direction === 'NOBO' ? PLACES : [...PLACES].reverse();
   const mph = pace / WALKING_HOURS;
-
-  for (
-    let date = start.leaveOn, fromMile = start.mile;
-    fromMile !== endMile;
-    date = addDays(date, 1)
-  ) {
-    const ahead = ({ mile }: { mile: number }) => milesAhead(fromMile, mile, direction);
+  let [date, fromMile] = [start.leaveOn, start.mile];
+  while (fromMile !== endMile) {
+    const ahead = (mile: number) => milesAhead(fromMile, mile, direction);
+    const near = places.filter(({ mile }) => Math.abs(mile - fromMile) <= REACH_MI);
     const morning = instantOf(date, DAY_BEGINS);
     const beginsAt = date === trailDate(start.setAt) ? Math.max(morning, start.setAt) : morning;
     const hours = Math.max(WALKING_HOURS - (beginsAt - morning) / HOUR_MS, 0);
-    const choices = stops.filter(stop => {
-      if (hours === 0) return ahead(stop) === 0;
-      return ahead(stop) > 0 || (ahead(stop) === 0 && hours < WALKING_HOURS);
-    });
+    // Only a short first day may end where it began, and a day of no hours must.
+    const mayEndAt = (mile: number) =>
+      ahead(mile) === 0 ? hours < WALKING_HOURS : ahead(mile) > 0 && hours > 0;
+    const sites = near.filter(isSite);
+    const choices = [...sites.map(({ mile }) => mile), endMile].filter(mayEndAt);
     // In whole thousandths of a mile, so that a tie is one: the first, the shorter day, wins it.
-    const stop = minBy(choices, choice => Math.round(Math.abs(ahead(choice) - hours * mph) * 1000));
-    const toMile = stop?.mile ?? fromMile;
-    const miles = ahead({ mile: toMile });
-    const passed = places.filter(
-      place => place !== stop?.site && ahead(place) > 0 && ahead(place) <= miles,
+    const miss = (mile: number) => Math.round(Math.abs(ahead(mile) - hours * mph) * 1000);
+    const toMile = minBy(choices, miss) ?? fromMile;
+    const stop = sites.find(({ mile }) => mile === toMile);
+    const miles = ahead(toMile);
+    const passed = near.filter(
+      one => one !== stop && ahead(one.mile) > 0 && ahead(one.mile) <= miles,
     );
-    yield {
-      date,
-      fromMile,
-      toMile,
-      miles,
-      beginsAt,
-      mph,
-      passed,
-      stop: stop?.site,
-      endsTrail: toMile === endMile,
-    };
-    fromMile = toMile;
+    const endsTrail = toMile === endMile;
+    yield { date, fromMile, toMile, miles, beginsAt, mph, passed, stop, endsTrail };
+    [date, fromMile] = [addDays(date, 1), toMile];
   }
 }
+
+export type Itinerary = ReturnType<typeof legsFrom>;
 
 /** The days to show, and the mile at which today begins if the pace was kept. */
 export function legsFrom(start: Start, pace: number, direction: Direction, today: string) {
@@ -89,5 +74,5 @@ export function legsFrom(start: Start, pace: number, direction: Direction, today
     else if (milesAhead(todayMile, leg.toMile, direction) > REACH_MI) break;
     else legs.push(leg);
   }
-  return { legs, todayMile };
+  return { start, legs, todayMile };
 }

@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../state';
 import { legsFrom } from './legs';
 
-export const selectLegs = createSelector(
+export const selectItinerary = createSelector(
   [
     ({ plan }: RootState) => plan.start,
     ({ plan }: RootState) => plan.pace,

@@ -1,7 +1,7 @@
 import { tick } from '../session/thunks';
 import type { Thunk } from '../thunk';
 import { instantOf } from '../trail/calendar';
-import { selectLegs } from './selectors';
+import { selectItinerary } from './selectors';
 import { startSet } from './slice';
 
 /** "I'm here" means now, so the day of leaving becomes today. */
@@ -18,7 +18,7 @@ export const confirmStart =
   (date?: string): Thunk =>
   (dispatch, getState) => {
     const { today } = getState().session;
-    const mile = selectLegs(getState())?.todayMile;
+    const mile = selectItinerary(getState())?.todayMile;
     if (mile === undefined) return;
     dispatch(startSet({ mile, setAt: instantOf(today, 0), leaveOn: date ?? today }));
   };

@@ -25,15 +25,19 @@ function hoursBehindUtc(time: number) {
   return isSteady ? atStart : measureHoursBehind(Math.floor(time / HOUR_MS));
 }
 
-/** The trail's wall clock at an instant, to be read with the UTC getters alone. */
-export const wallClock = (time: number) => new Date(time - hoursBehindUtc(time) * HOUR_MS);
+/** Hours since 1970 by the trail's wall clock. */
+const wallHours = (time: number) => Math.floor(time / HOUR_MS) - hoursBehindUtc(time);
+
+// Reading and writing dates is slow, and few are ever met.
+const dateOfDay = memoize((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10));
+const dayOfDate = memoize((date: string) => asUtcDate(date).getTime() / DAY_MS);
 
 export const isDaylightTime = (time: number) => hoursBehindUtc(time) === 4;
 
 /** The trail's date at an instant, as YYYY-MM-DD. */
-export const trailDate = (time: number) => wallClock(time).toISOString().slice(0, 10);
+export const trailDate = (time: number) => dateOfDay(Math.floor(wallHours(time) / 24));
 
-export const trailHour = (time: number) => wallClock(time).getUTCHours();
+export const trailHour = (time: number) => wallHours(time) % 24;
 
 export const startOfHour = (time: number) => Math.floor(time / HOUR_MS) * HOUR_MS;
 
@@ -42,7 +46,7 @@ export const asUtcDate = (date: string) => new Date(`${date}T00:00:00Z`);
 
 /** When the trail's clocks first show this hour on this date. */
 export function instantOf(date: string, hour: number) {
-  const inSummer = asUtcDate(date).getTime() + (hour + 4) * HOUR_MS;
+  const inSummer = dayOfDate(date) * DAY_MS + (hour + 4) * HOUR_MS;
   return isDaylightTime(inSummer) ? inSummer : inSummer + HOUR_MS;
 }
 
@@ -50,5 +54,4 @@ export function instantOf(date: string, hour: number) {
 export const isCalendarDate = (date: string) =>
   /^2\d{3}-/.test(date) && asUtcDate(date).toJSON()?.slice(0, 10) === date;
 
-export const addDays = (date: string, days: number) =>
-  new Date(asUtcDate(date).getTime() + days * DAY_MS).toISOString().slice(0, 10);
+export const addDays = (date: string, days: number) => dateOfDay(dayOfDate(date) + days);

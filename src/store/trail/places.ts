@@ -45,6 +45,8 @@ export const SHELTERS = table.shelters as readonly Place[];
 /** Those and the high points, in mile order. */
 export const PLACES: readonly Place[] = sortBy([...SHELTERS, ...(highPoints as Place[])], 'mile');
 
+export const isSite = ({ kind }: Place) => kind !== 'highPoint';
+
 const placesById = new Map(PLACES.map(place => [place.id, place]));
 
 export const findPlace = (id: string) => placesById.get(id);

@@ -1,18 +1,16 @@
 import sortBy from 'lodash/sortBy';
-import { straightLineMiles } from './geo';
 import { milesBetween } from './miles';
 import {
+  isSite,
   PLACES,
   placeWithId,
   SHELTERS,
   STATES,
-  type Position,
   type Place,
   type StateCode,
 } from './places';
 
 const MILEAGE_RESULTS = 20;
-const NEARBY_RESULTS = 10;
 
 export const sheltersInState = (state: StateCode) =>
   SHELTERS.filter(shelter => shelter.state === state);
@@ -26,19 +24,8 @@ export function sheltersBesideState(state: StateCode): Place[] {
 }
 
 export function sheltersAroundMile(mile: number) {
-  const closestFirst = sortBy(SHELTERS, shelter => milesBetween(shelter.mile, mile)).slice(
-    0,
-    MILEAGE_RESULTS,
-  );
-  return { shelters: sortBy(closestFirst, 'mile'), closest: closestFirst[0] };
-}
-
-export function sheltersNear(position: Position) {
-  const measured = SHELTERS.map(shelter => ({
-    shelter,
-    distanceMi: straightLineMiles(position, shelter),
-  }));
-  return sortBy(measured, 'distanceMi').slice(0, NEARBY_RESULTS);
+  const byGap = sortBy(SHELTERS, shelter => milesBetween(shelter.mile, mile));
+  return { shelters: sortBy(byGap.slice(0, MILEAGE_RESULTS), 'mile'), closest: byGap[0] };
 }
 
 export const placeNearestMile = (mile: number) =>
@@ -49,7 +36,6 @@ export const placeNearestMile = (mile: number) =>
 /** The sites to either side, south first. */
 export function neighboursOf(place: Place) {
   const at = PLACES.indexOf(place);
-  const isSite = ({ kind }: Place) => kind !== 'highPoint';
   return [PLACES.slice(0, at).filter(isSite).at(-1), PLACES.slice(at + 1).find(isSite)];
 }
 

@@ -1,79 +1,38 @@
-import { Line } from '../../components/layout';
-import { Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import type { Leg } from '../../store/plan/legs';
 import { nightWeather } from '../../store/plan/legWeather';
-import type { OpensPlace } from '../find/PlaceRow';
-import { HazardTags, Tag } from '../forecast/HazardTags';
-import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeChance, describeHazard, describeSky } from '../forecast/words';
-import { formatDistance, formatMile, formatTemp, joined } from '../format';
-import { sentence, spoken } from '../speech';
+import { Tag } from '../forecast/HazardTags';
+import { describeChance, describeSky, NO_FORECAST } from '../forecast/words';
+import { formatDistance, formatMile, formatTemp, joined, spoken } from '../format';
 import { useUnits } from '../useUnits';
-import { NO_FORECAST } from './PassedPlace';
 import { Waypoint } from './Waypoint';
 
-export function NightStop({
-  leg,
-  isColdest,
-  onOpen,
-}: OpensPlace & { leg: Leg; isColdest: boolean }) {
+export function NightStop({ leg, isColdest }: { leg: Leg; isColdest: boolean }) {
   const units = useUnits();
   const { stop, miles, endsTrail } = leg;
   const forecast = useAppSelector(state => stop && state.forecasts.stored[stop.id]);
   if (!stop) {
-    const name = endsTrail
-      ? 'End of the trail'
-      : `Mile ${formatMile(leg.toMile, units)}, where you start`;
-    return (
-      <Waypoint
-        testID="plan-stop"
-        label={sentence(name)}
-        miles={miles}
-        icon={endsTrail ? 'flag-checkered' : 'tent'}
-        name={name}
-      />
-    );
+    const start = `Mile ${formatMile(leg.toMile, units)}, where you start`;
+    const place = { name: endsTrail ? 'End of the trail' : start };
+    const icon = endsTrail ? 'flag-checkered' : 'tent';
+    return <Waypoint testID="plan-stop" place={place} miles={miles} icon={icon} />;
   }
   const night = nightWeather(leg, forecast);
-  const hazards = night?.hazards ?? [];
-  const low = night && formatTemp(night.lowF, units);
-  const words = night
-    ? joined(
-        night.lowOf === 'night' ? 'Night' : "Day's low",
-        describeSky(night, hazards),
-        describeChance(night),
-      )
-    : NO_FORECAST;
+  const period = night?.lowOf === 'night' ? 'Night' : "Day's low";
+  const words = night ? joined(period, describeSky(night), describeChance(night)) : NO_FORECAST;
+  const low = night && `low ${spoken(formatTemp(night.lowF, units))}`;
   return (
     <Waypoint
       testID="plan-stop"
-      label={sentence(
-        stop.name,
-        `stop after ${formatDistance(miles)}`,
-        words,
-        low && `low ${spoken(low)}`,
-        isColdest && 'coldest night',
-        ...hazards.map(hazard => describeHazard(hazard, units)),
-      )}
+      place={stop}
       miles={miles}
       icon={stop.kind === 'shelter' ? 'home-variant' : 'tent'}
-      name={stop.name}
+      speech={[`stop after ${formatDistance(miles)}`, words, low, isColdest && 'coldest night']}
       detail={words}
-      figure={
-        night && (
-          <Line>
-            <SkyGlyph sky={night.sky} isNight size={26} />
-            <Text variant="titleLarge" tone={isColdest ? 'rain' : 'text'} heavy>
-              {low}
-            </Text>
-          </Line>
-        )
-      }
-      onPress={() => onOpen(stop.id)}
+      reading={night && { sky: night.sky, isNight: true, tempF: night.lowF }}
+      hazards={night?.hazards}
     >
-      {isColdest && <Tag tone="rain">Coldest night</Tag>}
-      <HazardTags hazards={hazards} units={units} />
+      {isColdest && <Tag tone="rain" text="Coldest night" />}
     </Waypoint>
   );
 }

@@ -1,10 +1,9 @@
 import range from 'lodash/range';
 import { memo } from 'react';
-import { ScrollView } from 'react-native';
-import { IconButton } from '../../components/buttons';
-import { Chip } from '../../components/Chip';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Chip, IconButton } from '../../components/buttons';
 import { Band, Line, Stretch, Wrap } from '../../components/layout';
-import { Text } from '../../components/Text';
+import { Caption, Figure, Text } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { LONGEST_WAIT_DAYS, type Start } from '../../store/plan/plan';
 import { paceStepped } from '../../store/plan/slice';
@@ -16,73 +15,43 @@ import { DIRECTION_NAMES, formatMile, joined } from '../format';
 import { formatDay, formatWeekday } from '../formatTime';
 import { useUnits } from '../useUnits';
 
-const CHIPS = { alignItems: 'center', gap: 6, paddingHorizontal: space.lg } as const;
-const TO_THE_EDGES = { marginHorizontal: -space.lg };
-
 function Pace() {
   const dispatch = useAppDispatch();
   const pace = useAppSelector(state => state.plan.pace);
+  const stepBy = (miles: number) => ({
+    repeats: true,
+    onPress: () => dispatch(paceStepped(miles)),
+  });
+  const label = `Pace, ${pace} miles a day`;
   return (
-    <Line style={TIGHT}>
-      <IconButton
-        icon="minus-circle-outline"
-        label="Slower"
-        tone="blaze"
-        repeats
-        onPress={() => dispatch(paceStepped(-1))}
-      />
-      <Text
-        aria-label={`Pace, ${pace} miles a day`}
-        aria-live="polite"
-        variant="titleMedium"
-        tone="onBand"
-        heavy
-        style={CENTRED}
-      >
+    <Line style={styles.stepper}>
+      <IconButton icon="minus-circle-outline" label="Slower" tone="blaze" {...stepBy(-1)} />
+      <Figure aria-label={label} aria-live="polite" tone="onBand" style={styles.pace}>
         {pace}
-        <Text variant="bodySmall" tone="mutedOnBand">
-          {'\nmi a day'}
-        </Text>
-      </Text>
-      <IconButton
-        icon="plus-circle-outline"
-        label="Faster"
-        tone="blaze"
-        repeats
-        onPress={() => dispatch(paceStepped(1))}
-      />
+        <Caption tone="mutedOnBand">{'\nmi a day'}</Caption>
+      </Figure>
+      <IconButton icon="plus-circle-outline" label="Faster" tone="blaze" {...stepBy(1)} />
     </Line>
   );
 }
 
-const TIGHT = { gap: 0, marginRight: -12 };
-const CENTRED = { textAlign: 'center', lineHeight: 18 } as const;
-
 const Leaving = memo(({ chosen, today }: { chosen: string; today: string }) => {
   const dispatch = useAppDispatch();
+  const dates = range(LONGEST_WAIT_DAYS + 1).map(wait => addDays(today, wait));
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label="Leaving"
-      showsHorizontalScrollIndicator={false}
-      style={TO_THE_EDGES}
-      contentContainerStyle={CHIPS}
-    >
-      <Text tone="mutedOnBand">Leaving</Text>
-      {range(LONGEST_WAIT_DAYS + 1).map(wait => {
-        const date = addDays(today, wait);
-        return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.toTheEdges}>
+      <Line role="radiogroup" aria-label="Leaving" style={styles.chips}>
+        <Text tone="mutedOnBand">Leaving</Text>
+        {dates.map((date, wait) => (
           <Chip
             key={date}
             role="radio"
             aria-checked={date === chosen}
-            isChosen={date === chosen}
             label={['Today', 'Tomorrow'][wait] ?? `${formatWeekday(date)} ${Number(date.slice(8))}`}
             onPress={() => dispatch(leaveOn(date))}
           />
-        );
-      })}
+        ))}
+      </Line>
     </ScrollView>
   );
 });
@@ -93,26 +62,28 @@ export const PlanControls = memo(({ start, todayMile }: { start: Start; todayMil
   const today = useAppSelector(state => state.session.today);
   const direction = useAppSelector(state => state.settings.direction);
   const isUnderway = start.leaveOn < today;
-  const mile = `Mile ${formatMile(todayMile, units)}`;
+  const mile = formatMile(todayMile, units);
   const place = PLACES.find(candidate => candidate.mile === todayMile);
+  const since = `${formatDay(start.leaveOn)}, at mile ${formatMile(start.mile, units)}`;
+  const where = joined(place && `Mile ${mile}`, DIRECTION_NAMES[direction]);
   return (
     <Band>
       <Wrap>
-        <Stretch $least={140}>
-          <Text variant="titleMedium" tone="onBand" heavy>
-            From {place?.name ?? mile.toLowerCase()}
-          </Text>
-          <Text tone="mutedOnBand">{joined(place && mile, DIRECTION_NAMES[direction])}</Text>
+        <Stretch>
+          <Figure tone="onBand">From {place?.name ?? `mile ${mile}`}</Figure>
+          <Text tone="mutedOnBand">{where}</Text>
         </Stretch>
         <Pace />
       </Wrap>
-      {isUnderway && (
-        <Text tone="mutedOnBand">
-          This assumes you kept the pace since {formatDay(start.leaveOn)}, at mile{' '}
-          {formatMile(start.mile, units)}.
-        </Text>
-      )}
+      {isUnderway && <Text tone="mutedOnBand">This assumes you kept the pace since {since}.</Text>}
       <Leaving chosen={isUnderway ? today : start.leaveOn} today={today} />
     </Band>
   );
+});
+
+const styles = StyleSheet.create({
+  stepper: { gap: 0, marginLeft: -space.sm, marginRight: -space.md },
+  pace: { textAlign: 'center', lineHeight: 18 },
+  toTheEdges: { marginHorizontal: -space.lg },
+  chips: { flexShrink: 0, gap: 6, paddingHorizontal: space.lg },
 });

@@ -1,104 +1,74 @@
+import uniq from 'lodash/uniq';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
-import { Text } from '../../components/Text';
+import { StyleSheet } from 'react-native';
+import { Box, Line, Wrap } from '../../components/layout';
+import { Headline, Muted, Text, Title } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import type { Leg } from '../../store/plan/legs';
 import { walkingWeather } from '../../store/plan/legWeather';
 import { space } from '../../styles/theme';
-import type { OpensPlace } from '../find/PlaceRow';
 import { HazardTags } from '../forecast/HazardTags';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import {
-  describeChance,
-  describeGusts,
-  describeHazard,
-  describeSky,
-  hasHazard,
-} from '../forecast/words';
-import { formatDistance, formatTemp, joined } from '../format';
+import { describeChance, describeGusts, describeHazards, describeSky } from '../forecast/words';
+import { formatDistance, formatTemp, joined, sentence } from '../format';
 import { formatDate, formatDay, weekdayOf } from '../formatTime';
-import { sentence } from '../speech';
 import { useUnits } from '../useUnits';
 import { NightStop } from './NightStop';
 import { PassedPlace } from './PassedPlace';
 
-interface Props extends OpensPlace {
-  leg: Leg;
-  isToday: boolean;
-  isColdest: boolean;
-}
+type Props = { leg: Leg; isToday: boolean };
 
 /** The day's date and miles, and the weather while walking. */
-function Walk({ leg, isToday }: Pick<Props, 'leg' | 'isToday'>) {
+function Walk({ leg, isToday }: Props) {
   const units = useUnits();
-  const walk = walkingWeather(
-    leg,
-    useAppSelector(state => state.forecasts.stored),
-  );
+  const forecasts = useAppSelector(state => state.forecasts.stored);
+  const walk = walkingWeather(leg, forecasts);
   const hazards = walk?.hazards ?? [];
+  const missing = leg.miles === 0 ? 'No more walking today' : 'No forecast for this walk';
   const words = walk
     ? joined(
-        [...new Set([walk.lowF, walk.highF].map(tempF => formatTemp(tempF, units)))].join(' to '),
-        describeSky(walk, hazards),
+        uniq([walk.lowF, walk.highF].map(tempF => formatTemp(tempF, units))).join(' to '),
+        describeSky(walk),
         describeChance(walk),
-        !hasHazard(hazards, 'gusts') && describeGusts(walk, units),
+        describeGusts(walk, units),
         walk.hasGaps && 'Part of this walk has no forecast',
       )
-    : leg.miles === 0
-      ? 'No more walking today'
-      : 'No forecast for this walk';
-  const [day, date] = isToday
-    ? ['Today', formatDay(leg.date)]
-    : [weekdayOf(leg.date), formatDate(leg.date)];
+    : missing;
+  const day = isToday ? 'Today' : weekdayOf(leg.date);
+  const date = isToday ? formatDay(leg.date) : formatDate(leg.date);
   const miles = formatDistance(leg.miles);
+  const label = sentence(`${day} ${date}`, miles, describeHazards(hazards, units), words);
   return (
-    <View
-      accessible
-      role="heading"
-      aria-label={sentence(
-        `${day} ${date}`,
-        miles,
-        ...hazards.map(hazard => describeHazard(hazard, units)),
-        words,
-      )}
-      style={styles.walk}
-    >
-      <View style={styles.title}>
-        <Text variant="titleLarge" tone={isToday ? 'accent' : 'text'} heavy>
+    <Box accessible role="heading" aria-label={label} style={styles.walk}>
+      <Wrap style={styles.title}>
+        <Headline tone={isToday ? 'accent' : 'text'}>
           {day}
-          <Text tone="mutedText">{`  ${date}`}</Text>
-        </Text>
-        <Text variant="titleMedium">{miles}</Text>
-      </View>
-      <HazardTags hazards={hazards} units={units} />
-      <View style={styles.weather}>
-        {walk && <SkyGlyph sky={walk.sky} size={26} />}
+          <Muted>{`  ${date}`}</Muted>
+        </Headline>
+        <Title>{miles}</Title>
+      </Wrap>
+      <HazardTags hazards={hazards} />
+      <Line>
+        {walk && <SkyGlyph sky={walk.sky} />}
         <Text tone={walk ? 'text' : 'mutedText'}>{words}</Text>
-      </View>
-    </View>
+      </Line>
+    </Box>
   );
 }
 
-export const PlanDay = memo(({ leg, isToday, isColdest, onOpen }: Props) => (
-  <View testID="plan-day" style={[styles.day, { borderTopColor: useTheme().colors.rule }]}>
+export const PlanDay = memo(({ leg, isToday, isColdest }: Props & { isColdest: boolean }) => (
+  <Box testID="plan-day">
     <Walk leg={leg} isToday={isToday} />
     {leg.passed.map(place => (
-      <PassedPlace key={place.id} leg={leg} place={place} onOpen={onOpen} />
+      <PassedPlace key={place.id} leg={leg} place={place} />
     ))}
-    <NightStop leg={leg} isColdest={isColdest} onOpen={onOpen} />
-  </View>
+    <NightStop leg={leg} isColdest={isColdest} />
+    <Box ground="rule" style={styles.rule} />
+  </Box>
 ));
 
 const styles = StyleSheet.create({
-  day: { paddingBottom: space.sm, borderTopWidth: 1 },
   walk: { gap: 2, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
-  weather: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  title: { alignItems: 'baseline', justifyContent: 'space-between' },
+  rule: { height: 1, marginTop: space.sm },
 });

@@ -2,36 +2,33 @@ import { useEffect, useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
-import { Block, Caption, Wrap } from '../../components/layout';
-import { Text } from '../../components/Text';
+import { Block, Wrap } from '../../components/layout';
+import { Title } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { Leg } from '../../store/plan/legs';
+import type { Itinerary } from '../../store/plan/legs';
 import { coldestNight } from '../../store/plan/legWeather';
-import { needsConfirming, type Start } from '../../store/plan/plan';
+import { needsConfirming } from '../../store/plan/plan';
 import { confirmStart } from '../../store/plan/thunks';
 import { placeWithId } from '../../store/trail/places';
 import { idsIn, rangeAhead } from '../../store/trail/range';
-import { isInWhites, placeNearestMile } from '../../store/trail/search';
+import { placeNearestMile } from '../../store/trail/search';
 import { AlertList } from '../alerts/AlertList';
-import type { OpensPlace } from '../find/PlaceRow';
-import { Credits } from '../forecast/Credits';
-import { HigherSummits } from '../forecast/HigherSummits';
+import { Credits, HigherSummits } from '../forecast/Credits';
+import { selectPlanStatus } from '../status/selectors';
+import { StatusLine } from '../status/StatusLine';
 import { useUpdates } from '../status/useUpdates';
-import { AheadStatus } from './AheadStatus';
 import { PlanControls } from './PlanControls';
 import { PlanDay } from './PlanDay';
 
-interface Props extends OpensPlace {
-  start: Start;
-  legs: Leg[];
-  todayMile: number;
-  isVisible: boolean;
-  onChangeStart(): void;
-}
+const NOTE =
+  "A day's walk begins at 8 AM, at a tenth of your pace each hour. Hazards are named by this " +
+  "app's own thresholds, and do not replace official warnings.";
 
-export function PlanList({ start, legs, todayMile, isVisible, onChangeStart, onOpen }: Props) {
+type Props = Itinerary & { isVisible: boolean; onChangeStart(): void };
+
+export function PlanList({ start, legs, todayMile, isVisible, onChangeStart }: Props) {
   const dispatch = useAppDispatch();
   const today = useAppSelector(state => state.session.today);
   const direction = useAppSelector(state => state.settings.direction);
@@ -40,12 +37,13 @@ export function PlanList({ start, legs, todayMile, isVisible, onChangeStart, onO
     () => rangeAhead(placeNearestMile(todayMile), direction, todayMile),
     [todayMile, direction],
   );
-  const places = useMemo(() => idsIn(range).map(placeWithId), [range]);
+  const places = idsIn(range).map(placeWithId);
   const update = useUpdates(range, isVisible, idsIn(range));
   useEffect(() => {
     if (isVisible) dispatch(updateIfDue(range, idsIn(range)));
   }, [dispatch, isVisible, range]);
 
+  const setNewStart = <Button label="Set a new start" onPress={onChangeStart} />;
   return (
     <FlatList
       data={legs}
@@ -57,26 +55,19 @@ export function PlanList({ start, legs, todayMile, isVisible, onChangeStart, onO
       keyExtractor={({ fromMile, toMile }) => `${fromMile}-${toMile}`}
       refreshControl={usePullToUpdate(update)}
       renderItem={({ item: leg }) => (
-        <PlanDay
-          leg={leg}
-          isToday={leg.date === today}
-          isColdest={leg.date === coldest}
-          onOpen={onOpen}
-        />
+        <PlanDay leg={leg} isToday={leg.date === today} isColdest={leg.date === coldest} />
       )}
       ListHeaderComponent={
         <>
           <PlanControls start={start} todayMile={todayMile} />
-          <AheadStatus range={range} onUpdate={update} />
+          <StatusLine range={range} select={selectPlanStatus} onUpdate={update} />
           <AlertList places={places} />
           {needsConfirming(start, today) && legs.length > 0 && (
             <Block>
-              <Text variant="titleMedium">Is this still where you are?</Text>
+              <Title>Is this still where you are?</Title>
               <Wrap>
-                <Button onPress={onChangeStart}>Set a new start</Button>
-                <Button mode="text" onPress={() => dispatch(confirmStart())}>
-                  Yes
-                </Button>
+                {setNewStart}
+                <Button mode="text" label="Yes" onPress={() => dispatch(confirmStart())} />
               </Wrap>
             </Block>
           )}
@@ -88,19 +79,13 @@ export function PlanList({ start, legs, todayMile, isVisible, onChangeStart, onO
           title="This plan has reached the end of the trail."
           detail="Set a new start, or change direction in Settings."
         >
-          <Button onPress={onChangeStart}>Set a new start</Button>
+          {setNewStart}
         </EmptyState>
       }
       ListFooterComponent={
         <>
-          {places.some(isInWhites) && <HigherSummits />}
-          <Block>
-            <Caption>
-              A day's walk begins at 8 AM, at a tenth of your pace each hour. Hazards are named by
-              this app's own thresholds, and do not replace official warnings.
-            </Caption>
-          </Block>
-          <Credits places={places} />
+          <HigherSummits places={places} />
+          <Credits places={places} note={NOTE} />
         </>
       }
     />

@@ -1,99 +1,78 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
-import { Block, Caption, Heading } from '../../components/layout';
-import { Text } from '../../components/Text';
+import { Block } from '../../components/layout';
+import { Caption, Heading, Headline, Muted } from '../../components/Text';
+import { useAppDispatch } from '../../store/hooks';
 import { isApproximate } from '../../store/location/fix';
 import { FURTHEST_OFF_TRAIL_MI } from '../../store/plan/plan';
-import { projectOntoTrail } from '../../store/trail/trailLine';
+import { startAt } from '../../store/plan/thunks';
 import { MileField } from '../find/MileField';
 import { NoFix, OpenSettings } from '../find/NoFix';
 import { useLocation } from '../find/useLocation';
 import { formatMile } from '../format';
 import { useUnits } from '../useUnits';
 
-interface Props {
-  isVisible: boolean;
-  onStart(mile: number): void;
-  onFind(): void;
-  /** Given if there is a start to go back to. */
-  onCancel?(): void;
-}
-
-function StartByLocation({ onStart }: Pick<Props, 'onStart'>) {
+function StartByLocation({ onStart }: { onStart(mile: number): void }) {
   const units = useUnits();
   const { fix, status, locate } = useLocation(true);
   // A fix from before this search may be miles behind.
   const found = status === 'found' ? fix : null;
-  const onTrail = useMemo(() => found && projectOntoTrail(found), [found]);
-  const isNear = onTrail && onTrail.offTrailMi <= FURTHEST_OFF_TRAIL_MI;
-  const exactMile = found && isNear && !isApproximate(found) ? onTrail.mile : null;
+  const isNear = found && found.offTrailMi <= FURTHEST_OFF_TRAIL_MI;
+  const exactMile = isNear && !isApproximate(found) ? found.mile : null;
   useEffect(() => {
     if (exactMile !== null) onStart(exactMile);
   }, [exactMile, onStart]);
 
-  if (!onTrail) return <NoFix status={status} onRetry={locate} />;
+  if (!found) return <NoFix status={status} onRetry={locate} />;
+  if (exactMile !== null) return null;
   if (!isNear) {
-    return (
-      <EmptyState
-        isProblem
-        icon="map-marker-distance"
-        title={`You are about ${Math.round(onTrail.offTrailMi)} mi from the trail.`}
-        detail="Type a mile or pick a place instead."
-      />
-    );
+    const title = `You are about ${Math.round(found.offTrailMi)} mi from the trail.`;
+    const detail = 'Type a mile or pick a place instead.';
+    return <EmptyState isProblem icon="map-marker-distance" title={title} detail={detail} />;
   }
+  const offer = `Start at mile ${formatMile(found.mile, units)}`;
   return (
-    exactMile === null && (
-      <EmptyState isProblem icon="crosshairs-question" title="Your position is approximate.">
-        <Button onPress={() => onStart(onTrail.mile)}>
-          Start at mile {formatMile(onTrail.mile, units)}
-        </Button>
-        <OpenSettings />
-      </EmptyState>
-    )
+    <EmptyState isProblem icon="crosshairs-question" title="Your position is approximate.">
+      <Button label={offer} onPress={() => onStart(found.mile)} />
+      <OpenSettings />
+    </EmptyState>
   );
 }
 
+type Props = { isVisible: boolean; onFind(): void; onCancel?(): void };
+
 /** The three ways to set a start. */
-export function StartChooser({ isVisible, onStart, onFind, onCancel }: Props) {
+export function StartChooser({ isVisible, onFind, onCancel }: Props) {
+  const dispatch = useAppDispatch();
+  const start = useCallback((mile: number) => dispatch(startAt(mile)), [dispatch]);
   const [isLocating, setLocating] = useState(false);
   // Otherwise a fix found later for Nearby would move the start.
   if (isLocating && !isVisible) setLocating(false);
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Block>
-        <Text role="heading" variant="headlineSmall" heavy>
-          Where do you start?
-        </Text>
-        <Text variant="bodyLarge" tone="mutedText">
+        <Headline role="heading">Where do you start?</Headline>
+        <Muted>
           See the weather for each day's walk, each summit and each night, at your pace. Once saved,
           it needs no signal.
-        </Text>
+        </Muted>
       </Block>
       {isLocating ? (
-        <StartByLocation onStart={onStart} />
+        <StartByLocation onStart={start} />
       ) : (
         <Block>
-          <Button icon="crosshairs-gps" onPress={() => setLocating(true)}>
-            Use my location
-          </Button>
+          <Button icon="crosshairs-gps" label="Use my location" onPress={() => setLocating(true)} />
           <Caption>Only the trail mile is kept, and only on this phone.</Caption>
         </Block>
       )}
-      <MileField action="Start" onSubmit={onStart} />
+      <MileField action="Start" onSubmit={start} />
       <Block>
         <Heading>Or from a place</Heading>
-        <Button mode="outlined" icon="magnify" onPress={onFind}>
-          Find a place
-        </Button>
+        <Button mode="outlined" icon="magnify" label="Find a place" onPress={onFind} />
         <Caption>Open it, and tap “I'm here”.</Caption>
-        {onCancel && (
-          <Button mode="text" onPress={onCancel}>
-            Cancel
-          </Button>
-        )}
+        {onCancel && <Button mode="text" label="Cancel" onPress={onCancel} />}
       </Block>
     </ScrollView>
   );

@@ -1,92 +1,82 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { use, type PropsWithChildren } from 'react';
+import { StyleSheet } from 'react-native';
 import { Glyph, type GlyphName } from '../../components/Glyph';
-import { Text } from '../../components/Text';
+import { Box, Fill, Line, Stretch, Wrap } from '../../components/layout';
+import { Caption, Figure, Muted, Title } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { space, TOUCH_TARGET } from '../../styles/theme';
+import type { Sky } from '../../store/forecasts/forecast';
+import type { Hazard } from '../../store/forecasts/hazards';
+import { forText, space } from '../../styles/theme';
+import { HazardTags } from '../forecast/HazardTags';
+import { SkyGlyph } from '../forecast/SkyGlyph';
+import { describeHazards } from '../forecast/words';
+import { formatTemp, sentence, type Phrase } from '../format';
+import { OpenPlace } from '../OpenPlace';
+import { useUnits } from '../useUnits';
 
-type Props = PropsWithChildren<{
+interface Props extends PropsWithChildren {
   testID: string;
-  label: string;
+  place: { id?: string; name: string };
   miles: number;
-  icon: GlyphName;
-  name: string;
-  /** A site that is only passed recedes. */
-  isQuiet?: boolean;
+  /** A site that is only passed has none, and recedes. */
+  icon?: GlyphName;
+  /** What a screen reader says between the name and the hazards. */
+  speech?: Phrase[];
   detail?: string;
-  figure?: ReactNode;
-  onPress?(): void;
-}>;
+  aside?: string;
+  reading?: { sky: Sky | null; isNight: boolean; tempF: number | null };
+  hazards?: Hazard[];
+}
 
 /** One place on a day's line of trail, with the miles from the day's start. */
-export function Waypoint({
-  testID,
-  label,
-  miles,
-  icon,
-  name,
-  isQuiet,
-  detail,
-  figure,
-  onPress,
-  children,
-}: Props) {
-  const { rule, background } = useTheme().colors;
+export function Waypoint({ place: { id, name }, icon, reading, hazards = [], ...props }: Props) {
+  const units = useUnits();
+  const open = use(OpenPlace);
+  const label = sentence(name, props.speech, describeHazards(hazards, units));
+  const Name = icon ? Title : Muted;
   return (
     <Touchable
-      testID={testID}
+      testID={props.testID}
       aria-label={label}
-      disabled={!onPress}
+      disabled={!id}
       style={styles.row}
-      onPress={onPress}
+      onPress={() => id && open(id)}
     >
-      <Text variant="bodySmall" tone="mutedText" style={styles.miles}>
-        {miles.toFixed(1)}
-      </Text>
-      <View style={styles.rail}>
-        <View style={[styles.trail, { backgroundColor: rule }]} />
-        <View style={[isQuiet ? styles.dot : styles.mark, { backgroundColor: background }]}>
-          <Glyph name={icon} size={isQuiet ? 12 : 22} tone={isQuiet ? 'outline' : 'accent'} />
-        </View>
-      </View>
-      <View style={styles.body}>
-        <View style={styles.line}>
-          <View style={styles.name}>
-            <Text
-              variant={isQuiet ? 'bodyMedium' : 'titleMedium'}
-              tone={isQuiet ? 'mutedText' : 'text'}
-            >
-              {name}
-            </Text>
-            {detail ? <Text tone="mutedText">{detail}</Text> : null}
-          </View>
-          {figure}
-        </View>
-        {children}
-      </View>
+      <Caption style={styles.miles}>{props.miles.toFixed(1)}</Caption>
+      <Box style={styles.rail}>
+        <Box ground="rule" style={styles.trail} />
+        <Box ground={icon ? 'background' : 'outline'} style={icon ? styles.mark : styles.dot}>
+          {icon && <Glyph name={icon} size={22} tone="accent" />}
+        </Box>
+      </Box>
+      <Fill style={styles.body}>
+        <Wrap>
+          <Stretch style={styles.name}>
+            <Name>{name}</Name>
+            <Muted>{props.detail}</Muted>
+          </Stretch>
+          <Caption>{props.aside}</Caption>
+          {reading && (
+            <Line>
+              <SkyGlyph sky={reading.sky} isNight={reading.isNight} />
+              <Figure>{formatTemp(reading.tempF, units)}</Figure>
+            </Line>
+          )}
+        </Wrap>
+        {props.children}
+        <HazardTags hazards={hazards} />
+      </Fill>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: 6,
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.lg,
-  },
-  miles: {
-    minWidth: 26 * PixelRatio.getFontScale(),
-    flexShrink: 0,
-    paddingTop: 16,
-    textAlign: 'right',
-  },
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: space.lg },
+  miles: { minWidth: forText(26), flexShrink: 0, paddingTop: 16, textAlign: 'right' },
   rail: { alignItems: 'center', width: 24 },
   trail: { position: 'absolute', top: 0, bottom: 0, width: 2 },
-  dot: { marginTop: 18 },
+  dot: { marginTop: 19, width: 10, height: 10, borderRadius: 5 },
   mark: { marginTop: 12 },
-  body: { flex: 1, justifyContent: 'center', paddingTop: 11, paddingBottom: 9 },
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale() },
+  body: { justifyContent: 'center', paddingTop: 11, paddingBottom: 9 },
+  name: { flexBasis: forText(130) },
 });

@@ -1,24 +1,20 @@
-import { Caption, Inset } from '../../components/layout';
+import { Inset } from '../../components/layout';
+import { Caption } from '../../components/Text';
 import { alertsOver } from '../../store/alerts/alert';
 import { selectAlertsCheckedAt } from '../../store/alerts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/state';
 import type { Place } from '../../store/trail/places';
 import { space } from '../../styles/theme';
-import { formatMiles } from '../format';
 import { formatAge } from '../formatTime';
-import { useUnits } from '../useUnits';
 import { AlertRow } from './AlertRow';
 
-const SNUG = { paddingTop: space.xs, paddingBottom: space.xs };
+const SNUG = { paddingVertical: space.xs };
 
 /** Never just "No alerts": a thunderstorm warning lasts under an hour, and the app does not watch. */
-function describeCheck(state: RootState, places: Place[]) {
+function describeCheck(state: RootState, placeIds: string[]) {
   const { now, alertCheck } = state.session;
-  const at = selectAlertsCheckedAt(
-    state,
-    places.map(({ id }) => id),
-  );
+  const at = selectAlertsCheckedAt(state, placeIds);
   const last = at === undefined ? '' : `checked ${formatAge(now - at)}`;
   if (alertCheck === 'pending') return `Checking official alerts…${last && ` Last ${last}.`}`;
   if (alertCheck === 'failed') return `Couldn't check official alerts.${last && ` Last ${last}.`}`;
@@ -27,26 +23,14 @@ function describeCheck(state: RootState, places: Place[]) {
 
 /** For several places, each alert gives the miles that it covers. */
 export function AlertList({ places }: { places: Place[] }) {
-  const units = useUnits();
+  const ids = places.map(({ id }) => id);
   const alerts = useAppSelector(state => state.alerts.items);
   const now = useAppSelector(state => state.session.now);
-  const check = useAppSelector(state => state.session.hasAlerts && describeCheck(state, places));
+  const check = useAppSelector(state => state.session.hasAlerts && describeCheck(state, ids));
   return (
     <>
-      {alertsOver(alerts, places, now).map(({ alert, places: covered }) => (
-        <AlertRow
-          key={alert.id}
-          alert={alert}
-          now={now}
-          where={
-            places.length > 1
-              ? formatMiles(
-                  covered.map(({ mile }) => mile),
-                  units,
-                )
-              : undefined
-          }
-        />
+      {alertsOver(alerts, places, now).map(({ alert, miles }) => (
+        <AlertRow key={alert.id} alert={alert} now={now} miles={ids.length > 1 && miles} />
       ))}
       {check && (
         <Inset style={SNUG}>

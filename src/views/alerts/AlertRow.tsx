@@ -1,13 +1,16 @@
 import { useState } from 'react';
-import styled from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { Glyph } from '../../components/Glyph';
-import { Block, Caption, Fill } from '../../components/layout';
-import { PressableRow } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { Block, Fill } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Caption, Strong, Text } from '../../components/Text';
 import { mayHaveEnded, type Alert } from '../../store/alerts/alert';
 import { TOUCH_TARGET } from '../../styles/theme';
+import { formatMiles, sentence } from '../format';
 import { formatMoment } from '../formatTime';
-import { sentence } from '../speech';
+import { useUnits } from '../useUnits';
+
+const COMPACT = { minHeight: TOUCH_TARGET, paddingVertical: 6, columnGap: 12 };
 
 export const alertTone = ({ severity }: Alert) =>
   severity === 'Extreme' || severity === 'Severe' ? 'error' : 'warning';
@@ -16,36 +19,35 @@ function describeAlert(alert: Alert, now: number) {
   const { event, onset, ends } = alert;
   if (mayHaveEnded(alert, now)) return `${event} may have ended`;
   const from = onset !== null && onset > now ? ` from ${formatMoment(onset, now)}` : '';
-  return `${event}${from} ${ends === null ? 'with no end given' : `until ${formatMoment(ends, now)}`}`;
+  const until = ends === null ? 'with no end given' : `until ${formatMoment(ends, now)}`;
+  return `${event}${from} ${until}`;
 }
 
+type Props = { alert: Alert; now: number; miles: number[] | false };
+
 /** A tap unfolds the whole text. */
-export function AlertRow({ alert, now, where }: { alert: Alert; now: number; where?: string }) {
+export function AlertRow({ alert, now, miles }: Props) {
+  const units = useUnits();
   const [isOpen, setOpen] = useState(false);
   const tone = alertTone(alert);
   const title = describeAlert(alert, now);
+  const where = miles && formatMiles(miles, units);
   return (
     <>
-      <Frame
+      <Row
         testID="alert-row"
-        $ground={`${tone}Ground`}
         aria-label={sentence('Official alert', title, where)}
         aria-expanded={isOpen}
+        style={[COMPACT, useTheme().grounds[`${tone}Ground`]]}
         onPress={() => setOpen(!isOpen)}
       >
         <Glyph name="alert" tone={tone} size={20} />
         <Fill>
-          <Text variant="labelLarge" tone={tone} heavy>
-            {title}
-          </Text>
-          {where && (
-            <Text variant="bodySmall" tone={tone}>
-              {where}
-            </Text>
-          )}
+          <Strong tone={tone}>{title}</Strong>
+          <Caption tone={tone}>{where}</Caption>
         </Fill>
         <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} tone={tone} />
-      </Frame>
+      </Row>
       {isOpen && (
         <Block>
           {alert.paragraphs.map((paragraph, at) => (
@@ -59,10 +61,3 @@ export function AlertRow({ alert, now, where }: { alert: Alert; now: number; whe
     </>
   );
 }
-
-const Frame = styled(PressableRow)<{ $ground: 'errorGround' | 'warningGround' }>`
-  min-height: ${TOUCH_TARGET}px;
-  padding-top: 6px;
-  padding-bottom: 6px;
-  background-color: ${({ theme, $ground }) => theme.colors[$ground]};
-`;

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { TextInput } from 'react-native-paper';
-import { Announced } from '../../components/Announced';
 import { Button } from '../../components/buttons';
-import { Block, Caption, Fill, Line } from '../../components/layout';
+import { Field, FieldNote } from '../../components/Field';
+import { Block, Fill, Line } from '../../components/layout';
 import { parseMile, type MileProblem } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
 import { TRAIL_LENGTH_MI } from '../../store/trail/places';
@@ -24,29 +23,20 @@ const PROBLEMS: Record<MileProblem, string> = {
   pastEnd: `That is past the end. The trail ends at mile ${TRAIL_LENGTH_MI}.`,
 };
 
-interface Props {
-  action: string;
-  /** This and the submitted mile count from Springer, whatever the user types. */
-  mile?: number;
-  onSubmit(mile: number): void;
-}
+/** Both miles count from Springer, whatever the user types. */
+type Props = { action: string; mile?: number; onSubmit(mile: number): void };
 
 /** What was typed means another place once the origin changes, so the field starts afresh. */
-export const MileField = (props: Props) => <Field key={useUnits().origin} {...props} />;
+export const MileField = (props: Props) => <Form key={useUnits().origin} {...props} />;
 
-function Field({ action, mile, onSubmit }: Props) {
+function Form({ action, mile, onSubmit }: Props) {
   const { origin } = useUnits();
-  const [typed, setTyped] = useState(mile === undefined ? '' : String(recount(mile, origin)));
-  const [problem, setProblem] = useState<MileProblem>();
-
-  function edit(text: string) {
-    setTyped(text);
-    setProblem(undefined);
-  }
+  const typed = mile === undefined ? '' : String(recount(mile, origin));
+  const [{ text, problem }, setDraft] = useState({ text: typed, problem: '' });
 
   function submit() {
-    const parsed = parseMile(typed);
-    if ('problem' in parsed) return setProblem(parsed.problem);
+    const parsed = parseMile(text);
+    if ('problem' in parsed) return setDraft({ text, problem: PROBLEMS[parsed.problem] });
     Keyboard.dismiss();
     onSubmit(recount(parsed.mile, origin));
   }
@@ -55,27 +45,19 @@ function Field({ action, mile, onSubmit }: Props) {
     <Block>
       <Line>
         <Fill>
-          <TextInput
-            mode="outlined"
+          <Field
             label="Trail mile"
-            aria-label="Trail mile"
             inputMode="decimal"
-            value={typed}
-            error={problem !== undefined}
-            onChangeText={edit}
+            value={text}
+            error={problem !== ''}
+            onChangeText={edited => setDraft({ text: edited, problem: '' })}
             onSubmitEditing={submit}
           />
         </Fill>
         {/* iOS's decimal pad has no return key. */}
-        <Button style={LEVEL_WITH_FIELD} onPress={submit}>
-          {action}
-        </Button>
+        <Button label={action} style={LEVEL_WITH_FIELD} onPress={submit} />
       </Line>
-      {problem ? (
-        <Announced tone="error">{PROBLEMS[problem]}</Announced>
-      ) : (
-        <Caption>{COUNTING[origin]}</Caption>
-      )}
+      <FieldNote problem={problem} hint={COUNTING[origin]} />
     </Block>
   );
 }

@@ -2,47 +2,38 @@ import type { PropsWithChildren } from 'react';
 import { Linking } from 'react-native';
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
-import type { RootState } from '../../store/state';
+import type { SearchStatus } from '../../store/location/fix';
 
-type Props = PropsWithChildren<{ status: RootState['location']['status']; onRetry(): void }>;
+type Props = PropsWithChildren<{ status: SearchStatus; onRetry(): void }>;
+
+const PROBLEMS = {
+  denied: {
+    icon: 'map-marker-off-outline',
+    title: 'Location permission is off',
+    detail:
+      'Your position never leaves this phone. Allow it in settings, or go by mileage instead.',
+  },
+  unavailable: {
+    icon: 'crosshairs-question',
+    title: 'Location unavailable',
+    detail: 'Check that location is on, and move under open sky.',
+  },
+} as const;
 
 export const OpenSettings = () => (
-  <Button onPress={() => Linking.openSettings()}>Open settings</Button>
+  <Button label="Open settings" onPress={() => Linking.openSettings()} />
 );
 
 /** Why there is no position yet. Its children are other ways forward. */
 export function NoFix({ status, onRetry, children }: Props) {
-  if (status === 'denied') {
-    return (
-      <EmptyState
-        isProblem
-        icon="map-marker-off-outline"
-        title="Location permission is off"
-        detail="Your position never leaves this phone. Allow it in settings, or go by mileage instead."
-      >
-        <OpenSettings />
-        {children}
-      </EmptyState>
-    );
-  }
-  if (status === 'unavailable') {
-    return (
-      <EmptyState
-        isProblem
-        icon="crosshairs-question"
-        title="Location unavailable"
-        detail="Check that location is on, and move under open sky."
-      >
-        <Button onPress={onRetry}>Try again</Button>
-        {children}
-      </EmptyState>
-    );
+  if (status !== 'denied' && status !== 'unavailable') {
+    const detail = 'GPS needs no signal, but it does need open sky.';
+    return <EmptyState icon="spinner" title="Finding your position…" detail={detail} />;
   }
   return (
-    <EmptyState
-      icon="spinner"
-      title="Finding your position…"
-      detail="GPS needs no signal, but it does need open sky."
-    />
+    <EmptyState isProblem {...PROBLEMS[status]}>
+      {status === 'denied' ? <OpenSettings /> : <Button label="Try again" onPress={onRetry} />}
+      {children}
+    </EmptyState>
   );
 }

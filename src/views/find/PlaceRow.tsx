@@ -1,37 +1,43 @@
-import { memo } from 'react';
-import { PixelRatio, StyleSheet, View, type PressableProps } from 'react-native';
-import { PressableRow } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { memo, use } from 'react';
+import { StyleSheet, type PressableProps } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Box, Line, Stretch } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
 import { selectWorstAlertAt } from '../../store/alerts/selectors';
-import { selectOldAgeAt, selectTodayAt } from '../../store/forecasts/selectors';
+import { summaryOn } from '../../store/forecasts/daySummary';
+import { selectOldAgeAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/state';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
 import { space } from '../../styles/theme';
 import { alertTone } from '../alerts/AlertRow';
-import { HAZARD_TONES, Tag } from '../forecast/HazardTags';
+import { Tag, Tags } from '../forecast/HazardTags';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeChance, HAZARD_NAMES, SKY_NAMES } from '../forecast/words';
-import { DASH, formatMile, formatTemp, joined, KIND_NAMES } from '../format';
+import { describeChance, HAZARDS, SKY_NAMES, speakHighLow } from '../forecast/words';
+import { DASH, formatMile, formatTemp, joined, KIND_NAMES, sentence } from '../format';
 import { formatOldness } from '../formatTime';
-import { sentence, speakHighLow } from '../speech';
+import { OpenPlace } from '../OpenPlace';
 import { useUnits } from '../useUnits';
 
-export interface OpensPlace {
-  onOpen(placeId: string): void;
-}
+/** The remark says why the row is here: its distance, or the user's note. */
+export type Listing = { place: Place; remark?: string };
 
-interface Props extends OpensPlace, Omit<PressableProps, 'style'> {
-  place: Place;
-  /** Why the row is here: its distance, or the user's note. */
-  remark?: string;
-}
+// Each is a lasting object or a primitive, so a row redraws only when its own weather changes.
+const selectGlance = (state: RootState, place: Place) => ({
+  today: summaryOn(state.forecasts.stored[place.id], state.session.today),
+  age: selectOldAgeAt(state, place.id),
+  alert: selectWorstAlertAt(state, place),
+});
 
-export const PlaceRow = memo(({ place, remark, onOpen, ...actions }: Props) => {
+type Props = Listing & Omit<PressableProps, 'style' | 'children'>;
+
+export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
   const units = useUnits();
-  const today = useAppSelector(state => selectTodayAt(state, place.id));
-  const age = useAppSelector(state => selectOldAgeAt(state, place.id));
-  const alert = useAppSelector(state => selectWorstAlertAt(state, place));
-  const hazard = today?.hazards[0]?.kind;
+  const open = use(OpenPlace);
+  const { today, age, alert } = useAppSelector(state => selectGlance(state, place), shallowEqual);
+  const hazard = today?.hazards[0] && HAZARDS[today.hazards[0].kind];
+  const sky = today?.sky ? SKY_NAMES[today.sky] : 'conditions unknown';
   const aside = today && joined(describeChance(today), age !== undefined && formatOldness(age));
   const [kind, mile] = [KIND_NAMES[place.kind], formatMile(place.mile, units)];
   const label = sentence(
@@ -40,56 +46,40 @@ export const PlaceRow = memo(({ place, remark, onOpen, ...actions }: Props) => {
     remark,
     alert && `official alert: ${alert.event}`,
     today
-      ? `today ${today.sky ? SKY_NAMES[today.sky] : 'conditions unknown'}`
+      ? [`today ${sky}`, hazard?.name !== sky && hazard?.name, speakHighLow(today, units), aside]
       : 'no forecast saved for today',
-    hazard && hazard !== today?.sky && HAZARD_NAMES[hazard],
-    today && speakHighLow(today, units),
-    aside,
   );
+  const press = () => open(place.id);
   return (
-    <PressableRow
-      testID="shelter-row"
-      aria-label={label}
-      style={styles.row}
-      onPress={() => onOpen(place.id)}
-      {...actions}
-    >
-      <View style={styles.name}>
-        <Text variant="titleMedium">{place.name}</Text>
-        <Text tone="mutedText">{joined(kind, `Mile ${mile}`, place.state)}</Text>
-        {remark ? <Text tone="accent">{remark}</Text> : null}
+    <Row testID="shelter-row" aria-label={label} style={styles.row} onPress={press} {...actions}>
+      <Stretch>
+        <Title>{place.name}</Title>
+        <Muted>{joined(kind, `Mile ${mile}`, place.state)}</Muted>
+        <Text tone="accent">{remark}</Text>
         {(alert || hazard) && (
-          <View style={styles.tags}>
-            {alert && <Tag tone={alertTone(alert)}>{`Alert: ${alert.event}`}</Tag>}
-            {hazard && <Tag tone={HAZARD_TONES[hazard]}>{HAZARD_NAMES[hazard]}</Tag>}
-          </View>
+          <Tags>
+            {alert && <Tag tone={alertTone(alert)} text={`Alert: ${alert.event}`} />}
+            {hazard && <Tag tone={hazard.tone} text={hazard.name} />}
+          </Tags>
         )}
-      </View>
+      </Stretch>
       {today ? (
-        <View style={styles.weather}>
-          <SkyGlyph sky={today.sky} size={28} />
-          <View style={styles.figures}>
-            <Text variant="titleMedium" heavy>
-              {formatTemp(today.highF, units)} / {formatTemp(today.lowF, units)}
-            </Text>
-            {aside ? (
-              <Text variant="bodySmall" tone="mutedText">
-                {aside}
-              </Text>
-            ) : null}
-          </View>
-        </View>
+        <Line style={styles.weather}>
+          <SkyGlyph sky={today.sky} />
+          <Box style={styles.figures}>
+            <Figure>{`${formatTemp(today.highF, units)} / ${formatTemp(today.lowF, units)}`}</Figure>
+            <Caption>{aside}</Caption>
+          </Box>
+        </Line>
       ) : (
-        <Text tone="mutedText">{DASH}</Text>
+        <Muted>{DASH}</Muted>
       )}
-    </PressableRow>
+    </Row>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', rowGap: space.xs, columnGap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * PixelRatio.getFontScale() },
-  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs, paddingTop: 2 },
-  weather: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: space.xs },
+  row: { flexWrap: 'wrap', rowGap: space.xs },
+  weather: { gap: space.xs },
   figures: { alignItems: 'flex-end', flexShrink: 1, minWidth: 78 },
 });

@@ -2,26 +2,38 @@ import uniq from 'lodash/uniq';
 import { shallowEqual } from 'react-redux';
 import { Link } from '../../components/buttons';
 import { Inset } from '../../components/layout';
+import { Caption } from '../../components/Text';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { SOURCES, type SourceId } from '../../store/sources/catalogue';
+import { SOURCES } from '../../store/sources/catalogue';
+import type { Place } from '../../store/trail/places';
+import { isInWhites } from '../../store/trail/search';
+import { space } from '../../styles/theme';
 
-export function Credit({ sourceId }: { sourceId: SourceId }) {
-  const { text, url } = SOURCES[sourceId].credit;
-  return <Link url={url}>{text}</Link>;
-}
+const APART = { marginTop: space.md };
 
 /** The sources' terms want their credit beside their data, and linked. */
-export function Credits({ places }: { places: readonly { id: string }[] }) {
+export function Credits({ places, note }: { places: Place[]; note?: string | false }) {
   const sourceIds = useAppSelector(
     state => uniq(places.flatMap(({ id }) => selectForecastAt(state, id)?.sourceId ?? [])),
     shallowEqual,
   );
   return (
     <Inset>
+      <Caption style={APART}>{note}</Caption>
       {sourceIds.map(id => (
-        <Credit key={id} sourceId={id} />
+        <Link key={id} {...SOURCES[id].credit} />
       ))}
     </Inset>
   );
 }
+
+export const HigherSummits = ({ places }: { places: Place[] }) =>
+  places.some(isInWhites) && (
+    <Inset>
+      <Link
+        url="https://mountwashington.org/weather/higher-summits-forecast/"
+        text="Wind here runs above this forecast: see the Mount Washington Observatory's Higher Summits forecast"
+      />
+    </Inset>
+  );

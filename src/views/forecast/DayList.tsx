@@ -1,38 +1,51 @@
-import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
-import { Block, Caption, Heading } from '../../components/layout';
+import { Button } from '../../components/buttons';
+import { EmptyState } from '../../components/EmptyState';
+import { Block } from '../../components/layout';
+import { Heading } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
+import { selectIsAwaitedAt } from '../../store/downloads/selectors';
 import { summaryOf } from '../../store/forecasts/daySummary';
 import { daysFrom } from '../../store/forecasts/forecast';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { addDays, trailDate } from '../../store/trail/calendar';
-import type { Place } from '../../store/trail/places';
-import { Credits } from './Credits';
+import { AlertList } from '../alerts/AlertList';
+import { selectCause, selectPlaceStatus } from '../status/selectors';
+import { StatusLine } from '../status/StatusLine';
+import type { ShownPlace } from '../status/useUpdates';
+import { Credits, HigherSummits } from './Credits';
 import { DayRow } from './DayRow';
-import { NoForecast } from './NoForecast';
+import { PlaceSign } from './PlaceSign';
 
 const CERTAIN_DAYS = 7;
+const NOTE =
+  'A night runs from 6 PM to 9 AM, and the mark on a bar is freezing. High ground can be colder ' +
+  'and windier. This does not replace official warnings.';
 
-interface Props {
-  place: Place;
-  header: ReactElement;
-  onOpen(date: string): void;
-  onUpdate(): void;
+function NoForecast({ placeId, onRetry }: { placeId: string; onRetry(): void }) {
+  const isAwaited = useAppSelector(state => selectIsAwaitedAt(state, placeId));
+  const cause = useAppSelector(state => selectCause(state, [placeId]));
+  if (isAwaited) return <EmptyState icon="spinner" title="Getting the forecast…" />;
+  const title = cause ?? 'No saved forecast for this shelter. Open it once with signal.';
+  return (
+    <EmptyState isProblem icon="cloud-off-outline" title={title}>
+      <Button label="Try again" onPress={onRetry} />
+    </EmptyState>
+  );
 }
 
-export function DayList({ place, header, onOpen, onUpdate }: Props) {
+type Props = ShownPlace & { onOpen(date: string): void; onStartHere(): void };
+
+export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) {
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
   const today = useAppSelector(state => state.session.today);
-  const days = useMemo(
-    () => (forecast ? daysFrom(forecast, today).map(day => summaryOf(forecast, day)) : []),
-    [forecast, today],
-  );
+  const days = forecast ? daysFrom(forecast, today).map(day => summaryOf(forecast, day)) : [];
   const temps = days.flatMap(({ lowF, highF }) => [lowF, highF]).filter(temp => temp !== null);
   const scale = { leastF: Math.min(...temps), mostF: Math.max(...temps) };
   // Counted from when the forecast was made: its second week gets no surer by being read later.
-  const unsureFrom = forecast && addDays(trailDate(forecast.fetchedAt), CERTAIN_DAYS);
-  const firstUnsure = days.find(({ date }) => date >= (unsureFrom ?? ''));
+  const unsureFrom = addDays(trailDate(forecast?.fetchedAt ?? 0), CERTAIN_DAYS);
+  const firstUnsure = days.find(({ date }) => date >= unsureFrom);
 
   return (
     <FlatList
@@ -40,7 +53,14 @@ export function DayList({ place, header, onOpen, onUpdate }: Props) {
       initialNumToRender={6}
       keyExtractor={({ date }) => date}
       refreshControl={usePullToUpdate(onUpdate)}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          <PlaceSign place={place} onStartHere={onStartHere} />
+          <StatusLine range={range} select={selectPlaceStatus} onUpdate={onUpdate} />
+          <AlertList places={[place]} />
+          <HigherSummits places={[place]} />
+        </>
+      }
       renderItem={({ item: day }) => (
         <>
           {day === firstUnsure && (
@@ -52,19 +72,7 @@ export function DayList({ place, header, onOpen, onUpdate }: Props) {
         </>
       )}
       ListEmptyComponent={<NoForecast placeId={place.id} onRetry={onUpdate} />}
-      ListFooterComponent={
-        days.length === 0 ? undefined : (
-          <>
-            <Block>
-              <Caption>
-                A night runs from 6 PM to 9 AM, and the mark on a bar is freezing. High ground can
-                be colder and windier. This does not replace official warnings.
-              </Caption>
-            </Block>
-            <Credits places={[place]} />
-          </>
-        )
-      }
+      ListFooterComponent={days.length > 0 ? <Credits places={[place]} note={NOTE} /> : undefined}
     />
   );
 }

@@ -1,61 +1,36 @@
-import type { PropsWithChildren } from 'react';
+import { Chip } from '../../components/buttons';
 import { Band, Stretch, Wrap } from '../../components/layout';
-import { Text } from '../../components/Text';
-import { isUsable, type Forecast } from '../../store/forecasts/forecast';
+import { Figure, Text } from '../../components/Text';
+import { clockAt, isUsable } from '../../store/forecasts/forecast';
 import { headlineOf } from '../../store/forecasts/headline';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import type { Units } from '../../store/settings/settings';
-import type { RootState } from '../../store/state';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
-import { formatFeet, formatMile, formatTemp, joined, KIND_NAMES } from '../format';
-import { formatHour } from '../formatTime';
+import { formatFeet, formatMile, joined, KIND_NAMES } from '../format';
 import { useUnits } from '../useUnits';
-import { SKY_NAMES } from './words';
+import { describeHeadline } from './words';
 
-function describeHeadline(forecast: Forecast, { session }: RootState, units: Units) {
-  const { nowF, tonightF, wet } = headlineOf(forecast, session);
-  const when =
-    wet &&
-    (!wet.hasBegun
-      ? `from ${formatHour(wet.from)}`
-      : wet.hasEnd
-        ? `until ${formatHour(wet.to)}`
-        : 'all day');
-  return joined(
-    nowF !== null && `Now ${formatTemp(nowF, units)}`,
-    tonightF !== null && `Tonight ${formatTemp(tonightF, units)}`,
-    wet && `${SKY_NAMES[wet.sky]} ${when}`,
-  );
-}
+const ONE_LINE = { letterSpacing: -0.1 };
 
-/** Continues the top bar with the answer, and scrolls away. Its children stand beside the facts. */
-export function PlaceSign({ place, children }: PropsWithChildren<{ place: Place }>) {
+/** Continues the top bar with the answer, and scrolls away. */
+export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere(): void }) {
   const units = useUnits();
-  const headline = useAppSelector(state => {
-    const forecast = selectForecastAt(state, place.id);
-    return isUsable(forecast, state.session) ? describeHeadline(forecast, state, units) : '';
-  });
+  const forecast = useAppSelector(state => selectForecastAt(state, place.id));
+  const clock = clockAt(useAppSelector(state => state.session.now));
+  const what = joined(KIND_NAMES[place.kind], `Mile ${formatMile(place.mile, units)}`);
+  const where = joined(STATE_NAMES[place.state], formatFeet(place.elevationFt));
   return (
     <Band>
-      {headline !== '' && (
-        <Text testID="headline" variant="titleMedium" tone="onBand" heavy style={ONE_LINE}>
-          {headline}
-        </Text>
-      )}
+      <Figure testID="headline" tone="onBand" style={ONE_LINE}>
+        {isUsable(forecast, clock) && describeHeadline(headlineOf(forecast, clock), units)}
+      </Figure>
       <Wrap>
-        <Stretch $least={150}>
-          <Text tone="mutedOnBand">
-            {joined(KIND_NAMES[place.kind], `Mile ${formatMile(place.mile, units)}`)}
-          </Text>
-          <Text tone="mutedOnBand">
-            {joined(STATE_NAMES[place.state], formatFeet(place.elevationFt))}
-          </Text>
+        <Stretch>
+          <Text tone="mutedOnBand">{what}</Text>
+          <Text tone="mutedOnBand">{where}</Text>
         </Stretch>
-        {children}
+        <Chip label="I'm here" icon="map-marker" onPress={onStartHere} />
       </Wrap>
     </Band>
   );
 }
-
-const ONE_LINE = { letterSpacing: -0.1 };

@@ -14,6 +14,7 @@ const flake = (x: number, y: number) =>
 
 type Shape = [path: string, tone: Tone, strokeWidth?: number];
 
+const FRAME = { viewBox: '0 0 32 32', strokeLinecap: 'round', style: { flexShrink: 0 } } as const;
 const HIGH_CLOUD: Shape = [cloud(8.5, 19), 'cloud'];
 const LOW_CLOUD: Shape = [cloud(11, 27), 'cloud'];
 const RAYS =
@@ -45,41 +46,19 @@ const BY_NIGHT: Partial<Record<Sky, keyof typeof SHAPES>> = {
   partlyCloudy: 'cloudedMoon',
 };
 
-interface Props {
-  sky: Sky | null;
-  isNight?: boolean;
-  size?: number;
-}
+type Props = { sky: Sky | null; isNight?: boolean; size?: number };
 
 /** Decorative: words beside it, or the row's sentence, carry its meaning. */
-export const SkyGlyph = memo(({ sky, isNight, size = 32 }: Props) => {
+export const SkyGlyph = memo(({ sky, isNight, size = 28 }: Props) => {
   const { colors } = useTheme();
   const look = (sky && isNight && BY_NIGHT[sky]) || sky || 'unknown';
+  const paint = (color: string, strokeWidth?: number) =>
+    strokeWidth ? { fill: 'none', stroke: color, strokeWidth } : { fill: color };
   return (
-    <Svg
-      aria-hidden
-      testID={`sky-${look}`}
-      width={size}
-      height={size}
-      viewBox="0 0 32 32"
-      style={RIGID}
-    >
-      {SHAPES[look].map(([d, tone, width], at) =>
-        width ? (
-          <Path
-            key={at}
-            d={d}
-            fill="none"
-            stroke={colors[tone]}
-            strokeWidth={width}
-            strokeLinecap="round"
-          />
-        ) : (
-          <Path key={at} d={d} fill={colors[tone]} />
-        ),
-      )}
+    <Svg aria-hidden testID={`sky-${look}`} width={size} height={size} {...FRAME}>
+      {SHAPES[look].map(([d, tone, strokeWidth]) => (
+        <Path key={d} d={d} {...paint(colors[tone], strokeWidth)} />
+      ))}
     </Svg>
   );
 });
-
-const RIGID = { flexShrink: 0 };

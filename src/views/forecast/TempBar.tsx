@@ -1,41 +1,28 @@
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../components/layout';
 import { FREEZING_F } from '../../store/forecasts/forecast';
+import type { Tone } from '../../styles/theme';
 
 /** The ends of the scale that all rows share. */
-export interface Scale {
-  leastF: number;
-  mostF: number;
-}
+export type Scale = { leastF: number; mostF: number };
 
 /** Blue below the mark at freezing, and warm above it. */
 export function TempBar({ temps, leastF, mostF }: Scale & { temps: number[] }) {
-  const { colors } = useTheme();
-  const percent = (tempF: number) => (100 * (tempF - leastF)) / (mostF - leastF || 1);
+  const share = (degrees: number) => `${(100 * degrees) / (mostF - leastF || 1)}%` as const;
   const [low, high] = [Math.min(...temps), Math.max(...temps)];
-  const part = (from: number, to: number, backgroundColor: string) =>
-    from <= to && (
-      <View
-        style={[
-          styles.part,
-          { left: `${percent(from)}%`, width: `${percent(to) - percent(from)}%`, backgroundColor },
-        ]}
-      />
-    );
+  function part(from: number, to: number, ground: Tone) {
+    const extent = { left: share(from - leastF), width: share(to - from) };
+    return from <= to && <Box ground={ground} style={[styles.part, extent]} />;
+  }
+  const atFreezing = { left: share(FREEZING_F - leastF) };
   return (
-    <View style={[styles.track, { backgroundColor: colors.rule }]}>
-      {part(low, Math.min(high, FREEZING_F), colors.rain)}
-      {part(Math.max(low, FREEZING_F), high, colors.blaze)}
+    <Box ground="rule" style={styles.track}>
+      {part(low, Math.min(high, FREEZING_F), 'rain')}
+      {part(Math.max(low, FREEZING_F), high, 'blaze')}
       {leastF <= FREEZING_F && mostF >= FREEZING_F && (
-        <View
-          testID="freezing-mark"
-          style={[
-            styles.mark,
-            { left: `${percent(FREEZING_F)}%`, backgroundColor: colors.mutedText },
-          ]}
-        />
+        <Box testID="freezing-mark" ground="mutedText" style={[styles.mark, atFreezing]} />
       )}
-    </View>
+    </Box>
   );
 }
 

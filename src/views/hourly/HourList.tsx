@@ -1,67 +1,42 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
-import styled from 'styled-components/native';
 import { EmptyState } from '../../components/EmptyState';
-import { Block, Caption } from '../../components/layout';
 import { RevealList } from '../../components/RevealList';
-import { Text } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { summaryOn } from '../../store/forecasts/daySummary';
 import { hoursOn, withoutObserved } from '../../store/forecasts/hours';
 import { selectForecastAt } from '../../store/forecasts/selectors';
-import { isDaylight, sunOn, type Sun } from '../../store/forecasts/sun';
+import { sunOn } from '../../store/forecasts/sun';
 import { useAppSelector } from '../../store/hooks';
-import { MINUTE_MS, startOfHour } from '../../store/trail/calendar';
-import type { Place } from '../../store/trail/places';
-import { space } from '../../styles/theme';
+import { startOfHour } from '../../store/trail/calendar';
 import { Credits } from '../forecast/Credits';
-import { formatClock } from '../formatTime';
+import { selectPlaceStatus } from '../status/selectors';
+import { StatusLine } from '../status/StatusLine';
+import type { ShownPlace } from '../status/useUpdates';
 import { HourChart } from './HourChart';
 import { HourRow } from './HourRow';
 
 /** In text heights. With less, the chart scrolls with the rows to leave them room. */
 const ROOM_TO_PIN_CHART = 700;
 
-interface Props {
-  place: Place;
-  date: string;
-  status: ReactElement;
-  onUpdate(): void;
-}
-
-const toMinute = (time: number) => formatClock(time + MINUTE_MS / 2);
-
-function sunEventIn(hourStart: number, sun: Sun) {
-  if (startOfHour(sun.rise) === hourStart) return `Sunrise ${toMinute(sun.rise)}`;
-  return (
-    startOfHour(sun.set) === hourStart && `Sunset ${toMinute(sun.set)} · Dark ${toMinute(sun.dark)}`
-  );
-}
-
-export function HourList({ place, date, status, onUpdate }: Props) {
+export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: string }) {
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
   const now = useAppSelector(state => state.session.now);
   const { height, fontScale } = useWindowDimensions();
-  const sun = useMemo(() => sunOn(place, date), [place, date]);
-  const hours = useMemo(() => (forecast ? hoursOn(forecast, date) : []), [forecast, date]);
-  const charted = useMemo(() => withoutObserved(hours), [hours]);
+  const { hours, ...day } = useMemo(() => {
+    const all = forecast ? hoursOn(forecast, date) : [];
+    return { hours: all, charted: withoutObserved(all), sun: sunOn(place, date) };
+  }, [forecast, place, date]);
   const nowAt = hours.findIndex(({ time }) => time === startOfHour(now));
   const hazards = summaryOn(forecast, date)?.hazards;
 
   const isPinned = height / fontScale >= ROOM_TO_PIN_CHART;
+  const chart = { date, hours: day.charted, sun: day.sun, now: nowAt < 0 ? undefined : now };
   const head = (
     <>
-      {status}
-      {hazards && charted.length > 0 && (
-        <HourChart
-          date={date}
-          hours={charted}
-          hazards={hazards}
-          sun={sun}
-          now={nowAt < 0 ? undefined : now}
-        />
-      )}
+      <StatusLine range={range} select={selectPlaceStatus} onUpdate={onUpdate} />
+      {hazards && chart.hours.length > 0 && <HourChart {...chart} hazards={hazards} />}
       <Divider />
     </>
   );
@@ -75,15 +50,9 @@ export function HourList({ place, date, status, onUpdate }: Props) {
         keyExtractor={({ time }) => String(time)}
         refreshControl={usePullToUpdate(onUpdate)}
         ListHeaderComponent={isPinned ? undefined : head}
-        renderItem={({ item: hour, index }) => {
-          const sunEvent = sunEventIn(hour.time, sun);
-          return (
-            <>
-              <HourRow hour={hour} isNow={index === nowAt} isNight={!isDaylight(hour.time, sun)} />
-              {sunEvent && <SunEvent variant="labelMedium">{sunEvent}</SunEvent>}
-            </>
-          );
-        }}
+        renderItem={({ item, index }) => (
+          <HourRow hour={item} isNow={index === nowAt} sun={day.sun} />
+        )}
         ListEmptyComponent={
           <EmptyState
             icon="clock-remove-outline"
@@ -91,21 +60,8 @@ export function HourList({ place, date, status, onUpdate }: Props) {
             detail="Go back for the day's high, low and wind."
           />
         }
-        ListFooterComponent={
-          <>
-            <Block>
-              <Caption>Times are US Eastern.</Caption>
-            </Block>
-            <Credits places={[place]} />
-          </>
-        }
+        ListFooterComponent={<Credits places={[place]} note="Times are US Eastern." />}
       />
     </>
   );
 }
-
-const SunEvent = styled(Text)`
-  padding: ${space.xs}px ${space.lg}px;
-  text-align: center;
-  background-color: ${({ theme }) => theme.colors.raised};
-`;

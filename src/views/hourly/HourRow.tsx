@@ -1,117 +1,88 @@
 import { memo } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { StyleSheet } from 'react-native';
+import { Box, Stretch, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
-import { Text } from '../../components/Text';
+import { Caption, Label, Text, Title } from '../../components/Text';
 import type { Hour } from '../../store/forecasts/forecast';
 import { hazardsOf, notableChillF } from '../../store/forecasts/hazards';
-import { space } from '../../styles/theme';
-import { HAZARD_TONES } from '../forecast/HazardTags';
+import { isDaylight, type Sun } from '../../store/forecasts/sun';
+import { MINUTE_MS, startOfHour } from '../../store/trail/calendar';
+import { forText, space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import {
-  describeGusts,
-  describeWetness,
-  hasHazard,
-  HAZARD_NAMES,
-  describeSky,
-} from '../forecast/words';
-import { DASH, formatTemp, formatWind, joined } from '../format';
-import { formatRowHour } from '../formatTime';
-import { sentence, speakWind, spoken } from '../speech';
+import { describeGusts, describeWet, HAZARDS, SKY_NAMES } from '../forecast/words';
+import { DASH, formatTemp, formatWind, joined, sentence, speakWind, spoken } from '../format';
+import { formatClock, formatRowHour } from '../formatTime';
 import { useUnits } from '../useUnits';
 
-export const HourRow = memo(
-  ({ hour, isNow, isNight }: { hour: Hour; isNow: boolean; isNight: boolean }) => {
-    const units = useUnits();
-    const { blaze } = useTheme().colors;
-    const hazards = hour.isObserved ? [] : hazardsOf([hour]);
-    const [worst] = hazards.filter(({ kind }) => kind !== 'gusts');
-    const isGale = hasHazard(hazards, 'gusts');
-    const tone = hour.isObserved ? 'mutedText' : 'text';
+const toMinute = (time: number) => formatClock(time + MINUTE_MS / 2);
 
-    const time = formatRowHour(hour.time);
-    const temp = formatTemp(hour.tempF, units);
-    const sky = joined(
-      describeSky({ sky: hour.sky, spans: [] }, worst ? [{ ...worst, spans: [] }] : []),
-      worst && HAZARD_NAMES[worst.kind],
-    );
-    const chillF = notableChillF(hour);
-    const detail = joined(
-      hour.isObserved && 'Observed nearby',
-      describeWetness(hour, units),
-      chillF !== null && `Feels ${formatTemp(chillF, units)}`,
-    );
-    const gusts = describeGusts(hour, units);
-    const label = sentence(
-      isNow && 'Now',
-      time,
-      spoken(temp),
-      sky || 'conditions unknown',
-      detail,
-      speakWind(hour, units),
-      gusts && `${isGale ? 'strong ' : ''}${gusts.toLowerCase()}`,
-    );
-    return (
-      <Row
-        testID="hour-row"
-        accessible
-        role="group"
-        aria-label={label}
-        style={[styles.row, isNow && { borderLeftColor: blaze, ...styles.now }]}
-      >
-        <View style={styles.lead}>
-          <Text
-            variant="labelLarge"
-            tone={isNow ? 'accent' : tone}
-            heavy={isNow}
-            style={styles.time}
-          >
-            {isNow ? `Now\n${time}` : time}
-          </Text>
-          <SkyGlyph sky={hour.sky} isNight={isNight} size={28} />
-          <Text variant="titleMedium" tone={tone} heavy={!hour.isObserved} style={styles.temp}>
-            {temp}
-          </Text>
-        </View>
-        <View style={styles.words}>
-          <Text tone={worst ? HAZARD_TONES[worst.kind] : tone} heavy={!!worst}>
-            {sky || DASH}
-          </Text>
-          {detail !== '' && (
-            <Text variant="bodySmall" tone="mutedText">
-              {detail.replaceAll(' · ', detail.length > 24 ? '\n' : ' · ')}
+function sunEventIn({ time }: Hour, { rise, set, dark }: Sun) {
+  if (startOfHour(rise) === time) return `Sunrise ${toMinute(rise)}`;
+  return startOfHour(set) === time && `Sunset ${toMinute(set)} · Dark ${toMinute(dark)}`;
+}
+
+/** An hour, and under it a sunrise or sunset that falls in it. */
+export const HourRow = memo(({ hour, isNow, sun }: { hour: Hour; isNow: boolean; sun: Sun }) => {
+  const units = useUnits();
+  const hazards = hour.isObserved ? [] : hazardsOf([hour]).map(({ kind }) => HAZARDS[kind]);
+  const isGale = hazards.includes(HAZARDS.gusts);
+  const worst = hazards.find(hazard => hazard !== HAZARDS.gusts);
+  const tone = hour.isObserved ? 'mutedText' : 'text';
+
+  const [time, temp] = [formatRowHour(hour.time), formatTemp(hour.tempF, units)];
+  const skyName = hour.sky ? SKY_NAMES[hour.sky] : '';
+  // "Cold rain" says "Rain" already.
+  const isSaid = worst?.name.toLowerCase().endsWith(skyName.toLowerCase());
+  const sky = joined(!isSaid && skyName, worst?.name);
+  const chillF = notableChillF(hour);
+  const chill = chillF !== null && `Feels ${formatTemp(chillF, units)}`;
+  const detail = joined(hour.isObserved && 'Observed nearby', describeWet(hour, units), chill);
+  const gusts = describeGusts(hour, units);
+  const label = sentence(
+    [isNow && 'Now', time, spoken(temp), sky || 'conditions unknown', detail],
+    [speakWind(hour, units), `${isGale ? 'strong ' : ''}${gusts.toLowerCase()}`],
+  );
+  const sunEvent = sunEventIn(hour, sun);
+  return (
+    <>
+      <Row testID="hour-row" accessible role="group" aria-label={label} style={styles.row}>
+        {isNow && <Box ground="blaze" style={styles.now} />}
+        <Label tone={isNow ? 'accent' : tone} heavy={isNow} style={styles.time}>
+          {isNow ? `Now\n${time}` : time}
+        </Label>
+        <SkyGlyph sky={hour.sky} isNight={!isDaylight(hour.time, sun)} />
+        <Title tone={tone} heavy={!hour.isObserved} style={styles.temp}>
+          {temp}
+        </Title>
+        <Stretch>
+          <Wrap>
+            <Text tone={worst?.tone ?? tone} heavy={!!worst}>
+              {sky || DASH}
             </Text>
-          )}
-        </View>
-        <View style={styles.wind}>
-          <Text variant="bodySmall" tone="mutedText">
-            {formatWind(hour, units)}
-          </Text>
-          {gusts && (
-            <Text variant="bodySmall" tone={isGale ? 'warning' : 'mutedText'} heavy={isGale}>
+            <Caption style={styles.wind}>{formatWind(hour, units)}</Caption>
+          </Wrap>
+          <Wrap>
+            <Caption>{detail}</Caption>
+            <Caption tone={isGale ? 'warning' : 'mutedText'} heavy={isGale} style={styles.wind}>
               {gusts}
-            </Text>
-          )}
-        </View>
+            </Caption>
+          </Wrap>
+        </Stretch>
       </Row>
-    );
-  },
-);
-
-const textScale = PixelRatio.getFontScale();
+      {sunEvent && (
+        <Box ground="raised" style={styles.sunEvent}>
+          <Caption tone="text">{sunEvent}</Caption>
+        </Box>
+      )}
+    </>
+  );
+});
 
 const styles = StyleSheet.create({
-  row: {
-    flexWrap: 'wrap',
-    columnGap: space.sm,
-    rowGap: 0,
-    alignContent: 'center',
-    paddingVertical: 6,
-  },
-  now: { borderLeftWidth: 4, paddingLeft: space.lg - 4 },
-  lead: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  time: { flexBasis: 44 * textScale, width: 44 * textScale, flexShrink: 0 },
-  temp: { minWidth: 36 * textScale, textAlign: 'right' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale },
-  wind: { alignItems: 'flex-end', marginLeft: 'auto' },
+  row: { flexWrap: 'wrap', columnGap: space.xs, alignContent: 'center', paddingVertical: 6 },
+  now: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
+  time: { flexBasis: forText(44), flexShrink: 0 },
+  temp: { minWidth: forText(36), marginRight: space.xs, textAlign: 'right' },
+  wind: { marginLeft: 'auto' },
+  sunEvent: { alignItems: 'center', padding: space.xs },
 });

@@ -1,48 +1,81 @@
+import clamp from 'lodash/clamp';
 import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import uniq from 'lodash/uniq';
 import { FREEZING_F, type Hour } from '../../store/forecasts/forecast';
-import { HOUR_MS } from '../../store/trail/calendar';
+import type { Hazard } from '../../store/forecasts/hazards';
+import type { Sun } from '../../store/forecasts/sun';
+import { addDays, HOUR_MS, instantOf } from '../../store/trail/calendar';
 import { space } from '../../styles/theme';
 
-const LINE_TOP = 26;
-const LINE_BOTTOM = 76;
+const LINE = { middle: 51, height: 50 };
 const FLOOR = 144;
 const TALLEST_BAR = 34;
+const LANE_HEIGHT = 20;
+const MOST_LANES = 3;
+const TICK_HOURS = [3, 6, 9, 12, 15, 18, 21];
 /** So that a steady day looks steady. */
 const LEAST_RANGE_F = 12;
 const NEAR_FREEZING_F = 6;
 
-/** Where the chart's marks go, in points from its top left. */
-export function chartGeometry(hours: Hour[], from: number, to: number, width: number) {
+/** The hours are without the observed ones. */
+export type Charted = { date: string; hours: Hour[]; hazards: Hazard[]; sun: Sun; now?: number };
+
+const block = (left: number, right: number, top: number) =>
+  `M${left} ${FLOOR}V${top}H${right}V${FLOOR}z`;
+const barTop = ({ chance }: Hour) => FLOOR - (TALLEST_BAR * (chance ?? 0)) / 100;
+const laneTop = (lane: number) => FLOOR + (lane + 1) * LANE_HEIGHT;
+
+/** The chart's paths, and where its words go, in points from its top left. */
+export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width: number) {
   const points = hours.flatMap(({ time, tempF }) => (tempF === null ? [] : [{ time, tempF }]));
   const temps = points.map(({ tempF }) => tempF);
   const showsFreezing =
-    Math.min(...temps) <= FREEZING_F + NEAR_FREEZING_F &&
-    Math.max(...temps) >= FREEZING_F - NEAR_FREEZING_F;
+    Math.abs(clamp(FREEZING_F, Math.min(...temps), Math.max(...temps)) - FREEZING_F) <=
+    NEAR_FREEZING_F;
   const spanned = showsFreezing ? [...temps, FREEZING_F] : temps;
   const [least, most] = [Math.min(...spanned), Math.max(...spanned)];
-  const range = Math.max(most - least, LEAST_RANGE_F);
+  const rangeF = Math.max(most - least, LEAST_RANGE_F);
+  const [from, to] = [instantOf(date, 0), instantOf(addDays(date, 1), 0)];
 
   const x = (time: number) => space.lg + ((width - 2 * space.lg) * (time - from)) / (to - from);
-  const y = (tempF: number) =>
-    (LINE_TOP + LINE_BOTTOM) / 2 -
-    ((LINE_BOTTOM - LINE_TOP) * (tempF - (least + most) / 2)) / range;
+  const y = (tempF: number) => LINE.middle - (LINE.height * (tempF - (least + most) / 2)) / rangeF;
+  const inside = (time: number, margin: number) => clamp(x(time), margin, width - margin);
+  // A missing hour is a gap, not a straight line.
+  const pen = (time: number, at: number) => (points[at - 1]?.time === time - HOUR_MS ? 'L' : 'M');
+  const bar = (hour: Hour) => block(x(hour.time) + 1, x(hour.time + HOUR_MS) - 1, barTop(hour));
+  const wettest = maxBy(hours, 'chance');
+  const timed = hazards.filter(({ spans }) => spans.length > 0).slice(0, MOST_LANES);
   return {
-    x,
-    y,
-    floor: FLOOR,
-    showsFreezing,
-    barTop: (chance: number | null) => FLOOR - (TALLEST_BAR * (chance ?? 0)) / 100,
-    // A missing hour is a gap, not a straight line.
-    line: points
-      .map(
-        ({ time, tempF }, at) =>
-          `${points[at - 1]?.time === time - HOUR_MS ? 'L' : 'M'}${x(time)} ${y(tempF)}`,
-      )
-      .join(''),
-    extremes: uniq(compact([minBy(points, 'tempF'), maxBy(points, 'tempF')])),
-    wettest: maxBy(hours, 'chance'),
+    height: laneTop(timed.length) + space.xs,
+    paths: {
+      night: block(0, x(sun.rise), 0) + block(x(sun.set), width, 0),
+      bars: hours.map(bar).join(''),
+      axes: `M0 ${FLOOR}H${width}${now ? `M${x(now)} 0V${FLOOR}` : ''}`,
+      line: points.map(({ time, tempF }, at) => `${pen(time, at)}${x(time)} ${y(tempF)}`).join(''),
+    },
+    wettest: wettest && {
+      hour: wettest,
+      at: { x: inside(wettest.time + HOUR_MS / 2, 44), y: barTop(wettest) - 4 },
+    },
+    freezing: showsFreezing && {
+      path: `M0 ${y(FREEZING_F)}H${width}`,
+      at: { x: width - space.sm, y: y(FREEZING_F) + 13 },
+    },
+    extremes: uniq(compact([minBy(points, 'tempF'), maxBy(points, 'tempF')])).map(point => ({
+      tempF: point.tempF,
+      dot: { cx: x(point.time), cy: y(point.tempF) },
+      at: { x: inside(point.time, 18), y: y(point.tempF) + (point.tempF < most ? 18 : -8) },
+    })),
+    ticks: TICK_HOURS.map(hour => instantOf(date, hour)).map(time => ({
+      time,
+      at: { x: x(time), y: FLOOR + 15 },
+    })),
+    lanes: timed.map(({ kind, spans }, lane) => ({
+      kind,
+      path: spans.map(span => `M${x(span.from)} ${laneTop(lane) + 2}H${x(span.to)}`).join(''),
+      at: { x: Math.min(x(spans[0]?.from ?? from), width - 92), y: laneTop(lane) + 16 },
+    })),
   };
 }

@@ -1,25 +1,18 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native-paper';
-import { Announced } from '../../components/Announced';
 import { Dialog } from '../../components/Dialog';
-import { Text } from '../../components/Text';
+import { Field, FieldNote } from '../../components/Field';
+import { Muted } from '../../components/Text';
 import { NOTE_LIMIT, noteLength } from '../../store/stars/star';
 
-interface Props {
-  subject: string;
-  note: string;
-  onSave(note: string): void;
-  onCancel(): void;
-}
+type Props = { subject: string; note: string; onSave(note: string): void; onCancel(): void };
 
 /** A note that is too long is refused rather than cut, so no emoji is ever split. */
 export function NoteDialog({ subject, note, onSave, onCancel }: Props) {
   const [draft, setDraft] = useState(note);
   const length = noteLength(draft);
-  const tooLong = length > NOTE_LIMIT;
-  const save = () => {
-    if (!tooLong) onSave(draft);
-  };
+  const excess = length - NOTE_LIMIT;
+  const problem = excess > 0 && `A note holds ${NOTE_LIMIT} characters. Remove ${excess}.`;
+  const save = () => problem || onSave(draft);
   return (
     <Dialog
       title="Edit note"
@@ -28,26 +21,20 @@ export function NoteDialog({ subject, note, onSave, onCancel }: Props) {
       onConfirm={save}
       onCancel={onCancel}
     >
-      <Text tone="mutedText">{subject}</Text>
-      <TextInput
-        mode="outlined"
-        numberOfLines={4}
+      <Muted>{subject}</Muted>
+      <Field
         label="Note"
-        aria-label="Note"
         autoFocus
         multiline
+        numberOfLines={4}
         submitBehavior="submit"
         returnKeyType="done"
         value={draft}
-        error={tooLong}
+        error={excess > 0}
         onChangeText={setDraft}
         onSubmitEditing={save}
       />
-      {tooLong ? (
-        <Announced tone="error">{`A note holds ${NOTE_LIMIT} characters. Remove ${length - NOTE_LIMIT}.`}</Announced>
-      ) : (
-        <Text tone="mutedText">{`${length}/${NOTE_LIMIT}`}</Text>
-      )}
+      <FieldNote problem={problem} hint={`${length}/${NOTE_LIMIT}`} />
     </Dialog>
   );
 }

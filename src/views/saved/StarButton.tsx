@@ -1,45 +1,24 @@
-import { useState } from 'react';
 import { IconButton } from '../../components/buttons';
-import { Dialog } from '../../components/Dialog';
-import { Text } from '../../components/Text';
+import { useConfirmation } from '../../components/useConfirmation';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { starFor, shelterUnstarred } from '../../store/stars/slice';
+import { shelterUnstarred, starFor } from '../../store/stars/slice';
 import { starShelter } from '../../store/stars/thunks';
 
 export function StarButton({ shelterId }: { shelterId: string }) {
   const dispatch = useAppDispatch();
   const entry = useAppSelector(state => starFor(state.stars, shelterId));
-  const [asking, setAsking] = useState(false);
-
-  function unstar() {
-    setAsking(false);
-    dispatch(shelterUnstarred(shelterId));
+  const star = () => dispatch(starShelter(shelterId));
+  const unstar = () => dispatch(shelterUnstarred(shelterId));
+  const warning = `Your note will be deleted: “${entry?.note}”`;
+  const { ask, dialog } = useConfirmation('Unsave this shelter?', warning, 'Unsave', unstar);
+  if (!entry) {
+    return <IconButton icon="star-outline" label="Save shelter" tone="onBand" onPress={star} />;
   }
-
-  function toggle() {
-    if (!entry) dispatch(starShelter(shelterId));
-    else if (entry.note) setAsking(true);
-    else unstar();
-  }
-
+  const press = entry.note ? ask : unstar;
   return (
     <>
-      <IconButton
-        icon={entry ? 'star' : 'star-outline'}
-        label={entry ? 'Unsave shelter' : 'Save shelter'}
-        tone={entry ? 'blaze' : 'onBand'}
-        onPress={toggle}
-      />
-      {asking && (
-        <Dialog
-          title="Unsave this shelter?"
-          confirmLabel="Unsave"
-          onConfirm={unstar}
-          onCancel={() => setAsking(false)}
-        >
-          <Text>Your note will be deleted: “{entry?.note}”</Text>
-        </Dialog>
-      )}
+      <IconButton icon="star" label="Unsave shelter" tone="blaze" onPress={press} />
+      {dialog}
     </>
   );
 }

@@ -1,35 +1,32 @@
 import { memo, useState } from 'react';
-import { NoteDialog } from './NoteDialog';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { useAppDispatch } from '../../store/hooks';
-import type { Place } from '../../store/trail/places';
 import { noteEdited, shelterUnstarred } from '../../store/stars/slice';
-import { PlaceRow, type OpensPlace } from '../find/PlaceRow';
+import { PlaceRow, type Listing } from '../find/PlaceRow';
+import { NoteDialog } from './NoteDialog';
 
 const ACTIONS = [
   { name: 'edit', label: 'Edit note' },
   { name: 'delete', label: 'Delete' },
 ];
 
-interface Props extends OpensPlace {
-  shelter: Place;
-  note: string;
-}
-
-export const StarredRow = memo(({ shelter, note, onOpen }: Props) => {
+export const StarredRow = memo(({ place, remark: note = '' }: Listing) => {
   const dispatch = useAppDispatch();
-  const [editing, setEditing] = useState(false);
-  const edit = () => setEditing(true);
-  const remove = () => dispatch(shelterUnstarred(shelter.id));
+  const [isEditing, setEditing] = useState(false);
+  const [edit, close] = [() => setEditing(true), () => setEditing(false)];
+  const remove = () => dispatch(shelterUnstarred(place.id));
+  function save(edited: string) {
+    dispatch(noteEdited({ shelterId: place.id, note: edited }));
+    close();
+  }
   return (
     <>
       <SwipeToDelete onDelete={remove}>
         {swiped => (
           <PlaceRow
             disabled={swiped}
-            place={shelter}
+            place={place}
             remark={note}
-            onOpen={onOpen}
             onLongPress={edit}
             accessibilityActions={ACTIONS}
             onAccessibilityAction={({ nativeEvent: { actionName } }) => {
@@ -39,17 +36,7 @@ export const StarredRow = memo(({ shelter, note, onOpen }: Props) => {
           />
         )}
       </SwipeToDelete>
-      {editing && (
-        <NoteDialog
-          subject={shelter.name}
-          note={note}
-          onCancel={() => setEditing(false)}
-          onSave={text => {
-            dispatch(noteEdited({ shelterId: shelter.id, note: text }));
-            setEditing(false);
-          }}
-        />
-      )}
+      {isEditing && <NoteDialog subject={place.name} note={note} onSave={save} onCancel={close} />}
     </>
   );
 });

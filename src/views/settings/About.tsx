@@ -1,7 +1,7 @@
 import { Link } from '../../components/buttons';
-import { Block, Caption, Heading } from '../../components/layout';
-import { SOURCE_IDS } from '../../store/sources/catalogue';
-import { Credit } from '../forecast/Credits';
+import { Block } from '../../components/layout';
+import { Caption, Heading } from '../../components/Text';
+import { SOURCES } from '../../store/sources/catalogue';
 
 export const About = () => (
   <Block>
@@ -12,10 +12,13 @@ export const About = () => (
       and Wikipedia. Alerts and their areas: National Weather Service. For general reference, not
       navigation.
     </Caption>
-    {SOURCE_IDS.map(id => (
-      <Credit key={id} sourceId={id} />
+    {Object.values(SOURCES).map(({ name, credit }) => (
+      <Link key={name} {...credit} />
     ))}
-    <Link url="https://creativecommons.org/licenses/by/4.0/">Open-Meteo's licence: CC BY 4.0</Link>
+    <Link
+      url="https://creativecommons.org/licenses/by/4.0/"
+      text="Open-Meteo's licence: CC BY 4.0"
+    />
     <Caption>
       The app derives its own summaries and hazards from these sources' hourly figures.
     </Caption>

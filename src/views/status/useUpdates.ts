@@ -2,14 +2,9 @@ import { useCallback, useEffect, useId, useMemo } from 'react';
 import { placeShown } from '../../store/downloads/slice';
 import { leaveScreen, updateIfDue, updateRange } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { Place } from '../../store/trail/places';
+import { placeWithId } from '../../store/trail/places';
 import { rangeAhead, type Range } from '../../store/trail/range';
 import { useOnReturn } from '../shell/useOnReturn';
-
-export function useRangeAhead(place: Place) {
-  const direction = useAppSelector(state => state.settings.direction);
-  return useMemo(() => rangeAhead(place, direction), [place, direction]);
-}
 
 /**
  * Tells the queue which place is on screen, and updates the range on return to the app if one
@@ -26,4 +21,14 @@ export function useUpdates(range: Range, isFocused: boolean, watchedIds = [range
   }, [dispatch, isFocused, placeId, screen]);
   useOnReturn(() => isFocused && dispatch(updateIfDue(range, watchedIds)));
   return useCallback(() => dispatch(updateRange(range)), [dispatch, range]);
+}
+
+export type ShownPlace = ReturnType<typeof usePlaceUpdates>;
+
+/** The same for a screen that shows one place, with the 100 miles ahead of it. */
+export function usePlaceUpdates(placeId: string, isFocused: boolean) {
+  const place = placeWithId(placeId);
+  const direction = useAppSelector(state => state.settings.direction);
+  const range = useMemo(() => rangeAhead(place, direction), [place, direction]);
+  return { place, range, onUpdate: useUpdates(range, isFocused) };
 }

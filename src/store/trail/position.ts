@@ -1,11 +1,26 @@
-import minBy from 'lodash/minBy';
 import once from 'lodash/once';
-import { straightLineMiles } from './geo';
+import sortBy from 'lodash/sortBy';
 import { PLACES, SHELTERS, toTenths, type Position } from './places';
 import line from './trailLine.json';
 
 /** Nearer than this to a site is at it, though the site may lie off the trail. */
 const AT_SITE_MI = 0.1;
+const NEARBY_RESULTS = 10;
+const EARTH_RADIUS_MI = 3958.8;
+
+const radians = (degrees: number) => (degrees * Math.PI) / 180;
+const haversine = (degrees: number) => Math.sin(radians(degrees) / 2) ** 2;
+
+function straightLineMiles(from: Position, to: Position) {
+  const narrowing = Math.cos(radians(from.lat)) * Math.cos(radians(to.lat));
+  const h = haversine(to.lat - from.lat) + narrowing * haversine(to.lon - from.lon);
+  return 2 * EARTH_RADIUS_MI * Math.asin(Math.min(1, Math.sqrt(h)));
+}
+
+export function sheltersNear(here: Position) {
+  const measured = SHELTERS.map(place => ({ place, distanceMi: straightLineMiles(here, place) }));
+  return sortBy(measured, 'distanceMi').slice(0, NEARBY_RESULTS);
+}
 
 type Point = Position & { mile: number };
 
@@ -34,11 +49,10 @@ function nearestBetween(a: Point, b: Point, here: Position, lonScale: number) {
 
 /** The nearest trail mile, and how far away that is in a straight line. */
 export function projectOntoTrail(here: Position) {
-  const site = minBy(SHELTERS, shelter => straightLineMiles(here, shelter));
-  if (site && straightLineMiles(here, site) <= AT_SITE_MI)
-    return { mile: site.mile, offTrailMi: 0 };
+  const [site] = sheltersNear(here);
+  if (site && site.distanceMi <= AT_SITE_MI) return { mile: site.place.mile, offTrailMi: 0 };
 
-  const lonScale = Math.cos((here.lat * Math.PI) / 180);
+  const lonScale = Math.cos(radians(here.lat));
   const nearest = points()
     .map((point, at, all) => nearestBetween(point, all[at + 1] ?? point, here, lonScale))
     .reduce((best, next) => (next.gap < best.gap ? next : best));

@@ -1,0 +1,40 @@
+import type { ComponentType, ReactElement } from 'react';
+import { RevealList } from '../../components/RevealList';
+import { inOrderFrom } from '../../store/trail/miles';
+import type { Place } from '../../store/trail/places';
+import { Credits } from '../forecast/Credits';
+import { useUnits } from '../useUnits';
+import { PlaceRow, type Listing } from './PlaceRow';
+
+interface Props extends Partial<Record<'header' | 'empty' | 'footer', ReactElement>> {
+  /** South to north, to be shown in the order of the user's miles, unless they are ranked. */
+  listings: Listing[];
+  isRanked?: boolean;
+  reveal?: Place;
+  Item?: ComponentType<Listing>;
+}
+
+export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...parts }: Props) {
+  const { origin } = useUnits();
+  const shown = isRanked ? listings : inOrderFrom(origin, listings);
+  const places = shown.map(({ place }) => place);
+  return (
+    <RevealList
+      data={shown}
+      reveal={reveal && places.indexOf(reveal)}
+      // A row's note dialog takes its taps through this list too.
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      keyExtractor={({ place }) => place.id}
+      renderItem={({ item }) => <Item {...item} />}
+      ListHeaderComponent={parts.header}
+      ListEmptyComponent={parts.empty}
+      ListFooterComponent={
+        <>
+          <Credits places={places} />
+          {parts.footer}
+        </>
+      }
+    />
+  );
+}
