@@ -12,7 +12,9 @@ export function Row({ style, ...rest }: TouchableProps & ViewProps) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     justifyContent: 'flex-start',
     columnGap: space.sm,
     minHeight: TOUCH_TARGET + space.sm,

@@ -51,7 +51,7 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
   );
   const press = () => open(place.id);
   return (
-    <Row testID="shelter-row" aria-label={label} style={styles.row} onPress={press} {...actions}>
+    <Row testID="shelter-row" aria-label={label} onPress={press} {...actions}>
       <Stretch>
         <Title>{place.name}</Title>
         <Muted>{joined(kind, `Mile ${mile}`, place.state)}</Muted>
@@ -79,7 +79,6 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
 });
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', rowGap: space.xs },
   weather: { gap: space.xs },
   figures: { alignItems: 'flex-end', flexShrink: 1, minWidth: 78 },
 });

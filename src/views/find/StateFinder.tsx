@@ -15,7 +15,6 @@ import { useUnits } from '../useUnits';
 import { PlaceList } from './PlaceList';
 
 const LONGEST_NAME = 80;
-const WRAPS = { flexWrap: 'wrap' } as const;
 const NO_MATCH = {
   title: 'No place has that name.',
   detail: 'Try a part of it, or search by mileage.',
@@ -34,7 +33,7 @@ function StateRow({ state, onPress }: { state: StateCode; onPress(): void }) {
   const count = sheltersInState(state).length;
   const [name, sites] = [STATE_NAMES[state], count === 0 ? 'No sites' : countOf(count, 'site')];
   return (
-    <Row testID="state-row" aria-label={sentence(name, sites)} style={WRAPS} onPress={onPress}>
+    <Row testID="state-row" aria-label={sentence(name, sites)} onPress={onPress}>
       <Stretch>
         <Title>{name}</Title>
       </Stretch>

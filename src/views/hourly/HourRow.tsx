@@ -50,12 +50,12 @@ export const HourRow = memo(({ hour, isNow, sun }: { hour: Hour; isNow: boolean;
         <Label tone={isNow ? 'accent' : tone} heavy={isNow} style={styles.time}>
           {isNow ? `Now\n${time}` : time}
         </Label>
-        <SkyGlyph sky={hour.sky} isNight={!isDaylight(hour.time, sun)} />
+        <SkyGlyph sky={hour.sky} isNight={!isDaylight(hour.time, sun)} size={24} />
         <Title tone={tone} heavy={!hour.isObserved} style={styles.temp}>
           {temp}
         </Title>
         <Stretch>
-          <Wrap>
+          <Wrap style={styles.sky}>
             <Text tone={worst?.tone ?? tone} heavy={!!worst}>
               {sky || DASH}
             </Text>
@@ -79,9 +79,10 @@ export const HourRow = memo(({ hour, isNow, sun }: { hour: Hour; isNow: boolean;
 });
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', columnGap: space.xs, alignContent: 'center', paddingVertical: 6 },
+  row: { alignItems: 'flex-start', columnGap: space.xs, paddingVertical: space.sm },
+  sky: { paddingTop: 2 },
   now: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
-  time: { flexBasis: forText(44), flexShrink: 0 },
+  time: { flexBasis: forText(44), flexShrink: 0, paddingTop: 2 },
   temp: { minWidth: forText(36), marginRight: space.xs, textAlign: 'right' },
   wind: { marginLeft: 'auto' },
   sunEvent: { alignItems: 'center', padding: space.xs },
