@@ -3,10 +3,10 @@ import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
 import pLimit from 'p-limit';
 import { codesOf } from '../src/store/alerts/alert';
-import { clockAt } from '../src/store/forecasts/forecast';
 import { judge } from '../src/store/forecasts/replacement';
 import { createClients } from '../src/store/sources/clients';
 import type { Source } from '../src/store/sources/source';
+import { trailDate } from '../src/store/trail/calendar';
 import { placeWithId, SHELTERS } from '../src/store/trail/places';
 import { idsIn, rangeAhead } from '../src/store/trail/range';
 import { createNodeHttp } from './nodeHttp';
@@ -52,7 +52,7 @@ async function checkSource(source: Source) {
     isStopped ||= ['limited', 'unauthorized', 'dropped', 'timeout'].includes(reply.kind);
     if (reply.kind !== 'ok') return verdicts.push(...batch.map(() => reply.kind));
     for (const weather of reply.weather) {
-      const { kind } = judge(weather, undefined, clockAt(Date.now()));
+      const { kind } = judge(trailDate(Date.now()), weather);
       verdicts.push(kind === 'ok' ? `accepted with ${weather?.days.length} days` : kind);
       weather?.hours.forEach(({ sky }) => skies.add(sky));
     }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { stretchesOf } from '../../src/store/downloads/segment';
-import { placeShown } from '../../src/store/downloads/slice';
+import { runEvents } from '../../src/store/downloads/slice';
 import {
   clearOfflineData,
   deleteSegments,
@@ -168,7 +168,7 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
       const { direction } = user.settings;
       viewed = shelter;
       user.opens.push(nameOf({ openedId: shelter.id, direction }));
-      dispatch(placeShown({ placeId: shelter.id, screen: 'Detail' }));
+      dispatch(runEvents.placeShown({ placeId: shelter.id, screen: 'Detail' }));
       dispatch(updateRange(rangeAhead(shelter, direction)));
     },
     goBack: () => dispatch(leaveScreen('Detail')),

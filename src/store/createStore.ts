@@ -4,7 +4,7 @@ import { createAlertChecker } from './alerts/checker';
 import { createDownloader } from './downloads/downloader';
 import { resumeSaving } from './downloads/thunks';
 import { createForecastCache } from './forecasts/cache';
-import { forecastsLoaded } from './forecasts/slice';
+import { forecastEvents } from './forecasts/slice';
 import type { Services } from './services';
 import { launched } from './session/slice';
 import { tick } from './session/thunks';
@@ -37,18 +37,17 @@ export function createStore(services: Services) {
         immutableCheck: false,
         serializableCheck: {
           ignoreState: true,
-          ignoredActions: [FLUSH, PERSIST, forecastsLoaded.type],
+          ignoredActions: [FLUSH, PERSIST, forecastEvents.loaded.type],
         },
       }).concat(persistence.writeAtOnce, inOneBatch),
     enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
   });
 
   persistence.start(store, cache.load()).then(() => {
-    const sourceIds = services.sources.map(({ id }) => id);
+    const { isSample, sources, fetchAlerts } = services;
+    const sourceIds = sources.map(({ id }) => id);
     store.dispatch(tick());
-    store.dispatch(
-      launched({ isSample: services.isSample, sourceIds, hasAlerts: !!services.fetchAlerts }),
-    );
+    store.dispatch(launched({ isSample, sourceIds, hasAlerts: !!fetchAlerts }));
     cache.rewriteUpgraded();
     store.dispatch(resumeSaving());
   });

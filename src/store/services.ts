@@ -2,11 +2,11 @@ import { CACHE_CAP } from './forecasts/forecast';
 import { createLocator, type Gps } from './location/gps';
 import { createClients, type Build } from './sources/clients';
 import { createHttp } from './sources/http';
-import { createDisk, type KeyValueStorage } from './storage/disk';
+import { createDisk } from './storage/disk';
 
 interface Device {
   os: string;
-  storage: KeyValueStorage;
+  storage: Parameters<typeof createDisk>[0];
   gps: Gps;
   XMLHttpRequest: typeof XMLHttpRequest;
   now(): number;

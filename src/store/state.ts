@@ -25,7 +25,4 @@ export const reducers = {
 
 export type RootState = StateFromReducersMapObject<typeof reducers>;
 
-export interface StoreAccess {
-  dispatch: Dispatch;
-  getState(): RootState;
-}
+export type StoreAccess = { dispatch: Dispatch; getState(): RootState };

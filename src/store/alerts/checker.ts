@@ -31,8 +31,7 @@ export function createAlertChecker({ fetchAlerts, now }: Services, { dispatch }:
     }
     if (signal.aborted) return;
     dispatch(clockTicked(now()));
-    if (reply.kind === 'ok')
-      dispatch(alertsChecked({ asked: reply.asked, alerts: reply.alerts, at }));
+    if (reply.kind === 'ok') dispatch(alertsChecked({ ...reply, at }));
     else if (waitsForSignal && !wasAnswered(reply)) awaitingSignal = codes;
     dispatch(alertCheckChanged(reply.kind === 'ok' ? 'idle' : 'failed'));
   }

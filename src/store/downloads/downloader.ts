@@ -2,19 +2,19 @@ import compact from 'lodash/compact';
 import keyBy from 'lodash/keyBy';
 import zipObject from 'lodash/zipObject';
 import type { ForecastCache } from '../forecasts/cache';
-import { clockAt } from '../forecasts/forecast';
 import { packHours } from '../forecasts/hours';
 import { judge } from '../forecasts/replacement';
 import type { Services } from '../services';
 import { clockTicked, problemOccurred } from '../session/slice';
 import { wasAnswered, wasRefused, type Outcome } from '../sources/source';
 import type { StoreAccess } from '../state';
+import { trailDate } from '../trail/calendar';
 import { findPlace } from '../trail/places';
 import { isDead, nextPauseMs } from './link';
 import { nextStep, waitingIds } from './queue';
 import { failureAt, wasCrowdedOut, type Request, type Run } from './run';
 import { segmentOpened } from './segmentsSlice';
-import * as events from './slice';
+import { runEvents } from './slice';
 import { wantedIds } from './wanted';
 
 export type Downloader = ReturnType<typeof createDownloader>;
@@ -51,17 +51,14 @@ export function createDownloader(
       return isAnswered ? [{ ...range, openedAt: now(), refused: wasRefused(outcome) }] : [];
     });
     if (answered.length === 0) return;
-    dispatch(events.opensAnswered(request.placeIds));
-    answered
-      .filter(({ siteIds }) => siteIds.length > 0)
-      .forEach(one => dispatch(segmentOpened(one)));
+    dispatch(runEvents.opensAnswered(request.placeIds));
+    for (const open of answered) if (open.siteIds.length > 0) dispatch(segmentOpened(open));
 
     const { run, segments, forecasts, session } = getState();
     const { latest, awaited } = run;
     if (!latest || awaited.some(({ openedId }) => openedId === latest.openedId)) return;
     const others = { segments: segments.items, awaited };
-    const wanted = wantedIds(latest, others, forecasts.stored, session);
-    dispatch(events.queuePlanned([latest.openedId, ...wanted]));
+    dispatch(runEvents.queuePlanned(wantedIds(latest, others, forecasts.stored, session)));
   }
 
   async function send(request: Request) {
@@ -69,23 +66,21 @@ export function createDownloader(
     const canceller = new AbortController();
     const sentAt = now();
     cancellers.set(id, canceller);
-    dispatch(events.requestSent(request));
-    const reply = await sources[sourceId]?.fetch(
-      compact(placeIds.map(findPlace)),
-      canceller.signal,
-    );
+    dispatch(runEvents.requestSent(request));
+    const places = compact(placeIds.map(findPlace));
+    const reply = await sources[sourceId]?.fetch(places, canceller.signal);
     if (!cancellers.delete(id) || !reply) return;
 
     const { stored } = getState().forecasts;
     const weather = reply.kind === 'ok' ? reply.weather : [];
     const verdicts = placeIds.map((placeId, at) =>
-      reply.kind === 'ok' ? judge(weather[at], stored[placeId], clockAt(sentAt)) : reply,
+      reply.kind === 'ok' ? judge(trailDate(sentAt), weather[at], stored[placeId]) : reply,
     );
     const outcomes = zipObject(placeIds, verdicts);
     // Against the last minute tick, the new forecast would be from the future.
     dispatch(clockTicked(now()));
     reporting(() => {
-      dispatch(events.requestEnded({ request, outcomes, at: now() }));
+      dispatch(runEvents.requestEnded({ request, outcomes, at: now() }));
       followOpens(request, outcomes);
     });
     if (wasAnswered(reply)) onSignal();
@@ -93,16 +88,10 @@ export function createDownloader(
 
     placeIds.forEach(async (placeId, at) => {
       if (verdicts[at]?.kind !== 'ok' || !weather[at]) return;
-      const { days, hours } = weather[at];
-      const isSaved = await cache.save({
-        placeId,
-        fetchedAt: sentAt,
-        sourceId,
-        days,
-        packedHours: packHours(hours),
-      });
+      const [days, packedHours] = [weather[at].days, packHours(weather[at].hours)];
+      const isSaved = await cache.save({ placeId, fetchedAt: sentAt, sourceId, days, packedHours });
       const outcome = { kind: isSaved ? 'ok' : 'unwritten' } as const;
-      reporting(() => dispatch(events.writeEnded({ placeId, outcome })));
+      reporting(() => dispatch(runEvents.writeEnded({ placeId, outcome })));
     });
   }
 
@@ -117,7 +106,7 @@ export function createDownloader(
     const pauseMs = isWaiting && session.inFront && nextPauseMs(run.link, now());
     if (!pauseMs) return;
     pause = setTimeout(() => {
-      if (getState().session.inFront) dispatch(events.pauseEnded());
+      if (getState().session.inFront) dispatch(runEvents.pauseEnded());
       advance();
     }, pauseMs);
   }
@@ -129,7 +118,7 @@ export function createDownloader(
     if (!step) return probeAfterPause();
     if (step.displaced) {
       cancel(step.displaced.id);
-      dispatch(events.requestDisplaced(step.displaced));
+      dispatch(runEvents.requestDisplaced(step.displaced));
     }
     send({ ...step.request, id: ++lastRequestId });
     advance();

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { wasCrowdedOut } from './run';
-import { requestEnded } from './slice';
+import { runEvents } from './slice';
 
 /** When each source last said that it takes one request at a time. */
 export const limitsSlice = createSlice({
@@ -8,7 +8,7 @@ export const limitsSlice = createSlice({
   initialState: { narrowedAt: {} as Record<string, number> },
   reducers: {},
   extraReducers: builder =>
-    builder.addCase(requestEnded, (state, { payload: { request, outcomes, at } }) => {
+    builder.addCase(runEvents.requestEnded, (state, { payload: { request, outcomes, at } }) => {
       if (Object.values(outcomes).some(outcome => wasCrowdedOut(request, outcome))) {
         state.narrowedAt[request.sourceId] = at;
       }

@@ -2,17 +2,11 @@ import sortBy from 'lodash/sortBy';
 import { SOURCES, type SourceId } from '../sources/catalogue';
 import { DAY_MS } from '../trail/calendar';
 import { isDead } from './link';
-import { sourceFor, type Request, type Run } from './run';
+import { sourceFor, type Run } from './run';
 
 const NARROW_FOR_MS = 30 * DAY_MS;
 /** A dead link may be one dead source, so this probe goes to another. */
 const BACKUP_PROBE = 1;
-
-interface Step {
-  request: Omit<Request, 'id'>;
-  /** A background request that must make way. */
-  displaced?: Request;
-}
 
 /** The opened place, while it is on screen and unanswered. */
 function urgentId({ shown, awaited, jobs }: Run) {
@@ -33,11 +27,7 @@ function probedSource({ link, sources }: Run, usual: SourceId) {
 }
 
 /** The request to send now, if there is one. */
-export function nextStep(
-  run: Run,
-  narrowedAt: Partial<Record<SourceId, number>>,
-  now: number,
-): Step | undefined {
+export function nextStep(run: Run, narrowedAt: Partial<Record<SourceId, number>>, now: number) {
   const { link, inFlight } = run;
   if (isDead(link) && !link.probeIsDue) return undefined;
 
@@ -62,6 +52,7 @@ export function nextStep(
   const batch = waiting.filter(id => sourceFor(run, id) === usual).slice(0, size);
   return {
     request: { sourceId, placeIds: goesAlone ? [first] : batch, isCrowded: !isNarrow || isFull },
+    /** A background request that must make way. */
     displaced: isFull ? pool.at(-1) : undefined,
   };
 }

@@ -7,7 +7,7 @@ const ERRORS_THAT_FAIL = 3;
 const MISSES_THAT_FAIL = 5;
 
 /** One place's part in the run. */
-export interface Job {
+interface Job {
   stage: 'waiting' | 'sent' | 'writing' | 'done';
   outcome: Outcome | null;
   misses: number;
@@ -22,12 +22,12 @@ export interface Request {
   isCrowded: boolean;
 }
 
-export interface Standing {
+interface Standing {
   id: SourceId;
   /** A stopped source is not asked again until the next open. */
-  stoppedBy: Failure | null;
+  stoppedBy?: Failure;
   /** A failing one is asked only if the others are no better. */
-  failingBy: Failure | null;
+  failingBy?: Failure;
   errorsInARow: number;
   missesInARow: number;
 }
@@ -65,13 +65,7 @@ export const IDLE_RUN: Run = {
 
 export const newJob = (): Job => ({ stage: 'waiting', outcome: null, misses: 0, refusedBy: [] });
 
-export const newStanding = (id: SourceId): Standing => ({
-  id,
-  stoppedBy: null,
-  failingBy: null,
-  errorsInARow: 0,
-  missesInARow: 0,
-});
+export const newStanding = (id: SourceId): Standing => ({ id, errorsInARow: 0, missesInARow: 0 });
 
 export const isUnderway = (job?: Job) => job?.stage === 'sent' || job?.stage === 'writing';
 

@@ -34,11 +34,7 @@ export const openedWithin = (segments: Segment[], now: number, span = FORGOTTEN_
   segments.filter(({ openedAt }) => now - openedAt <= span);
 
 /** Segments that overlap, shown as one. */
-export interface Stretch {
-  segments: Segment[];
-  fromMile: number;
-  toMile: number;
-}
+export type Stretch = { segments: Segment[]; fromMile: number; toMile: number };
 
 /** In mile order. Segments that only meet end to end stay apart. */
 export function stretchesOf(segments: Segment[]) {

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { wasRefused } from '../sources/source';
 import { idsIn, isSameRange } from '../trail/range';
 import { openedWithin, type Segment } from './segment';
-import { downloadsCleared, requestEnded, segmentsDeleted } from './slice';
+import { runEvents } from './slice';
 
 const without = (segments: Segment[], others: Segment[]) =>
   segments.filter(segment => !others.some(other => isSameRange(segment, other)));
@@ -23,17 +23,15 @@ export const segmentsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(requestEnded, (state, { payload: { outcomes } }) => {
+      .addCase(runEvents.requestEnded, (state, { payload: { outcomes } }) => {
         for (const segment of state.items.filter(({ refused }) => refused)) {
           segment.refused = idsIn(segment).every(id => !outcomes[id] || wasRefused(outcomes[id]));
         }
       })
-      .addCase(segmentsDeleted, (state, { payload }) => {
+      .addCase(runEvents.segmentsDeleted, (state, { payload }) => {
         state.items = without(state.items, payload.segments);
       })
-      .addCase(downloadsCleared, state => {
-        state.items = [];
-      }),
+      .addCase(runEvents.downloadsCleared, () => ({ items: [] })),
 });
 
 export const { segmentOpened, segmentsRestored } = segmentsSlice.actions;

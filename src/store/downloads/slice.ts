@@ -20,11 +20,7 @@ import {
 import type { Segment } from './segment';
 import { BACKLOG_LIMIT } from './wanted';
 
-interface Ending {
-  request: Request;
-  outcomes: Record<string, Outcome>;
-  at: number;
-}
+type Ending = { request: Request; outcomes: Record<string, Outcome>; at: number };
 
 function setQueue(run: Run, placeIds: string[]) {
   run.queue = placeIds;
@@ -32,11 +28,13 @@ function setQueue(run: Run, placeIds: string[]) {
   run.awaited = run.awaited.filter(({ openedId }) => placeIds.includes(openedId));
 }
 
+function setStage(run: Run, { placeIds }: Request, stage: 'waiting' | 'sent') {
+  placeIds.forEach(id => (run.jobs[id] = { ...newJob(), ...run.jobs[id], stage }));
+}
+
 function land(run: Run, request: Request) {
   run.inFlight = run.inFlight.filter(({ id }) => id !== request.id);
-  request.placeIds.forEach(
-    id => (run.jobs[id] = { ...newJob(), ...run.jobs[id], stage: 'waiting' }),
-  );
+  setStage(run, request, 'waiting');
 }
 
 const unfinished = ({ queue, jobs }: Run) => queue.filter(id => jobs[id]?.stage !== 'done');
@@ -74,9 +72,7 @@ export const runSlice = createSlice({
     },
     requestSent(run, { payload: request }: PayloadAction<Request>) {
       run.inFlight.push(request);
-      request.placeIds.forEach(
-        id => (run.jobs[id] = { ...newJob(), ...run.jobs[id], stage: 'sent' }),
-      );
+      setStage(run, request, 'sent');
       if (isDead(run.link)) run.link.probes += 1;
       run.link.probeIsDue = false;
     },
@@ -130,18 +126,4 @@ export const runSlice = createSlice({
   },
 });
 
-export const {
-  rangeOpened,
-  opensAnswered,
-  queuePlanned,
-  resumed,
-  requestSent,
-  requestDisplaced,
-  requestEnded,
-  writeEnded,
-  pauseEnded,
-  placeShown,
-  screenLeft,
-  segmentsDeleted,
-  downloadsCleared,
-} = runSlice.actions;
+export const runEvents = runSlice.actions;

@@ -11,7 +11,7 @@ import { findPlace } from '../trail/places';
 import { idsIn, type Range } from '../trail/range';
 import { placeIdsOf, type Segment } from './segment';
 import { segmentsRestored } from './segmentsSlice';
-import { downloadsCleared, rangeOpened, resumed, screenLeft, segmentsDeleted } from './slice';
+import { runEvents } from './slice';
 import { recentSegments, wantedIds } from './wanted';
 
 const ALERTS_DUE_AFTER_MS = 15 * MINUTE_MS;
@@ -25,7 +25,7 @@ export const updateRange =
   (range: Range): Thunk =>
   (dispatch, getState, { downloader, alertChecker }) => {
     if (getState().session.toast?.kind === 'updateFailed') dispatch(toastDismissed());
-    dispatch(rangeOpened({ range, sourceIds: sourceIdsOf(getState()) }));
+    dispatch(runEvents.rangeOpened({ range, sourceIds: sourceIdsOf(getState()) }));
     downloader.advance();
     alertChecker.check(idsIn(range));
   };
@@ -48,11 +48,9 @@ export const resumeSaving =
     const { segments, forecasts, session } = getState();
     const newest = recentSegments(segments.items, session).at(-1);
     const others = { segments: segments.items, awaited: [] };
-    const wanted = newest
-      ? [newest.openedId, ...wantedIds(newest, others, forecasts.stored, session)]
-      : [];
+    const wanted = newest ? wantedIds(newest, others, forecasts.stored, session) : [];
     const placeIds = wanted.filter(id => findPlace(id) && !isUsable(forecasts.stored[id], session));
-    dispatch(resumed({ placeIds, sourceIds: sourceIdsOf(getState()) }));
+    dispatch(runEvents.resumed({ placeIds, sourceIds: sourceIdsOf(getState()) }));
     downloader.advance();
   };
 
@@ -65,7 +63,7 @@ export const returnToApp = (): Thunk => (dispatch, getState) => {
 export const leaveScreen =
   (screen: string): Thunk =>
   (dispatch, getState, { downloader }) => {
-    dispatch(screenLeft(screen));
+    dispatch(runEvents.screenLeft(screen));
     // Whatever the opened place was holding back may go now.
     if (getState().run.inFlight.length > 0) downloader.advance();
   };
@@ -75,7 +73,7 @@ export const deleteSegments =
   (dispatch, getState) => {
     const others = difference(getState().segments.items, segments);
     const ownIds = difference(placeIdsOf(segments), placeIdsOf(others));
-    dispatch(segmentsDeleted({ segments, ownIds }));
+    dispatch(runEvents.segmentsDeleted({ segments, ownIds }));
     dispatch(undoOffered(segments));
   };
 
@@ -92,6 +90,6 @@ export const clearOfflineData =
   (dispatch, _, { downloader, alertChecker, cache }) => {
     alertChecker.cancel();
     downloader.cancelAll();
-    dispatch(downloadsCleared());
+    dispatch(runEvents.downloadsCleared());
     return cache.clear();
   };

@@ -14,7 +14,7 @@ const BACKLOG_SPAN_MS = 7 * DAY_MS;
 export const recentSegments = (segments: Segment[], { now }: Clock) =>
   openedWithin(segments, now, BACKLOG_SPAN_MS);
 
-/** What an answered open saves, most needed first: its own range, then holes left by others. */
+/** What an answered open saves, most needed first: its place and range, then holes left by others. */
 export function wantedIds(
   range: Range,
   others: { segments: Segment[]; awaited: Range[] },
@@ -35,5 +35,5 @@ export function wantedIds(
     difference(uniq([...others.awaited.map(({ openedId }) => openedId), ...holes]), idsIn(range)),
     id => Math.abs(mileOf(id) - mileOf(range.openedId)),
   );
-  return [...needed, ...merelyDue, ...backlog.slice(0, BACKLOG_LIMIT)];
+  return [range.openedId, ...needed, ...merelyDue, ...backlog.slice(0, BACKLOG_LIMIT)];
 }

@@ -4,13 +4,7 @@ import type { Services } from '../services';
 import { problemOccurred } from '../session/slice';
 import type { StoreAccess } from '../state';
 import { idsToEvict, type Forecast } from './forecast';
-import {
-  forecastSaved,
-  forecastsCleared,
-  forecastsEvicted,
-  forecastsLoaded,
-  forecastUnwritten,
-} from './slice';
+import { forecastEvents } from './slice';
 import { readForecast, writeForecast } from './storedForecast';
 
 // One key a forecast: Android cannot read a row over about 2 MB.
@@ -39,7 +33,7 @@ export function createForecastCache(
 
   async function load() {
     const keys = await disk.keysStartingWith(PREFIX);
-    dispatch(forecastsLoaded(compact(await Promise.all(keys.map(readOne)))));
+    dispatch(forecastEvents.loaded(compact(await Promise.all(keys.map(readOne)))));
   }
 
   async function evict(newestId: string) {
@@ -48,7 +42,7 @@ export function createForecastCache(
     const ids = idsToEvict(forecasts.stored, { cap: cacheCap, starredIds, newestId });
     if (ids.length === 0) return;
     await disk.remove(ids.map(keyOf)).then(
-      () => dispatch(forecastsEvicted(ids)),
+      () => dispatch(forecastEvents.evicted(ids)),
       () => {}, // the next save tries again
     );
   }
@@ -64,7 +58,7 @@ export function createForecastCache(
 
   async function save(forecast: Forecast) {
     const isSaved = await write(forecast);
-    dispatch(isSaved ? forecastSaved(forecast) : forecastUnwritten(forecast));
+    dispatch(isSaved ? forecastEvents.saved(forecast) : forecastEvents.unwritten(forecast));
     if (isSaved) await evict(forecast.placeId);
     return isSaved;
   }
@@ -72,7 +66,7 @@ export function createForecastCache(
   async function clear() {
     await disk.remove(await disk.keysStartingWith(PREFIX));
     keysOfNewerVersions.clear();
-    dispatch(forecastsCleared());
+    dispatch(forecastEvents.cleared());
   }
 
   return {

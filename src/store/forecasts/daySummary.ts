@@ -1,8 +1,8 @@
-import { addDays, HOUR_MS, instantOf } from '../trail/calendar';
+import { instantOf } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
 import { highest, lowest } from './figures';
 import type { Day, Forecast } from './forecast';
-import { hazardsOf, rainIn, type Hazard } from './hazards';
+import { hazardsOf, rainIn, rainOf, type Hazard } from './hazards';
 import { hoursBetween, hoursOn, withoutObserved } from './hours';
 import { outlookOf, type Outlook } from './outlook';
 import { isDaylight, sunOn } from './sun';
@@ -24,11 +24,7 @@ export interface DaySummary extends Outlook {
 
 /** 6 PM to 9 AM. The calendar day's low is usually that of the night before. */
 export const nightAfter = (forecast: Forecast, date: string) =>
-  hoursBetween(
-    forecast,
-    instantOf(date, NIGHT_BEGINS),
-    instantOf(addDays(date, 1), NIGHT_ENDS) + HOUR_MS,
-  );
+  hoursBetween(forecast, instantOf(date, NIGHT_BEGINS), instantOf(date, 24 + NIGHT_ENDS + 1));
 
 function summarize(forecast: Forecast, day: Day): DaySummary {
   const allHours = hoursOn(forecast, day.date);
@@ -36,10 +32,8 @@ function summarize(forecast: Forecast, day: Day): DaySummary {
   // The source's daily figures include its observations.
   const daily: Partial<Day> = hours.length === allHours.length ? day : {};
   const sun = sunOn(placeWithId(forecast.placeId), day.date);
-  const outlook = outlookOf(
-    hours,
-    hours.filter(({ time }) => isDaylight(time, sun)),
-  );
+  const byDaylight = hours.filter(({ time }) => isDaylight(time, sun));
+  const outlook = outlookOf(hours, byDaylight);
 
   const night = nightAfter(forecast, day.date).filter(({ tempF }) => tempF !== null);
   const nightLowF =
@@ -54,7 +48,7 @@ function summarize(forecast: Forecast, day: Day): DaySummary {
     chance: outlook.chance ?? daily.chance ?? null,
     amountIn: outlook.amountIn ?? daily.amountIn ?? null,
     snowIn: outlook.snowIn ?? daily.snowIn ?? null,
-    rainIn: outlook.amountIn === null && daily === day ? rainIn(day) : rainIn(hours),
+    rainIn: outlook.amountIn === null && daily === day ? rainOf(day) : rainIn(hours),
   };
   return {
     ...figures,

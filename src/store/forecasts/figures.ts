@@ -1,3 +1,6 @@
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+import sumBy from 'lodash/sumBy';
 import { SKIES, type Day, type Figures, type Hour, type Sky } from './forecast';
 
 // Everything from a source or from the disk passes through here. An impossible value is missing.
@@ -38,20 +41,11 @@ export function toDay(date: string, raw: Raw<Day>): Day {
 
 type Figure = Exclude<keyof Figures, 'sky'> | 'tempF';
 
-const valuesOf = (hours: Hour[], figure: Figure) =>
-  hours.map(hour => hour[figure]).filter(value => value !== null);
-const unlessEmpty = (values: number[], reduce: (...values: number[]) => number) =>
-  values.length > 0 ? reduce(...values) : null;
-
-export const highest = (hours: Hour[], figure: Figure) =>
-  unlessEmpty(valuesOf(hours, figure), Math.max);
-
-export const lowest = (hours: Hour[], figure: Figure) =>
-  unlessEmpty(valuesOf(hours, figure), Math.min);
+export const highest = (hours: Hour[], figure: Figure) => maxBy(hours, figure)?.[figure] ?? null;
+export const lowest = (hours: Hour[], figure: Figure) => minBy(hours, figure)?.[figure] ?? null;
 
 /** Summed in thousandths, so that ten tenths of an inch make an inch. */
-export const total = (hours: Hour[], figure: Figure) =>
-  unlessEmpty(
-    valuesOf(hours, figure),
-    (...values) => values.reduce((sum, value) => sum + Math.round(value * 1000), 0) / 1000,
-  );
+export function total(amounts: (number | null)[]) {
+  const known = amounts.filter(amount => amount !== null);
+  return known.length > 0 ? sumBy(known, amount => Math.round(amount * 1000)) / 1000 : null;
+}

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { SourceId } from '../sources/catalogue';
-import { DAY_MS, HOUR_MS, trailDate } from '../trail/calendar';
+import { DAY_MS, HOUR_MS } from '../trail/calendar';
 
 export const MAX_DAYS = 15;
 export const CACHE_CAP = 400;
@@ -10,17 +10,10 @@ const REFETCH_AFTER_MS = 3 * HOUR_MS;
 const AGING_AFTER_MS = 6 * HOUR_MS;
 const STALE_AFTER_MS = DAY_MS;
 
-export const SKIES = [
-  'cloudy',
-  'partlyCloudy',
-  'clear',
-  'fog',
-  'rain',
-  'snow',
-  'rainAndSnow',
-  'ice',
-  'thunder',
-] as const;
+/** Worst first. */
+export const WET_SKIES = ['thunder', 'ice', 'snow', 'rainAndSnow', 'rain'] as const;
+/** A tie for a day's usual sky goes to the earlier. */
+export const SKIES = ['cloudy', 'partlyCloudy', 'clear', 'fog', ...WET_SKIES] as const;
 
 export type Sky = (typeof SKIES)[number];
 
@@ -52,10 +45,7 @@ export interface Hour extends Figures {
 }
 
 /** What a source says of one place. */
-export interface Weather {
-  days: Day[];
-  hours: Hour[];
-}
+export type Weather = { days: Day[]; hours: Hour[] };
 
 export interface Forecast {
   placeId: string;
@@ -69,12 +59,7 @@ export interface Forecast {
 
 export type ForecastsById = Partial<Record<string, Forecast>>;
 
-export interface Clock {
-  now: number;
-  today: string;
-}
-
-export const clockAt = (now: number): Clock => ({ now, today: trailDate(now) });
+export type Clock = { now: number; today: string };
 
 export const ageOf = (forecast: Forecast, { now }: Clock) => now - forecast.fetchedAt;
 

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { highest, total } from './figures';
 import { FREEZING_F, type Figures, type Hour } from './forecast';
 import { hoursOfSky, spansOf, type Span } from './outlook';
@@ -11,19 +12,8 @@ const BITTER_F = 10;
 const HEAT_F = 90;
 const NOTABLE_CHILL_F = 5;
 
-/** Worst first. */
-const KINDS = [
-  'thunder',
-  'ice',
-  'snow',
-  'heavyRain',
-  'coldRain',
-  'gusts',
-  'bitterCold',
-  'heat',
-] as const;
-
-export type HazardKind = (typeof KINDS)[number];
+export type HazardKind =
+  'thunder' | 'ice' | 'snow' | 'heavyRain' | 'coldRain' | 'gusts' | 'bitterCold' | 'heat';
 
 export interface Hazard {
   kind: HazardKind;
@@ -50,12 +40,20 @@ const isFrozen = ({ sky, snowIn }: Figures) =>
   sky === 'snow' || sky === 'ice' || (sky !== 'rain' && sky !== 'rainAndSnow' && !!snowIn);
 
 /** An amount includes melted snow, which is not rain. */
-export function rainIn(periods: Hour[] | Figures) {
-  if (!Array.isArray(periods)) return isFrozen(periods) ? null : periods.amountIn;
-  return total(
-    periods.filter(hour => !isFrozen(hour)),
-    'amountIn',
-  );
+export const rainOf = (period: Figures) => (isFrozen(period) ? null : period.amountIn);
+export const rainIn = (hours: Hour[]) => total(hours.map(rainOf));
+
+const isRainy = ({ sky }: Hour) => sky === 'rain' || sky === 'thunder';
+const isGale = ({ gustMph }: Hour) => (gustMph ?? 0) >= STRONG_GUST_MPH;
+const isBitter = (hour: Hour) => (feelsLikeF(hour) ?? Infinity) <= BITTER_F;
+const isHot = ({ tempF }: Hour) => (tempF ?? 0) >= HEAT_F;
+const isColdRain = ({ sky, tempF, chance }: Hour) =>
+  (sky === 'rain' || (sky === 'rainAndSnow' && (tempF ?? 0) > FREEZING_F)) &&
+  (tempF ?? Infinity) <= COLD_RAIN_F &&
+  (chance ?? 0) >= COLD_RAIN_CHANCE;
+
+function hazard(kind: HazardKind, during: Hour[], figure: number | null = null): Hazard {
+  return { kind, spans: spansOf(during), figure };
 }
 
 /** What is known beyond the hours: the whole day's sums, and a source's daily figures. */
@@ -64,37 +62,23 @@ type Known = Partial<Pick<Figures, 'sky' | 'snowIn' | 'gustMph'>> &
 
 /** Worst first. */
 export function hazardsOf(hours: Hour[], known: Known = {}): Hazard[] {
-  const where = (test: (hour: Hour) => boolean) => hours.filter(test);
-  const snow = known.snowIn ?? total(hours, 'snowIn') ?? 0;
+  const snow = known.snowIn ?? total(hours.map(hour => hour.snowIn)) ?? 0;
   const rain = known.rainIn ?? rainIn(hours) ?? 0;
   const gust = Math.max(known.gustMph ?? 0, highest(hours, 'gustMph') ?? 0);
   const high = Math.max(known.highF ?? -Infinity, highest(hours, 'tempF') ?? -Infinity);
   const feels = Math.min(known.lowF ?? Infinity, ...hours.flatMap(hour => feelsLikeF(hour) ?? []));
   const thunder = hoursOfSky(hours, 'thunder');
   const ice = hoursOfSky(hours, 'ice');
-  const coldRain = where(
-    ({ sky, tempF, chance }) =>
-      (sky === 'rain' || (sky === 'rainAndSnow' && (tempF ?? 0) > FREEZING_F)) &&
-      (tempF ?? Infinity) <= COLD_RAIN_F &&
-      (chance ?? 0) >= COLD_RAIN_CHANCE,
-  );
+  const coldRain = hours.filter(isColdRain);
 
-  const rules: Record<HazardKind, [holds: boolean, during: Hour[], figure?: number]> = {
-    thunder: [thunder.length > 0 || known.sky === 'thunder', thunder],
-    ice: [ice.length > 0 || known.sky === 'ice', ice],
-    snow: [snow >= HEAVY_IN, hoursOfSky(hours, 'snow'), snow],
-    heavyRain: [rain >= HEAVY_IN, where(({ sky }) => sky === 'rain' || sky === 'thunder'), rain],
-    coldRain: [coldRain.length > 0, coldRain],
-    gusts: [gust >= STRONG_GUST_MPH, where(hour => (hour.gustMph ?? 0) >= STRONG_GUST_MPH), gust],
-    bitterCold: [
-      feels <= BITTER_F,
-      where(hour => (feelsLikeF(hour) ?? Infinity) <= BITTER_F),
-      feels,
-    ],
-    heat: [high >= HEAT_F, where(hour => (hour.tempF ?? 0) >= HEAT_F), high],
-  };
-  return KINDS.flatMap(kind => {
-    const [holds, during, figure = null] = rules[kind];
-    return holds ? [{ kind, spans: spansOf(during), figure }] : [];
-  });
+  return compact([
+    (thunder.length > 0 || known.sky === 'thunder') && hazard('thunder', thunder),
+    (ice.length > 0 || known.sky === 'ice') && hazard('ice', ice),
+    snow >= HEAVY_IN && hazard('snow', hoursOfSky(hours, 'snow'), snow),
+    rain >= HEAVY_IN && hazard('heavyRain', hours.filter(isRainy), rain),
+    coldRain.length > 0 && hazard('coldRain', coldRain),
+    gust >= STRONG_GUST_MPH && hazard('gusts', hours.filter(isGale), gust),
+    feels <= BITTER_F && hazard('bitterCold', hours.filter(isBitter), feels),
+    high >= HEAT_F && hazard('heat', hours.filter(isHot), high),
+  ]);
 }

@@ -1,5 +1,5 @@
 import { readJson } from '../storage/schema';
-import { addDays, HOUR_MS, instantOf } from '../trail/calendar';
+import { HOUR_MS, instantOf } from '../trail/calendar';
 import { ColumnsSchema, rowsOf, toColumns } from './columns';
 import { toHour } from './figures';
 import type { Forecast, Hour } from './forecast';
@@ -30,7 +30,7 @@ export function hoursBetween(forecast: Forecast, from: number, to = Infinity) {
 }
 
 export const hoursOn = (forecast: Forecast, date: string) =>
-  hoursBetween(forecast, instantOf(date, 0), instantOf(addDays(date, 1), 0));
+  hoursBetween(forecast, instantOf(date, 0), instantOf(date, 24));
 
 /** Observed hours come from stations up to 50 miles away, at any height. */
 export const withoutObserved = (hours: Hour[]) => hours.filter(hour => !hour.isObserved);

@@ -2,16 +2,10 @@ import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import { HOUR_MS } from '../trail/calendar';
 import { highest, total } from './figures';
-import { SKIES, type Figures, type Hour, type Sky } from './forecast';
-
-/** Worst first. */
-const WET_SKIES: Sky[] = ['thunder', 'ice', 'snow', 'rainAndSnow', 'rain'];
+import { SKIES, WET_SKIES, type Figures, type Hour, type Sky } from './forecast';
 
 /** From the start of one hour to the end of the same or a later one. */
-export interface Span {
-  from: number;
-  to: number;
-}
+export type Span = { from: number; to: number };
 
 /** The weather of any run of hours: a day, a night or a walk. */
 export interface Outlook extends Figures {
@@ -46,8 +40,8 @@ export function outlookOf(hours: Hour[], typicalHours = hours): Outlook {
     sky: wetSky ?? usualSky(typicalHours) ?? usualSky(hours) ?? null,
     spans: wetSky ? spansOf(hoursOfSky(hours, wetSky)) : [],
     chance: highest(hours, 'chance'),
-    amountIn: total(hours, 'amountIn'),
-    snowIn: total(hours, 'snowIn'),
+    amountIn: total(hours.map(hour => hour.amountIn)),
+    snowIn: total(hours.map(hour => hour.snowIn)),
     windMph: windiest?.windMph ?? null,
     windDirDeg: windiest?.windDirDeg ?? null,
     gustMph: highest(hours, 'gustMph'),

@@ -1,6 +1,6 @@
 import type { Outcome } from '../sources/source';
 import { addDays, instantOf } from '../trail/calendar';
-import type { Clock, Day, Forecast, Hour, Weather } from './forecast';
+import type { Day, Forecast, Hour, Weather } from './forecast';
 import { hoursBetween } from './hours';
 
 const daysAhead = (days: Day[], today: string) =>
@@ -9,13 +9,8 @@ const daysAhead = (days: Day[], today: string) =>
 const hoursAhead = (hours: Hour[], from: number) =>
   hours.filter(hour => hour.time >= from && hour.tempF !== null).length;
 
-/** Whether a reply may replace the stored forecast, by the clock when it was asked for. */
-export function judge(
-  reply: Weather | undefined,
-  stored: Forecast | undefined,
-  clock: Clock,
-): Outcome {
-  const { today } = clock;
+/** Whether a reply may replace the stored forecast, by the date when it was asked for. */
+export function judge(today: string, reply?: Weather, stored?: Forecast): Outcome {
   const firstDay = reply?.days[0]?.date;
   if (!reply || !firstDay) return { kind: 'unusable' };
   if (firstDay < addDays(today, -1) || firstDay > addDays(today, 1)) {

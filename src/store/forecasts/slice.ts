@@ -13,27 +13,21 @@ export const forecastsSlice = createSlice({
   name: 'forecasts',
   initialState,
   reducers: {
-    forecastsLoaded(state, { payload }: PayloadAction<Forecast[]>) {
+    loaded(state, { payload }: PayloadAction<Forecast[]>) {
       state.stored = keyBy(payload, 'placeId');
     },
-    forecastSaved(state, { payload }: PayloadAction<Forecast>) {
+    saved(state, { payload }: PayloadAction<Forecast>) {
       state.stored[payload.placeId] = payload;
       delete state.unsaved[payload.placeId];
     },
-    forecastUnwritten(state, { payload }: PayloadAction<Forecast>) {
+    unwritten(state, { payload }: PayloadAction<Forecast>) {
       state.unsaved[payload.placeId] = payload;
     },
-    forecastsEvicted(state, { payload: ids }: PayloadAction<string[]>) {
+    evicted(state, { payload: ids }: PayloadAction<string[]>) {
       ids.forEach(id => delete state.stored[id]);
     },
-    forecastsCleared: () => initialState,
+    cleared: () => initialState,
   },
 });
 
-export const {
-  forecastsLoaded,
-  forecastSaved,
-  forecastUnwritten,
-  forecastsEvicted,
-  forecastsCleared,
-} = forecastsSlice.actions;
+export const forecastEvents = forecastsSlice.actions;

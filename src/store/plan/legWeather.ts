@@ -8,7 +8,7 @@ import { hazardsOf } from '../forecasts/hazards';
 import { hoursBetween, withoutObserved } from '../forecasts/hours';
 import { outlookOf } from '../forecasts/outlook';
 import { isDaylight, sunOn } from '../forecasts/sun';
-import { addDays, HOUR_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
+import { HOUR_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { milesBetween } from '../trail/miles';
 import { PLACES, type Place } from '../trail/places';
 import { mileAt, reachedAt, type Leg } from './legs';
@@ -28,7 +28,7 @@ function savedNear(mile: number, places: Place[], forecasts: ForecastsById) {
 /** Each hour comes from the saved place nearest to where the hiker will be halfway through it. */
 export function walkingWeather(leg: Leg, forecasts: ForecastsById) {
   if (leg.miles === 0) return undefined;
-  const end = Math.min(reachedAt(leg, leg.miles), instantOf(addDays(leg.date, 1), 0));
+  const end = Math.min(reachedAt(leg, leg.miles), instantOf(leg.date, 24));
   const times = range(startOfHour(leg.beginsAt), end, HOUR_MS);
   const middle = (leg.fromMile + leg.toMile) / 2;
   const places = PLACES.filter(

@@ -6,6 +6,7 @@ import { trailDate } from '../trail/calendar';
 
 export type Problem = StorageProblem | 'updateFailed' | 'clearFailed';
 
+type Offerings = { isSample: boolean; sourceIds: SourceId[]; hasAlerts: boolean };
 type AlertCheck = 'idle' | 'pending' | 'failed';
 type Toast = { kind: Problem } | { kind: 'segmentsDeleted'; segments: Segment[] };
 
@@ -27,10 +28,7 @@ export const sessionSlice = createSlice({
     toast: null as Toast | null,
   },
   reducers: {
-    launched(
-      state,
-      { payload }: PayloadAction<{ isSample: boolean; sourceIds: SourceId[]; hasAlerts: boolean }>,
-    ) {
+    launched(state, { payload }: PayloadAction<Offerings>) {
       Object.assign(state, payload, { ready: true });
     },
     clockTicked(state, { payload: now }: PayloadAction<number>) {

@@ -16,16 +16,11 @@ export const SettingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
-
-export interface Units {
-  temp: Settings['tempUnit'];
-  wind: NonNullable<Settings['windUnit']>;
-  origin: Settings['origin'];
-}
+export type Units = ReturnType<typeof unitsOf>;
 
 export const DEFAULT_SETTINGS: Settings = v.getFallbacks(SettingsSchema);
 
-export const unitsOf = ({ tempUnit, windUnit, origin }: Settings): Units => ({
+export const unitsOf = ({ tempUnit, windUnit, origin }: Settings) => ({
   origin,
   temp: tempUnit,
   wind: windUnit ?? (tempUnit === 'F' ? 'mph' : 'kmh'),

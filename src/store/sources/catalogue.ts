@@ -3,7 +3,6 @@ export const SOURCE_IDS = ['visualcrossing', 'noaa'] as const;
 export type SourceId = (typeof SOURCE_IDS)[number];
 
 export interface SourceInfo {
-  id: SourceId;
   name: string;
   /** What sets it apart, for Settings. */
   offers: string;
@@ -17,7 +16,6 @@ export interface SourceInfo {
 /** What is known of each source, whether or not this build can reach it. */
 export const SOURCES: Record<SourceId, SourceInfo> = {
   visualcrossing: {
-    id: 'visualcrossing',
     name: 'Visual Crossing',
     offers: '15 days',
     credit: {
@@ -28,7 +26,6 @@ export const SOURCES: Record<SourceId, SourceInfo> = {
     batchSize: 1,
   },
   noaa: {
-    id: 'noaa',
     name: 'NOAA',
     offers: '10 days and a quicker save',
     credit: { text: 'Weather data by Open-Meteo.com', url: 'https://open-meteo.com/' },

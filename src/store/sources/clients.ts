@@ -5,15 +5,12 @@ import { createOpenMeteo, OPEN_METEO_URL } from './openMeteo/client';
 import { createVisualCrossing, VISUAL_CROSSING_URL } from './visualCrossing/client';
 
 /** The build-time variables. An address replaces the service's own, and `off` removes it. */
-export type Build = Partial<
-  Record<'forecastUrl' | 'openMeteoUrl' | 'alertsUrl' | 'apiKey', string>
->;
+export type Build = Partial<Record<`${'forecast' | 'openMeteo' | 'alerts'}Url` | 'apiKey', string>>;
 
 export function createClients(http: Http, os: string, build: Build) {
   // The real services are only reached over TLS, so plain HTTP is a test server.
-  const isSample = [build.forecastUrl, build.openMeteoUrl, build.alertsUrl].some(url =>
-    /^\s*http:/i.test(url ?? ''),
-  );
+  const urls = [build.forecastUrl, build.openMeteoUrl, build.alertsUrl];
+  const isSample = urls.some(url => /^\s*http:/i.test(url ?? ''));
   function address(given: string | undefined, real: string) {
     // Sample and real weather never mix.
     const url = given?.trim() || (isSample ? 'off' : real);

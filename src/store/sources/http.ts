@@ -4,14 +4,11 @@ const SILENCE_MS = 15_000;
 const TOTAL_MS = 90_000;
 const MAX_BODY_LENGTH = 2_000_000;
 
+type Headers = Record<string, string>;
 type Response = { kind: 'answered'; status: number; body: string } | Failure;
 
 /** A GET that never rejects. */
-export type Http = (
-  url: string,
-  cancel: AbortSignal,
-  headers?: Record<string, string>,
-) => Promise<Response>;
+export type Http = (url: string, cancel: AbortSignal, headers?: Headers) => Promise<Response>;
 
 /**
  * Not `fetch`, which on a phone resolves through a timer, and Android stops timers while the
@@ -22,6 +19,8 @@ export const createHttp =
   (url, cancel, headers = {}) =>
     new Promise(resolve => {
       const request = new Request();
+      const timeOut = () => abort('timeout');
+      const abandon = () => abort('dropped');
       let silence = setTimeout(timeOut, SILENCE_MS);
       // iOS reads `timeout` as a limit on silence, so the total needs a timer too.
       const total = setTimeout(timeOut, TOTAL_MS);
@@ -35,12 +34,6 @@ export const createHttp =
       function abort(kind: 'dropped' | 'timeout' | 'unusable') {
         request.abort();
         end({ kind });
-      }
-      function timeOut() {
-        abort('timeout');
-      }
-      function abandon() {
-        abort('dropped');
       }
 
       request.onreadystatechange = () => {

@@ -1,6 +1,6 @@
 import type { Weather } from '../forecasts/forecast';
 import type { Position } from '../trail/places';
-import type { SourceInfo } from './catalogue';
+import type { SourceId, SourceInfo } from './catalogue';
 
 /** Why a request left no new forecast. */
 export type Failure =
@@ -19,8 +19,15 @@ export type Outcome = { kind: 'ok' } | Failure;
 export type Reply = { kind: 'ok'; weather: (Weather | undefined)[] } | Failure;
 
 export interface Source extends SourceInfo {
+  id: SourceId;
   /** Never rejects. */
   fetch(places: Position[], cancel: AbortSignal): Promise<Reply>;
+}
+
+/** For any status but 200. A 429 that is not for the quota is for too many requests at once. */
+export function refusalOf(status: number, isQuota: boolean): Failure {
+  if (status === 429) return { kind: 'limited', isQuota };
+  return { kind: status === 401 ? 'unauthorized' : 'rejected' };
 }
 
 export const wasAnswered = ({ kind }: Outcome) => kind !== 'dropped' && kind !== 'timeout';

@@ -11,18 +11,14 @@ export const starsSlice = createSlice({
   initialState,
   reducers: {
     shelterStarred(state, { payload }: PayloadAction<Omit<Star, 'note'>>) {
-      if (!starFor(state, payload.shelterId)) {
-        state.items.push({ ...payload, note: '' });
-      }
+      if (!starFor(state, payload.shelterId)) state.items.push({ ...payload, note: '' });
     },
     shelterUnstarred(state, { payload: shelterId }: PayloadAction<string>) {
       state.items = state.items.filter(item => item.shelterId !== shelterId);
     },
     noteEdited(state, { payload }: PayloadAction<Omit<Star, 'savedAt'>>) {
       const entry = starFor(state, payload.shelterId);
-      if (entry && noteLength(payload.note) <= NOTE_LIMIT) {
-        entry.note = tidyNote(payload.note);
-      }
+      if (entry && noteLength(payload.note) <= NOTE_LIMIT) entry.note = tidyNote(payload.note);
     },
   },
 });

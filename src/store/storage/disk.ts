@@ -2,11 +2,6 @@ import type { AsyncStorageStatic } from '@react-native-async-storage/async-stora
 
 const READ_RETRY_DELAYS_MS = [100, 500];
 
-export type KeyValueStorage = Pick<
-  AsyncStorageStatic,
-  'getItem' | 'setItem' | 'getAllKeys' | 'multiRemove'
->;
-
 export type Disk = ReturnType<typeof createDisk>;
 
 /** After a failed read, iOS forgets the key in memory and reports it as empty. */
@@ -24,7 +19,7 @@ async function withRetries<Value>(read: () => Promise<Value>, delays = READ_RETR
 }
 
 /** One namespace of the phone's storage, whose reads outlast a passing failure. */
-export function createDisk(storage: KeyValueStorage, namespace: string) {
+export function createDisk(storage: AsyncStorageStatic, namespace: string) {
   const stored = (key: string) => `${namespace}:${key}`;
   let frozen = false;
   const unlessFrozen = (change: () => Promise<void>) =>

@@ -11,11 +11,7 @@ export type StorageProblem = 'unreadable' | 'damaged' | 'newer' | 'unwritten';
 
 const Envelope = v.object({ data: v.looseObject({}) });
 
-interface Options {
-  disk: Disk;
-  now(): number;
-  report(problem: StorageProblem): void;
-}
+type Options = { disk: Disk; now(): number; report(problem: StorageProblem): void };
 
 /** One stored value that is never written over unless it was read whole or kept aside. */
 export function createDocumentStorage(document: Document, { disk, now, report }: Options) {

@@ -12,32 +12,19 @@ export interface Document extends Format<object> {
   keepsCopy?: boolean;
 }
 
+const itemsOf = (item: v.GenericSchema) => v.object({ items: listOfValid(item) });
+const Times = v.record(v.string(), v.number());
+
 /** The slices that are stored, by their name in the state. */
 export const DOCUMENTS = {
   settings: { key: 'settings', upgrades: [], schema: SettingsSchema },
-  stars: {
-    key: 'saved',
-    upgrades: [],
-    schema: v.object({ items: listOfValid(StarSchema) }),
-    keepsCopy: true,
-  },
-  segments: {
-    key: 'segments',
-    upgrades: [upgradeSegmentsV1],
-    schema: v.object({ items: listOfValid(SegmentSchema) }),
-  },
+  stars: { key: 'saved', upgrades: [], schema: itemsOf(StarSchema), keepsCopy: true },
+  segments: { key: 'segments', upgrades: [upgradeSegmentsV1], schema: itemsOf(SegmentSchema) },
   alerts: {
     key: 'alerts',
     upgrades: [],
-    schema: v.object({
-      items: listOfValid(AlertSchema),
-      checkedAt: v.record(v.string(), v.number()),
-    }),
+    schema: v.object({ items: listOfValid(AlertSchema), checkedAt: Times }),
   },
   plan: { key: 'plan', upgrades: [], schema: PlanSchema },
-  limits: {
-    key: 'limits',
-    upgrades: [],
-    schema: v.object({ narrowedAt: v.record(v.string(), v.number()) }),
-  },
+  limits: { key: 'limits', upgrades: [], schema: v.object({ narrowedAt: Times }) },
 } satisfies Record<string, Document>;

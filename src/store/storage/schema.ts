@@ -1,22 +1,13 @@
 import * as v from 'valibot';
 
 /** A list in which a bad item costs only that item. */
-export const listOfValid = <Item extends v.GenericSchema>(item: Item) =>
-  v.pipe(
-    v.array(v.unknown()),
-    v.transform(items =>
-      items.flatMap(candidate => {
-        const result = v.safeParse(item, candidate);
-        return result.success ? [result.output] : [];
-      }),
-    ),
-  );
+export function listOfValid<Item>(item: v.GenericSchema<unknown, Item>) {
+  const onlyValid = (items: (Item | undefined)[]) => items.filter(one => one !== undefined);
+  return v.pipe(v.array(v.fallback(v.optional(item), undefined)), v.transform(onlyValid));
+}
 
 /** The text's value, or undefined unless it is JSON of the schema's shape. */
-export function readJson<Schema extends v.GenericSchema>(
-  schema: Schema,
-  text: string,
-): v.InferOutput<Schema> | undefined {
+export function readJson<Value>(schema: v.GenericSchema<unknown, Value>, text: string) {
   try {
     return v.parse(schema, JSON.parse(text));
   } catch {

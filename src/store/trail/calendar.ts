@@ -44,7 +44,7 @@ export const startOfHour = (time: number) => Math.floor(time / HOUR_MS) * HOUR_M
 /** A YYYY-MM-DD date as a Date, to be read with the UTC getters alone. */
 export const asUtcDate = (date: string) => new Date(`${date}T00:00:00Z`);
 
-/** When the trail's clocks first show this hour on this date. */
+/** When the trail's clocks first show this hour on this date. Hours from 24 are the next day's. */
 export function instantOf(date: string, hour: number) {
   const inSummer = dayOfDate(date) * DAY_MS + (hour + 4) * HOUR_MS;
   return isDaylightTime(inSummer) ? inSummer : inSummer + HOUR_MS;

@@ -1,36 +1,25 @@
 import deburr from 'lodash/deburr';
-import once from 'lodash/once';
+import memoize from 'lodash/memoize';
 import aliases from './aliases.json';
 import { PLACES } from './places';
 
 const OTHER_NAMES: Partial<Record<string, string[]>> = aliases;
-const LONG_FORMS = new Map([
-  ['mt', 'mount'],
-  ['mtn', 'mountain'],
-]);
 
 const wordsOf = (text: string) =>
-  (
-    deburr(text.normalize('NFKC'))
-      .toLowerCase()
-      .replace(/['’`]/g, '')
-      .match(/[a-z0-9]+/g) ?? []
-  ).map(word => LONG_FORMS.get(word) ?? word);
+  deburr(text.normalize('NFKC'))
+    .toLowerCase()
+    .replace(/['’`]/g, '')
+    .replace(/\bmt\b/g, 'mount')
+    .replace(/\bmtn\b/g, 'mountain')
+    .match(/[a-z0-9]+/g) ?? [];
 
-const index = once(() =>
-  PLACES.map(place => ({
-    place,
-    names: [place.name, ...(OTHER_NAMES[place.id] ?? [])].map(name => ({
-      name,
-      key: wordsOf(name).join(''),
-    })),
-  })),
-);
+const keyOf = memoize((name: string) => wordsOf(name).join(''));
 
 const matching = (parts: string[]) =>
-  index().flatMap(({ place, names }) => {
-    const found = names.find(({ key }) => parts.every(part => key.includes(part)));
-    return found ? [{ place, matchedName: found.name }] : [];
+  PLACES.flatMap(place => {
+    const names = [place.name, ...(OTHER_NAMES[place.id] ?? [])];
+    const matchedName = names.find(name => parts.every(part => keyOf(name).includes(part)));
+    return matchedName ? [{ place, matchedName }] : [];
   });
 
 /** In mile order, whatever the case, punctuation or spacing. */

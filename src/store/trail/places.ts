@@ -22,10 +22,7 @@ export const STATE_NAMES = {
 
 export type StateCode = keyof typeof STATE_NAMES;
 
-export interface Position {
-  lat: number;
-  lon: number;
-}
+export type Position = { lat: number; lon: number };
 
 export interface Place extends Position {
   id: string;

@@ -21,16 +21,10 @@ export function rangeAhead(opened: Place, direction: Direction, mile = opened.mi
   const northbound = direction === 'NOBO';
   const from = northbound ? here : Math.max(here - reach, 0);
   const to = northbound ? Math.min(here + reach, toTenths(TRAIL_LENGTH_MI)) : here;
-  const siteIds = PLACES.filter(
-    place => place !== opened && toTenths(place.mile) >= from && toTenths(place.mile) <= to,
-  ).map(({ id }) => id);
-  return {
-    openedId: opened.id,
-    direction,
-    fromMile: from / 10,
-    toMile: to / 10,
-    siteIds: northbound ? siteIds : siteIds.reverse(),
-  };
+  const [fromMile, toMile] = [from / 10, to / 10];
+  const sites = PLACES.filter(one => one !== opened && one.mile >= fromMile && one.mile <= toMile);
+  const siteIds = (northbound ? sites : sites.reverse()).map(({ id }) => id);
+  return { openedId: opened.id, direction, fromMile, toMile, siteIds };
 }
 
 export const idsIn = (range: Range) => [range.openedId, ...range.siteIds];

@@ -17,9 +17,7 @@ export const sheltersInState = (state: StateCode) =>
 
 /** The last site before a state and the first after it, for one that has none. */
 export function sheltersBesideState(state: StateCode): Place[] {
-  const firstBeyond = SHELTERS.findIndex(
-    shelter => STATES.indexOf(shelter.state) > STATES.indexOf(state),
-  );
+  const firstBeyond = SHELTERS.findIndex(one => STATES.indexOf(one.state) > STATES.indexOf(state));
   return SHELTERS.slice(firstBeyond - 1, firstBeyond + 1);
 }
 

@@ -1,10 +1,11 @@
 import { Chip } from '../../components/buttons';
 import { Band, Stretch, Wrap } from '../../components/layout';
 import { Figure, Text } from '../../components/Text';
-import { clockAt, isUsable } from '../../store/forecasts/forecast';
+import { isUsable } from '../../store/forecasts/forecast';
 import { headlineOf } from '../../store/forecasts/headline';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { trailDate } from '../../store/trail/calendar';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
 import { formatFeet, formatMile, joined, KIND_NAMES } from '../format';
 import { useUnits } from '../useUnits';
@@ -16,7 +17,8 @@ const ONE_LINE = { letterSpacing: -0.1 };
 export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere(): void }) {
   const units = useUnits();
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
-  const clock = clockAt(useAppSelector(state => state.session.now));
+  const now = useAppSelector(state => state.session.now);
+  const clock = { now, today: trailDate(now) };
   const what = joined(KIND_NAMES[place.kind], `Mile ${formatMile(place.mile, units)}`);
   const where = joined(STATE_NAMES[place.state], formatFeet(place.elevationFt));
   return (

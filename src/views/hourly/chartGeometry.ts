@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 import { FREEZING_F, type Hour } from '../../store/forecasts/forecast';
 import type { Hazard } from '../../store/forecasts/hazards';
 import type { Sun } from '../../store/forecasts/sun';
-import { addDays, HOUR_MS, instantOf } from '../../store/trail/calendar';
+import { HOUR_MS, instantOf } from '../../store/trail/calendar';
 import { space } from '../../styles/theme';
 
 const LINE = { middle: 51, height: 50 };
@@ -37,7 +37,7 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
   const spanned = showsFreezing ? [...temps, FREEZING_F] : temps;
   const [least, most] = [Math.min(...spanned), Math.max(...spanned)];
   const rangeF = Math.max(most - least, LEAST_RANGE_F);
-  const [from, to] = [instantOf(date, 0), instantOf(addDays(date, 1), 0)];
+  const [from, to] = [instantOf(date, 0), instantOf(date, 24)];
 
   const x = (time: number) => space.lg + ((width - 2 * space.lg) * (time - from)) / (to - from);
   const y = (tempF: number) => LINE.middle - (LINE.height * (tempF - (least + most) / 2)) / rangeF;

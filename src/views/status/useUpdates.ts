@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useId, useMemo } from 'react';
-import { placeShown } from '../../store/downloads/slice';
+import { runEvents } from '../../store/downloads/slice';
 import { leaveScreen, updateIfDue, updateRange } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { placeWithId } from '../../store/trail/places';
@@ -16,7 +16,7 @@ export function useUpdates(range: Range, isFocused: boolean, watchedIds = [range
   const placeId = range.openedId;
   useEffect(() => {
     if (!isFocused) return;
-    dispatch(placeShown({ placeId, screen }));
+    dispatch(runEvents.placeShown({ placeId, screen }));
     return () => dispatch(leaveScreen(screen));
   }, [dispatch, isFocused, placeId, screen]);
   useOnReturn(() => isFocused && dispatch(updateIfDue(range, watchedIds)));

@@ -1,6 +1,6 @@
 import { SOURCES } from '../catalogue';
 import type { Http } from '../http';
-import type { Source } from '../source';
+import { refusalOf, type Source } from '../source';
 import { parseForecasts, VARIABLES } from './parser';
 
 export const OPEN_METEO_URL = 'https://api.open-meteo.com/v1/forecast';
@@ -11,6 +11,7 @@ const QUERY =
   '&timezone=America%2FNew_York&timeformat=unixtime&forecast_days=10';
 
 export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
+  id: 'noaa',
   ...SOURCES.noaa,
   async fetch(places, cancel) {
     const where =
@@ -20,9 +21,7 @@ export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
     const response = await http(`${baseUrl}?${where}&${QUERY}`, cancel);
     if (response.kind !== 'answered') return response;
     const { status, body } = response;
-    if (status === 429) return { kind: 'limited', isQuota: !/concurrent/i.test(body) };
-    if (status === 401) return { kind: 'unauthorized' };
-    if (status !== 200) return { kind: 'rejected' };
+    if (status !== 200) return refusalOf(status, !/concurrent/i.test(body));
     const weather = parseForecasts(body);
     // Places are matched by position, so a reply of the wrong length matches none.
     return weather.length === places.length ? { kind: 'ok', weather } : { kind: 'unusable' };

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { highest, lowest, toDay, toHour, within } from '../../forecasts/figures';
 import { FREEZING_F, MAX_DAYS, type Hour, type Sky, type Weather } from '../../forecasts/forecast';
 import { readJson } from '../../storage/schema';
-import { addDays, HOUR_MS, instantOf, trailDate } from '../../trail/calendar';
+import { HOUR_MS, instantOf, trailDate } from '../../trail/calendar';
 
 export const VARIABLES = [
   'temperature_2m',
@@ -47,15 +47,12 @@ function skyOf(hour: Hour, atStart: Reading, during: Reading): Sky | null {
 }
 
 function readHours({ hourly }: v.InferOutput<typeof Place>) {
-  const entry =
-    (at: number): Reading =>
-    variable => {
-      const column = hourly[variable];
-      return Array.isArray(column) ? column[at] : null;
-    };
+  const cell = (column: unknown, at: number) => (Array.isArray(column) ? column[at] : null);
   return hourly.time.map((time, at) => {
     // What falls, and the gust, are given for the hour before: the next entry has this hour's.
-    const [atStart, during] = [entry(at), entry(hourly.time[at + 1] === time + 3600 ? at + 1 : -1)];
+    const next = hourly.time[at + 1] === time + 3600 ? at + 1 : -1;
+    const during: Reading = variable => cell(hourly[variable], next);
+    const atStart: Reading = variable => cell(hourly[variable], at);
     const hour = toHour(time * 1000, {
       tempF: atStart('temperature_2m'),
       windMph: atStart('wind_speed_10m'),
@@ -74,11 +71,10 @@ function readHours({ hourly }: v.InferOutput<typeof Place>) {
  * keeps one offset, so on the day when the clocks go back it can begin an hour after midnight.
  */
 function isWhole(date: string, hours: Hour[]) {
-  const end = instantOf(addDays(date, 1), 0);
+  const end = instantOf(date, 24);
   const known = hours.filter(({ tempF }) => tempF !== null);
-  return (
-    known.at(-1)?.time === end - HOUR_MS && known.length >= (end - instantOf(date, 0)) / HOUR_MS - 1
-  );
+  const length = (end - instantOf(date, 0)) / HOUR_MS;
+  return known.at(-1)?.time === end - HOUR_MS && known.length >= length - 1;
 }
 
 function readPlace(place: unknown): Weather | undefined {

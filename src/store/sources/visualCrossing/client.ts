@@ -1,6 +1,6 @@
 import { SOURCES } from '../catalogue';
 import type { Http } from '../http';
-import type { Source } from '../source';
+import { refusalOf, type Source } from '../source';
 import { parseTimeline } from './parser';
 
 export const VISUAL_CROSSING_URL =
@@ -12,19 +12,16 @@ const QUERY =
   '&elements=datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust' +
   ',precipprob,precip,preciptype,snow,source';
 
-export function createVisualCrossing(http: Http, baseUrl: string, apiKey?: string): Source {
-  const query = apiKey ? `${QUERY}&key=${encodeURIComponent(apiKey)}` : QUERY;
-  return {
-    ...SOURCES.visualcrossing,
-    async fetch([place], cancel) {
-      const response = await http(`${baseUrl}/${place?.lat},${place?.lon}?${query}`, cancel);
-      if (response.kind !== 'answered') return response;
-      // An error's body can repeat the key, so none of it leaves this file.
-      const { status, body } = response;
-      if (status === 429) return { kind: 'limited', isQuota: /daily result records/i.test(body) };
-      if (status === 401) return { kind: 'unauthorized' };
-      if (status !== 200) return { kind: 'rejected' };
-      return { kind: 'ok', weather: [parseTimeline(body)] };
-    },
-  };
-}
+export const createVisualCrossing = (http: Http, baseUrl: string, apiKey?: string): Source => ({
+  id: 'visualcrossing',
+  ...SOURCES.visualcrossing,
+  async fetch([place], cancel) {
+    const key = apiKey ? `&key=${encodeURIComponent(apiKey)}` : '';
+    const response = await http(`${baseUrl}/${place?.lat},${place?.lon}?${QUERY}${key}`, cancel);
+    if (response.kind !== 'answered') return response;
+    // An error's body can repeat the key, so none of it leaves this file.
+    const { status, body } = response;
+    if (status !== 200) return refusalOf(status, /daily result records/i.test(body));
+    return { kind: 'ok', weather: [parseTimeline(body)] };
+  },
+});
