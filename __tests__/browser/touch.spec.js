@@ -95,6 +95,22 @@ test.describe('a list keeps its place', () => {
   });
 });
 
+test("today's Hourly is at Now from its first frame", async ({ app, page }) => {
+  await app.openAndSave(MOUNTAINEER);
+  await page.evaluate(() => {
+    window.firstTop = new Promise(done => {
+      const look = () => {
+        const now = document.querySelector('[data-testid="hour-row"][aria-label^="Now"]');
+        if (now) done(now.getBoundingClientRect().top);
+        else window.requestAnimationFrame(look);
+      };
+      look();
+    });
+  });
+  await app.rows('day-row').first().click();
+  expect(await page.evaluate(() => window.firstTop)).toBeLessThan(844 / 2);
+});
+
 test.describe('on a small phone', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 

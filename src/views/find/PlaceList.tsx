@@ -22,9 +22,8 @@ export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...part
     <RevealList
       data={shown}
       reveal={reveal && places.indexOf(reveal)}
-      // Rows out of sight still cost: when a screen covers them, and on each change in the store.
-      windowSize={5}
-      maxToRenderPerBatch={4}
+      // A tap must wait for the batch that is being drawn.
+      maxToRenderPerBatch={5}
       // A row's note dialog takes its taps through this list too.
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

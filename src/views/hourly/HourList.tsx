@@ -44,7 +44,8 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
     <>
       {isPinned && head}
       <RevealList
-        key={date}
+        // Afresh for each day, and for hours that arrive after the screen has opened.
+        key={hours.length > 0 ? date : 'none'}
         data={hours}
         reveal={nowAt}
         keyExtractor={({ time }) => String(time)}
