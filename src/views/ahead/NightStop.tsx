@@ -1,7 +1,7 @@
 import { useAppSelector } from '../../store/hooks';
 import type { Leg } from '../../store/plan/legs';
 import { nightWeather } from '../../store/plan/legWeather';
-import { Tag } from '../forecast/HazardTags';
+import { Tag, Tags } from '../forecast/HazardTags';
 import { describeChance, describeSky, NO_FORECAST } from '../forecast/words';
 import { formatDistance, formatMile, formatTemp, joined, spoken } from '../format';
 import { useUnits } from '../useUnits';
@@ -32,7 +32,11 @@ export function NightStop({ leg, isColdest }: { leg: Leg; isColdest: boolean }) 
       reading={night && { sky: night.sky, isNight: true, tempF: night.lowF }}
       hazards={night?.hazards}
     >
-      {isColdest && <Tag tone="rain" text="Coldest night" />}
+      {isColdest && (
+        <Tags>
+          <Tag tone="rain" text="Coldest night" />
+        </Tags>
+      )}
     </Waypoint>
   );
 }

@@ -25,5 +25,5 @@ export function HazardTags({ hazards }: { hazards: Hazard[] }) {
 
 const styles = StyleSheet.create({
   tags: { columnGap: space.xs, rowGap: space.xs, paddingVertical: 2 },
-  tag: { alignSelf: 'flex-start', padding: 1, paddingHorizontal: 6, borderRadius: 5 },
+  tag: { overflow: 'hidden', padding: 1, paddingHorizontal: 6, borderRadius: 5 },
 });
