@@ -2,7 +2,7 @@ import styled from 'styled-components/native';
 import { Strong } from './Text';
 import { Touchable } from './Touchable';
 
-export interface ChoiceProps<Value extends string> {
+interface Props<Value extends string> {
   label: string;
   /** Each value's name, in the order shown. */
   options: Record<Value, string>;
@@ -11,15 +11,10 @@ export interface ChoiceProps<Value extends string> {
 }
 
 /** A segmented control. Paper's is under 48 dp and cuts large text off. */
-export const Choice = <Value extends string>({ options, value, ...props }: ChoiceProps<Value>) => (
-  <Group role="radiogroup" aria-label={props.label}>
+export const Choice = <Value extends string>({ label, options, value, onChange }: Props<Value>) => (
+  <Group role="radiogroup" aria-label={label}>
     {(Object.keys(options) as Value[]).map(key => (
-      <Option
-        key={key}
-        role="radio"
-        aria-checked={key === value}
-        onPress={() => props.onChange(key)}
-      >
+      <Option key={key} role="radio" aria-checked={key === value} onPress={() => onChange(key)}>
         <Strong tone={key === value ? 'onAccentGround' : 'mutedText'}>{options[key]}</Strong>
       </Option>
     ))}

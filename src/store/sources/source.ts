@@ -16,7 +16,7 @@ export type Failure =
 export type Outcome = { kind: 'ok' } | Failure;
 
 /** One entry for each place asked for, in order; undefined where its data was unusable. */
-export type Reply = { kind: 'ok'; weather: (Weather | undefined)[] } | Failure;
+type Reply = { kind: 'ok'; weather: (Weather | undefined)[] } | Failure;
 
 export interface Source extends SourceInfo {
   id: SourceId;
