@@ -1,6 +1,7 @@
 import uniq from 'lodash/uniq';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Box, Line, Wrap } from '../../components/layout';
 import { Headline, Muted, Text, Title } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
@@ -57,18 +58,18 @@ function Walk({ leg, isToday }: Props) {
 }
 
 export const PlanDay = memo(({ leg, isToday, isColdest }: Props & { isColdest: boolean }) => (
-  <Box testID="plan-day">
+  <Box testID="plan-day" style={styles.day}>
+    <Divider />
     <Walk leg={leg} isToday={isToday} />
     {leg.passed.map(place => (
       <PassedPlace key={place.id} leg={leg} place={place} />
     ))}
     <NightStop leg={leg} isColdest={isColdest} />
-    <Box ground="rule" style={styles.rule} />
   </Box>
 ));
 
 const styles = StyleSheet.create({
+  day: { paddingBottom: space.sm },
   walk: { gap: 2, paddingHorizontal: space.lg, paddingTop: space.md, paddingBottom: space.xs },
   title: { alignItems: 'baseline', justifyContent: 'space-between' },
-  rule: { height: 1, marginTop: space.sm },
 });
