@@ -36,10 +36,10 @@ export const HourRow = memo(({ hour, isNow, sun }: { hour: Hour; isNow: boolean;
   const sky = joined(!isSaid && skyName, worst?.name);
   const chillF = notableChillF(hour);
   const chill = chillF !== null && `Feels ${formatTemp(chillF, units)}`;
-  const detail = joined(hour.isObserved && 'Observed nearby', describeWet(hour, units), chill);
+  const detail = joined(hour.isObserved && 'Observed nearby', describeWet(hour, units));
   const gusts = describeGusts(hour, units);
   const label = sentence(
-    [isNow && 'Now', time, spoken(temp), sky || 'conditions unknown', detail],
+    [isNow && 'Now', time, spoken(temp), sky || 'conditions unknown', detail, chill],
     [speakWind(hour, units), `${isGale ? 'strong ' : ''}${gusts.toLowerCase()}`],
   );
   const sunEvent = sunEventIn(hour, sun);
@@ -63,6 +63,7 @@ export const HourRow = memo(({ hour, isNow, sun }: { hour: Hour; isNow: boolean;
           </Wrap>
           <Wrap>
             <Caption>{detail}</Caption>
+            <Caption>{chill}</Caption>
             <Caption tone={isGale ? 'warning' : 'mutedText'} heavy={isGale} style={styles.wind}>
               {gusts}
             </Caption>

@@ -55,6 +55,6 @@ export const StatusLine = memo(({ range, select, onUpdate }: Props) => {
 
 const styles = StyleSheet.create({
   frame: { flexShrink: 0, paddingLeft: space.lg, paddingRight: space.xs },
-  mark: { marginRight: 2 },
+  mark: { marginRight: 6 },
   words: { paddingVertical: space.sm },
 });
