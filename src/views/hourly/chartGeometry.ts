@@ -32,8 +32,8 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
   const points = hours.flatMap(({ time, tempF }) => (tempF === null ? [] : [{ time, tempF }]));
   const temps = points.map(({ tempF }) => tempF);
   const showsFreezing =
-    Math.abs(clamp(FREEZING_F, Math.min(...temps), Math.max(...temps)) - FREEZING_F) <=
-    NEAR_FREEZING_F;
+    Math.min(...temps) <= FREEZING_F + NEAR_FREEZING_F &&
+    Math.max(...temps) >= FREEZING_F - NEAR_FREEZING_F;
   const spanned = showsFreezing ? [...temps, FREEZING_F] : temps;
   const [least, most] = [Math.min(...spanned), Math.max(...spanned)];
   const rangeF = Math.max(most - least, LEAST_RANGE_F);
