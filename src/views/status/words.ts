@@ -3,6 +3,7 @@ import type { selectHindrance } from '../../store/downloads/selectors';
 import { freshnessOf } from '../../store/forecasts/forecast';
 import { SOURCES } from '../../store/sources/catalogue';
 import { MINUTE_MS } from '../../store/trail/calendar';
+import { milesBetween } from '../../store/trail/miles';
 import { placeWithId, toTenths } from '../../store/trail/places';
 import type { Range } from '../../store/trail/range';
 import { DIRECTION_NAMES, joined } from '../format';
@@ -18,9 +19,9 @@ export function describeAge(age: number) {
 /** The plain result that tells a hiker to go back to airplane mode. */
 export function describeUpToDate(range: Range, at: number) {
   const { name, mile } = placeWithId(range.siteIds.at(-1) ?? range.openedId);
-  const miles = range.direction === 'NOBO' ? mile - range.fromMile : range.toMile - mile;
+  const miles = milesBetween(mile, range.direction === 'NOBO' ? range.fromMile : range.toMile);
   const last = name.replace(/ (Shelter|Campsite)$/, '');
-  return `Up to date to ${last}, ${Math.floor(Math.abs(miles))} mi · ${formatClock(at)}`;
+  return `Up to date to ${last}, ${Math.floor(miles)} mi · ${formatClock(at)}`;
 }
 
 /** Words for what is on the phone. Saving what is missing is told apart from refreshing. */
