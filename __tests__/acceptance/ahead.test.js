@@ -276,3 +276,9 @@ test('counting from Katahdin changes every mile shown or typed, and none stored'
   await open({ ...FONTANA, mile: 2031.8 });
   expect(screen.getByText('Shelter · Mile 2031.8')).toBeOnTheScreen();
 });
+
+test('a whole number of miles up to date is not rounded down', async () => {
+  // In floats, mile 223.7 is a little less than 100 miles on.
+  await typeStart('123.7');
+  expect(statusText()).toContain('Up to date to Tri-Corner Knob, 100 mi');
+});
