@@ -17,6 +17,8 @@ const project = platform => ({
   resolver: '<rootDir>/__tests__/support/resolver.js',
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
   testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  // A global is slow to reach from inside Jest's sandbox, and the stand-in's weather is all sums.
+  sandboxInjectedGlobals: ['Math'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },

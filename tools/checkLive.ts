@@ -3,12 +3,13 @@ import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
 import pLimit from 'p-limit';
 import { codesOf } from '../src/store/alerts/alert';
-import { judge } from '../src/store/forecasts/replacement';
+import { fallsOf } from '../src/store/forecasts/falls';
+import { checkReplacement } from '../src/store/forecasts/replacement';
 import { createClients } from '../src/store/sources/clients';
 import type { Source } from '../src/store/sources/source';
-import { trailDate } from '../src/store/trail/calendar';
 import { placeWithId, SHELTERS } from '../src/store/trail/places';
 import { idsIn, rangeAhead } from '../src/store/trail/range';
+import { describeFields } from './fieldCounts';
 import { createNodeHttp } from './nodeHttp';
 
 const { FORECAST_URL, OPEN_METEO_URL, ALERTS_URL, VISUAL_CROSSING_KEY: apiKey } = process.env;
@@ -31,6 +32,7 @@ function report(service: string, result: string, isGood: boolean) {
   console.log(
     `${service}: ${result}; ${sent.length} requests, ${kilobytes.toFixed(1)} KB of bodies`,
   );
+  describeFields(sent).forEach(line => console.log(`  ${line}`));
   const refusals = sent.flatMap(({ refusal }) => refusal ?? []);
   for (const [refusal, count] of Object.entries(countBy(refusals))) {
     // An error's body can repeat the key.
@@ -43,7 +45,7 @@ function report(service: string, result: string, isGood: boolean) {
 
 async function checkSource(source: Source) {
   const verdicts: string[] = [];
-  const skies = new Set<string | null>();
+  const falls: string[] = [];
   let isStopped = false;
   async function ask(batch: typeof places) {
     // Pressing on after a refusal is against the terms.
@@ -52,9 +54,9 @@ async function checkSource(source: Source) {
     isStopped ||= ['limited', 'unauthorized', 'dropped', 'timeout'].includes(reply.kind);
     if (reply.kind !== 'ok') return verdicts.push(...batch.map(() => reply.kind));
     for (const weather of reply.weather) {
-      const { kind } = judge(trailDate(Date.now()), weather);
+      const { kind } = checkReplacement(Date.now(), weather);
       verdicts.push(kind === 'ok' ? `accepted with ${weather?.days.length} days` : kind);
-      weather?.hours.forEach(({ sky }) => skies.add(sky));
+      falls.push(...(weather?.hours.flatMap(fallsOf) ?? []));
     }
   }
   await ask(places.slice(0, 1));
@@ -66,7 +68,8 @@ async function checkSource(source: Source) {
     `of ${places.length} places, ${tally.join(', ')}`,
     accepted === places.length,
   );
-  if (skies.size > 0) console.log(`  skies: ${[...skies].map(String).sort().join(', ')}`);
+  const wetHours = Object.entries(countBy(falls)).map(([fall, count]) => `${count} ${fall}`);
+  console.log(`  hours read as: ${wetHours.join(', ') || 'all dry'}`);
 }
 
 async function main() {

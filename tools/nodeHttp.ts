@@ -6,9 +6,11 @@ import type { Http } from '../src/store/sources/http';
 
 const TIMEOUT_MS = 90_000;
 
+export type Exchange = { url: string; body: string; bytes: number; refusal?: string };
+
 /** The app's `Http` for Node, which has no XMLHttpRequest. It notes sizes before unzipping. */
 export function createNodeHttp() {
-  const exchanges: { bytes: number; refusal?: string }[] = [];
+  const exchanges: Exchange[] = [];
   const http: Http = async (url, _cancel, headers) => {
     const get = url.startsWith('https:') ? getSecure : getPlain;
     const options = {
@@ -25,12 +27,14 @@ export function createNodeHttp() {
       );
       const status = response.statusCode ?? 0;
       exchanges.push({
+        url,
+        body,
         bytes: wire.length,
         refusal: status === 200 ? undefined : `${status} ${body}`,
       });
       return { kind: 'answered', status, body };
     } catch (error) {
-      exchanges.push({ bytes: 0, refusal: String(error) });
+      exchanges.push({ url, body: '', bytes: 0, refusal: String(error) });
       return { kind: 'dropped' };
     }
   };

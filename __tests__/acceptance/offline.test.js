@@ -142,7 +142,7 @@ test('six days later, with no signal, the last day still has its hours', async (
 
 test('a failed write fails that site and keeps its earlier forecast', async () => {
   await openAndSave(MOUNTAINEER);
-  await world.pass(4 * HOUR);
+  await world.skip(4 * HOUR);
   world.device.beforeWrite = key => key.endsWith(SAUNDERS.id) && diskFailure();
   await openAndSave(
     MOUNTAINEER,
@@ -175,7 +175,7 @@ test('over the cap, the oldest forecasts go first and starred ones last', async 
   await launch({ cacheCap: 12 });
   await openAndSave(MOUNTAINEER);
   await press('Save shelter');
-  await world.pass(HOUR);
+  await world.skip(HOUR);
   await open(PICKLE_BRANCH);
   await world.quiet();
 

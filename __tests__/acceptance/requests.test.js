@@ -57,7 +57,7 @@ test('with no key, sites are asked for nearest first, for the needed fields', as
     include: 'days,hours',
     iconSet: 'icons2',
     elements:
-      'datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust,precipprob,precip,preciptype,snow,source',
+      'datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust,precipprob,precip,preciptype,snow,severerisk,source',
   });
 });
 
@@ -220,7 +220,7 @@ describe('a bad reply shows the toast and leaves the stored forecast as it was',
     const days = labelsOf('day-row');
     const stored = new Map(world.device.disk);
 
-    await world.pass(4 * HOUR);
+    await world.skip(4 * HOUR);
     world.standIn.behaviour = behaviour;
     await press('Update');
     await see("Couldn't update forecast");
@@ -254,7 +254,7 @@ test('an endless reply is abandoned as it passes 2 MB', async () => {
 test('the opened shelter is always fetched, and its range only after 3 hours', async () => {
   await launch();
   await openAndSave(MOUNTAINEER);
-  await world.pass(3 * HOUR);
+  await world.skip(3 * HOUR);
   await openAndSave(MOUNTAINEER);
   expect(world.standIn.requests).toHaveLength(AHEAD + 2);
 
@@ -271,6 +271,6 @@ test('four short spells of signal, 4 hours apart, each save new sites', async ()
     await openAndSave(SPRINGER, /^Partly saved/);
     expect(world.device.forecastIds()).toHaveLength(savedInAll);
     await goToTab('Find');
-    await world.pass(4 * HOUR);
+    await world.skip(4 * HOUR);
   }
 });

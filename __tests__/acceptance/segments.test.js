@@ -175,10 +175,10 @@ test('a deleted segment can be brought back', async () => {
 
 test('a segment row gives the age of its oldest forecast, and marks it when stale', async () => {
   await openAndSave(MOUNTAINEER);
-  await world.pass(2 * HOUR);
+  await world.skip(2 * HOUR);
   await openAndSave(SAUNDERS);
   expect((await segmentTexts())[0]).toContain('saved 2 h ago');
-  await world.pass(23 * HOUR);
+  await world.skip(23 * HOUR);
   expect((await segmentTexts())[0]).toContain('saved 25 h ago · Stale');
 });
 
@@ -199,7 +199,7 @@ test('deleting a segment stops its run and keeps its forecasts', async () => {
 
 test('a late reply does not bring a deleted segment back', async () => {
   await openAndSave(MOUNTAINEER);
-  await world.pass(HOUR);
+  await world.skip(HOUR);
   const provider = holdRequests();
   world.standIn.behaviour.fault = provider.fault;
   await open(MOUNTAINEER);

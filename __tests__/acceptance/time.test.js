@@ -72,13 +72,13 @@ describe('ages', () => {
     await leaveAndReturn(6 * HOUR - MINUTE);
     expect(screen.getByText('Updated 6 h ago')).toHaveStyle({ color: dayPalette.text });
     await leaveAndReturn(MINUTE);
-    expect(screen.getByText('Updated 6 h ago')).toHaveStyle({ color: dayPalette.warning });
+    expect(screen.getByText('Updated 7 h ago')).toHaveStyle({ color: dayPalette.warning });
     await leaveAndReturn(18 * HOUR);
-    expect(screen.getByText('Stale · Updated 24 h ago')).toHaveStyle({ color: dayPalette.error });
+    expect(screen.getByText('Stale · Updated 25 h ago')).toHaveStyle({ color: dayPalette.error });
   });
 
   test("a list row follows today's date, gives its age after 6 hours, and ends as a dash", async () => {
-    const [, highLow] = /(high .+°, night's low .+?°)/.exec(labelsOf('day-row')[2]);
+    const [, high, low] = /high (.+°), night's low (.+?°)/.exec(labelsOf('day-row')[2]);
     await press('Back');
     await leaveAndReturn(6 * HOUR);
     expect(textOf(rowOf(MOUNTAINEER))).not.toContain('old');
@@ -87,7 +87,9 @@ describe('ages', () => {
     await leaveAndReturn(2 * HOUR);
     expect(textOf(rowOf(MOUNTAINEER))).toContain('25 h old');
     await leaveAndReturn(23 * HOUR);
-    expect(rowOf(MOUNTAINEER)).toHaveAccessibleName(new RegExp(`${highLow}.*, 2 d old`));
+    expect(rowOf(MOUNTAINEER)).toHaveAccessibleName(
+      new RegExp(`high ${high}, tonight ${low}.*, 48 h old`),
+    );
     await leaveAndReturn(11 * DAY);
     expect(textOf(rowOf(MOUNTAINEER))).toContain('13 d old');
     await leaveAndReturn(2 * DAY);

@@ -66,7 +66,16 @@ test("the provider's icons become the app's own skies, and an unknown one is neu
   };
   world.standIn.behaviour.edit = ({ days }) =>
     Object.keys(skies).forEach((icon, at) =>
-      Object.assign(days[1].hours[at], { icon, conditions: null, preciptype: null }),
+      Object.assign(days[1].hours[at], {
+        icon,
+        conditions: null,
+        preciptype: null,
+        precipprob: 0,
+        precip: 0,
+        severerisk: 10,
+        temp: icon.includes('snow') ? 25 : 60,
+        snow: 0,
+      }),
     );
   await openAndSave(MOUNTAINEER);
   await fireEvent.press(rows('day-row')[1]);

@@ -188,7 +188,7 @@ describe('the status line says what is on the phone', () => {
     [1, `${SAVED}, 10 h old`],
     [4, `Updated 3 of ${AHEAD}; the rest are 10 h old · next 100 mi northbound`],
   ])('when the signal drops after %i replies of an update', async (replies, words) => {
-    await world.pass(10 * HOUR);
+    await world.skip(10 * HOUR);
     world.standIn.behaviour.fault = after(replies, 'drop');
     await openAndSave(MOUNTAINEER, words);
     expect((await segmentTexts())[0]).toContain(

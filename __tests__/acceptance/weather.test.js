@@ -166,14 +166,14 @@ test("a server with only the specification's fields shows no chance, amount or h
   expect(rows('hour-row').map(textOf).join()).not.toMatch(/%|Gusts/);
 });
 
-test('the header gives the answer, and before 9 AM tonight is the night that is ending', async () => {
+test('the header gives the answer, and before sunrise tonight is the night that is ending', async () => {
   await saveWith(
     [0, 10, 11, { temp: 28 }],
     [1, 4, 8, SNOW],
     [1, 6, 7, { temp: 8 }],
     [2, 5, 6, { temp: 40 }],
   );
-  expect(headline()).toBe('Now 28° · Tonight 8° · Snow from 4 AM');
+  expect(headline()).toBe('Now 28° · Tonight 8° · Snow from Tue 4 AM');
   await world.standIn.stop();
   await leaveAndReturn(19 * HOUR);
   expect(headline()).toBe('Now 25° · Tonight 8° · Snow until 8 AM');
@@ -184,7 +184,7 @@ test('the header gives the answer, and before 9 AM tonight is the night that is 
 test("a list row gives the high, the night's low, the chance, the worst hazard and the credit", async () => {
   await saveWith([0, 14, 15, { ...THUNDER, windgust: 52 }], [1, 5, 6, { temp: 41 }]);
   await goToTab('Find');
-  expect(textOf(rowOf(MOUNTAINEER))).toMatch(/TN.*Thunderstorms60° \/ 41°80% chance$/);
+  expect(textOf(rowOf(MOUNTAINEER))).toMatch(/TN.*Thunderstormshigh 60°tonight 41°80% chance$/);
   expect(screen.getByRole('link', { name: /Visual Crossing/ })).toBeOnTheScreen();
 });
 
@@ -226,7 +226,7 @@ describe('Hourly', () => {
       expect.stringContaining('Now, 10 AM'),
     ]);
     expect(labelsOf('hour-row')[15]).toBe(
-      '3 PM, 48°, Thunderstorms, 80% chance, 0.05 inches, Feels 41°, wind 20 mph from the west, strong gusts 52 mph.',
+      '3 PM, 48°, Thunderstorms, Rain, 80% chance, 0.05 inches, Feels 41°, wind 20 mph from the west, strong gusts 52 mph.',
     );
   });
 

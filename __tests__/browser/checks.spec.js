@@ -53,7 +53,7 @@ test('5. in °C, a saved high of 50 °F shows as 10°', async ({ app, standIn })
   await app.goToTab('Settings');
   await app.choose('°C');
   await app.goToTab('Find');
-  await expect(app.row(SAUNDERS)).toContainText('10° / 0°');
+  await expect(app.row(SAUNDERS)).toContainText('high 10°tonight 0°');
 });
 
 test('6. Mileage refuses "abc" and lists 20 shelters around 1000.5', async ({ app, page }) => {

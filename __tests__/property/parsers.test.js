@@ -4,7 +4,7 @@ import set from 'lodash/set';
 import * as v from 'valibot';
 import { AlertSchema } from '../../src/store/alerts/alert';
 import { parseAlerts } from '../../src/store/alerts/parser';
-import { summaryOf } from '../../src/store/forecasts/daySummary';
+import { summaryOn } from '../../src/store/forecasts/daySummary';
 import { hoursBetween, packHours } from '../../src/store/forecasts/hours';
 import { readForecast, writeForecast } from '../../src/store/forecasts/storedForecast';
 import { parseForecasts, VARIABLES } from '../../src/store/sources/openMeteo/parser';
@@ -51,7 +51,7 @@ function expectSound(weather) {
   expect(JSON.stringify([forecast.days, hoursBetween(forecast, 0)])).toBe(
     JSON.stringify([weather.days, weather.hours]),
   );
-  const figures = forecast.days.flatMap(day => Object.values(summaryOf(forecast, day)));
+  const figures = forecast.days.flatMap(day => Object.values(summaryOn(forecast, day.date)));
   expect(
     figures.filter(figure => typeof figure === 'number' && !(figure >= -80 && figure <= 1500)),
   ).toEqual([]);

@@ -40,8 +40,11 @@ export const requestsReach = count =>
 
 export const requestedNames = () => world.standIn.requests.map(request => siteOf(request).name);
 
-export const textOf = element =>
-  typeof element === 'string' ? element : element.children.map(textOf).join('');
+export const exactTextOf = element =>
+  typeof element === 'string' ? element : element.children.map(exactTextOf).join('');
+
+/** As it reads: a space that cannot break is a space. */
+export const textOf = element => exactTextOf(element).replaceAll('\u00A0', ' ');
 
 export const rows = testID => screen.queryAllByTestId(testID);
 

@@ -11,6 +11,7 @@ const FAIR = {
   precip: 0,
   preciptype: null,
   snow: 0,
+  severerisk: 10,
   source: 'fcst',
 };
 
@@ -52,4 +53,17 @@ export const weather =
         windspeed: Math.max(...all('windspeed')),
         windgust: Math.max(...all('windgust')),
       });
+    });
+
+/** The same for Open-Meteo: calm and clear, but for spells of [first entry, entry after the last, variables]. */
+export const noaaWeather =
+  (...spells) =>
+  places =>
+    places.forEach(({ hourly }) => {
+      for (const name of Object.keys(hourly).filter(key => key !== 'time')) {
+        hourly[name].fill(name === 'temperature_2m' ? 60 : 0);
+      }
+      for (const [from, to, variables] of spells) {
+        Object.entries(variables).forEach(([name, value]) => hourly[name].fill(value, from, to));
+      }
     });

@@ -49,6 +49,12 @@ export async function createWorld({ step = work => work() } = {}) {
     /** Runs the app's timers forward. */
     pass: ms => step(() => jest.advanceTimersByTimeAsync(ms)),
 
+    /** The same for hours, without drawing each minute on the way. */
+    skip(ms) {
+      jest.setSystemTime(Date.now() + ms - MINUTE);
+      return world.pass(MINUTE);
+    },
+
     /** Lets the network run, but not the clock, until `check` stops throwing. */
     async until(check) {
       const deadline = realNow() + PATIENCE_MS;

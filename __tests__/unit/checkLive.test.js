@@ -27,6 +27,17 @@ test('it prints what each of the three services accepted, and the sizes', async 
   expect(code).toBe(0);
 });
 
+test('it counts the values of each field, so that one left out in silence shows', async () => {
+  standIn.behaviour.fault = 'specFields';
+  standIn.noaa.behaviour.edit = places =>
+    places.forEach(({ hourly }) => hourly.ice_pellets_probability.fill(null, 10));
+  const { output } = await checkLive();
+  expect(output).toContain('tempmax: 450 of 450 not null');
+  expect(output).toMatch(/ temp: (\d{5}) of \1 not null/);
+  expect(output).toMatch(/severerisk: 0 of \d{5} not null/);
+  expect(output).toContain('ice_pellets_probability: 300 of 7200 not null');
+});
+
 test('it prints a refusal without the key, and stops asking', async () => {
   standIn.behaviour.fault = after(1, 'badKey');
   const { code, output } = await checkLive({ VISUAL_CROSSING_KEY: 'made-up' });

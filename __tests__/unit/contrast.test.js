@@ -15,9 +15,10 @@ function contrast(...colors) {
 }
 
 const TEXT_ON = {
-  background: ['text', 'mutedText', 'accent', 'warning', 'error', 'rain', 'snow'],
-  nightShade: ['text', 'mutedText', 'rain', 'snow'],
+  background: ['text', 'mutedText', 'accent', 'warning', 'error', 'rain', 'snow', 'cold'],
+  nightShade: ['text', 'mutedText', 'rain', 'snow', 'cold'],
   rainGround: ['rain'],
+  coldGround: ['cold'],
   raised: ['text', 'mutedText', 'accent', 'warning', 'error'],
   band: ['onBand', 'mutedOnBand', 'blaze'],
   accentGround: ['onAccentGround'],

@@ -12,10 +12,10 @@ test.each([
 ])('%s °F in °%s is %s', (tempF, temp, shown) => expect(formatTemp(tempF, { temp })).toBe(shown));
 
 test.each([
-  [10, 'kmh', '16 km/h'],
+  [10, 'kmh', '16\u00A0km/h'],
   // Rounding to 1 mph first would give 2.
-  [0.6, 'kmh', '1 km/h'],
-  [0, 'mph', '0 mph'],
+  [0.6, 'kmh', '1\u00A0km/h'],
+  [0, 'mph', '0\u00A0mph'],
   [null, 'mph', '—'],
 ])('%s mph in %s is %s', (mph, wind, shown) => expect(formatSpeed(mph, { wind })).toBe(shown));
 

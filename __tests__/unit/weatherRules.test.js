@@ -26,7 +26,7 @@ test.each([
 
 test('the least amounts that are shown never read as 0', () => {
   expect(['F', 'C'].map(temp => [formatRain(0.01, { temp }), formatSnow(0.1, { temp })])).toEqual([
-    ['0.01 in', '0.1 in'],
-    ['0.3 mm', '0.3 cm'],
+    ['0.01\u00A0in', '0.1\u00A0in'],
+    ['0.3\u00A0mm', '0.3\u00A0cm'],
   ]);
 });

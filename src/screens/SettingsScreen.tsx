@@ -22,7 +22,7 @@ const OPTIONS: { [Key in keyof Settings]: [string, Record<NonNullable<Settings[K
 };
 
 const OFFERS = Object.values(SOURCES).map(({ name, offers }) => `${name}: ${offers}.`);
-const SOURCE_NOTE = `${OFFERS.join(' ')} If one refuses, the other is used.`;
+const SOURCE_NOTE = `${OFFERS.join(' ')} If one refuses, the other is used. High points come from NOAA first, for its chance of thunder.`;
 
 function Setting({ name, note }: { name: keyof Settings; note?: string }) {
   const dispatch = useAppDispatch();

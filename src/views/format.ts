@@ -4,6 +4,9 @@ import { recount } from '../store/trail/miles';
 
 export const DASH = '—';
 
+/** Joined by a space at which a line cannot break. */
+export const withUnit = (figure: string | number, unit: string) => `${figure}\u00A0${unit}`;
+
 const KMH_PER_MPH = 1.609;
 const MM_PER_IN = 25.4;
 const COMPASS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
@@ -20,8 +23,9 @@ export const joined = (...phrases: Phrase[]) => phrases.filter(Boolean).join(' �
 /** Joins phrases into what a screen reader says for a row. */
 export const sentence = (...phrases: (Phrase | Phrase[])[]) =>
   `${phrases.flat().filter(Boolean).join(', ')}.`
+    .replace(/\u00A0/g, ' ')
     .replace(/ · |\n/g, ', ')
-    .replace(/([\dM°])–/g, '$1 to ')
+    .replace(/([\dMT°])–/g, '$1 to ')
     .replace(/(\.\d+|snow \d+|rain \d+) in\b(?! [A-Z])/gi, '$1 inches');
 
 export const spoken = (value: string) => (value === DASH ? 'unknown' : value);
@@ -36,7 +40,7 @@ const inWindUnit = (mph: number, units: Units) =>
   Math.round(units.wind === 'mph' ? mph : mph * KMH_PER_MPH);
 
 export const formatSpeed = (mph: number | null, units: Units) =>
-  mph === null ? DASH : `${inWindUnit(mph, units)} ${WIND_UNIT_NAMES[units.wind]}`;
+  mph === null ? DASH : withUnit(inWindUnit(mph, units), WIND_UNIT_NAMES[units.wind]);
 
 export const formatCompass = (degrees: number | null) =>
   degrees === null ? DASH : (COMPASS.at(Math.round(degrees / 22.5) % 16) ?? DASH);
@@ -58,11 +62,13 @@ const toPlaces = (value: number, places: number) => Number(value.toFixed(places)
 
 export const formatRain = (inches: number, units: Units) =>
   units.temp === 'F'
-    ? `${toPlaces(inches, 2)} in`
-    : `${toPlaces(inches * MM_PER_IN, inches < 0.4 ? 1 : 0)} mm`;
+    ? withUnit(toPlaces(inches, 2), 'in')
+    : withUnit(toPlaces(inches * MM_PER_IN, inches < 0.4 ? 1 : 0), 'mm');
 
 export const formatSnow = (inches: number, units: Units) =>
-  units.temp === 'F' ? `${toPlaces(inches, 1)} in` : `${toPlaces((inches * MM_PER_IN) / 10, 1)} cm`;
+  units.temp === 'F'
+    ? withUnit(toPlaces(inches, 1), 'in')
+    : withUnit(toPlaces((inches * MM_PER_IN) / 10, 1), 'cm');
 
 /** A stored mile, counted from the end that the user chose. */
 export const formatMile = (mile: number, units: Units) => recount(mile, units.origin).toFixed(1);
@@ -73,9 +79,10 @@ export function formatMiles(miles: number[], units: Units) {
   return first === last ? `Mile ${first}` : `Mile ${first}–${last}`;
 }
 
-export const formatDistance = (miles: number) => `${miles.toFixed(1)} mi`;
+export const formatDistance = (miles: number) => withUnit(miles.toFixed(1), 'mi');
 
-export const formatFeet = (feet: number) => `${String(feet).replace(/\B(?=\d{3}$)/, ',')} ft`;
+export const formatFeet = (feet: number) =>
+  withUnit(String(feet).replace(/\B(?=\d{3}$)/, ','), 'ft');
 
 export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

@@ -1,17 +1,20 @@
-import type { Span } from '../store/forecasts/outlook';
+import type { Span } from '../store/forecasts/spans';
 import {
   asUtcDate,
   DAY_MS,
   HOUR_MS,
+  instantOf,
   isDaylightTime,
   MINUTE_MS,
   trailDate,
   trailHour,
 } from '../store/trail/calendar';
+import { withUnit } from './format';
 
 const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const ALL_DAY_MS = 20 * HOUR_MS;
+const MOST_AGE_IN_HOURS = 71;
 
 export const weekdayOf = (date: string) => WEEKDAYS[asUtcDate(date).getUTCDay()] ?? '';
 export const formatWeekday = (date: string) => weekdayOf(date).slice(0, 3);
@@ -26,43 +29,71 @@ export const formatDay = (date: string) => `${formatWeekday(date)}, ${formatDate
 const onDial = (time: number) => trailHour(time) % 12 || 12;
 const halfOf = (time: number) => (trailHour(time) < 12 ? 'AM' : 'PM');
 
-export const formatHour = (time: number) => `${onDial(time)} ${halfOf(time)}`;
+export const formatHour = (time: number) => withUnit(onDial(time), halfOf(time));
+
+const isRepeated = (time: number) =>
+  [-HOUR_MS, HOUR_MS].some(step => trailHour(time + step) === trailHour(time));
 
 /** Tells apart the two 1 AMs of the day when the clocks go back. */
-export function formatRowHour(time: number) {
-  const isRepeated = [-HOUR_MS, HOUR_MS].some(step => trailHour(time + step) === trailHour(time));
-  return isRepeated
+export const formatRowHour = (time: number) =>
+  isRepeated(time)
     ? `${formatHour(time)} ${isDaylightTime(time) ? 'EDT' : 'EST'}`
     : formatHour(time);
-}
 
 export const formatClock = (time: number) =>
-  `${onDial(time)}:${String(new Date(time).getUTCMinutes()).padStart(2, '0')} ${halfOf(time)}`;
+  withUnit(
+    `${onDial(time)}:${String(new Date(time).getUTCMinutes()).padStart(2, '0')}`,
+    halfOf(time),
+  );
+
+/** "8 AM" or "5:30 AM". */
+export const formatShortClock = (time: number) => formatClock(time).replace(':00', '');
 
 /** "Tue 6 PM"; a weekday alone would mislead beyond a week. */
 export function formatMoment(time: number, now: number) {
   const day = Math.abs(time - now) < 6 * DAY_MS ? formatWeekday : formatDate;
-  return `${day(trailDate(time))} ${formatClock(time).replace(':00', '')}`;
+  return `${day(trailDate(time))} ${formatShortClock(time)}`;
 }
 
-function formatSpan({ from, to }: Span) {
-  if (trailHour(to) === 0) return `${formatHour(from)}–midnight`;
+const dayUnless = (date: string, time: number) =>
+  trailDate(time) === date ? '' : `${formatWeekday(trailDate(time))} `;
+
+/** An hour as read on `date`: one on another day says which. */
+export const formatHourOn = (date: string, time: number) =>
+  time === instantOf(date, 24) ? 'midnight' : dayUnless(date, time) + formatRowHour(time);
+
+function formatSpan({ from, to }: Span, date: string) {
+  const day = dayUnless(date, from);
+  if (trailHour(to) === 0) return `${day}${formatRowHour(from)}–midnight`;
   const sharesHalf = halfOf(from) === halfOf(to) && to - from < 12 * HOUR_MS;
-  return `${sharesHalf ? onDial(from) : formatHour(from)}–${formatHour(to)}`;
+  const start = sharesHalf && !isRepeated(from) ? onDial(from) : formatRowHour(from);
+  // "8 PM–4 AM" needs no day, but "8 AM–7 AM" would puzzle.
+  const endDay = to - from >= ALL_DAY_MS ? dayUnless(trailDate(from), to) : '';
+  return `${day}${start}–${endDay}${formatRowHour(to)}`;
 }
 
-/** "4–8 AM", "4–8 AM, 1–5 PM", "on and off 4 AM–5 PM" or "all day". */
-export function formatSpans(spans: Span[]) {
-  const [first, last] = [spans[0], spans.at(-1)];
+/** As read on `date`: "4–8 AM", "4–8 AM, 1–5 PM", "on and off 4 AM–5 PM" or "all day". */
+export function formatSpans(spans: Span[], date: string) {
+  const first = spans[0];
+  const last = spans.at(-1);
   if (!first || !last) return '';
-  if (spans.length === 1 && first.to - first.from >= ALL_DAY_MS) return 'all day';
-  if (spans.length <= 2) return spans.map(formatSpan).join(', ');
-  return `on and off ${formatSpan({ from: first.from, to: last.to })}`;
+  const whole = { from: first.from, to: last.to };
+  const isWithinDate = whole.from >= instantOf(date, 0) && whole.to <= instantOf(date, 24);
+  const isAllDay = isWithinDate && whole.to - whole.from >= ALL_DAY_MS;
+  if (spans.length === 2) return spans.map(span => formatSpan(span, date)).join(', ');
+  const when = isAllDay ? 'all day' : formatSpan(whole, date);
+  return spans.length === 1 ? when : `on and off ${when}`;
 }
 
+/** Past the minute it is rounded up, since an age is never understated. */
 function formatDuration(ms: number) {
-  if (ms < HOUR_MS) return `${Math.floor(ms / MINUTE_MS)} min`;
-  return ms < 2 * DAY_MS ? `${Math.floor(ms / HOUR_MS)} h` : `${Math.floor(ms / DAY_MS)} d`;
+  const minutes = Math.floor(ms / MINUTE_MS);
+  const hours = Math.ceil(minutes / 60);
+  if (minutes < 60) return withUnit(minutes, 'min');
+  if (minutes > 60 && minutes < 120) return `${withUnit(1, 'h')} ${withUnit(minutes - 60, 'min')}`;
+  if (hours <= MOST_AGE_IN_HOURS) return withUnit(hours, 'h');
+  const days = withUnit(Math.floor(hours / 24), 'd');
+  return hours % 24 === 0 ? days : `${days} ${withUnit(hours % 24, 'h')}`;
 }
 
 export function formatAge(age: number) {

@@ -5,8 +5,8 @@ import { ok, type Protocol, type SeenRequest } from './service';
 import { airAt, HOUR_MS, localTime, noise, tenth, type Air } from './weather';
 
 const MODEL_HOURS = 264;
-const THUNDER_HOURS = 192;
-const CALLS_PER_PLACE = 1.1;
+const THUNDER_HOURS = 186;
+const CALLS_PER_PLACE = 1.2;
 const LIMITS = [
   {
     calls: 600,
@@ -31,7 +31,11 @@ const VARIABLES: Record<string, [unit: string, (air: Air, before: Air, jitter: n
   {
     temperature_2m: ['°F', air => air.temp],
     precipitation_probability: ['%', (_, before) => before.chance],
-    precipitation: ['inch', (_, before) => before.amount],
+    // Snowfall is forecast apart, and often has no amount beside it.
+    precipitation: [
+      'inch',
+      (_, before) => (before.snow > 0 && before.snow < 0.6 ? 0 : before.amount),
+    ],
     snowfall: ['inch', (_, before) => before.snow],
     cloud_cover: ['%', (air, _, jitter) => Math.round(air.cloud * 92 + jitter * 8)],
     weather_code: [
@@ -40,12 +44,16 @@ const VARIABLES: Record<string, [unit: string, (air: Air, before: Air, jitter: n
     ],
     wind_speed_10m: ['mp/h', air => air.windspeed],
     wind_direction_10m: ['°', air => air.winddir],
-    wind_gusts_10m: ['mp/h', (_, before) => before.windgust],
+    wind_gusts_10m: ['mp/h', air => air.windgust],
     thunderstorm_probability: [
       '%',
       (_, before, jitter) => Math.round(jitter * 9) + (before.hasThunder ? 30 : 0),
     ],
-    freezing_rain_probability: ['%', (_, before) => (before.falling === 'freezingrain' ? 60 : 0)],
+    freezing_rain_probability: [
+      '%',
+      air => (air.kind === 'freezingrain' && air.temp > 31 ? 60 : 0),
+    ],
+    ice_pellets_probability: ['%', air => (air.kind === 'freezingrain' && air.temp <= 31 ? 45 : 0)],
   };
 
 const error = (status: number, reason: string) => () => ({

@@ -2,11 +2,13 @@ import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import meanBy from 'lodash/meanBy';
 import pick from 'lodash/pick';
+import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
 import { airAt, HOUR_MS, localTime, noise, tenth, TIME_ZONE, type Air } from './weather';
 
 /** Observations come from a station in the valley. */
 const VALLEY_WARMTH_F = 9;
+const HOURLY_DAYS = 3;
 const FALLING_NAMES: Record<string, string> = {
   rain: 'Rain',
   snow: 'Snow',
@@ -25,15 +27,28 @@ function localDays(now: number, count: number) {
     .slice(0, count);
 }
 
-function iconOf(
-  { windspeed, cloud, falling, hasThunder, isFoggy }: Air,
-  hour: number,
-  icons2: boolean,
-) {
+/** Later days give a chance for six hours, and their total at the last of them: 1 or 7 o'clock. */
+function inLumps(lat: number, lon: number, { time, hour }: { time: number; hour: number }): Air {
+  const hoursToLump = (25 - hour) % 6;
+  const block = range(6).map(back => airAt(lat, lon, time + (hoursToLump - back) * HOUR_MS));
+  const { chance, falling, hasThunder } = maxBy(block, 'chance')!;
+  const lump = (field: 'amount' | 'snow') =>
+    hoursToLump === 0 ? Math.round(sumBy(block, field) * 1000) / 1000 : 0;
+  const air = block[hoursToLump]!;
+  return {
+    ...air,
+    chance,
+    hasThunder,
+    falling: falling && air.kind,
+    amount: lump('amount'),
+    snow: lump('snow'),
+  };
+}
+
+function iconOf({ windspeed, cloud, falling, isFoggy }: Air, hour: number, icons2: boolean) {
   const light = hour >= 7 && hour < 19 ? 'day' : 'night';
   const isSteady = !icons2 || cloud > 0.8;
   if (falling === 'snow') return isSteady ? 'snow' : `snow-showers-${light}`;
-  if (icons2 && hasThunder) return isSteady ? 'thunder-rain' : `thunder-showers-${light}`;
   if (falling) return isSteady ? 'rain' : `showers-${light}`;
   if (windspeed > 22) return 'wind';
   if (cloud > 0.62) return isFoggy ? 'fog' : 'cloudy';
@@ -55,7 +70,6 @@ function otherFields(air: Air, time: number, hour: number) {
     solarradiation,
     solarenergy: tenth(solarradiation * 0.0036),
     uvindex: Math.round(solarradiation / 100),
-    severerisk: 10,
     stations: null,
   };
 }
@@ -69,7 +83,9 @@ function describe(air: Air, time: number, hour: number, icons2: boolean) {
     ...otherFields(air, time, hour),
     precip: air.amount,
     precipprob: air.chance,
-    preciptype: air.falling ? [air.falling] : null,
+    preciptype: air.falling || air.amount > 0 ? [air.kind] : null,
+    // No real reply has been seen with a thunder icon, so only this shows a storm.
+    severerisk: air.hasThunder ? 60 : 10,
     conditions: air.falling ? `${FALLING_NAMES[air.falling]}, ${cover}` : cover,
     icon: iconOf(air, hour, icons2),
   };
@@ -92,9 +108,9 @@ export function timelineFor(
         )
       : fields;
 
-  const days = localDays(now, dayCount).map(([date, times]) => {
+  const days = localDays(now, dayCount).map(([date, times], dayIndex) => {
     const hours = times.map(at => {
-      const air = airAt(lat, lon, at.time);
+      const air = dayIndex < HOURLY_DAYS ? airAt(lat, lon, at.time) : inLumps(lat, lon, at);
       const isObserved = at.time + HOUR_MS <= now;
       return {
         ...at,
@@ -111,6 +127,7 @@ export function timelineFor(
       windgust: most('windgust'),
       amount: Math.round(sumBy(hours, 'amount') * 1000) / 1000,
       snow: tenth(sumBy(hours, 'snow')),
+      hasThunder: hours.some(({ hasThunder }) => hasThunder),
     };
     return {
       ...asked({

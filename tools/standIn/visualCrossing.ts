@@ -9,7 +9,7 @@ const badLocation = error(
   'Bad API Request:No valid locations could be determined from the input',
 );
 
-const NEWER_FIELDS = ['precipprob', 'precip', 'preciptype', 'snow', 'source'];
+const NEWER_FIELDS = ['precipprob', 'precip', 'preciptype', 'snow', 'severerisk', 'source'];
 const BLANK = {
   windspeed: null,
   winddir: null,
@@ -20,6 +20,7 @@ const BLANK = {
   precip: null,
   preciptype: null,
   snow: null,
+  severerisk: null,
 };
 
 type Change = (period: object) => object;

@@ -58,8 +58,11 @@ export function airAt(lat: number, lon: number, time: number) {
     chance,
     amount,
     snow: kind === 'snow' ? Math.round(amount * 1000) / 100 : 0,
-    falling: chance >= 50 ? kind : undefined,
-    hasThunder: chance >= 70 && temp > 40,
+    /** What would fall. */
+    kind,
+    /** As in the recordings, the words stay dry at a chance of 45%. */
+    falling: chance >= 48 ? kind : undefined,
+    hasThunder: chance >= 60 && temp > 55,
     isFoggy: cloud > 0.62 && windspeed < 3,
   };
 }

@@ -3,12 +3,12 @@ import keyBy from 'lodash/keyBy';
 import zipObject from 'lodash/zipObject';
 import type { ForecastCache } from '../forecasts/cache';
 import { packHours } from '../forecasts/hours';
-import { judge } from '../forecasts/replacement';
+import { checkReplacement } from '../forecasts/replacement';
+import { selectForecasts } from '../forecasts/selectors';
 import type { Services } from '../services';
 import { clockTicked, problemOccurred } from '../session/slice';
 import { wasAnswered, wasRefused, type Outcome } from '../sources/source';
 import type { StoreAccess } from '../state';
-import { trailDate } from '../trail/calendar';
 import { findPlace } from '../trail/places';
 import { isDead, nextPauseMs } from './link';
 import { nextStep, waitingIds } from './queue';
@@ -71,10 +71,10 @@ export function createDownloader(
     const reply = await sources[sourceId]?.fetch(places, canceller.signal);
     if (!cancellers.delete(id) || !reply) return;
 
-    const { stored } = getState().forecasts;
+    const held = selectForecasts(getState());
     const weather = reply.kind === 'ok' ? reply.weather : [];
     const verdicts = placeIds.map((placeId, at) =>
-      reply.kind === 'ok' ? judge(trailDate(sentAt), weather[at], stored[placeId]) : reply,
+      reply.kind === 'ok' ? checkReplacement(sentAt, weather[at], held[placeId]) : reply,
     );
     const outcomes = zipObject(placeIds, verdicts);
     // Against the last minute tick, the new forecast would be from the future.

@@ -1,4 +1,5 @@
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import { SOURCES, type SourceId } from '../sources/catalogue';
 import { DAY_MS } from '../trail/calendar';
 import { isDead } from './link';
@@ -28,16 +29,29 @@ function probedSource({ link, sources }: Run, usual: SourceId) {
 
 /** The request to send now, if there is one. */
 export function nextStep(run: Run, narrowedAt: Partial<Record<SourceId, number>>, now: number) {
-  const { link, inFlight } = run;
+  const { link } = run;
   if (isDead(link) && !link.probeIsDue) return undefined;
 
   const urgent = urgentId(run);
   // The opened place has the link to itself.
   if (urgent && run.jobs[urgent]?.stage === 'sent') return undefined;
   const waiting = waitingIds(run);
-  const first = waiting.find(id => id === urgent) ?? waiting[0];
-  const usual = first && sourceFor(run, first);
-  if (!first || !usual) return undefined;
+  const firsts =
+    urgent && waiting.includes(urgent) ? [urgent] : uniqBy(waiting, id => sourceFor(run, id));
+  return firsts.map(first => stepFor(run, first, narrowedAt, now)).find(Boolean);
+}
+
+function stepFor(
+  run: Run,
+  first: string,
+  narrowedAt: Partial<Record<SourceId, number>>,
+  now: number,
+) {
+  const { link, inFlight } = run;
+  const urgent = urgentId(run);
+  const waiting = waitingIds(run);
+  const usual = sourceFor(run, first);
+  if (!usual) return undefined;
 
   const sourceId = probedSource(run, usual);
   const { width, batchSize } = SOURCES[sourceId];

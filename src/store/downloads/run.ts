@@ -1,5 +1,7 @@
-import type { SourceId } from '../sources/catalogue';
+import sortBy from 'lodash/sortBy';
+import { SOURCES, type SourceId } from '../sources/catalogue';
 import type { Failure, Outcome } from '../sources/source';
+import { findPlace } from '../trail/places';
 import type { Range } from '../trail/range';
 import { LIVE_LINK, type Link } from './link';
 
@@ -74,15 +76,20 @@ export const wasCrowdedOut = (request: Request, outcome: Outcome) =>
 
 export const troubleOf = (source: Standing) => source.stoppedBy ?? source.failingBy;
 
-const isInDoubt = (source: Standing) => source.errorsInARow > 0 && !troubleOf(source);
+/** The chosen source first, but for a high point the one that gives a chance of thunder. */
+export function sourcesInOrder({ sources }: Run, placeId: string) {
+  const isHighPoint = findPlace(placeId)?.kind === 'highPoint';
+  return sortBy(sources, ({ id }) => isHighPoint && !SOURCES[id].givesThunderChance);
+}
 
 /** The source that a waiting place will be asked from, if any is left to ask. */
-export function sourceFor({ sources, jobs }: Run, placeId: string) {
-  const job = jobs[placeId];
+export function sourceFor(run: Run, placeId: string) {
+  const job = run.jobs[placeId];
   if (job?.stage !== 'waiting') return undefined;
-  const sound = sources.find(source => !troubleOf(source));
-  const candidates = sound ? [sound] : sources.filter(source => !source.stoppedBy);
-  return candidates.find(({ id }) => !job.refusedBy.includes(id))?.id;
+  const left = sourcesInOrder(run, placeId).filter(
+    ({ id, stoppedBy }) => !stoppedBy && !job.refusedBy.includes(id),
+  );
+  return (left.find(source => !source.failingBy) ?? left[0])?.id;
 }
 
 export const isQueued = (run: Run, placeId: string) =>
@@ -123,12 +130,5 @@ export function failureAt(run: Run, placeId: string) {
   const outcome = run.jobs[placeId]?.outcome;
   if (!outcome || outcome.kind === 'ok') return undefined;
   if (outcome.kind === 'timeout' || (outcome.kind === 'dropped' && run.offline)) return outcome;
-  const isPending = (id: string) => isQueued(run, id) || isUnderway(run.jobs[id]);
-  // The next few replies may yet bring in a backup for it.
-  const mayBeRescued =
-    run.sources.length > 1 &&
-    outcome.kind !== 'unwritten' &&
-    run.sources.some(isInDoubt) &&
-    run.queue.some(isPending);
-  return isPending(placeId) || mayBeRescued ? undefined : outcome;
+  return isQueued(run, placeId) || isUnderway(run.jobs[placeId]) ? undefined : outcome;
 }

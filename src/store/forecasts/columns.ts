@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import * as v from 'valibot';
 
 // Most columns change rarely, so a run of one value is stored as [value, count].
@@ -26,18 +27,25 @@ export function toColumns<Row extends { [Field in keyof Row]: Cell }>(rows: Row[
   return Object.fromEntries(fields.map(field => [field, shorten(rows.map(row => row[field]))]));
 }
 
-/** The rows in turn, each made only when it is asked for. */
-export function* rowsOf(columns: Record<string, unknown[]>) {
-  const cursors = Object.entries(columns).map(([field, runs]) => ({ field, runs, at: 0, used: 0 }));
-  while (cursors.some(({ runs, at }) => at < runs.length)) {
-    const row: Record<string, unknown> = {};
-    for (const cursor of cursors) {
-      const run = cursor.runs[cursor.at];
-      row[cursor.field] = Array.isArray(run) ? run[0] : run;
-      const hasMore = Array.isArray(run) && cursor.used + 1 < Math.min(run[1], LONGEST_RUN);
-      cursor.used = hasMore ? cursor.used + 1 : 0;
-      if (!hasMore) cursor.at += 1;
-    }
-    yield row;
+function lengthen(column: unknown[]) {
+  const cells: unknown[] = [];
+  for (const run of column) {
+    const isRun = Array.isArray(run);
+    const count = isRun ? Math.min(run[1], LONGEST_RUN) : 1;
+    for (let made = 0; made < count; made += 1) cells.push(isRun ? run[0] : run);
   }
+  return cells;
+}
+
+/** Columns with one cell for each row. */
+export type Table = Record<string, unknown[]>;
+
+export const tableOf = (columns: Record<string, unknown[]>): Table => mapValues(columns, lengthen);
+
+export const rowAt = (table: Table, at: number) => mapValues(table, cells => cells[at]);
+
+export function rowsOf(columns: Record<string, unknown[]>) {
+  const table = tableOf(columns);
+  const length = Math.max(0, ...Object.values(table).map(cells => cells.length));
+  return Array.from({ length }, (_, at) => rowAt(table, at));
 }

@@ -1,75 +1,130 @@
-import { instantOf } from '../trail/calendar';
+import max from 'lodash/max';
+import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
+import { addDays, HOUR_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
-import { highest, lowest } from './figures';
-import type { Day, Forecast } from './forecast';
-import { hazardsOf, rainIn, rainOf, type Hazard } from './hazards';
-import { hoursBetween, hoursOn, withoutObserved } from './hours';
-import { outlookOf, type Outlook } from './outlook';
+import { fallsOf, hasSky } from './falls';
+import { highest, lowest, total } from './figures';
+import type { Clock, Day, Figures, Forecast, Hour } from './forecast';
+import {
+  asOneHour,
+  hazardsOfDay,
+  hazardsOfHour,
+  hazardsOfSum,
+  isOfSum,
+  mergeHazards,
+  type Hazard,
+} from './hazards';
+import { hoursBetween, withoutObserved } from './hours';
+import { leftOf, lowDuring, nightAfter } from './night';
+import { onceEach } from './onceEach';
+import { outlookOf, usualCover, type Outlook } from './outlook';
+import { covers, overlap, spanOfHour, type Span } from './spans';
 import { isDaylight, sunOn } from './sun';
 
-const NIGHT_BEGINS = 18;
-export const NIGHT_ENDS = 9;
-/** Of the night's 16 readings. With fewer, the coldest may well be among the missing. */
-const LEAST_NIGHT_HOURS = 14;
-
-export interface DaySummary extends Outlook {
+export interface DaySummary extends Outlook, Figures {
   date: string;
   highF: number | null;
   lowF: number | null;
   /** Whether `lowF` is of the night that follows, or only of the calendar day. */
   lowOf: 'night' | 'day';
-  rainIn: number | null;
-  hazards: Hazard[];
+  /** It has hours, but not a sky for each one that was to come. */
+  hasGaps: boolean;
 }
 
-/** 6 PM to 9 AM. The calendar day's low is usually that of the night before. */
-export const nightAfter = (forecast: Forecast, date: string) =>
-  hoursBetween(forecast, instantOf(date, NIGHT_BEGINS), instantOf(date, 24 + NIGHT_ENDS + 1));
+const forecastDuring = (forecast: Forecast, { from, to }: Span) =>
+  withoutObserved(hoursBetween(forecast, from, to));
+
+/** The day's own sums, and those of a night whose snow or rain midnight cuts in two. */
+function sumsOn(forecast: Forecast, date: string, wholeDay: Span) {
+  const own = hazardsOfSum(forecastDuring(forecast, wholeDay));
+  const overnight = [addDays(date, -1), date]
+    .flatMap(evening => hazardsOfSum(forecastDuring(forecast, nightAfter(evening))))
+    .filter(({ spans }) => spans.some(span => overlap(span, wholeDay)))
+    .filter(({ kind }) => !own.some(hazard => hazard.kind === kind));
+  return [...own, ...overnight];
+}
+
+/** Where the hours are whole, they say better what falls; but a day may name thunder that none does. */
+const addsToWholeHours = (hazard: Hazard, hours: Hour[]) =>
+  isOfSum(hazard)
+    ? hours.every(({ amountIn }) => amountIn === null)
+    : hazard.kind !== 'ice' && hazard.kind !== 'coldRain';
 
 function summarize(forecast: Forecast, day: Day): DaySummary {
-  const allHours = hoursOn(forecast, day.date);
-  const hours = withoutObserved(allHours);
+  const { date } = day;
+  const wholeDay = { from: instantOf(date, 0), to: instantOf(date, 24) };
+  const allHours = hoursBetween(forecast, wholeDay.from, wholeDay.to);
+  const unobserved = withoutObserved(allHours);
+  const hasObserved = unobserved.length < allHours.length;
+  // Late at night every hour may have been observed: the next one stands for what is left.
+  const isAllObserved = hasObserved && unobserved.length === 0;
+  const hours = isAllObserved
+    ? forecastDuring(forecast, spanOfHour({ time: wholeDay.to }))
+    : unobserved;
+
+  const firstToCome = Math.max(wholeDay.from, startOfHour(forecast.fetchedAt));
+  const known = allHours.filter(
+    hour => hour.time >= firstToCome && (hour.isObserved || hasSky(hour)),
+  );
+  const isWhole = known.length >= (wholeDay.to - firstToCome) / HOUR_MS && hours.length > 0;
   // The source's daily figures include its observations.
-  const daily: Partial<Day> = hours.length === allHours.length ? day : {};
-  const sun = sunOn(placeWithId(forecast.placeId), day.date);
+  const daily = hasObserved ? undefined : day;
+  const dailyHazards = daily ? hazardsOfDay(daily) : [];
+  const hazards = mergeHazards([
+    ...hours.flatMap(hazardsOfHour),
+    ...sumsOn(forecast, date, wholeDay),
+    ...dailyHazards.filter(hazard => !isWhole || addsToWholeHours(hazard, hours)),
+  ]);
+
+  const sun = sunOn(placeWithId(forecast.placeId), date);
   const byDaylight = hours.filter(({ time }) => isDaylight(time, sun));
-  const outlook = outlookOf(hours, byDaylight);
-
-  const night = nightAfter(forecast, day.date).filter(({ tempF }) => tempF !== null);
-  const nightLowF =
-    night.length >= LEAST_NIGHT_HOURS ? lowest(withoutObserved(night), 'tempF') : null;
-  const dayLowF = daily.lowF ?? lowest(hours, 'tempF');
-  const figures = {
-    sky: outlook.sky ?? daily.sky ?? null,
-    highF: daily.highF ?? highest(hours, 'tempF'),
-    windMph: daily.windMph ?? outlook.windMph,
-    windDirDeg: daily.windDirDeg ?? outlook.windDirDeg,
-    gustMph: daily.gustMph ?? outlook.gustMph,
-    chance: outlook.chance ?? daily.chance ?? null,
-    amountIn: outlook.amountIn ?? daily.amountIn ?? null,
-    snowIn: outlook.snowIn ?? daily.snowIn ?? null,
-    rainIn: outlook.amountIn === null && daily === day ? rainOf(day) : rainIn(hours),
-  };
+  const cover = usualCover(byDaylight) ?? usualCover(hours) ?? daily?.cover ?? null;
+  const untimed = daily && !isWhole ? fallsOf(asOneHour(daily)) : [];
+  const windiest = maxBy([...(daily ? [daily] : []), ...hours], 'windMph');
+  const nightLowF = lowDuring(forecast, leftOf(nightAfter(date), forecast.fetchedAt));
   return {
-    ...figures,
-    date: day.date,
-    spans: outlook.spans,
-    lowF: nightLowF ?? dayLowF,
+    ...outlookOf(hours, hazards, cover, untimed),
+    date,
+    highF: max([daily?.highF, highest(hours, 'tempF')]) ?? null,
+    lowF: nightLowF ?? daily?.lowF ?? lowest(hours, 'tempF'),
     lowOf: nightLowF === null ? 'day' : 'night',
-    hazards: hazardsOf(hours, { ...figures, lowF: hours.length > 0 ? null : dayLowF }),
+    hasGaps: !isWhole && hours.some(hasSky),
+    windMph: windiest?.windMph ?? null,
+    windDirDeg: windiest?.windDirDeg ?? null,
+    gustMph: max([daily?.gustMph, highest(hours, 'gustMph')]) ?? null,
+    chance: highest(hours, 'chance') ?? daily?.chance ?? null,
+    amountIn: total(hours.map(hour => hour.amountIn)) ?? daily?.amountIn ?? null,
+    snowIn: total(hours.map(hour => hour.snowIn)) ?? daily?.snowIn ?? null,
   };
 }
 
-const summaries = new WeakMap<Day, DaySummary>();
+const summariesOf = onceEach((forecast: Forecast) =>
+  memoize((date: string) => {
+    const day = forecast.days.find(candidate => candidate.date === date);
+    return day && summarize(forecast, day);
+  }),
+);
 
-/** Worked out once for each stored day. */
-export function summaryOf(forecast: Forecast, day: Day) {
-  const summary = summaries.get(day) ?? summarize(forecast, day);
-  summaries.set(day, summary);
-  return summary;
+export const summaryOn = (forecast: Forecast | undefined, date: string) =>
+  forecast && summariesOf(forecast)(date);
+
+/** Today's night is only the part that is still to come. */
+export function summariesFrom(forecast: Forecast, { now, today }: Clock) {
+  const days = forecast.days.filter(({ date }) => date >= today);
+  return days.flatMap(({ date }) => {
+    const summary = summaryOn(forecast, date);
+    const lowF = date === today ? lowDuring(forecast, leftOf(nightAfter(date), now)) : null;
+    if (!summary || lowF === null || lowF === summary.lowF) return summary ?? [];
+    return { ...summary, lowF, lowOf: 'night' as const };
+  });
 }
 
-export function summaryOn(forecast: Forecast | undefined, date: string) {
-  const day = forecast?.days.find(candidate => candidate.date === date);
-  return forecast && day && summaryOf(forecast, day);
+/** An hour's own hazards, and the snow or heavy rain of which it is a part. */
+export function hazardsAt(forecast: Forecast, hour: Hour) {
+  if (hour.isObserved) return [];
+  const sums = (summaryOn(forecast, trailDate(hour.time))?.hazards ?? [])
+    .filter(hazard => isOfSum(hazard) && covers(hazard.spans, hour.time))
+    .map(hazard => ({ ...hazard, spans: [spanOfHour(hour)] }));
+  return [...hazardsOfHour(hour), ...sums];
 }

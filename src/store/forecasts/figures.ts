@@ -1,7 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import sumBy from 'lodash/sumBy';
-import { SKIES, type Day, type Figures, type Hour, type Sky } from './forecast';
+import { COVERS, type Cover, type Day, type Figures, type Hour, type Report } from './forecast';
 
 // Everything from a source or from the disk passes through here. An impossible value is missing.
 
@@ -12,8 +12,13 @@ export const within = (value: unknown, least: number, most: number) =>
 
 const temperature = (value: unknown) => within(value, -80, 130);
 
-const figuresOf = (raw: Raw<Figures>): Figures => ({
-  sky: SKIES.includes(raw.sky as Sky) ? (raw.sky as Sky) : null,
+const reportOf = (raw: Raw<Report>): Report => ({
+  cover: COVERS.includes(raw.cover as Cover) ? (raw.cover as Cover) : null,
+  saysWet: raw.saysWet === true,
+  saysRain: raw.saysRain === true,
+  saysSnow: raw.saysSnow === true,
+  saysIce: raw.saysIce === true,
+  saysThunder: raw.saysThunder === true,
   chance: within(raw.chance, 0, 100),
   amountIn: within(raw.amountIn, 0, 60),
   snowIn: within(raw.snowIn, 0, 60),
@@ -23,7 +28,7 @@ const figuresOf = (raw: Raw<Figures>): Figures => ({
 });
 
 export const toHour = (time: number, raw: Raw<Hour>): Hour =>
-  Object.assign(figuresOf(raw), {
+  Object.assign(reportOf(raw), {
     time,
     tempF: temperature(raw.tempF),
     isObserved: raw.isObserved === true,
@@ -32,14 +37,14 @@ export const toHour = (time: number, raw: Raw<Hour>): Hour =>
 export function toDay(date: string, raw: Raw<Day>): Day {
   const [highF, lowF] = [temperature(raw.highF), temperature(raw.lowF)];
   const isUpsideDown = highF !== null && lowF !== null && highF < lowF;
-  return Object.assign(figuresOf(raw), {
+  return Object.assign(reportOf(raw), {
     date,
     highF: isUpsideDown ? null : highF,
     lowF: isUpsideDown ? null : lowF,
   });
 }
 
-type Figure = Exclude<keyof Figures, 'sky'> | 'tempF';
+type Figure = keyof Figures | 'tempF';
 
 export const highest = (hours: Hour[], figure: Figure) => maxBy(hours, figure)?.[figure] ?? null;
 export const lowest = (hours: Hour[], figure: Figure) => minBy(hours, figure)?.[figure] ?? null;

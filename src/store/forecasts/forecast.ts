@@ -10,16 +10,23 @@ const REFETCH_AFTER_MS = 3 * HOUR_MS;
 const AGING_AFTER_MS = 6 * HOUR_MS;
 const STALE_AFTER_MS = DAY_MS;
 
-/** Worst first. */
-export const WET_SKIES = ['thunder', 'ice', 'snow', 'rainAndSnow', 'rain'] as const;
-/** A tie for a day's usual sky goes to the earlier. */
-export const SKIES = ['cloudy', 'partlyCloudy', 'clear', 'fog', ...WET_SKIES] as const;
+/** A tie for a day's usual cover goes to the earlier. */
+export const COVERS = ['cloudy', 'partlyCloudy', 'clear', 'fog'] as const;
 
-export type Sky = (typeof SKIES)[number];
+export type Cover = (typeof COVERS)[number];
+
+/** What a source says in words. `falls.ts` decides from these and the figures what falls. */
+export interface Sayings {
+  saysWet: boolean;
+  saysRain: boolean;
+  saysSnow: boolean;
+  /** Freezing rain or sleet. */
+  saysIce: boolean;
+  saysThunder: boolean;
+}
 
 /** Null is a value that the source did not give. */
 export interface Figures {
-  sky: Sky | null;
   /** Of rain or snow, in percent. */
   chance: number | null;
   /** All that falls, as water. */
@@ -30,14 +37,18 @@ export interface Figures {
   gustMph: number | null;
 }
 
+export interface Report extends Figures, Sayings {
+  cover: Cover | null;
+}
+
 /** A source's own figures, midnight to midnight. What the app shows is a `DaySummary`. */
-export interface Day extends Figures {
+export interface Day extends Report {
   date: string;
   highF: number | null;
   lowF: number | null;
 }
 
-export interface Hour extends Figures {
+export interface Hour extends Report {
   /** When it begins. */
   time: number;
   tempF: number | null;

@@ -1,7 +1,7 @@
-import compact from 'lodash/compact';
-import { highest, total } from './figures';
-import { FREEZING_F, type Figures, type Hour } from './forecast';
-import { hoursOfSky, spansOf, type Span } from './outlook';
+import { fallsOf, likelySnowInchesOf, rainInchesOf, type Fall } from './falls';
+import { total } from './figures';
+import type { Day, Hour } from './forecast';
+import { joinSpans, spanOfHour, spansOf, type Span } from './spans';
 
 // These thresholds are the app's own.
 const HEAVY_IN = 1;
@@ -12,8 +12,28 @@ const BITTER_F = 10;
 const HEAT_F = 90;
 const NOTABLE_CHILL_F = 5;
 
-export type HazardKind =
-  'thunder' | 'ice' | 'snow' | 'heavyRain' | 'coldRain' | 'gusts' | 'bitterCold' | 'heat';
+/** Worst first. */
+export const HAZARD_KINDS = [
+  'thunder',
+  'ice',
+  'snow',
+  'heavyRain',
+  'coldRain',
+  'gusts',
+  'bitterCold',
+  'heat',
+] as const;
+
+export type HazardKind = (typeof HAZARD_KINDS)[number];
+
+/** What is falling during a hazard, whatever the chance. */
+export const FALL_DURING: Partial<Record<HazardKind, Fall>> = {
+  thunder: 'thunder',
+  ice: 'ice',
+  snow: 'snow',
+  heavyRain: 'rain',
+  coldRain: 'rain',
+};
 
 export interface Hazard {
   kind: HazardKind;
@@ -36,49 +56,81 @@ export function notableChillF(hour: Hour) {
   return feels !== null && feels <= (hour.tempF ?? 0) - NOTABLE_CHILL_F ? feels : null;
 }
 
-const isFrozen = ({ sky, snowIn }: Figures) =>
-  sky === 'snow' || sky === 'ice' || (sky !== 'rain' && sky !== 'rainAndSnow' && !!snowIn);
+/** Those that one hour shows by itself. */
+export function hazardsOfHour(hour: Hour) {
+  const { tempF, chance } = hour;
+  const falls = fallsOf(hour);
+  const gustMph = Math.max(hour.gustMph ?? 0, hour.windMph ?? 0);
+  const feelsF = feelsLikeF(hour);
+  const isCold = tempF !== null && tempF <= COLD_RAIN_F;
+  // A source that gives no chance calls an hour wet only when rain is likely.
+  const isLikely = (chance ?? 100) >= COLD_RAIN_CHANCE;
 
-/** An amount includes melted snow, which is not rain. */
-export const rainOf = (period: Figures) => (isFrozen(period) ? null : period.amountIn);
-export const rainIn = (hours: Hour[]) => total(hours.map(rainOf));
-
-const isRainy = ({ sky }: Hour) => sky === 'rain' || sky === 'thunder';
-const isGale = ({ gustMph }: Hour) => (gustMph ?? 0) >= STRONG_GUST_MPH;
-const isBitter = (hour: Hour) => (feelsLikeF(hour) ?? Infinity) <= BITTER_F;
-const isHot = ({ tempF }: Hour) => (tempF ?? 0) >= HEAT_F;
-const isColdRain = ({ sky, tempF, chance }: Hour) =>
-  (sky === 'rain' || (sky === 'rainAndSnow' && (tempF ?? 0) > FREEZING_F)) &&
-  (tempF ?? Infinity) <= COLD_RAIN_F &&
-  (chance ?? 0) >= COLD_RAIN_CHANCE;
-
-function hazard(kind: HazardKind, during: Hour[], figure: number | null = null): Hazard {
-  return { kind, spans: spansOf(during), figure };
+  const hazards: Hazard[] = [];
+  const add = (kind: HazardKind, figure: number | null = null) =>
+    hazards.push({ kind, figure, spans: [spanOfHour(hour)] });
+  if (falls.includes('thunder')) add('thunder');
+  if (falls.includes('ice')) add('ice');
+  if (falls.includes('rain') && isCold && isLikely) add('coldRain');
+  if (gustMph >= STRONG_GUST_MPH) add('gusts', gustMph);
+  if (feelsF !== null && feelsF <= BITTER_F) add('bitterCold', feelsF);
+  if (tempF !== null && tempF >= HEAT_F) add('heat', tempF);
+  return hazards;
 }
 
-/** What is known beyond the hours: the whole day's sums, and a source's daily figures. */
-type Known = Partial<Pick<Figures, 'sky' | 'snowIn' | 'gustMph'>> &
-  Partial<Record<'rainIn' | 'highF' | 'lowF', number | null>>;
+const sumOf = (hours: Hour[], inchesOf: (hour: Hour) => number | null) =>
+  total(hours.map(inchesOf)) ?? 0;
 
-/** Worst first. */
-export function hazardsOf(hours: Hour[], known: Known = {}): Hazard[] {
-  const snow = known.snowIn ?? total(hours.map(hour => hour.snowIn)) ?? 0;
-  const rain = known.rainIn ?? rainIn(hours) ?? 0;
-  const gust = Math.max(known.gustMph ?? 0, highest(hours, 'gustMph') ?? 0);
-  const high = Math.max(known.highF ?? -Infinity, highest(hours, 'tempF') ?? -Infinity);
-  const feels = Math.min(known.lowF ?? Infinity, ...hours.flatMap(hour => feelsLikeF(hour) ?? []));
-  const thunder = hoursOfSky(hours, 'thunder');
-  const ice = hoursOfSky(hours, 'ice');
-  const coldRain = hours.filter(isColdRain);
+const spansWith = (hours: Hour[], fall: Fall, inchesOf: (hour: Hour) => number) =>
+  spansOf(hours.filter(hour => inchesOf(hour) > 0 || fallsOf(hour).includes(fall)));
 
-  return compact([
-    (thunder.length > 0 || known.sky === 'thunder') && hazard('thunder', thunder),
-    (ice.length > 0 || known.sky === 'ice') && hazard('ice', ice),
-    snow >= HEAVY_IN && hazard('snow', hoursOfSky(hours, 'snow'), snow),
-    rain >= HEAVY_IN && hazard('heavyRain', hours.filter(isRainy), rain),
-    coldRain.length > 0 && hazard('coldRain', coldRain),
-    gust >= STRONG_GUST_MPH && hazard('gusts', hours.filter(isGale), gust),
-    feels <= BITTER_F && hazard('bitterCold', hours.filter(isBitter), feels),
-    high >= HEAT_F && hazard('heat', hours.filter(isHot), high),
-  ]);
+/** Snow and heavy rain, which only the sum of a day or a night shows. */
+export function hazardsOfSum(hours: Hour[]) {
+  const hazards: Hazard[] = [];
+  if (sumOf(hours, likelySnowInchesOf) >= HEAVY_IN) {
+    // Only a depth that the source gave is shown.
+    const depth = sumOf(hours, hour => hour.snowIn);
+    const spans = spansWith(hours, 'snow', likelySnowInchesOf);
+    hazards.push({ kind: 'snow', spans, figure: depth >= HEAVY_IN ? depth : null });
+  }
+  const rain = sumOf(hours, rainInchesOf);
+  if (rain >= HEAVY_IN) {
+    const spans = spansWith(hours, 'rain', rainInchesOf);
+    hazards.push({ kind: 'heavyRain', spans, figure: rain });
+  }
+  return hazards;
+}
+
+export const isOfSum = ({ kind }: Hazard) => kind === 'snow' || kind === 'heavyRain';
+
+/** A day's figures as one hour, at its high. */
+export const asOneHour = (day: Day): Hour => ({
+  ...day,
+  time: 0,
+  tempF: day.highF,
+  isObserved: false,
+});
+
+/** Those that a source's daily figures show. Its strongest wind may not come with its low. */
+export function hazardsOfDay(day: Day) {
+  const atHigh = asOneHour(day);
+  const atLow = { ...atHigh, tempF: day.lowF, windMph: null };
+  const hazards = [
+    ...hazardsOfHour(atHigh),
+    ...hazardsOfHour(atLow).filter(({ kind }) => kind === 'bitterCold'),
+    ...hazardsOfSum([atHigh]),
+  ];
+  return hazards.map((hazard): Hazard => ({ ...hazard, spans: [] }));
+}
+
+/** One of each kind, worst first, with all its hours and its worst figure. */
+export function mergeHazards(hazards: Hazard[]) {
+  return HAZARD_KINDS.flatMap((kind): Hazard[] => {
+    const alike = hazards.filter(hazard => hazard.kind === kind);
+    if (alike.length === 0) return [];
+    const figures = alike.flatMap(({ figure }) => figure ?? []);
+    const worst = kind === 'bitterCold' ? Math.min(...figures) : Math.max(...figures);
+    const spans = joinSpans(alike.flatMap(hazard => hazard.spans));
+    return [{ kind, spans, figure: figures.length > 0 ? worst : null }];
+  });
 }

@@ -1,8 +1,14 @@
+import memoize from 'lodash/memoize';
+import range from 'lodash/range';
+import sortedIndex from 'lodash/sortedIndex';
 import { readJson } from '../storage/schema';
 import { HOUR_MS, instantOf } from '../trail/calendar';
-import { ColumnsSchema, rowsOf, toColumns } from './columns';
+import { ColumnsSchema, rowAt, tableOf, toColumns } from './columns';
 import { toHour } from './figures';
 import type { Forecast, Hour } from './forecast';
+import { onceEach } from './onceEach';
+
+type Packed = Pick<Forecast, 'packedHours'>;
 
 // Hours are most of a forecast, so they stay in one string, which launch need not parse.
 
@@ -13,20 +19,19 @@ export function packHours(hours: Hour[]) {
   return JSON.stringify(toColumns(rows));
 }
 
-const unpacked = new WeakMap<Forecast, { hours: Hour[]; rest: ReturnType<typeof rowsOf> }>();
+const unpack = onceEach(({ packedHours }: Packed) => {
+  const table = tableOf(readJson(ColumnsSchema, packedHours) ?? {});
+  let time = 0;
+  const times = (table.step ?? []).map(step => (time += Number(step) * HOUR_MS));
+  // A list's row needs only the first day or two, so an hour is made when it is first asked for.
+  const hourAt = memoize((at: number) => toHour(times[at] ?? 0, rowAt(table, at)));
+  return { times, hourAt };
+});
 
-/** From `from` up to, but not including, `to`. A list's row needs only the first day or two. */
-export function hoursBetween(forecast: Forecast, from: number, to = Infinity) {
-  const columns = () => readJson(ColumnsSchema, forecast.packedHours) ?? {};
-  const { hours, rest } = unpacked.get(forecast) ?? { hours: [], rest: rowsOf(columns()) };
-  unpacked.set(forecast, { hours, rest });
-  for (let last = hours.at(-1)?.time ?? 0; last < to;) {
-    const { value: row } = rest.next();
-    if (!row) break;
-    last += Number(row.step) * HOUR_MS;
-    hours.push(toHour(last, row));
-  }
-  return hours.filter(({ time }) => time >= from && time < to);
+/** From `from` up to, but not including, `to`. */
+export function hoursBetween(forecast: Packed, from: number, to = Infinity) {
+  const { times, hourAt } = unpack(forecast);
+  return range(sortedIndex(times, from), sortedIndex(times, to), 1).map(at => hourAt(at));
 }
 
 export const hoursOn = (forecast: Forecast, date: string) =>

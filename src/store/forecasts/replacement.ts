@@ -1,7 +1,16 @@
-import type { Outcome } from '../sources/source';
-import { addDays, instantOf } from '../trail/calendar';
+import keyBy from 'lodash/keyBy';
+import { addDays, instantOf, startOfHour, trailDate } from '../trail/calendar';
+import { hazardsAt } from './daySummary';
+import { fallsOf, hasSky } from './falls';
 import type { Day, Forecast, Hour, Weather } from './forecast';
-import { hoursBetween } from './hours';
+import { asOneHour } from './hazards';
+import { hoursBetween, withoutObserved } from './hours';
+
+const GUARDED_DAYS = 7;
+/** A stray gap in a day's fine weather is no reason to keep an old forecast. */
+const HARMLESS_BLANK_HOURS = 2;
+
+type Verdict = { kind: 'ok' | 'unusable' } | { kind: 'wrongDate'; firstDay: string };
 
 const daysAhead = (days: Day[], today: string) =>
   days.filter(day => day.date >= today && day.highF !== null && day.lowF !== null).length;
@@ -9,17 +18,48 @@ const daysAhead = (days: Day[], today: string) =>
 const hoursAhead = (hours: Hour[], from: number) =>
   hours.filter(hour => hour.time >= from && hour.tempF !== null).length;
 
-/** Whether a reply may replace the stored forecast, by the date when it was asked for. */
-export function judge(today: string, reply?: Weather, stored?: Forecast): Outcome {
+const READINGS = [
+  ({ tempF }: Hour) => tempF !== null,
+  ({ windMph }: Hour) => windMph !== null,
+  hasSky,
+];
+
+const loses = (held: Hour, offered: Hour[]) =>
+  READINGS.some(has => has(held) && !offered.some(has));
+
+/** Whether the reply lacks a temperature, a wind or a sky that the held forecast has this week. */
+function blanksTheWeek(reply: Weather, held: Forecast, now: number) {
+  const today = trailDate(now);
+  const offeredAt = keyBy(reply.hours, 'time');
+  const week = held.days.filter(({ date }) => date >= today && date < addDays(today, GUARDED_DAYS));
+  return week.some(day => {
+    const from = Math.max(instantOf(day.date, 0), startOfHour(now));
+    const to = instantOf(day.date, 24);
+    const hours = withoutObserved(hoursBetween(held, from, to));
+    if (hours.length === 0) {
+      const offeredDays = reply.days.filter(({ date }) => date === day.date).map(asOneHour);
+      const offeredHours = reply.hours.filter(({ time }) => time >= from && time < to);
+      return loses(asOneHour(day), [...offeredDays, ...offeredHours]);
+    }
+    const blanked = hours.filter(hour => loses(hour, [offeredAt[hour.time] ?? []].flat()));
+    const matters = (hour: Hour) => fallsOf(hour).length + hazardsAt(held, hour).length > 0;
+    return blanked.length > HARMLESS_BLANK_HOURS || blanked.some(matters);
+  });
+}
+
+/** Whether a reply may replace the held forecast, by the time when it was asked for. */
+export function checkReplacement(askedAt: number, reply?: Weather, held?: Forecast): Verdict {
+  const today = trailDate(askedAt);
   const firstDay = reply?.days[0]?.date;
   if (!reply || !firstDay) return { kind: 'unusable' };
   if (firstDay < addDays(today, -1) || firstDay > addDays(today, 1)) {
     return { kind: 'wrongDate', firstDay };
   }
   const midnight = instantOf(today, 0);
-  const heldHours = stored ? hoursBetween(stored, midnight) : [];
+  const heldHours = held ? hoursBetween(held, midnight) : [];
   const isEnough =
-    daysAhead(reply.days, today) >= Math.max(daysAhead(stored?.days ?? [], today) / 2, 1) &&
+    daysAhead(reply.days, today) >= Math.max(daysAhead(held?.days ?? [], today) / 2, 1) &&
     hoursAhead(reply.hours, midnight) >= hoursAhead(heldHours, midnight) / 2;
-  return { kind: isEnough ? 'ok' : 'unusable' };
+  const isWhole = isEnough && !(held && blanksTheWeek(reply, held, askedAt));
+  return { kind: isWhole ? 'ok' : 'unusable' };
 }

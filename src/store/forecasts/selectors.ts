@@ -1,13 +1,22 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../state';
-import { ageOf, freshnessOf } from './forecast';
+import { ageOf, freshnessOf, type ForecastsById } from './forecast';
 
-/** The newest forecast for a place, even if the disk refused it. */
-export const selectForecastAt = ({ forecasts }: RootState, placeId: string) =>
-  forecasts.unsaved[placeId] ?? forecasts.stored[placeId];
+/** The newest forecast for each place, even if the disk refused it. Every view reads these. */
+export const selectForecasts = createSelector(
+  [({ forecasts }: RootState) => forecasts],
+  ({ stored, unsaved }): ForecastsById => ({ ...stored, ...unsaved }),
+);
 
-/** The saved forecast's age, once it is old enough to mention. */
-export function selectOldAgeAt({ forecasts, session }: RootState, placeId: string) {
-  const forecast = forecasts.stored[placeId];
-  const age = forecast ? ageOf(forecast, session) : 0;
+export const selectForecastAt = (state: RootState, placeId: string) =>
+  selectForecasts(state)[placeId];
+
+export const selectIsUnsavedAt = ({ forecasts }: RootState, placeId: string) =>
+  placeId in forecasts.unsaved;
+
+/** The forecast's age, once it is old enough to mention. */
+export function selectOldAgeAt(state: RootState, placeId: string) {
+  const forecast = selectForecastAt(state, placeId);
+  const age = forecast ? ageOf(forecast, state.session) : 0;
   return freshnessOf(age) === 'fresh' ? undefined : age;
 }

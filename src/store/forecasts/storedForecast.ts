@@ -5,16 +5,17 @@ import { ColumnsSchema, rowsOf, toColumns } from './columns';
 import { toDay } from './figures';
 import type { Forecast } from './forecast';
 import { upgradeForecastV1 } from './upgradeV1';
+import { upgradeForecastV2 } from './upgradeV2';
 
 const FORMAT: Format<Forecast> = {
-  upgrades: [upgradeForecastV1],
+  upgrades: [upgradeForecastV1, upgradeForecastV2],
   schema: v.object({
     placeId: v.string(),
     fetchedAt: v.number(),
     sourceId: v.picklist(SOURCE_IDS),
     days: v.pipe(
       ColumnsSchema,
-      v.transform(columns => [...rowsOf(columns)]),
+      v.transform(rowsOf),
       v.check(rows => rows.every(({ date }) => /^\d{4}-\d\d-\d\d$/.test(String(date)))),
       v.mapItems(row => toDay(String(row.date), row)),
     ),

@@ -1,14 +1,26 @@
+import memoize from 'lodash/memoize';
 import { getTimes } from 'suncalc';
 import { HOUR_MS, instantOf } from '../trail/calendar';
 import type { Position } from '../trail/places';
 
 export type Sun = ReturnType<typeof sunOn>;
 
-/** `dark` is the end of civil twilight. The trail is too far south for any of these to be missing. */
-export function sunOn({ lat, lon }: Position, date: string) {
-  const { sunrise, sunset, dusk } = getTimes(new Date(instantOf(date, 12)), lat, lon);
-  return { rise: Number(sunrise), set: Number(sunset), dark: Number(dusk) };
-}
+/**
+ * `firstLight` and `dark` are the ends of civil twilight. The trail is too far south for any of
+ * these to be missing.
+ */
+export const sunOn = memoize(
+  ({ lat, lon }: Position, date: string) => {
+    const { dawn, sunrise, sunset, dusk } = getTimes(new Date(instantOf(date, 12)), lat, lon);
+    return {
+      firstLight: Number(dawn),
+      rise: Number(sunrise),
+      set: Number(sunset),
+      dark: Number(dusk),
+    };
+  },
+  ({ lat, lon }, date) => `${lat} ${lon} ${date}`,
+);
 
 /** By the middle of the hour that begins at `time`. */
 export const isDaylight = (time: number, sun: Sun) =>

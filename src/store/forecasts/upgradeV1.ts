@@ -26,7 +26,14 @@ export function upgradeForecastV1(older: unknown) {
       const [clockHours = [], skies = [], temps = [], winds = [], directions = []] =
         packed?.days[at] ?? [];
       return {
-        ...{ datetime, tempmax, tempmin, conditions, icon, windspeed, winddir, windgust },
+        datetime,
+        tempmax,
+        tempmin,
+        conditions,
+        icon,
+        windspeed,
+        winddir,
+        windgust,
         hours: skies.map((sky, index) => ({
           datetime: `${String(clockHours[index] ?? index).padStart(2, '0')}:00:00`,
           conditions: packed?.skies[Number(sky)]?.[0],

@@ -1,12 +1,13 @@
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
-import { nightAfter, summaryOn, type DaySummary } from '../forecasts/daySummary';
+import { hazardsAt, summaryOn, type DaySummary } from '../forecasts/daySummary';
 import { highest, lowest } from '../forecasts/figures';
 import type { Forecast, ForecastsById, Hour } from '../forecasts/forecast';
-import { hazardsOf } from '../forecasts/hazards';
+import { mergeHazards } from '../forecasts/hazards';
 import { hoursBetween, withoutObserved } from '../forecasts/hours';
-import { outlookOf } from '../forecasts/outlook';
+import { nightAfter } from '../forecasts/night';
+import { outlookOf, usualCover } from '../forecasts/outlook';
 import { isDaylight, sunOn } from '../forecasts/sun';
 import { HOUR_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { milesBetween } from '../trail/miles';
@@ -39,17 +40,15 @@ export function walkingWeather(leg: Leg, forecasts: ForecastsById) {
       hourAt(near, time),
     );
     const hour = hourAt(forecast, time);
-    return hour ? [{ hour, day: summaryOn(forecast, leg.date) }] : [];
+    return forecast && hour ? [{ hour, hazards: hazardsAt(forecast, hour) }] : [];
   });
   const hours = withoutObserved(found.map(({ hour }) => hour));
   if (hours.length === 0) return undefined;
-  // Snow and rain are hazards by the day's sum, whenever they fall.
-  const most = (sum: 'snowIn' | 'rainIn') => Math.max(...found.map(({ day }) => day?.[sum] ?? 0));
   return {
-    ...outlookOf(hours),
+    ...outlookOf(hours, mergeHazards(found.flatMap(({ hazards }) => hazards)), usualCover(hours)),
+    chance: highest(hours, 'chance'),
     lowF: lowest(hours, 'tempF'),
     highF: highest(hours, 'tempF'),
-    hazards: hazardsOf(hours, { snowIn: most('snowIn'), rainIn: most('rainIn') }),
     hasGaps: found.length < times.length,
   };
 }
@@ -72,8 +71,16 @@ export function passingWeather(leg: Leg, place: Place, forecast: Forecast | unde
 export function nightWeather(leg: Leg, forecast: Forecast | undefined) {
   const day = summaryOn(forecast, leg.date);
   if (!forecast || !day) return undefined;
-  const hours = withoutObserved(nightAfter(forecast, leg.date));
-  return { ...outlookOf(hours), lowF: day.lowF, lowOf: day.lowOf, hazards: hazardsOf(hours) };
+  const hours = withoutObserved(
+    hoursBetween(forecast, nightAfter(leg.date).from, nightAfter(leg.date).to),
+  );
+  const hazards = mergeHazards(hours.flatMap(hour => hazardsAt(forecast, hour)));
+  return {
+    ...outlookOf(hours, hazards, usualCover(hours)),
+    chance: highest(hours, 'chance'),
+    lowF: day.lowF,
+    lowOf: day.lowOf,
+  };
 }
 
 /** Among the stops whose night is known, if there are two or more. */

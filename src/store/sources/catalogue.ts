@@ -11,6 +11,8 @@ export interface SourceInfo {
   width: number;
   /** The most places that share a request. */
   batchSize: number;
+  /** High points are asked of such a source first. */
+  givesThunderChance: boolean;
 }
 
 /** What is known of each source, whether or not this build can reach it. */
@@ -24,6 +26,7 @@ export const SOURCES: Record<SourceId, SourceInfo> = {
     },
     width: 4,
     batchSize: 1,
+    givesThunderChance: false,
   },
   noaa: {
     name: 'NOAA',
@@ -32,5 +35,6 @@ export const SOURCES: Record<SourceId, SourceInfo> = {
     // The server runs one at a time; the one waiting behind it keeps the link busy.
     width: 2,
     batchSize: 12,
+    givesThunderChance: true,
   },
 };

@@ -1,3 +1,4 @@
+import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { Leg } from '../../store/plan/legs';
 import { nightWeather } from '../../store/plan/legWeather';
@@ -10,7 +11,7 @@ import { Waypoint } from './Waypoint';
 export function NightStop({ leg, isColdest }: { leg: Leg; isColdest: boolean }) {
   const units = useUnits();
   const { stop, miles, endsTrail } = leg;
-  const forecast = useAppSelector(state => stop && state.forecasts.stored[stop.id]);
+  const forecast = useAppSelector(state => stop && selectForecastAt(state, stop.id));
   if (!stop) {
     const start = `Mile ${formatMile(leg.toMile, units)}, where you start`;
     const place = { name: endsTrail ? 'End of the trail' : start };
@@ -19,7 +20,9 @@ export function NightStop({ leg, isColdest }: { leg: Leg; isColdest: boolean }) 
   }
   const night = nightWeather(leg, forecast);
   const period = night?.lowOf === 'night' ? 'Night' : "Day's low";
-  const words = night ? joined(period, describeSky(night), describeChance(night)) : NO_FORECAST;
+  const words = night
+    ? joined(period, describeSky(night, leg.date), describeChance(night))
+    : NO_FORECAST;
   const low = night && `low ${spoken(formatTemp(night.lowF, units))}`;
   return (
     <Waypoint
@@ -30,6 +33,7 @@ export function NightStop({ leg, isColdest }: { leg: Leg; isColdest: boolean }) 
       speech={[`stop after ${formatDistance(miles)}`, words, low, isColdest && 'coldest night']}
       detail={words}
       reading={night && { sky: night.sky, isNight: true, tempF: night.lowF }}
+      date={leg.date}
       hazards={night?.hazards}
     >
       {isColdest && (

@@ -1,4 +1,6 @@
 import { Caption } from '../../components/Text';
+import { fallsOf, skyOf } from '../../store/forecasts/falls';
+import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { Leg } from '../../store/plan/legs';
 import { passingWeather } from '../../store/plan/legWeather';
@@ -12,11 +14,12 @@ import { Waypoint } from './Waypoint';
 /** A high point gives the hour of crossing, the weather then, and all that day's hazards there. */
 export function PassedPlace({ leg, place }: { leg: Leg; place: Place }) {
   const units = useUnits();
-  const forecast = useAppSelector(state => state.forecasts.stored[place.id]);
+  const forecast = useAppSelector(state => selectForecastAt(state, place.id));
   const { miles, time, hour, day, isNight } = passingWeather(leg, place, forecast);
   const when = time === null ? 'after midnight' : `about ${formatHour(time)}`;
   const temp = hour && formatTemp(hour.tempF, units);
-  const sky = hour?.sky && SKY_NAMES[hour.sky];
+  const look = hour ? skyOf(fallsOf(hour), hour.cover) : null;
+  const sky = look && SKY_NAMES[look];
 
   if (place.kind !== 'highPoint') {
     const aside = day ? joined(time !== null && formatHour(time), temp) : 'No forecast';
@@ -35,7 +38,8 @@ export function PassedPlace({ leg, place }: { leg: Leg; place: Place }) {
       icon="image-filter-hdr"
       speech={[`high point ${formatDistance(miles)} in`, crossing, temp, weather, wind]}
       detail={crossing}
-      reading={hour && { ...hour, isNight }}
+      reading={hour && { ...hour, sky: look, isNight }}
+      date={leg.date}
       hazards={day?.hazards}
     >
       <Caption>{weather}</Caption>

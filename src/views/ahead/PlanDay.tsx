@@ -4,13 +4,14 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { Box, Line, Wrap } from '../../components/layout';
 import { Headline, Muted, Text, Title } from '../../components/Text';
+import { selectForecasts } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { Leg } from '../../store/plan/legs';
 import { walkingWeather } from '../../store/plan/legWeather';
 import { space } from '../../styles/theme';
 import { HazardTags } from '../forecast/HazardTags';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeChance, describeGusts, describeHazards, describeSky } from '../forecast/words';
+import { describeChance, describeHazards, describeSky } from '../forecast/words';
 import { formatDistance, formatTemp, joined, sentence } from '../format';
 import { formatDate, formatDay, weekdayOf } from '../formatTime';
 import { useUnits } from '../useUnits';
@@ -22,23 +23,22 @@ type Props = { leg: Leg; isToday: boolean };
 /** The day's date and miles, and the weather while walking. */
 function Walk({ leg, isToday }: Props) {
   const units = useUnits();
-  const forecasts = useAppSelector(state => state.forecasts.stored);
+  const forecasts = useAppSelector(selectForecasts);
   const walk = walkingWeather(leg, forecasts);
   const hazards = walk?.hazards ?? [];
   const missing = leg.miles === 0 ? 'No more walking today' : 'No forecast for this walk';
   const words = walk
     ? joined(
         uniq([walk.lowF, walk.highF].map(tempF => formatTemp(tempF, units))).join(' to '),
-        describeSky(walk),
+        describeSky(walk, leg.date),
         describeChance(walk),
-        describeGusts(walk, units),
         walk.hasGaps && 'Part of this walk has no forecast',
       )
     : missing;
   const day = isToday ? 'Today' : weekdayOf(leg.date);
   const date = isToday ? formatDay(leg.date) : formatDate(leg.date);
   const miles = formatDistance(leg.miles);
-  const label = sentence(`${day} ${date}`, miles, describeHazards(hazards, units), words);
+  const label = sentence(`${day} ${date}`, miles, describeHazards(hazards, leg.date, units), words);
   return (
     <Box accessible role="heading" aria-label={label} style={styles.walk}>
       <Wrap style={styles.title}>
@@ -48,7 +48,7 @@ function Walk({ leg, isToday }: Props) {
         </Headline>
         <Title>{miles}</Title>
       </Wrap>
-      <HazardTags hazards={hazards} />
+      <HazardTags hazards={hazards} date={leg.date} />
       <Line>
         {walk && <SkyGlyph sky={walk.sky} />}
         <Text tone={walk ? 'text' : 'mutedText'}>{words}</Text>

@@ -6,6 +6,7 @@ import { Block, Wrap } from '../../components/layout';
 import { Title } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
+import { selectForecasts } from '../../store/forecasts/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { Itinerary } from '../../store/plan/legs';
 import { coldestNight } from '../../store/plan/legWeather';
@@ -32,7 +33,7 @@ export function PlanList({ start, legs, todayMile, isVisible, onChangeStart }: P
   const dispatch = useAppDispatch();
   const today = useAppSelector(state => state.session.today);
   const direction = useAppSelector(state => state.settings.direction);
-  const coldest = useAppSelector(state => coldestNight(legs, state.forecasts.stored));
+  const coldest = useAppSelector(state => coldestNight(legs, selectForecasts(state)));
   const range = useMemo(
     () => rangeAhead(placeNearestMile(todayMile), direction, todayMile),
     [todayMile, direction],

@@ -4,7 +4,7 @@ import { Glyph, type GlyphName } from '../../components/Glyph';
 import { Box, Fill, Line, Stretch, Wrap } from '../../components/layout';
 import { Caption, Figure, Muted, Title } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import type { Sky } from '../../store/forecasts/forecast';
+import type { Sky } from '../../store/forecasts/falls';
 import type { Hazard } from '../../store/forecasts/hazards';
 import { forText, space } from '../../styles/theme';
 import { HazardTags } from '../forecast/HazardTags';
@@ -25,14 +25,22 @@ interface Props extends PropsWithChildren {
   detail?: string;
   aside?: string;
   reading?: { sky: Sky | null; isNight: boolean; tempF: number | null };
+  date?: string;
   hazards?: Hazard[];
 }
 
 /** One place on a day's line of trail, with the miles from the day's start. */
-export function Waypoint({ place: { id, name }, icon, reading, hazards = [], ...props }: Props) {
+export function Waypoint({
+  place: { id, name },
+  icon,
+  reading,
+  hazards = [],
+  date = '',
+  ...props
+}: Props) {
   const units = useUnits();
   const open = use(OpenPlace);
-  const label = sentence(name, props.speech, describeHazards(hazards, units));
+  const label = sentence(name, props.speech, describeHazards(hazards, date, units));
   const Name = icon ? Title : Muted;
   return (
     <Touchable
@@ -64,7 +72,7 @@ export function Waypoint({ place: { id, name }, icon, reading, hazards = [], ...
           )}
         </Wrap>
         {props.children}
-        <HazardTags hazards={hazards} />
+        <HazardTags hazards={hazards} date={date} />
       </Fill>
     </Touchable>
   );

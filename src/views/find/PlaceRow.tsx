@@ -5,17 +5,21 @@ import { Box, Line, Stretch } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
 import { selectWorstAlertAt } from '../../store/alerts/selectors';
-import { summaryOn } from '../../store/forecasts/daySummary';
-import { selectOldAgeAt } from '../../store/forecasts/selectors';
+import { glanceAt } from '../../store/forecasts/glance';
+import {
+  selectForecastAt,
+  selectIsUnsavedAt,
+  selectOldAgeAt,
+} from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/state';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
-import { space } from '../../styles/theme';
+import { forText, space } from '../../styles/theme';
 import { alertTone } from '../alerts/AlertRow';
 import { Tag, Tags } from '../forecast/HazardTags';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeChance, HAZARDS, SKY_NAMES, speakHighLow } from '../forecast/words';
-import { DASH, formatMile, formatTemp, joined, KIND_NAMES, sentence } from '../format';
+import { describeChance, HAZARDS, SKY_NAMES } from '../forecast/words';
+import { DASH, formatMile, formatTemp, joined, KIND_NAMES, sentence, spoken } from '../format';
 import { formatOldness } from '../formatTime';
 import { OpenPlace } from '../OpenPlace';
 import { useUnits } from '../useUnits';
@@ -24,8 +28,9 @@ import { useUnits } from '../useUnits';
 export type Listing = { place: Place; remark?: string };
 
 // Each is a lasting object or a primitive, so a row redraws only when its own weather changes.
-const selectGlance = (state: RootState, place: Place) => ({
-  today: summaryOn(state.forecasts.stored[place.id], state.session.today),
+const selectHeld = (state: RootState, place: Place) => ({
+  glance: glanceAt(selectForecastAt(state, place.id), state.session),
+  isUnsaved: selectIsUnsavedAt(state, place.id),
   age: selectOldAgeAt(state, place.id),
   alert: selectWorstAlertAt(state, place),
 });
@@ -35,19 +40,34 @@ type Props = Listing & Omit<PressableProps, 'style' | 'children'>;
 export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
   const units = useUnits();
   const open = use(OpenPlace);
-  const { today, age, alert } = useAppSelector(state => selectGlance(state, place), shallowEqual);
-  const hazard = today?.hazards[0] && HAZARDS[today.hazards[0].kind];
+  const { glance, isUnsaved, age, alert } = useAppSelector(
+    state => selectHeld(state, place),
+    shallowEqual,
+  );
+  const today = glance?.today;
+  const hazard = glance?.worst && HAZARDS[glance.worst];
+  const hazardName = hazard && `${hazard.name}${glance.isWorstTonight ? ' tonight' : ''}`;
   const sky = today?.sky ? SKY_NAMES[today.sky] : 'conditions unknown';
   const aside = today && joined(describeChance(today), age !== undefined && formatOldness(age));
-  const [kind, mile] = [KIND_NAMES[place.kind], formatMile(place.mile, units)];
+  const high = formatTemp(today?.highF ?? null, units);
+  const low = formatTemp(glance?.tonightF ?? today?.lowF ?? null, units);
+  const lowName = glance?.tonightF === null ? 'low' : 'tonight';
+  const kind = KIND_NAMES[place.kind];
+  const mile = formatMile(place.mile, units);
   const label = sentence(
     place.name,
     `${kind.toLowerCase()} at mile ${mile} in ${STATE_NAMES[place.state]}`,
     remark,
     alert && `official alert: ${alert.event}`,
     today
-      ? [`today ${sky}`, hazard?.name !== sky && hazard?.name, speakHighLow(today, units), aside]
+      ? [
+          `today ${sky}`,
+          hazardName !== sky && hazardName,
+          `high ${spoken(high)}, ${lowName} ${spoken(low)}`,
+          aside,
+        ]
       : 'no forecast saved for today',
+    isUnsaved && 'not saved',
   );
   const press = () => open(place.id);
   return (
@@ -59,7 +79,7 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
         {(alert || hazard) && (
           <Tags>
             {alert && <Tag tone={alertTone(alert)} text={`Alert: ${alert.event}`} />}
-            {hazard && <Tag tone={hazard.tone} text={hazard.name} />}
+            {hazard && hazardName && <Tag tone={hazard.tone} text={hazardName} />}
           </Tags>
         )}
       </Stretch>
@@ -67,8 +87,17 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
         <Line style={styles.weather}>
           <SkyGlyph sky={today.sky} />
           <Box style={styles.figures}>
-            <Figure>{`${formatTemp(today.highF, units)} / ${formatTemp(today.lowF, units)}`}</Figure>
-            <Caption>{aside}</Caption>
+            <Figure>
+              <Caption>high </Caption>
+              {high}
+            </Figure>
+            <Title>
+              <Caption>{lowName} </Caption>
+              {low}
+            </Title>
+            <Caption>{describeChance(today)}</Caption>
+            <Caption>{age !== undefined && formatOldness(age)}</Caption>
+            <Caption tone="error">{isUnsaved && 'Not saved'}</Caption>
           </Box>
         </Line>
       ) : (
@@ -80,5 +109,5 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
 
 const styles = StyleSheet.create({
   weather: { gap: space.xs },
-  figures: { alignItems: 'flex-end', flexShrink: 1, minWidth: 78 },
+  figures: { alignItems: 'flex-end', flexShrink: 1, width: forText(80) },
 });

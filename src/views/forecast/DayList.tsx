@@ -5,8 +5,7 @@ import { Block } from '../../components/layout';
 import { Heading } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { selectIsAwaitedAt } from '../../store/downloads/selectors';
-import { summaryOf } from '../../store/forecasts/daySummary';
-import { daysFrom } from '../../store/forecasts/forecast';
+import { summariesFrom } from '../../store/forecasts/daySummary';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { addDays, trailDate } from '../../store/trail/calendar';
@@ -39,8 +38,9 @@ type Props = ShownPlace & { onOpen(date: string): void; onStartHere(): void };
 
 export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) {
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
-  const today = useAppSelector(state => state.session.today);
-  const days = forecast ? daysFrom(forecast, today).map(day => summaryOf(forecast, day)) : [];
+  const now = useAppSelector(state => state.session.now);
+  const today = trailDate(now);
+  const days = forecast ? summariesFrom(forecast, { now, today }) : [];
   const temps = days.flatMap(({ lowF, highF }) => [lowF, highF]).filter(temp => temp !== null);
   const scale = { leastF: Math.min(...temps), mostF: Math.max(...temps) };
   // Counted from when the forecast was made: its second week gets no surer by being read later.

@@ -11,18 +11,30 @@ import { useUnits } from '../useUnits';
 import { HazardTags } from './HazardTags';
 import { SkyGlyph } from './SkyGlyph';
 import { TempBar, type Scale } from './TempBar';
-import { describeGusts, describeHazards, describeSky, describeWet, speakHighLow } from './words';
+import {
+  describeGusts,
+  describeHazards,
+  describeSky,
+  describeWet,
+  isTagged,
+  isWet,
+  speakHighLow,
+} from './words';
 
 type Props = Scale & { day: DaySummary; isToday: boolean; onOpen(date: string): void };
 
 export const DayRow = memo(({ day, isToday, onOpen, ...scale }: Props) => {
   const units = useUnits();
   const { date, hazards, lowF, highF } = day;
-  const words = joined(describeSky(day), describeWet(day, units));
-  const gusts = describeGusts(day, units);
+  const words = joined(
+    describeSky(day, date),
+    describeWet(day, day, units),
+    day.hasGaps && 'Some hours have no forecast',
+  );
+  const gusts = isTagged(day, 'gusts') ? '' : describeGusts(day, units);
   const label = sentence(
     [isToday && 'Today', `${weekdayOf(date)} ${formatDate(date)}`],
-    describeHazards(hazards, units),
+    describeHazards(hazards, date, units),
     [words, speakHighLow(day, units), speakWind(day, units), gusts.toLowerCase()],
   );
   return (
@@ -43,9 +55,9 @@ export const DayRow = memo(({ day, isToday, onOpen, ...scale }: Props) => {
             <Figure style={styles.high}>{formatTemp(highF, units)}</Figure>
           </Line>
         </Wrap>
-        <HazardTags hazards={hazards} />
+        <HazardTags hazards={hazards} date={date} />
         <Wrap>
-          <Text tone={day.spans.length > 0 ? 'text' : 'mutedText'} style={styles.words}>
+          <Text tone={isWet(day) ? 'text' : 'mutedText'} style={styles.words}>
             {words || (hazards.length === 0 && DASH)}
           </Text>
           <Caption>{joined(formatWind(day, units), gusts)}</Caption>

@@ -15,10 +15,14 @@ export const Tag = ({ tone, text }: { tone: HazardTone; text: string }) => (
 
 export const Tags = (props: ViewProps) => <Wrap style={styles.tags} {...props} />;
 
-export function HazardTags({ hazards }: { hazards: Hazard[] }) {
+export function HazardTags({ hazards, date }: { hazards: Hazard[]; date: string }) {
   const units = useUnits();
   const tags = hazards.map(hazard => (
-    <Tag key={hazard.kind} tone={HAZARDS[hazard.kind].tone} text={describeHazard(hazard, units)} />
+    <Tag
+      key={hazard.kind}
+      tone={HAZARDS[hazard.kind].tone}
+      text={describeHazard(hazard, date, units)}
+    />
   ));
   return tags.length > 0 && <Tags>{tags}</Tags>;
 }

@@ -24,7 +24,8 @@ export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere():
   return (
     <Band>
       <Figure testID="headline" tone="onBand" style={ONE_LINE}>
-        {isUsable(forecast, clock) && describeHeadline(headlineOf(forecast, clock), units)}
+        {isUsable(forecast, clock) &&
+          describeHeadline(headlineOf(forecast, clock), clock.today, units)}
       </Figure>
       <Wrap>
         <Stretch>

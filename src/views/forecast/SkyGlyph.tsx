@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import type { Sky } from '../../store/forecasts/forecast';
+import type { Sky } from '../../store/forecasts/falls';
 import type { Tone } from '../../styles/theme';
 
 // Drawn on a 32-unit square, in solid shapes: outlines all look alike at a glance.

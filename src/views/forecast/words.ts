@@ -1,11 +1,14 @@
+import sortBy from 'lodash/sortBy';
+import upperFirst from 'lodash/upperFirst';
 import type { DaySummary } from '../../store/forecasts/daySummary';
-import type { Figures, Sky } from '../../store/forecasts/forecast';
-import type { Hazard, HazardKind } from '../../store/forecasts/hazards';
-import type { headlineOf } from '../../store/forecasts/headline';
-import type { Outlook } from '../../store/forecasts/outlook';
+import type { Fall, Sky } from '../../store/forecasts/falls';
+import type { Figures } from '../../store/forecasts/forecast';
+import { FALL_DURING, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
+import type { Headline } from '../../store/forecasts/headline';
+import type { Outlook, Spell } from '../../store/forecasts/outlook';
 import type { Units } from '../../store/settings/settings';
 import { formatRain, formatSnow, formatSpeed, formatTemp, joined, spoken } from '../format';
-import { formatHour, formatSpans } from '../formatTime';
+import { formatHourOn, formatSpans } from '../formatTime';
 
 const LEAST_CHANCE = 15;
 const LEAST_AMOUNT_IN = 0.01;
@@ -25,7 +28,7 @@ export const SKY_NAMES: Record<Sky, string> = {
   thunder: 'Thunderstorms',
 };
 
-export type HazardTone = 'error' | 'warning' | 'rain';
+export type HazardTone = 'error' | 'warning' | 'rain' | 'cold';
 type HazardLook = { name: string; tone: HazardTone; format?(figure: number, units: Units): string };
 
 export const HAZARDS: Record<HazardKind, HazardLook> = {
@@ -35,58 +38,82 @@ export const HAZARDS: Record<HazardKind, HazardLook> = {
   heavyRain: { name: 'Heavy rain', tone: 'rain', format: formatRain },
   coldRain: { name: 'Cold rain', tone: 'rain' },
   gusts: { name: 'Strong gusts', tone: 'warning', format: formatSpeed },
-  bitterCold: { name: 'Bitter cold', tone: 'rain', format: formatTemp },
+  bitterCold: { name: 'Bitter cold', tone: 'cold', format: formatTemp },
   heat: { name: 'Heat', tone: 'warning', format: formatTemp },
 };
 
-/** What one of these hazards says is not said again beside it. */
-type Beside = { hazards?: Hazard[] };
+/** What one of its hazards says is not said again beside it. */
+export const isTagged = ({ hazards }: Outlook, kind: HazardKind) =>
+  hazards.some(one => one.kind === kind);
 
-const isTagged = ({ hazards }: Beside, kind: HazardKind) => hazards?.some(one => one.kind === kind);
-
-export function describeHazard({ kind, spans, figure }: Hazard, units: Units) {
+/** Its hours are as read on `date`. */
+export function describeHazard({ kind, spans, figure }: Hazard, date: string, units: Units) {
   const { name, format } = HAZARDS[kind];
-  if (figure === null || !format) return `${name} ${formatSpans(spans)}`.trim();
+  const when = formatSpans(spans, date);
+  if (figure === null || !format) return `${name} ${when}`.trim();
   const lead = kind === 'bitterCold' ? `${name}, feels` : name;
-  return joined(`${lead} ${format(figure, units)}`, formatSpans(spans));
+  return joined(`${lead} ${format(figure, units)}`, when);
 }
 
-export const describeHazards = (hazards: Hazard[], units: Units) =>
-  hazards.map(hazard => describeHazard(hazard, units));
+export const describeHazards = (hazards: Hazard[], date: string, units: Units) =>
+  hazards.map(hazard => describeHazard(hazard, date, units));
 
-export const describeChance = ({ chance }: Figures) =>
-  chance !== null && chance >= LEAST_CHANCE ? `${Math.round(chance)}% chance` : '';
+export const describeChance = ({ chance }: Pick<Figures, 'chance'>) =>
+  chance !== null && chance >= LEAST_CHANCE ? `${Math.round(chance)}%\u00A0chance` : '';
 
 /** Chance and amount can disagree, so each is given as it came. */
-export function describeWet(figures: Figures & Beside, units: Units) {
-  const [amountIn, snowIn] = [figures.amountIn ?? 0, figures.snowIn ?? 0];
-  const hasSnow = snowIn >= LEAST_SNOW_IN;
-  const amount = `${formatRain(amountIn, units)}${hasSnow ? ' as water' : ''}`;
+export function describeWet(figures: Figures, outlook: Outlook, units: Units) {
+  const amountIn = figures.amountIn ?? 0;
+  const snowIn = figures.snowIn ?? 0;
+  const hasDepth = snowIn >= LEAST_SNOW_IN;
+  const snows = isTagged(outlook, 'snow') || outlook.spells.some(({ kind }) => kind === 'snow');
+  const amount = `${formatRain(amountIn, units)}${hasDepth || snows ? ' as water' : ''}`;
+  const hasFigure = (kind: HazardKind) =>
+    outlook.hazards.some(hazard => hazard.kind === kind && hazard.figure !== null);
   return joined(
     describeChance(figures),
-    hasSnow && !isTagged(figures, 'snow') && `${formatSnow(snowIn, units)} snow`,
-    amountIn >= LEAST_AMOUNT_IN && !isTagged(figures, 'heavyRain') && amount,
+    hasDepth && !hasFigure('snow') && `${formatSnow(snowIn, units)} snow`,
+    amountIn >= LEAST_AMOUNT_IN && !hasFigure('heavyRain') && amount,
   );
 }
 
-/** "Snow 4–8 AM". */
-export function describeSky({ sky, spans, hazards = [] }: Outlook & Beside) {
-  const when = formatSpans(spans);
-  const isAlike = ({ kind }: Hazard) => kind === sky || (sky === 'rain' && kind.endsWith('Rain'));
-  const isSaid = hazards.some(hazard => isAlike(hazard) && formatSpans(hazard.spans) === when);
-  return sky && !isSaid && `${SKY_NAMES[sky]} ${when}`.trim();
+const says = (hazard: Hazard, { kind, spans }: Spell) =>
+  FALL_DURING[hazard.kind] === kind &&
+  spans.every(({ from, to }) => hazard.spans.some(span => span.from <= from && span.to >= to));
+
+/** The kinds that fall in hours that no hazard of theirs names, earliest first. */
+export const untaggedSpells = ({ spells, hazards }: Outlook) =>
+  sortBy(
+    spells.filter(spell => !hazards.some(hazard => says(hazard, spell))),
+    ({ spans }) => spans[0]?.from,
+  );
+
+export const isWet = ({ spells, hazards }: Outlook) =>
+  spells.length > 0 || hazards.some(({ kind }) => FALL_DURING[kind]);
+
+/** "Rain 1–4 AM · Snow 4–8 AM", or if nothing falls, the cover. */
+export function describeSky(outlook: Outlook, date: string) {
+  if (!isWet(outlook)) return outlook.sky ? SKY_NAMES[outlook.sky] : '';
+  return joined(
+    ...untaggedSpells(outlook).map(({ kind, spans }) =>
+      `${SKY_NAMES[kind]} ${formatSpans(spans, date)}`.trim(),
+    ),
+  );
 }
 
-export const describeGusts = ({ gustMph, ...beside }: Figures & Beside, units: Units) =>
-  gustMph === null || isTagged(beside, 'gusts') ? '' : `Gusts ${formatSpeed(gustMph, units)}`;
+export const describeGusts = ({ gustMph }: Figures, units: Units) =>
+  gustMph === null ? '' : `Gusts ${formatSpeed(gustMph, units)}`;
 
-export function describeHeadline(headline: ReturnType<typeof headlineOf>, units: Units) {
-  const { nowF, tonightF, wet } = headline;
-  const end = wet?.to ? `until ${formatHour(wet.to)}` : 'all day';
+const nameFalls = (kinds: Fall[]) => upperFirst([...kinds].reverse().join(' and '));
+
+export function describeHeadline({ nowF, tonightF, wet }: Headline, today: string, units: Units) {
+  const at = (time: number) => formatHourOn(today, time);
+  const ending = wet?.until ? `until ${at(wet.until)}` : 'now';
   return joined(
-    nowF !== null && `Now ${formatTemp(nowF, units)}`,
-    tonightF !== null && `Tonight ${formatTemp(tonightF, units)}`,
-    wet && `${SKY_NAMES[wet.sky]} ${wet.from ? `from ${formatHour(wet.from)}` : end}`,
+    nowF !== null && `Now\u00A0${formatTemp(nowF, units)}`,
+    tonightF !== null && `Tonight\u00A0${formatTemp(tonightF, units)}`,
+    wet && `${nameFalls(wet.kinds)} ${wet.from ? `from ${at(wet.from)}` : ending}`,
+    wet?.worst && `${nameFalls([wet.worst.kind])} ${wet.worst.from ? at(wet.worst.from) : 'now'}`,
   );
 }
 

@@ -39,7 +39,7 @@ export const HourChart = memo((charted: Charted) => {
         <Path d={paths.bars} fill={colors.rain} opacity={0.45} />
         {wettest && <Note {...wettest.at} tone="rain" text={describeChance(wettest.hour)} />}
         {freezing && <Path d={freezing.path} stroke={colors.snow} strokeDasharray="3 4" />}
-        {freezing && <Note {...freezing.at} textAnchor="end" tone="snow" text="Freezing" />}
+        {freezing && <Note {...freezing.at} tone="snow" text="Freezing" />}
         <Path d={paths.axes} stroke={colors.outline} />
         <Path d={paths.line} stroke={colors.accent} strokeWidth={2.5} strokeLinejoin="round" />
         {extremes.map(({ tempF, dot, at }) => (

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { EmptyState } from '../../components/EmptyState';
+import { Inset } from '../../components/layout';
 import { RevealList } from '../../components/RevealList';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { summaryOn } from '../../store/forecasts/daySummary';
@@ -11,6 +12,7 @@ import { sunOn } from '../../store/forecasts/sun';
 import { useAppSelector } from '../../store/hooks';
 import { startOfHour } from '../../store/trail/calendar';
 import { Credits } from '../forecast/Credits';
+import { HazardTags } from '../forecast/HazardTags';
 import { selectPlaceStatus } from '../status/selectors';
 import { StatusLine } from '../status/StatusLine';
 import type { ShownPlace } from '../status/useUpdates';
@@ -29,14 +31,19 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
     return { hours: all, charted: withoutObserved(all), sun: sunOn(place, date) };
   }, [forecast, place, date]);
   const nowAt = hours.findIndex(({ time }) => time === startOfHour(now));
-  const hazards = summaryOn(forecast, date)?.hazards;
+  const hazards = summaryOn(forecast, date)?.hazards ?? [];
+  // The chart has a lane for each of the others.
+  const untimed = hazards.filter(({ spans }) => spans.length === 0 || day.charted.length === 0);
 
   const isPinned = height / fontScale >= ROOM_TO_PIN_CHART;
   const chart = { date, hours: day.charted, sun: day.sun, now: nowAt < 0 ? undefined : now };
   const head = (
     <>
       <StatusLine range={range} select={selectPlaceStatus} onUpdate={onUpdate} />
-      {hazards && chart.hours.length > 0 && <HourChart {...chart} hazards={hazards} />}
+      {chart.hours.length > 0 && <HourChart {...chart} hazards={hazards} />}
+      <Inset>
+        <HazardTags hazards={untimed} date={date} />
+      </Inset>
       <Divider />
     </>
   );
@@ -51,9 +58,11 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
         keyExtractor={({ time }) => String(time)}
         refreshControl={usePullToUpdate(onUpdate)}
         ListHeaderComponent={isPinned ? undefined : head}
-        renderItem={({ item, index }) => (
-          <HourRow hour={item} isNow={index === nowAt} sun={day.sun} />
-        )}
+        renderItem={({ item, index }) =>
+          forecast ? (
+            <HourRow forecast={forecast} hour={item} isNow={index === nowAt} sun={day.sun} />
+          ) : null
+        }
         ListEmptyComponent={
           <EmptyState
             icon="clock-remove-outline"

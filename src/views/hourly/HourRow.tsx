@@ -3,13 +3,23 @@ import { StyleSheet } from 'react-native';
 import { Box, Stretch, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Label, Text, Title } from '../../components/Text';
-import type { Hour } from '../../store/forecasts/forecast';
-import { hazardsOf, notableChillF } from '../../store/forecasts/hazards';
+import { hazardsAt } from '../../store/forecasts/daySummary';
+import type { Forecast, Hour } from '../../store/forecasts/forecast';
+import { mergeHazards, notableChillF } from '../../store/forecasts/hazards';
+import { outlookOf, type Outlook } from '../../store/forecasts/outlook';
 import { isDaylight, type Sun } from '../../store/forecasts/sun';
 import { MINUTE_MS, startOfHour } from '../../store/trail/calendar';
 import { forText, space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeGusts, describeWet, HAZARDS, SKY_NAMES } from '../forecast/words';
+import {
+  describeGusts,
+  describeWet,
+  HAZARDS,
+  isTagged,
+  isWet,
+  SKY_NAMES,
+  untaggedSpells,
+} from '../forecast/words';
 import { DASH, formatTemp, formatWind, joined, sentence, speakWind, spoken } from '../format';
 import { formatClock, formatRowHour } from '../formatTime';
 import { useUnits } from '../useUnits';
@@ -21,26 +31,39 @@ function sunEventIn({ time }: Hour, { rise, set, dark }: Sun) {
   return startOfHour(set) === time && `Sunset ${toMinute(set)} · Dark ${toMinute(dark)}`;
 }
 
+/** Each hazard and each kind that falls; gusts that have a figure are named by it. */
+function nameWeather(outlook: Outlook, { gustMph }: Hour) {
+  const hazards = outlook.hazards.filter(({ kind }) => kind !== 'gusts' || gustMph === null);
+  const names = [
+    ...hazards.map(({ kind }) => HAZARDS[kind].name),
+    ...untaggedSpells(outlook).map(({ kind }) => SKY_NAMES[kind]),
+  ];
+  const cover = !isWet(outlook) && outlook.sky && SKY_NAMES[outlook.sky];
+  return { sky: joined(cover, ...names), worst: hazards[0] && HAZARDS[hazards[0].kind] };
+}
+
+type Props = { forecast: Forecast; hour: Hour; isNow: boolean; sun: Sun };
+
 /** An hour, and under it a sunrise or sunset that falls in it. */
-export const HourRow = memo(({ hour, isNow, sun }: { hour: Hour; isNow: boolean; sun: Sun }) => {
+export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
   const units = useUnits();
-  const hazards = hour.isObserved ? [] : hazardsOf([hour]).map(({ kind }) => HAZARDS[kind]);
-  const isGale = hazards.includes(HAZARDS.gusts);
-  const worst = hazards.find(hazard => hazard !== HAZARDS.gusts);
+  const outlook = outlookOf([hour], mergeHazards(hazardsAt(forecast, hour)), hour.cover);
+  const isGale = isTagged(outlook, 'gusts');
+  const { sky, worst } = nameWeather(outlook, hour);
   const tone = hour.isObserved ? 'mutedText' : 'text';
 
-  const [time, temp] = [formatRowHour(hour.time), formatTemp(hour.tempF, units)];
-  const skyName = hour.sky ? SKY_NAMES[hour.sky] : '';
-  // "Cold rain" says "Rain" already.
-  const isSaid = worst?.name.toLowerCase().endsWith(skyName.toLowerCase());
-  const sky = joined(!isSaid && skyName, worst?.name);
+  const time = formatRowHour(hour.time);
+  const temp = formatTemp(hour.tempF, units);
   const chillF = notableChillF(hour);
   const chill = chillF !== null && `Feels ${formatTemp(chillF, units)}`;
-  const detail = joined(hour.isObserved && 'Observed nearby', describeWet(hour, units));
+  const detail = joined(
+    hour.isObserved && 'Observed nearby',
+    describeWet(hour, { ...outlook, hazards: [] }, units),
+  );
   const gusts = describeGusts(hour, units);
   const label = sentence(
     [isNow && 'Now', time, spoken(temp), sky || 'conditions unknown', detail, chill],
-    [speakWind(hour, units), `${isGale ? 'strong ' : ''}${gusts.toLowerCase()}`],
+    [speakWind(hour, units), gusts && `${isGale ? 'strong ' : ''}${gusts.toLowerCase()}`],
   );
   const sunEvent = sunEventIn(hour, sun);
   return (
@@ -50,7 +73,7 @@ export const HourRow = memo(({ hour, isNow, sun }: { hour: Hour; isNow: boolean;
         <Label tone={isNow ? 'accent' : tone} heavy={isNow} style={styles.time}>
           {isNow ? `Now\n${time}` : time}
         </Label>
-        <SkyGlyph sky={hour.sky} isNight={!isDaylight(hour.time, sun)} size={24} />
+        <SkyGlyph sky={outlook.sky} isNight={!isDaylight(hour.time, sun)} size={24} />
         <Title tone={tone} heavy={!hour.isObserved} style={styles.temp}>
           {temp}
         </Title>

@@ -13,7 +13,8 @@ const LINE = { middle: 51, height: 50 };
 const FLOOR = 144;
 const TALLEST_BAR = 34;
 const LANE_HEIGHT = 20;
-const MOST_LANES = 3;
+/** Room for the widest of each label. */
+const LABEL = { height: 14, temp: 34, freezing: 52, lane: 92 };
 const TICK_HOURS = [3, 6, 9, 12, 15, 18, 21];
 /** So that a steady day looks steady. */
 const LEAST_RANGE_F = 12;
@@ -26,6 +27,22 @@ const block = (left: number, right: number, top: number) =>
   `M${left} ${FLOOR}V${top}H${right}V${FLOOR}z`;
 const barTop = ({ chance }: Hour) => FLOOR - (TALLEST_BAR * (chance ?? 0)) / 100;
 const laneTop = (lane: number) => FLOOR + (lane + 1) * LANE_HEIGHT;
+
+type Point = { x: number; y: number };
+
+/** The middle of "Freezing": clear of the other labels, and if it can be, of the line too. */
+function placeFreezing(level: number, width: number, labels: Point[], line: Point[]) {
+  const edge = space.sm + LABEL.freezing / 2;
+  const spots = [width - edge, edge, width / 2].flatMap(x => [
+    { x, y: level + 13 },
+    { x, y: level - 5 },
+  ]);
+  const isBy = (spot: Point, other: Point, otherWidth: number) =>
+    Math.abs(spot.x - other.x) < (LABEL.freezing + otherWidth) / 2 &&
+    Math.abs(spot.y - other.y) < LABEL.height;
+  const free = spots.filter(spot => !labels.some(label => isBy(spot, label, LABEL.temp)));
+  return minBy(free, spot => line.filter(point => isBy(spot, point, 0)).length);
+}
 
 /** The chart's paths, and where its words go, in points from its top left. */
 export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width: number) {
@@ -46,7 +63,16 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
   const pen = (time: number, at: number) => (points[at - 1]?.time === time - HOUR_MS ? 'L' : 'M');
   const bar = (hour: Hour) => block(x(hour.time) + 1, x(hour.time + HOUR_MS) - 1, barTop(hour));
   const wettest = maxBy(hours, 'chance');
-  const timed = hazards.filter(({ spans }) => spans.length > 0).slice(0, MOST_LANES);
+  const timed = hazards.filter(({ spans }) => spans.length > 0);
+  const line = points.map(({ time, tempF }) => ({ x: x(time), y: y(tempF) }));
+  const highestF = Math.max(...temps);
+  const extremes = uniq(compact([minBy(points, 'tempF'), maxBy(points, 'tempF')])).map(point => ({
+    tempF: point.tempF,
+    dot: { cx: x(point.time), cy: y(point.tempF) },
+    at: { x: inside(point.time, 18), y: y(point.tempF) + (point.tempF < highestF ? 18 : -8) },
+  }));
+  // A night's snow or rain runs on past the day's ends.
+  const onDay = (time: number) => x(clamp(time, from, to));
   return {
     height: laneTop(timed.length) + space.xs,
     paths: {
@@ -61,21 +87,24 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
     },
     freezing: showsFreezing && {
       path: `M0 ${y(FREEZING_F)}H${width}`,
-      at: { x: width - space.sm, y: y(FREEZING_F) + 13 },
+      at: placeFreezing(
+        y(FREEZING_F),
+        width,
+        extremes.map(({ at }) => at),
+        line,
+      ),
     },
-    extremes: uniq(compact([minBy(points, 'tempF'), maxBy(points, 'tempF')])).map(point => ({
-      tempF: point.tempF,
-      dot: { cx: x(point.time), cy: y(point.tempF) },
-      at: { x: inside(point.time, 18), y: y(point.tempF) + (point.tempF < most ? 18 : -8) },
-    })),
+    extremes,
     ticks: TICK_HOURS.map(hour => instantOf(date, hour)).map(time => ({
       time,
       at: { x: x(time), y: FLOOR + 15 },
     })),
     lanes: timed.map(({ kind, spans }, lane) => ({
       kind,
-      path: spans.map(span => `M${x(span.from)} ${laneTop(lane) + 2}H${x(span.to)}`).join(''),
-      at: { x: Math.min(x(spans[0]?.from ?? from), width - 92), y: laneTop(lane) + 16 },
+      path: spans
+        .map(span => `M${onDay(span.from)} ${laneTop(lane) + 2}H${onDay(span.to)}`)
+        .join(''),
+      at: { x: Math.min(onDay(spans[0]?.from ?? from), width - LABEL.lane), y: laneTop(lane) + 16 },
     })),
   };
 }

@@ -1,7 +1,7 @@
 import { markOf } from '../../store/downloads/coverage';
 import { selectCoverage, selectHindrance } from '../../store/downloads/selectors';
 import { ageOf, isUsable } from '../../store/forecasts/forecast';
-import { selectForecastAt } from '../../store/forecasts/selectors';
+import { selectForecastAt, selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import type { RootState } from '../../store/state';
 import { idsIn, type Range } from '../../store/trail/range';
 import { describeCoverage, describeHindrance, describeUpToDate } from './words';
@@ -20,7 +20,7 @@ export function selectPlaceStatus(state: RootState, range: Range) {
   const age = isUsable(forecast, state.session) ? ageOf(forecast, state.session) : null;
   return {
     age,
-    isUnsaved: range.openedId in state.forecasts.unsaved,
+    isUnsaved: selectIsUnsavedAt(state, range.openedId),
     mark: markOf(coverage),
     summary: describeCoverage(coverage, range),
     // With no forecast, the cause stands in the forecast's place.
@@ -36,7 +36,7 @@ export const selectPlanStatus: SelectStatus = (state, range) => {
   const isDone = isCurrent && !isPending && alertCheck !== 'pending';
   return {
     age: isEmpty ? null : age,
-    isUnsaved: false,
+    isUnsaved: idsIn(range).some(id => selectIsUnsavedAt(state, id)),
     mark: markOf(coverage),
     summary: isDone ? describeUpToDate(range, now - age) : describeCoverage(coverage, range),
     cause: selectCause(state, idsIn(range)),

@@ -1,7 +1,8 @@
 import groupBy from 'lodash/groupBy';
+import max from 'lodash/max';
 import * as v from 'valibot';
 import { highest, lowest, toDay, toHour, within } from '../../forecasts/figures';
-import { FREEZING_F, MAX_DAYS, type Hour, type Sky, type Weather } from '../../forecasts/forecast';
+import { MAX_DAYS, type Cover, type Hour, type Weather } from '../../forecasts/forecast';
 import { readJson } from '../../storage/schema';
 import { HOUR_MS, instantOf, trailDate } from '../../trail/calendar';
 
@@ -17,8 +18,11 @@ export const VARIABLES = [
   'wind_gusts_10m',
   'thunderstorm_probability',
   'freezing_rain_probability',
+  'ice_pellets_probability',
 ] as const;
 
+const THUNDER_CHANCE = 15;
+const ICE_SHARE = 20;
 const FOG_CODES: unknown[] = [45, 48];
 const YEAR_2000 = 946_684_800;
 const YEAR_2100 = 4_102_444_800;
@@ -34,12 +38,11 @@ type Reading = (variable: (typeof VARIABLES)[number]) => unknown;
 
 const percent = (value: unknown) => within(value, 0, 100) ?? 0;
 
-/** Not `weather_code`, which for this model misses thunder and ice, and is often wet when dry. */
-function skyOf(hour: Hour, atStart: Reading, during: Reading): Sky | null {
-  const chance = hour.chance ?? 0;
-  if (percent(during('thunderstorm_probability')) >= 15) return 'thunder';
-  if (chance >= 20 && percent(during('freezing_rain_probability')) >= 20) return 'ice';
-  if (chance >= 30) return hour.snowIn || (hour.tempF ?? Infinity) <= FREEZING_F ? 'snow' : 'rain';
+const iceShare = (entry: Reading) =>
+  percent(entry('freezing_rain_probability')) + percent(entry('ice_pellets_probability'));
+
+/** `weather_code` gives only fog: for this model it misses thunder and ice, and is often wet when dry. */
+function coverOf(atStart: Reading): Cover | null {
   if (FOG_CODES.includes(atStart('weather_code'))) return 'fog';
   const cloud = within(atStart('cloud_cover'), 0, 100);
   if (cloud === null) return null;
@@ -49,20 +52,24 @@ function skyOf(hour: Hour, atStart: Reading, during: Reading): Sky | null {
 function readHours({ hourly }: v.InferOutput<typeof Place>) {
   const cell = (column: unknown, at: number) => (Array.isArray(column) ? column[at] : null);
   return hourly.time.map((time, at) => {
-    // What falls, and the gust, are given for the hour before: the next entry has this hour's.
     const next = hourly.time[at + 1] === time + 3600 ? at + 1 : -1;
-    const during: Reading = variable => cell(hourly[variable], next);
     const atStart: Reading = variable => cell(hourly[variable], at);
-    const hour = toHour(time * 1000, {
+    const atEnd: Reading = variable => cell(hourly[variable], next);
+    const bothEnds = [atStart, atEnd];
+    return toHour(time * 1000, {
+      cover: coverOf(atStart),
       tempF: atStart('temperature_2m'),
       windMph: atStart('wind_speed_10m'),
       windDirDeg: atStart('wind_direction_10m'),
-      chance: during('precipitation_probability'),
-      amountIn: during('precipitation'),
-      snowIn: during('snowfall'),
-      gustMph: during('wind_gusts_10m'),
+      // These are given for the hour before, so the next entry has this hour's.
+      chance: atEnd('precipitation_probability'),
+      amountIn: atEnd('precipitation'),
+      snowIn: atEnd('snowfall'),
+      saysThunder: percent(atEnd('thunderstorm_probability')) >= THUNDER_CHANCE,
+      // These are given for an instant.
+      gustMph: max(bothEnds.map(entry => within(entry('wind_gusts_10m'), 0, 250))),
+      saysIce: bothEnds.some(entry => iceShare(entry) >= ICE_SHARE),
     });
-    return Object.assign(hour, { sky: skyOf(hour, atStart, during) });
   });
 }
 

@@ -10,7 +10,7 @@ export const VISUAL_CROSSING_URL =
 const QUERY =
   'unitGroup=us&include=days,hours&iconSet=icons2' +
   '&elements=datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust' +
-  ',precipprob,precip,preciptype,snow,source';
+  ',precipprob,precip,preciptype,snow,severerisk,source';
 
 export const createVisualCrossing = (http: Http, baseUrl: string, apiKey?: string): Source => ({
   id: 'visualcrossing',

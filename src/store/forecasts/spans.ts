@@ -1,0 +1,28 @@
+import sortBy from 'lodash/sortBy';
+import { HOUR_MS } from '../trail/calendar';
+
+/** From one instant up to, but not including, another. */
+export type Span = { from: number; to: number };
+
+export const spanOfHour = ({ time }: { time: number }): Span => ({
+  from: time,
+  to: time + HOUR_MS,
+});
+
+/** In order, with those that touch made one. */
+export function joinSpans(spans: Span[]) {
+  const joined: Span[] = [];
+  for (const { from, to } of sortBy(spans, 'from')) {
+    const last = joined.at(-1);
+    if (last && from <= last.to) last.to = Math.max(last.to, to);
+    else joined.push({ from, to });
+  }
+  return joined;
+}
+
+export const spansOf = (hours: { time: number }[]) => joinSpans(hours.map(spanOfHour));
+
+export const overlap = (a: Span, b: Span) => a.from < b.to && b.from < a.to;
+
+export const covers = (spans: Span[], time: number) =>
+  spans.some(({ from, to }) => time >= from && time < to);
