@@ -6,6 +6,7 @@ const config = {
   initialRouteName: 'Tabs',
   screens: {
     Tabs: { screens: { Ahead: 'ahead', Find: 'find', Saved: 'saved', Settings: 'settings' } },
+    Day: 'ahead/:date',
     State: 'state/:state',
     ShelterDetail: 'place/:placeId',
     Hourly: 'place/:placeId/:date',

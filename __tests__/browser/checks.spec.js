@@ -80,7 +80,7 @@ test('8. Nearby puts the nearest shelter first, with its distance', async ({ app
   await app.choose('Nearby');
   await expect(app.rows('shelter-row')).toHaveCount(10);
   await expect(app.rows('shelter-row').first()).toContainText(
-    /^Saunders Shelter.+0\.7 mi straight-line/s,
+    /^Saunders Shelter.+0\.7\smi straight-line/s,
   );
 });
 

@@ -75,6 +75,11 @@ export function drive(page) {
       await page.getByRole('textbox', { name: 'Trail mile' }).fill(text);
       await page.getByRole('textbox', { name: 'Trail mile' }).press('Enter');
     },
+    async startAt(name) {
+      await app.goToTab('Ahead');
+      await page.getByRole('textbox', { name: 'Name or mile' }).fill(name);
+      await button('Start').click();
+    },
     async open(shelter) {
       await app.goToTab('Find');
       await app.searchMile(String(shelter.mile));

@@ -40,10 +40,7 @@ export function findFaults({ night }) {
     if (element.matches('[dir="auto"]') && !element.closest('[data-testid^="text-input"]')) {
       const isSwiped =
         element.closest('[data-testid="shelter-row"]')?.getBoundingClientRect().left < 0;
-      const isOffPage =
-        !isSwiped &&
-        !element.closest('[aria-label="Leaving"]') &&
-        (box.left < 0 || box.right > window.innerWidth);
+      const isOffPage = !isSwiped && (box.left < 0 || box.right > window.innerWidth);
       const isClipped =
         getComputedStyle(element).textOverflow !== 'ellipsis' &&
         element.scrollWidth > element.clientWidth + 1;

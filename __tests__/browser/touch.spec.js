@@ -1,5 +1,5 @@
 import { MOUNTAINEER, PICKLE_BRANCH, SAUNDERS } from '../support/sites';
-import { expect, test } from './fixtures';
+import { expect, NOW, test } from './fixtures';
 
 test.describe('a double tap does one thing', () => {
   test.use({ viewport: { width: 375, height: 667 } });
@@ -93,6 +93,37 @@ test.describe('a list keeps its place', () => {
     await app.button('Search').click();
     await expect(closest).toBeInViewport();
   });
+});
+
+test.describe('Ahead shows its top', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  const comeBackLater = page =>
+    page.evaluate(
+      later => {
+        Date.now = () => later;
+        document.dispatchEvent(new window.Event('visibilitychange'));
+      },
+      NOW + 72 * 3_600_000,
+    );
+
+  for (const [name, act] of Object.entries({
+    'after a tap on the tab': ({ app }) => app.goToTab('Ahead'),
+    'on a new day': ({ page }) => comeBackLater(page),
+    'for a new plan': async ({ app }) => {
+      await app.open(SAUNDERS);
+      await app.button("I'm here").click();
+    },
+  })) {
+    test(name, async ({ app, page }) => {
+      await app.startAt(MOUNTAINEER.name);
+      await expect(app.text(/^Saved through/)).toBeVisible();
+      await app.rows('plan-day').nth(5).scrollIntoViewIfNeeded();
+      await expect(app.rows('plan-line')).not.toBeInViewport();
+      await act({ app, page });
+      await expect(app.rows('plan-line')).toBeInViewport();
+    });
+  }
 });
 
 test("today's Hourly is at Now from its first frame", async ({ app, page }) => {

@@ -9,8 +9,7 @@ import {
   returnToApp,
   updateRange,
 } from '../../src/store/downloads/thunks';
-import { paceStepped } from '../../src/store/plan/slice';
-import { startAt } from '../../src/store/plan/thunks';
+import { changeUsualDay, startAt } from '../../src/store/plan/thunks';
 import { appLeft, toastDismissed } from '../../src/store/session/slice';
 import { tick } from '../../src/store/session/thunks';
 import { settingsChanged } from '../../src/store/settings/slice';
@@ -152,7 +151,7 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
     checkForecasts();
     checkAlerts();
     const { start, pace } = state().plan;
-    same({ mile: start?.mile, pace }, user.plan, 'the plan was lost, or moved by itself');
+    same({ toldAt: start?.toldAt, pace }, user.plan, 'the plan was lost');
     checkStatusLine(state(), viewed, known);
     checkSavedRows(state(), known);
     for (const segment of state().segments.items) {
@@ -223,13 +222,14 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
         if (diskMode === 'healthy') clearedThrough = through;
       });
     },
-    startHere({ mile }) {
-      user.plan.mile = mile;
-      dispatch(startAt(mile));
+    startHere({ id, mile }) {
+      user.plan.toldAt = Date.now();
+      dispatch(startAt({ mile, siteId: id }));
     },
     stepPace(step) {
+      if (!state().plan.start) return;
       user.plan.pace = Math.min(Math.max(user.plan.pace + step, 4), 30);
-      dispatch(paceStepped(step));
+      dispatch(changeUsualDay({ pace: user.plan.pace }));
     },
     jumpClock(ms) {
       hasClockJumped ||= Math.abs(ms) > 29 * DAY;

@@ -9,15 +9,23 @@ import { Headline } from './Text';
 
 interface Props extends PropsWithChildren {
   title: string;
-  confirmLabel: string;
+  /** With none, the dialog only closes. */
+  confirm?: { label: string; onPress(): void };
+  cancelLabel?: string;
   /** Stops Back and a screen reader's escape from discarding typed text. */
   hasChanges?: boolean;
-  onConfirm(): void;
   onCancel(): void;
 }
 
 /** The platform's modal, which a screen reader cannot leave. Paper's also cuts text off on iOS. */
-export function Dialog({ title, confirmLabel, hasChanges, onConfirm, onCancel, children }: Props) {
+export function Dialog({
+  title,
+  confirm,
+  cancelLabel = 'Cancel',
+  hasChanges,
+  onCancel,
+  children,
+}: Props) {
   const { top, bottom } = useSafeAreaInsets();
   const escape = hasChanges ? () => {} : onCancel;
   return (
@@ -37,8 +45,8 @@ export function Dialog({ title, confirmLabel, hasChanges, onConfirm, onCancel, c
               {children}
             </ScrollView>
             <Wrap style={styles.actions}>
-              <Button mode="text" label="Cancel" onPress={onCancel} />
-              <Button mode="text" label={confirmLabel} onPress={onConfirm} />
+              <Button mode="text" label={cancelLabel} onPress={onCancel} />
+              {confirm && <Button mode="text" {...confirm} />}
             </Wrap>
           </Card>
         </Fill>
@@ -61,6 +69,6 @@ const Card = styled(Box).attrs({ ground: 'raised' })`
 
 const styles = StyleSheet.create({
   centre: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
-  content: { gap: space.md, padding: space.xl, paddingBottom: space.sm },
+  content: { gap: space.md, padding: space.lg, paddingTop: space.xl, paddingBottom: space.sm },
   actions: { flexShrink: 0, justifyContent: 'flex-end', margin: space.sm, marginRight: space.lg },
 });

@@ -1,10 +1,28 @@
 import { TextInput, type TextInputProps } from 'react-native-paper';
+import { Button } from './buttons';
+import { Fill, Line } from './layout';
 import { Announced, Caption } from './Text';
 
 type Props = Omit<TextInputProps, 'label'> & { label: string };
 
 export const Field = (props: Props) => (
   <TextInput mode="outlined" aria-label={props.label} {...props} />
+);
+
+const LEVEL_WITH_FIELD = { marginTop: 6 };
+
+/** With a button beside it, since iOS's decimal pad has no return key. */
+export const FieldWithAction = ({
+  action,
+  onSubmit,
+  ...field
+}: Props & { action: string; onSubmit(): void }) => (
+  <Line>
+    <Fill>
+      <Field {...field} onSubmitEditing={onSubmit} />
+    </Fill>
+    <Button label={action} style={LEVEL_WITH_FIELD} onPress={onSubmit} />
+  </Line>
 );
 
 /** What stands under a field: its problem if it has one, or else its hint. */

@@ -5,20 +5,17 @@ import { useSingleTap } from './singleTap';
 
 const RIPPLE = { color: pressedVeil };
 
-export interface TouchableProps extends Omit<PressableProps, 'style'>, Pick<ViewProps, 'style'> {
-  /** For a control that is meant to be tapped quickly, such as a stepper. */
-  repeats?: boolean;
-}
+export type TouchableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
 
 /** A target for a thumb that shows its press. Paper's costs too much to put on every row. */
-export function Touchable({ style, onPress, repeats, ...rest }: TouchableProps) {
+export function Touchable({ style, onPress, ...rest }: TouchableProps) {
   const singleTap = useSingleTap(onPress);
   return (
     <Pressable
       role="button"
       android_ripple={RIPPLE}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
-      onPress={repeats ? onPress : singleTap}
+      onPress={singleTap}
       {...rest}
     />
   );

@@ -34,13 +34,12 @@ export const IconButton = ({ icon, label, tone, ...rest }: IconButtonProps) => (
 
 /** A small button on the top band, within a target of full size. */
 export function Chip({ label, icon, textLimit, ...rest }: ChipProps) {
-  const isChosen = rest['aria-checked'] === true;
-  const borderColor = useTheme().colors[isChosen ? 'blaze' : 'outline'];
+  const borderColor = useTheme().colors.outline;
   return (
     <Touchable aria-label={label} {...rest}>
-      <Line style={[styles.chip, isChosen && styles.chosen, { borderColor }]}>
+      <Line style={[styles.chip, { borderColor }]}>
         {icon && <Glyph name={icon} tone="blaze" size={18} />}
-        <Label tone={isChosen ? 'blaze' : 'onBand'} maxFontSizeMultiplier={textLimit}>
+        <Label tone="onBand" maxFontSizeMultiplier={textLimit}>
           {label}
         </Label>
       </Line>
@@ -60,6 +59,5 @@ const styles = StyleSheet.create({
   target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
   icon: { borderRadius: 10, alignItems: 'center' },
   chip: { gap: space.xs, padding: 10, paddingVertical: 6, borderWidth: 1, borderRadius: 8 },
-  chosen: { borderWidth: 2 },
   underlined: { textDecorationLine: 'underline' },
 });

@@ -11,7 +11,7 @@ export function useConfirmation(question: string, warning: string, verb: string,
     act();
   }
   const dialog = isAsking && (
-    <Dialog title={question} confirmLabel={verb} onConfirm={confirm} onCancel={close}>
+    <Dialog title={question} confirm={{ label: verb, onPress: confirm }} onCancel={close}>
       <Text>{warning}</Text>
     </Dialog>
   );

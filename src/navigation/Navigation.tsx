@@ -1,6 +1,7 @@
 import { NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
+import { DayScreen } from '../screens/DayScreen';
 import { HourlyScreen } from '../screens/HourlyScreen';
 import type { StackRoutes } from '../screens/routes';
 import { ShelterDetailScreen } from '../screens/ShelterDetailScreen';
@@ -16,6 +17,7 @@ export const Navigation = (props: NavigationProps) => (
   <NavigationContainer theme={useTheme().navigation} documentTitle={{ enabled: false }} {...props}>
     <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
       <Stack.Screen name="Tabs" component={Tabs} />
+      <Stack.Screen name="Day" component={DayScreen} />
       <Stack.Screen name="State" component={StateScreen} />
       <Stack.Screen name="ShelterDetail" component={ShelterDetailScreen} />
       <Stack.Screen name="Hourly" component={HourlyScreen} />

@@ -20,7 +20,11 @@ const renderTabBar = ({ state, navigation, insets }: BottomTabBarProps) => (
     navigationState={{ index: state.index, routes: TABS }}
     safeAreaInsets={insets}
     getAccessibilityLabel={({ route }) => route.title}
-    onTabPress={({ route }) => navigation.navigate(route.key)}
+    onTabPress={({ route }) => {
+      const target = state.routes.find(({ name }) => name === route.key)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(route.key);
+    }}
   />
 );
 

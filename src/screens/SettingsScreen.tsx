@@ -4,6 +4,7 @@ import { Choice } from '../components/Choice';
 import { Block } from '../components/layout';
 import { Caption, Heading } from '../components/Text';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { changeDirection } from '../store/plan/thunks';
 import { unitsOf, type Settings } from '../store/settings/settings';
 import { settingsChanged } from '../store/settings/slice';
 import { SOURCES } from '../store/sources/catalogue';
@@ -30,7 +31,11 @@ function Setting({ name, note }: { name: keyof Settings; note?: string }) {
     ({ settings }) => ({ ...settings, windUnit: unitsOf(settings).wind })[name],
   );
   const [label, options]: [string, Record<string, string>] = OPTIONS[name];
-  const change = (chosen: string) => dispatch(settingsChanged({ [name]: chosen }));
+  function change(chosen: string) {
+    // The plan must first note where the hiker is.
+    if (name === 'direction') dispatch(changeDirection(chosen as Settings['direction']));
+    else dispatch(settingsChanged({ [name]: chosen }));
+  }
   return (
     <Block>
       <Heading>{label}</Heading>

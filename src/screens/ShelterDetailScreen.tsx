@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { Pager } from '../components/Pager';
 import { useAppDispatch } from '../store/hooks';
+import { spotOf } from '../store/plan/spot';
 import { startAt } from '../store/plan/thunks';
 import { milesAhead } from '../store/trail/miles';
 import type { Place } from '../store/trail/places';
@@ -25,7 +26,7 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   );
 
   function startHere() {
-    dispatch(startAt(place.mile));
+    dispatch(startAt(spotOf(place)));
     navigation.popTo('Tabs', { screen: 'Ahead' });
   }
 

@@ -9,6 +9,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   State: { state: StateCode };
   ShelterDetail: { placeId: string };
+  Day: { date: string };
   Hourly: { placeId: string; date: string };
 };
 

@@ -19,7 +19,8 @@ import { wantedIds } from './wanted';
 
 export type Downloader = ReturnType<typeof createDownloader>;
 
-const shownHasFailed = (run: Run) => run.shown !== null && !!failureAt(run, run.shown.placeId);
+const shownHasFailed = (run: Run) =>
+  run.wasAskedFor && run.shown !== null && !!failureAt(run, run.shown.placeId);
 
 /** Sends what the run's rules ask for, and reports back. It keeps only handles. */
 export function createDownloader(

@@ -39,6 +39,8 @@ export interface Run {
   /** The latest open, and those that have had no answer yet. */
   latest: Range | null;
   awaited: Range[];
+  /** The hiker asked for the latest, so its failure is worth a toast. */
+  wasAskedFor: boolean;
   /** The place on screen, and the screen that shows it. */
   shown: { placeId: string; screen: string } | null;
   /** Most urgent first. */
@@ -55,6 +57,7 @@ export interface Run {
 export const IDLE_RUN: Run = {
   latest: null,
   awaited: [],
+  wasAskedFor: false,
   shown: null,
   queue: [],
   jobs: {},

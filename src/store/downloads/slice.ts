@@ -43,12 +43,16 @@ export const runSlice = createSlice({
   name: 'run',
   initialState: IDLE_RUN,
   reducers: {
-    rangeOpened(run, { payload }: PayloadAction<{ range: Range; sourceIds: SourceId[] }>) {
+    rangeOpened(
+      run,
+      { payload }: PayloadAction<{ range: Range; sourceIds: SourceId[]; wasAskedFor: boolean }>,
+    ) {
       const { range, sourceIds } = payload;
       // Opens made with no signal are not kept for later.
       const earlier = run.offline ? [] : run.awaited.filter(open => !isSameRange(open, range));
       const kept = run.offline ? [] : unfinished(run).slice(0, BACKLOG_LIMIT);
       run.latest = range;
+      run.wasAskedFor = payload.wasAskedFor;
       run.awaited = [range, ...earlier];
       run.jobs = pickBy(run.jobs, (job, id) =>
         id === range.openedId ? job?.stage === 'sent' : isUnderway(job),

@@ -22,10 +22,10 @@ const sourceIdsOf = ({ session, settings }: RootState) =>
 
 /** Fetches the opened place, and then what is due in its range. */
 export const updateRange =
-  (range: Range): Thunk =>
+  (range: Range, wasAskedFor = true): Thunk =>
   (dispatch, getState, { downloader, alertChecker }) => {
     if (getState().session.toast?.kind === 'updateFailed') dispatch(toastDismissed());
-    dispatch(runEvents.rangeOpened({ range, sourceIds: sourceIdsOf(getState()) }));
+    dispatch(runEvents.rangeOpened({ range, sourceIds: sourceIdsOf(getState()), wasAskedFor }));
     downloader.advance();
     alertChecker.check(idsIn(range));
   };
@@ -36,7 +36,8 @@ export const updateIfDue =
   (dispatch, getState, { alertChecker }) => {
     const { forecasts, session } = getState();
     const checkedAt = selectAlertsCheckedAt(getState(), idsIn(range)) ?? 0;
-    if (placeIds.some(id => isDue(forecasts.stored[id], session))) dispatch(updateRange(range));
+    if (placeIds.some(id => isDue(forecasts.stored[id], session)))
+      dispatch(updateRange(range, false));
     else if (Math.abs(session.now - checkedAt) > ALERTS_DUE_AFTER_MS)
       alertChecker.check(idsIn(range));
   };

@@ -18,7 +18,7 @@ import {
 import { hoursBetween, withoutObserved } from './hours';
 import { leftOf, lowDuring, nightAfter } from './night';
 import { onceEach } from './onceEach';
-import { outlookOf, usualCover, type Outlook } from './outlook';
+import { outlookOf, usualCover, withFalls, type Outlook } from './outlook';
 import { covers, overlap, spanOfHour, type Span } from './spans';
 import { isDaylight, sunOn } from './sun';
 
@@ -84,7 +84,7 @@ function summarize(forecast: Forecast, day: Day): DaySummary {
   const windiest = maxBy([...(daily ? [daily] : []), ...hours], 'windMph');
   const nightLowF = lowDuring(forecast, leftOf(nightAfter(date), forecast.fetchedAt));
   return {
-    ...outlookOf(hours, hazards, cover, untimed),
+    ...outlookOf(hours.map(withFalls), hazards, cover, untimed),
     date,
     highF: max([daily?.highF, highest(hours, 'tempF')]) ?? null,
     lowF: nightLowF ?? daily?.lowF ?? lowest(hours, 'tempF'),

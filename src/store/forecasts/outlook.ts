@@ -16,21 +16,21 @@ export interface Outlook {
   hazards: Hazard[];
 }
 
-export function usualCover(hours: Hour[]) {
+export function usualCover(hours: { cover: Cover | null }[]) {
   const counts = countBy(hours, 'cover');
   return maxBy(COVERS, cover => counts[cover]) ?? null;
 }
 
+export const withFalls = (hour: Hour) => ({ time: hour.time, falls: fallsOf(hour) });
+
 /** `untimed` is what falls by daily figures. The cover shows only if nothing falls. */
 export function outlookOf(
-  hours: Hour[],
+  hours: { time: number; falls: Fall[] }[],
   hazards: Hazard[],
   cover: Cover | null,
   untimed: Fall[] = [],
 ): Outlook {
-  const wetHours = hours
-    .map(hour => ({ time: hour.time, falls: fallsOf(hour) }))
-    .filter(({ falls }) => falls.length > 0);
+  const wetHours = hours.filter(({ falls }) => falls.length > 0);
   const spells = FALLS.map(kind => ({
     kind,
     spans: spansOf(wetHours.filter(({ falls }) => falls.includes(kind))),

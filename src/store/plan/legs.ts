@@ -1,78 +1,125 @@
-import minBy from 'lodash/minBy';
-import { addDays, HOUR_MS, instantOf, trailDate } from '../trail/calendar';
+import clamp from 'lodash/clamp';
+import findLast from 'lodash/findLast';
+import { overlap, type Span } from '../forecasts/spans';
+import { addDays, earlierDate, HOUR_MS, instantOf, trailDate } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
-import { isSite, PLACES, TRAIL_LENGTH_MI, type Place } from '../trail/places';
-import { REACH_MI, type Direction } from '../trail/range';
-import type { Start } from './plan';
+import { TRAIL_LENGTH_MI } from '../trail/places';
+import type { Direction } from '../trail/range';
+import { isOnKatahdin } from '../trail/way';
+import { speedOf, type Plan, type Start } from './plan';
+import { isSameSpot, type Spot } from './spot';
+import {
+  BEFORE_KATAHDIN,
+  BEYOND_KATAHDIN,
+  trailEndOf,
+  usualStop,
+  type Aim,
+  type Course,
+} from './stops';
+import { mileAt, walkTo, type Walk } from './walk';
 
-const DAY_BEGINS = 8;
+export const MOST_DAYS = 15;
+const DAY_ENDS = 18;
 const WALKING_HOURS = 10;
-const MOST_DAYS = 15;
+/** A stop further off than this was chosen for a start somewhere else. */
+const LONGEST_CHOSEN_DAY_MI = 60;
 
-/** One day's walk. */
-export interface Leg {
+/** One day: its walk, which may be of no length, and the stay until the next day's departure. */
+export interface Leg extends Walk {
   date: string;
-  fromMile: number;
-  toMile: number;
-  miles: number;
-  beginsAt: number;
-  mph: number;
-  /** Those on the way, in walking order, without the stop. */
-  passed: Place[];
-  /** None at the trail's end, or for a night spent where the start was set, between sites. */
-  stop?: Place;
-  endsTrail: boolean;
+  /** The next day's departure. */
+  endsAt: number;
+  aim: Aim;
+  /** Why no walk begins on this day. */
+  rest?: 'zero' | 'waiting' | 'stillWalking';
+  isChosen: boolean;
 }
 
-export const reachedAt = (leg: Leg, miles: number) => leg.beginsAt + (miles / leg.mph) * HOUR_MS;
+/** The hiker is at the first leg's `from` until it departs. */
+export type Timeline = Course & { legs: Leg[] };
 
-export function mileAt(leg: Leg, time: number) {
-  const walked = Math.min((Math.max(time - leg.beginsAt, 0) / HOUR_MS) * leg.mph, leg.miles);
-  return leg.fromMile + Math.sign(leg.toMile - leg.fromMile) * walked;
+export type StartedPlan = Plan & { start: Start };
+
+const plannedDeparture = ({ choices, leavingHour, start }: StartedPlan, date: string) =>
+  start.walked?.date === date
+    ? start.walked.departsAt
+    : Math.max(choices[date]?.leaveAt ?? instantOf(date, leavingHour), notBefore(start, date));
+
+const notBefore = ({ setAt }: Start, date: string) => (trailDate(setAt) === date ? setAt : 0);
+
+/** Nobody waits on Katahdin, and a southbound hike has to climb it first. */
+function firstSpot(plan: StartedPlan, direction: Direction): Spot {
+  const { mile, siteId, setAt, leaveOn } = plan.start;
+  if (!isOnKatahdin(mile)) return { mile, siteId };
+  const isFresh = !plan.start.aim;
+  if (direction === 'SOBO' && mile === TRAIL_LENGTH_MI && isFresh) return BEYOND_KATAHDIN;
+  const leavesAtOnce = plannedDeparture(plan, leaveOn) === setAt && !plan.choices[leaveOn]?.isZero;
+  if (leavesAtOnce) return { mile };
+  return mile > TRAIL_LENGTH_MI ? BEYOND_KATAHDIN : BEFORE_KATAHDIN;
 }
 
-/** Every day from the start to the trail's end. */
-function* walk(start: Start, pace: number, direction: Direction): Generator<Leg> {
-  const endMile = direction === 'NOBO' ? TRAIL_LENGTH_MI : 0;
-  const places = direction === 'NOBO' ? PLACES : [...PLACES].reverse();
-  const mph = pace / WALKING_HOURS;
-  let [date, fromMile] = [start.leaveOn, start.mile];
-  while (fromMile !== endMile) {
-    const ahead = (mile: number) => milesAhead(fromMile, mile, direction);
-    const near = places.filter(({ mile }) => Math.abs(mile - fromMile) <= REACH_MI);
-    const morning = instantOf(date, DAY_BEGINS);
-    const beginsAt = date === trailDate(start.setAt) ? Math.max(morning, start.setAt) : morning;
-    const hours = Math.max(WALKING_HOURS - (beginsAt - morning) / HOUR_MS, 0);
-    // Only a short first day may end where it began, and a day of no hours must.
-    const mayEndAt = (mile: number) =>
-      ahead(mile) === 0 ? hours < WALKING_HOURS : ahead(mile) > 0 && hours > 0;
-    const sites = near.filter(isSite);
-    const choices = [...sites.map(({ mile }) => mile), endMile].filter(mayEndAt);
-    // In whole thousandths of a mile, so that a tie is one: the first, the shorter day, wins it.
-    const miss = (mile: number) => Math.round(Math.abs(ahead(mile) - hours * mph) * 1000);
-    const toMile = minBy(choices, miss) ?? fromMile;
-    const stop = sites.find(({ mile }) => mile === toMile);
-    const miles = ahead(toMile);
-    const passed = near.filter(
-      one => one !== stop && ahead(one.mile) > 0 && ahead(one.mile) <= miles,
-    );
-    const endsTrail = toMile === endMile;
-    yield { date, fromMile, toMile, miles, beginsAt, mph, passed, stop, endsTrail };
-    [date, fromMile] = [addDays(date, 1), toMile];
+function aimOn(date: string, from: Spot, { aim, setAt }: Start): Aim {
+  if (aim?.date === date) return aim;
+  const hoursLeft = (instantOf(date, DAY_ENDS) - setAt) / HOUR_MS;
+  const share = trailDate(setAt) === date ? clamp(hoursLeft / WALKING_HOURS, 0, 1) : 1;
+  return { date, fromMile: from.mile, share };
+}
+
+function liesAhead(stop: Spot, from: Spot, { direction, end }: Course) {
+  const miles = milesAhead(from.mile, stop.mile, direction);
+  return (
+    miles >= 0 && miles <= LONGEST_CHOSEN_DAY_MI && milesAhead(stop.mile, end.mile, direction) >= 0
+  );
+}
+
+function legOn(date: string, from: Spot, freeAt: number, plan: StartedPlan, course: Course): Leg {
+  const { start, choices } = plan;
+  const aim = aimOn(date, from, start);
+  const day = { date, aim, endsAt: plannedDeparture(plan, addDays(date, 1)), isChosen: false };
+  if (start.walked?.date === date) return { ...day, ...walkTo(start.walked, from) };
+
+  const setout = { from, departsAt: plannedDeparture(plan, date), mph: speedOf(plan) };
+  const resting = (rest: Leg['rest']) => ({ ...day, ...walkTo(setout, from), rest });
+  if (freeAt > setout.departsAt) return resting('stillWalking');
+  if (date < start.leaveOn) return resting('waiting');
+  if (choices[date]?.isZero) return resting('zero');
+  const chosen = choices[date]?.stop;
+  if (chosen && liesAhead(chosen, from, course)) {
+    return { ...day, ...walkTo(setout, chosen), isChosen: true };
   }
+  const hasEnded = from.mile === course.end.mile;
+  return { ...day, ...walkTo(setout, hasEnded ? from : usualStop(setout, aim, plan.pace, course)) };
 }
 
-export type Itinerary = ReturnType<typeof legsFrom>;
-
-/** The days to show, and the mile at which today begins if the pace was kept. */
-export function legsFrom(start: Start, pace: number, direction: Direction, today: string) {
+/** Every day from the start, until the hike ends or 15 days from today. */
+export function timelineOf(plan: StartedPlan, direction: Direction, today: string): Timeline {
+  const course = { direction, end: trailEndOf(direction) };
   const legs: Leg[] = [];
-  let todayMile = start.mile;
-  for (const leg of walk(start, pace, direction)) {
-    if (leg.date < today) todayMile = leg.toMile;
-    else if (leg.date >= addDays(today, MOST_DAYS)) break;
-    else if (milesAhead(todayMile, leg.toMile, direction) > REACH_MI) break;
-    else legs.push(leg);
+  // A clock that has been set back leaves today before the start.
+  const firstDate = earlierDate(trailDate(plan.start.setAt), today);
+  let spot = firstSpot(plan, direction);
+  let freeAt = 0;
+  for (let date = firstDate; date < addDays(today, MOST_DAYS); date = addDays(date, 1)) {
+    const leg = legOn(date, spot, freeAt, plan, course);
+    legs.push(leg);
+    spot = leg.to;
+    freeAt = Math.max(freeAt, leg.arrivesAt);
+    if (spot.mile === course.end.mile && freeAt <= leg.endsAt) break;
   }
-  return { start, legs, todayMile };
+  return { ...course, legs };
 }
+
+export const isWalk = ({ from, to }: Walk) => !isSameSpot(from, to);
+
+/** The walk that is under way, or else the last to have begun. */
+export const latestWalk = (legs: Leg[], time: number) =>
+  findLast(legs, leg => isWalk(leg) && leg.departsAt <= time);
+
+export function spotAt(legs: Leg[], time: number): Spot {
+  const walk = latestWalk(legs, time);
+  if (!walk) return legs[0]?.from ?? { mile: 0 };
+  return time >= walk.arrivesAt ? walk.to : { mile: mileAt(walk, time) };
+}
+
+export const walksDuring = (legs: Leg[], span: Span) =>
+  legs.some(leg => isWalk(leg) && overlap({ from: leg.departsAt, to: leg.arrivesAt }, span));

@@ -1,13 +1,81 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { selectForecasts } from '../forecasts/selectors';
 import type { RootState } from '../state';
-import { legsFrom } from './legs';
+import { MINUTE_MS, trailDate } from '../trail/calendar';
+import { TRAIL_LENGTH_MI } from '../trail/places';
+import { rangeAhead } from '../trail/range';
+import { placeNearestMile } from '../trail/search';
+import { KATAHDIN_FOOT_MI } from '../trail/way';
+import { daysOf, lastStay } from './days';
+import { isAssumed } from './edits';
+import { timelineOf } from './legs';
+import { reachOf } from './reach';
+import { waypointsOf } from './waypoints';
 
-export const selectItinerary = createSelector(
-  [
-    ({ plan }: RootState) => plan.start,
-    ({ plan }: RootState) => plan.pace,
-    ({ settings }: RootState) => settings.direction,
-    ({ session }: RootState) => session.today,
-  ],
-  (start, pace, direction, today) => start && legsFrom(start, pace, direction, today),
+const selectLatest = createSelector.withTypes<RootState>();
+// The default keeps a result for every minute that it has ever seen.
+const LATEST = { memoize: lruMemoize, argsMemoize: lruMemoize };
+
+const selectDirection = ({ settings }: RootState) => settings.direction;
+
+/** Each reply sets the clock, which should not redraw the days. */
+const selectMinute = ({ session }: RootState) => Math.floor(session.now / MINUTE_MS) * MINUTE_MS;
+
+/** A start that was set within this minute has already been left behind by it. */
+export const selectNow = (state: RootState) => {
+  const setAt = state.plan.start?.setAt ?? 0;
+  const minute = selectMinute(state);
+  return setAt <= state.session.now ? Math.max(minute, setAt) : minute;
+};
+
+export const selectTimeline = selectLatest(
+  [({ plan }) => plan, selectDirection, ({ session }) => session.today],
+  (plan, direction, today) =>
+    plan.start && timelineOf({ ...plan, start: plan.start }, direction, today),
+  LATEST,
 );
+
+/** The one account of the days ahead. Rows only format it. */
+export const selectDays = selectLatest(
+  [selectTimeline, selectForecasts, selectNow],
+  (timeline, forecasts, now) =>
+    timeline ? daysOf(timeline, forecasts, { now, today: trailDate(now) }) : [],
+  LATEST,
+);
+
+export const selectDayOn = (state: RootState, date: string) =>
+  selectDays(state).find(({ leg }) => leg.date === date);
+
+export const selectWaypointsOn = selectLatest(
+  [selectDayOn, selectTimeline, selectForecasts, selectNow],
+  (day, timeline, forecasts, now) =>
+    day && timeline ? waypointsOf(day.leg, timeline, forecasts, now) : [],
+  LATEST,
+);
+
+export const selectLastStay = selectLatest(
+  [selectTimeline, selectNow],
+  (timeline, now) => timeline && lastStay(timeline, now),
+  LATEST,
+);
+
+/** The 100 miles that Ahead keeps saved. */
+export const selectPlanRange = selectLatest(
+  [state => selectLastStay(state)?.mile ?? 0, selectDirection],
+  (wayMile, direction) => {
+    const isBeyondSummit = wayMile > TRAIL_LENGTH_MI;
+    const furthest = direction === 'SOBO' ? TRAIL_LENGTH_MI : KATAHDIN_FOOT_MI;
+    const mile = isBeyondSummit ? furthest : wayMile;
+    return rangeAhead(placeNearestMile(mile), direction, mile);
+  },
+  LATEST,
+);
+
+export const selectReach = selectLatest(
+  [selectDays, selectDirection, ({ session }) => session.now],
+  (days, direction, now) => reachOf(days, direction, { now, today: trailDate(now) }),
+  LATEST,
+);
+
+export const selectIsAssumed = ({ plan, session }: RootState) =>
+  plan.start !== null && isAssumed(plan.start, session);

@@ -1,18 +1,13 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import clamp from 'lodash/clamp';
-import { PACES, type Plan, type Start } from './plan';
+import { NO_PLAN, type Plan } from './plan';
 
+/** The rules of each edit are in edits.ts. */
 export const planSlice = createSlice({
   name: 'plan',
-  initialState: { start: null, pace: PACES.usual } as Plan,
+  initialState: NO_PLAN,
   reducers: {
-    startSet(state, { payload: start }: PayloadAction<Start>) {
-      state.start = start;
-    },
-    paceStepped(state, { payload: step }: PayloadAction<number>) {
-      state.pace = clamp(state.pace + step, PACES.least, PACES.most);
-    },
+    planEdited: (plan, { payload }: PayloadAction<Plan>) => ({ ...plan, ...payload }),
   },
 });
 
-export const { startSet, paceStepped } = planSlice.actions;
+export const { planEdited } = planSlice.actions;

@@ -1,34 +1,54 @@
 import { tick } from '../session/thunks';
+import { settingsChanged } from '../settings/slice';
 import type { Thunk } from '../thunk';
-import { instantOf } from '../trail/calendar';
-import { selectItinerary } from './selectors';
-import { startSet } from './slice';
+import type { Direction } from '../trail/range';
+import * as edits from './edits';
+import type { StartedPlan } from './legs';
+import type { Plan, UsualDay } from './plan';
+import { planEdited } from './slice';
+import type { Spot } from './spot';
 
-/** "I'm here" means now, so the day of leaving becomes today. */
-export const startAt =
-  (mile: number): Thunk =>
+const edit =
+  (change: (plan: StartedPlan, moment: edits.Moment) => Plan): Thunk =>
   (dispatch, getState) => {
     dispatch(tick());
-    const { now, today } = getState().session;
-    dispatch(startSet({ mile, setAt: now, leaveOn: today }));
+    const { plan, session, settings } = getState();
+    const moment = { now: session.now, today: session.today, direction: settings.direction };
+    if (plan.start) dispatch(planEdited(change({ ...plan, start: plan.start }, moment)));
   };
 
-/** Moves the start up to where today begins, as if it had been set there before dawn. */
-export const confirmStart =
-  (date?: string): Thunk =>
+export const startAt =
+  (spot: Spot): Thunk =>
   (dispatch, getState) => {
-    const { today } = getState().session;
-    const mile = selectItinerary(getState())?.todayMile;
-    if (mile === undefined) return;
-    dispatch(startSet({ mile, setAt: instantOf(today, 0), leaveOn: date ?? today }));
-  };
-
-export const leaveOn =
-  (date: string): Thunk =>
-  (dispatch, getState) => {
+    dispatch(tick());
     const { plan, session } = getState();
-    if (!plan.start) return;
-    if (plan.start.leaveOn >= session.today) dispatch(startSet({ ...plan.start, leaveOn: date }));
-    // A hiker who is days into the plan waits where today begins, not back at the start.
-    else if (date > session.today) dispatch(confirmStart(date));
+    dispatch(planEdited(edits.startAt(plan, spot, session)));
   };
+
+export const changeDirection =
+  (direction: Direction): Thunk =>
+  (dispatch, getState) => {
+    if (direction === getState().settings.direction) return;
+    dispatch(edit(edits.turnRound));
+    dispatch(settingsChanged({ direction }));
+  };
+
+export const changeUsualDay = (change: Partial<UsualDay>) =>
+  edit((plan, moment) => edits.changeUsualDay(plan, change, moment));
+
+export const changeFirstDay = (date: string) =>
+  edit((plan, moment) => edits.changeFirstDay(plan, date, moment));
+
+export const chooseStop = (date: string, stop: Spot) =>
+  edit((plan, moment) => edits.chooseStop(plan, date, stop, moment));
+
+export const giveStopBack = (date: string) =>
+  edit((plan, moment) => edits.giveStopBack(plan, date, moment));
+
+export const chooseLeaving = (date: string, time: number | 'now') =>
+  edit((plan, moment) =>
+    edits.chooseLeaving(plan, date, time === 'now' ? moment.now : time, moment),
+  );
+
+export const takeZero = (date: string, isZero: boolean) =>
+  edit((plan, moment) => edits.takeZero(plan, date, isZero, moment));

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { AlertSchema } from '../alerts/alert';
 import { SegmentSchema, upgradeSegmentsV1 } from '../downloads/segment';
-import { PlanSchema } from '../plan/plan';
+import { PlanSchema, upgradePlanV1 } from '../plan/plan';
 import { SettingsSchema } from '../settings/settings';
 import { StarSchema } from '../stars/star';
 import { listOfValid, type Format } from './schema';
@@ -25,6 +25,6 @@ export const DOCUMENTS = {
     upgrades: [],
     schema: v.object({ items: listOfValid(AlertSchema), checkedAt: Times }),
   },
-  plan: { key: 'plan', upgrades: [], schema: PlanSchema },
+  plan: { key: 'plan', upgrades: [upgradePlanV1], schema: PlanSchema },
   limits: { key: 'limits', upgrades: [], schema: v.object({ narrowedAt: Times }) },
 } satisfies Record<string, Document>;

@@ -44,7 +44,7 @@ export const startOfHour = (time: number) => Math.floor(time / HOUR_MS) * HOUR_M
 /** A YYYY-MM-DD date as a Date, to be read with the UTC getters alone. */
 export const asUtcDate = (date: string) => new Date(`${date}T00:00:00Z`);
 
-/** When the trail's clocks first show this hour on this date. Hours from 24 are the next day's. */
+/** When the trail's clocks first show this hour on this date. 5.5 is 5:30, and 24 the next midnight. */
 export function instantOf(date: string, hour: number) {
   const inSummer = dayOfDate(date) * DAY_MS + (hour + 4) * HOUR_MS;
   return isDaylightTime(inSummer) ? inSummer : inSummer + HOUR_MS;
@@ -55,3 +55,6 @@ export const isCalendarDate = (date: string) =>
   /^2\d{3}-/.test(date) && asUtcDate(date).toJSON()?.slice(0, 10) === date;
 
 export const addDays = (date: string, days: number) => dateOfDay(dayOfDate(date) + days);
+
+export const earlierDate = (a: string, b: string) => (a < b ? a : b);
+export const laterDate = (a: string, b: string) => (a < b ? b : a);

@@ -13,6 +13,8 @@ export const recount = (mile: number, origin: Origin) =>
 export const inOrderFrom = <Item>(origin: Origin, items: readonly Item[]) =>
   origin === 'springer' ? items : [...items].reverse();
 
+export const signOf = (direction: Direction) => (direction === 'NOBO' ? 1 : -1);
+
 /** Negative if `to` lies behind. */
 export const milesAhead = (from: number, to: number, direction: Direction) =>
   (direction === 'NOBO' ? toTenths(to) - toTenths(from) : toTenths(from) - toTenths(to)) / 10;

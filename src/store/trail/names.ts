@@ -3,6 +3,8 @@ import memoize from 'lodash/memoize';
 import aliases from './aliases.json';
 import { PLACES } from './places';
 
+export const LONGEST_NAME = 80;
+
 const OTHER_NAMES: Partial<Record<string, string[]>> = aliases;
 
 const wordsOf = (text: string) =>

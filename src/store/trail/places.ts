@@ -31,6 +31,8 @@ export interface Place extends Position {
   mile: number;
   state: StateCode;
   elevationFt: number;
+  /** The side trail to a site that lies off the trail, whose `mile` is then the junction's. */
+  spurMi?: number;
 }
 
 export const STATES = Object.keys(STATE_NAMES) as StateCode[];

@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import { milesBetween } from './miles';
 import {
@@ -26,10 +27,18 @@ export function sheltersAroundMile(mile: number) {
   return { shelters: sortBy(byGap.slice(0, MILEAGE_RESULTS), 'mile'), closest: byGap[0] };
 }
 
-export const placeNearestMile = (mile: number) =>
+/** Those at this mile, and so many on each side of it; south first. */
+export const sheltersEachSide = (mile: number, count: number) => [
+  ...SHELTERS.filter(site => site.mile < mile).slice(-count),
+  ...SHELTERS.filter(site => site.mile === mile),
+  ...SHELTERS.filter(site => site.mile > mile).slice(0, count),
+];
+
+export const placeNearestMile = memoize((mile: number) =>
   PLACES.reduce((best, place) =>
     Math.abs(place.mile - mile) < Math.abs(best.mile - mile) ? place : best,
-  );
+  ),
+);
 
 /** The sites to either side, south first. */
 export function neighboursOf(place: Place) {

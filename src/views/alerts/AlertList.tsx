@@ -12,7 +12,7 @@ import { AlertRow } from './AlertRow';
 const SNUG = { paddingVertical: space.xs };
 
 /** Never just "No alerts": a thunderstorm warning lasts under an hour, and the app does not watch. */
-function describeCheck(state: RootState, placeIds: string[]) {
+export function describeCheck(state: RootState, placeIds: string[]) {
   const { now, alertCheck } = state.session;
   const at = selectAlertsCheckedAt(state, placeIds);
   const last = at === undefined ? '' : `checked ${formatAge(now - at)}`;
@@ -23,20 +23,20 @@ function describeCheck(state: RootState, placeIds: string[]) {
 
 /** For several places, each alert gives the miles that it covers. */
 export function AlertList({ places }: { places: Place[] }) {
-  const ids = places.map(({ id }) => id);
   const alerts = useAppSelector(state => state.alerts.items);
   const now = useAppSelector(state => state.session.now);
-  const check = useAppSelector(state => state.session.hasAlerts && describeCheck(state, ids));
+  return alertsOver(alerts, places, now).map(({ alert, miles }) => (
+    <AlertRow key={alert.id} alert={alert} now={now} miles={places.length > 1 && miles} />
+  ));
+}
+
+export function AlertCheck({ placeId }: { placeId: string }) {
+  const check = useAppSelector(state => state.session.hasAlerts && describeCheck(state, [placeId]));
   return (
-    <>
-      {alertsOver(alerts, places, now).map(({ alert, miles }) => (
-        <AlertRow key={alert.id} alert={alert} now={now} miles={ids.length > 1 && miles} />
-      ))}
-      {check && (
-        <Inset style={SNUG}>
-          <Caption>{check}</Caption>
-        </Inset>
-      )}
-    </>
+    check && (
+      <Inset style={SNUG}>
+        <Caption>{check}</Caption>
+      </Inset>
+    )
   );
 }

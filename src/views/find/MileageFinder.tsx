@@ -21,7 +21,7 @@ export function MileageFinder({ search, onSearch }: Props) {
   const searchFor = (mile: number) => onSearch({ mile, count: (search?.count ?? 0) + 1 });
   return (
     <>
-      <MileField action="Search" mile={search?.mile} onSubmit={searchFor} />
+      <MileField mile={search?.mile} onSubmit={searchFor} />
       <Divider />
       {search && <Results key={search.count} mile={search.mile} />}
     </>

@@ -7,14 +7,13 @@ import { Inset, Stretch } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Muted, Title } from '../../components/Text';
 import { inOrderFrom } from '../../store/trail/miles';
-import { placesNamed } from '../../store/trail/names';
+import { LONGEST_NAME, placesNamed } from '../../store/trail/names';
 import { STATE_NAMES, STATES, type StateCode } from '../../store/trail/places';
 import { sheltersInState } from '../../store/trail/search';
 import { countOf, sentence } from '../format';
 import { useUnits } from '../useUnits';
 import { PlaceList } from './PlaceList';
 
-const LONGEST_NAME = 80;
 const NO_MATCH = {
   title: 'No place has that name.',
   detail: 'Try a part of it, or search by mileage.',

@@ -9,9 +9,9 @@ import { summariesFrom } from '../../store/forecasts/daySummary';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { addDays, trailDate } from '../../store/trail/calendar';
-import { AlertList } from '../alerts/AlertList';
-import { selectCause, selectPlaceStatus } from '../status/selectors';
-import { StatusLine } from '../status/StatusLine';
+import { AlertCheck, AlertList } from '../alerts/AlertList';
+import { selectCause } from '../status/selectors';
+import { PlaceStatus } from '../status/PlaceStatus';
 import type { ShownPlace } from '../status/useUpdates';
 import { Credits, HigherSummits } from './Credits';
 import { DayRow } from './DayRow';
@@ -56,8 +56,9 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
       ListHeaderComponent={
         <>
           <PlaceSign place={place} onStartHere={onStartHere} />
-          <StatusLine range={range} select={selectPlaceStatus} onUpdate={onUpdate} />
+          <PlaceStatus range={range} onUpdate={onUpdate} />
           <AlertList places={[place]} />
+          <AlertCheck placeId={place.id} />
           <HigherSummits places={[place]} />
         </>
       }

@@ -14,8 +14,6 @@ const LEAST_CHANCE = 15;
 const LEAST_AMOUNT_IN = 0.01;
 const LEAST_SNOW_IN = 0.1;
 
-export const NO_FORECAST = 'No forecast for this day';
-
 export const SKY_NAMES: Record<Sky, string> = {
   clear: 'Clear',
   partlyCloudy: 'Partly cloudy',

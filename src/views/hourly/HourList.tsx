@@ -13,8 +13,7 @@ import { useAppSelector } from '../../store/hooks';
 import { startOfHour } from '../../store/trail/calendar';
 import { Credits } from '../forecast/Credits';
 import { HazardTags } from '../forecast/HazardTags';
-import { selectPlaceStatus } from '../status/selectors';
-import { StatusLine } from '../status/StatusLine';
+import { PlaceStatus } from '../status/PlaceStatus';
 import type { ShownPlace } from '../status/useUpdates';
 import { HourChart } from './HourChart';
 import { HourRow } from './HourRow';
@@ -39,7 +38,7 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
   const chart = { date, hours: day.charted, sun: day.sun, now: nowAt < 0 ? undefined : now };
   const head = (
     <>
-      <StatusLine range={range} select={selectPlaceStatus} onUpdate={onUpdate} />
+      <PlaceStatus range={range} onUpdate={onUpdate} />
       {chart.hours.length > 0 && <HourChart {...chart} hazards={hazards} />}
       <Inset>
         <HazardTags hazards={untimed} date={date} />

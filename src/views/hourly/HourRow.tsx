@@ -6,7 +6,7 @@ import { Caption, Label, Text, Title } from '../../components/Text';
 import { hazardsAt } from '../../store/forecasts/daySummary';
 import type { Forecast, Hour } from '../../store/forecasts/forecast';
 import { mergeHazards, notableChillF } from '../../store/forecasts/hazards';
-import { outlookOf, type Outlook } from '../../store/forecasts/outlook';
+import { outlookOf, withFalls, type Outlook } from '../../store/forecasts/outlook';
 import { isDaylight, type Sun } from '../../store/forecasts/sun';
 import { MINUTE_MS, startOfHour } from '../../store/trail/calendar';
 import { forText, space } from '../../styles/theme';
@@ -47,7 +47,7 @@ type Props = { forecast: Forecast; hour: Hour; isNow: boolean; sun: Sun };
 /** An hour, and under it a sunrise or sunset that falls in it. */
 export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
   const units = useUnits();
-  const outlook = outlookOf([hour], mergeHazards(hazardsAt(forecast, hour)), hour.cover);
+  const outlook = outlookOf([withFalls(hour)], mergeHazards(hazardsAt(forecast, hour)), hour.cover);
   const isGale = isTagged(outlook, 'gusts');
   const { sky, worst } = nameWeather(outlook, hour);
   const tone = hour.isObserved ? 'mutedText' : 'text';

@@ -8,13 +8,14 @@ import type { Hazard } from '../../store/forecasts/hazards';
 import type { Sun } from '../../store/forecasts/sun';
 import { HOUR_MS, instantOf } from '../../store/trail/calendar';
 import { space } from '../../styles/theme';
+import { LANE_HEIGHT, lanesOf } from '../forecast/lanes';
 
 const LINE = { middle: 51, height: 50 };
 const FLOOR = 144;
 const TALLEST_BAR = 34;
-const LANE_HEIGHT = 20;
+const LANES_TOP = FLOOR + 20;
 /** Room for the widest of each label. */
-const LABEL = { height: 14, temp: 34, freezing: 52, lane: 92 };
+const LABEL = { height: 14, temp: 34, freezing: 52 };
 const TICK_HOURS = [3, 6, 9, 12, 15, 18, 21];
 /** So that a steady day looks steady. */
 const LEAST_RANGE_F = 12;
@@ -26,7 +27,6 @@ export type Charted = { date: string; hours: Hour[]; hazards: Hazard[]; sun: Sun
 const block = (left: number, right: number, top: number) =>
   `M${left} ${FLOOR}V${top}H${right}V${FLOOR}z`;
 const barTop = ({ chance }: Hour) => FLOOR - (TALLEST_BAR * (chance ?? 0)) / 100;
-const laneTop = (lane: number) => FLOOR + (lane + 1) * LANE_HEIGHT;
 
 type Point = { x: number; y: number };
 
@@ -63,7 +63,6 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
   const pen = (time: number, at: number) => (points[at - 1]?.time === time - HOUR_MS ? 'L' : 'M');
   const bar = (hour: Hour) => block(x(hour.time) + 1, x(hour.time + HOUR_MS) - 1, barTop(hour));
   const wettest = maxBy(hours, 'chance');
-  const timed = hazards.filter(({ spans }) => spans.length > 0);
   const line = points.map(({ time, tempF }) => ({ x: x(time), y: y(tempF) }));
   const highestF = Math.max(...temps);
   const extremes = uniq(compact([minBy(points, 'tempF'), maxBy(points, 'tempF')])).map(point => ({
@@ -73,8 +72,9 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
   }));
   // A night's snow or rain runs on past the day's ends.
   const onDay = (time: number) => x(clamp(time, from, to));
+  const lanes = lanesOf(hazards, onDay, LANES_TOP, width);
   return {
-    height: laneTop(timed.length) + space.xs,
+    height: LANES_TOP + lanes.length * LANE_HEIGHT + space.xs,
     paths: {
       night: block(0, x(sun.rise), 0) + block(x(sun.set), width, 0),
       bars: hours.map(bar).join(''),
@@ -99,12 +99,6 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
       time,
       at: { x: x(time), y: FLOOR + 15 },
     })),
-    lanes: timed.map(({ kind, spans }, lane) => ({
-      kind,
-      path: spans
-        .map(span => `M${onDay(span.from)} ${laneTop(lane) + 2}H${onDay(span.to)}`)
-        .join(''),
-      at: { x: Math.min(onDay(spans[0]?.from ?? from), width - LABEL.lane), y: laneTop(lane) + 16 },
-    })),
+    lanes,
   };
 }

@@ -16,9 +16,8 @@ export function NoteDialog({ subject, note, onSave, onCancel }: Props) {
   return (
     <Dialog
       title="Edit note"
-      confirmLabel="Save"
       hasChanges={draft !== note}
-      onConfirm={save}
+      confirm={{ label: 'Save', onPress: save }}
       onCancel={onCancel}
     >
       <Muted>{subject}</Muted>

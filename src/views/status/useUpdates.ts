@@ -2,15 +2,16 @@ import { useCallback, useEffect, useId, useMemo } from 'react';
 import { runEvents } from '../../store/downloads/slice';
 import { leaveScreen, updateIfDue, updateRange } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectPlanRange } from '../../store/plan/selectors';
 import { placeWithId } from '../../store/trail/places';
-import { rangeAhead, type Range } from '../../store/trail/range';
+import { idsIn, rangeAhead, type Range } from '../../store/trail/range';
 import { useOnReturn } from '../shell/useOnReturn';
 
 /**
  * Tells the queue which place is on screen, and updates the range on return to the app if one
  * of `watchedIds` is due. Gives the action behind Update.
  */
-export function useUpdates(range: Range, isFocused: boolean, watchedIds = [range.openedId]) {
+function useUpdates(range: Range, isFocused: boolean, watchedIds = [range.openedId]) {
   const dispatch = useAppDispatch();
   const screen = useId();
   const placeId = range.openedId;
@@ -24,6 +25,16 @@ export function useUpdates(range: Range, isFocused: boolean, watchedIds = [range
 }
 
 export type ShownPlace = ReturnType<typeof usePlaceUpdates>;
+
+/** The same for the plan's 100 miles, which are also brought up to date whenever they come into view. */
+export function usePlanUpdates(isFocused: boolean) {
+  const dispatch = useAppDispatch();
+  const range = useAppSelector(selectPlanRange);
+  useEffect(() => {
+    if (isFocused) dispatch(updateIfDue(range, idsIn(range)));
+  }, [dispatch, isFocused, range]);
+  return useUpdates(range, isFocused, idsIn(range));
+}
 
 /** The same for a screen that shows one place, with the 100 miles ahead of it. */
 export function usePlaceUpdates(placeId: string, isFocused: boolean) {

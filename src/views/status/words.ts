@@ -3,25 +3,16 @@ import type { selectHindrance } from '../../store/downloads/selectors';
 import { freshnessOf } from '../../store/forecasts/forecast';
 import { SOURCES } from '../../store/sources/catalogue';
 import { MINUTE_MS } from '../../store/trail/calendar';
-import { milesBetween } from '../../store/trail/miles';
-import { placeWithId, toTenths } from '../../store/trail/places';
+import { toTenths } from '../../store/trail/places';
 import type { Range } from '../../store/trail/range';
 import { DIRECTION_NAMES, joined } from '../format';
-import { formatAge, formatClock, formatDate, formatOldness } from '../formatTime';
+import { formatAge, formatDate, formatOldness } from '../formatTime';
 
 type Hindrance = ReturnType<typeof selectHindrance>;
 
 export function describeAge(age: number) {
   const advice = age < 0 ? ". Check this phone's clock." : '';
   return joined(freshnessOf(age) === 'stale' && 'Stale', `Updated ${formatAge(age)}${advice}`);
-}
-
-/** The plain result that tells a hiker to go back to airplane mode. */
-export function describeUpToDate(range: Range, at: number) {
-  const { name, mile } = placeWithId(range.siteIds.at(-1) ?? range.openedId);
-  const miles = milesBetween(mile, range.direction === 'NOBO' ? range.fromMile : range.toMile);
-  const last = name.replace(/ (Shelter|Campsite)$/, '');
-  return `Up to date to ${last}, ${Math.floor(miles)} mi · ${formatClock(at)}`;
 }
 
 /** Words for what is on the phone. Saving what is missing is told apart from refreshing. */

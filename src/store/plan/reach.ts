@@ -1,0 +1,47 @@
+import takeWhile from 'lodash/takeWhile';
+import uniq from 'lodash/uniq';
+import { ageOf, worstAgeOf, type Clock } from '../forecasts/forecast';
+import { DAY_MS, HOUR_MS } from '../trail/calendar';
+import { milesAhead } from '../trail/miles';
+import { placeWithId } from '../trail/places';
+import type { Direction } from '../trail/range';
+import type { PlanDay } from './days';
+
+const NEAR_DAYS = 3;
+// Days without signal are normal, so these are later than a single place's.
+const AGING_AFTER_MS = DAY_MS;
+const STALE_AFTER_MS = 3 * DAY_MS;
+/** Forecasts closer in age than this are of one update. */
+const ONE_UPDATE_MS = HOUR_MS;
+
+export function planFreshnessOf(age: number) {
+  if (age < 0 || age > STALE_AFTER_MS) return 'stale';
+  return age > AGING_AFTER_MS ? 'aging' : 'fresh';
+}
+
+export const forecastsOf = (days: PlanDay[]) =>
+  uniq(days.flatMap(({ before, weather }) => [...(before?.forecasts ?? []), ...weather.forecasts]));
+
+const isWhole = ({ before, weather }: PlanDay) => !before?.gaps.length && !weather.gaps.length;
+
+/** How far what is on the phone reaches, in days, and how far the last update got, in places. */
+export function reachOf(days: PlanDay[], direction: Direction, clock: Clock) {
+  const whole = takeWhile(days, isWhole);
+  const forecasts = forecastsOf(days).sort((a, b) =>
+    milesAhead(placeWithId(b.placeId).mile, placeWithId(a.placeId).mile, direction),
+  );
+  const newestAge = Math.min(...forecasts.map(forecast => ageOf(forecast, clock)));
+  const updated = takeWhile(forecasts, one => ageOf(one, clock) - newestAge < ONE_UPDATE_MS);
+  const lastUpdated = updated.length < forecasts.length ? updated.at(-1) : undefined;
+  return {
+    through: whole.at(-1)?.leg.date,
+    nearGapOn: whole.length < NEAR_DAYS ? days[whole.length]?.leg.date : undefined,
+    /** Of the oldest forecast that a day uses. */
+    age: forecasts.length > 0 ? worstAgeOf(forecasts, clock) : null,
+    /** Only if the last update stopped short. */
+    updatedTo: lastUpdated && {
+      place: placeWithId(lastUpdated.placeId),
+      age: worstAgeOf(updated, clock),
+    },
+  };
+}

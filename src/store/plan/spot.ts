@@ -1,0 +1,43 @@
+import minBy from 'lodash/minBy';
+import * as v from 'valibot';
+import { milesBetween } from '../trail/miles';
+import { findPlace, isSite, SHELTERS, type Place, type Position } from '../trail/places';
+import { sheltersNear } from '../trail/position';
+import { WAY_END_MI } from '../trail/way';
+
+const AT_SITE_MI = 0.3;
+const LONG_SPUR_MI = 0.9;
+
+/** Where a hiker can be: a way mile, and the site there if they are at one. */
+export const SpotSchema = v.object({
+  mile: v.pipe(v.number(), v.minValue(0), v.maxValue(WAY_END_MI)),
+  siteId: v.optional(v.string()),
+});
+
+export type Spot = v.InferOutput<typeof SpotSchema>;
+
+export const siteAt = ({ siteId }: Spot) => (siteId ? findPlace(siteId) : undefined);
+
+export const spurOf = (spot: Spot) => siteAt(spot)?.spurMi ?? 0;
+
+export const isSameSpot = (a: Spot, b: Spot) => a.mile === b.mile && a.siteId === b.siteId;
+
+/** Nobody is at such a site, or sleeps there, unless they say so. */
+export const isOutOfTheWay = ({ spurMi = 0 }: Place) => spurMi >= LONG_SPUR_MI;
+
+export function spotAtMile(mile: number): Spot {
+  const near = SHELTERS.filter(
+    site => milesBetween(site.mile, mile) <= AT_SITE_MI && !isOutOfTheWay(site),
+  );
+  const site = minBy(near, one => milesBetween(one.mile, mile));
+  return site ? { mile: site.mile, siteId: site.id } : { mile };
+}
+
+export const spotOf = (place: Place): Spot =>
+  isSite(place) ? { mile: place.mile, siteId: place.id } : spotAtMile(place.mile);
+
+/** A site at the end of a spur is far from its mile, so the position itself is tried first. */
+export function spotAtFix(fix: Position & { mile: number }) {
+  const [nearest] = sheltersNear(fix);
+  return nearest && nearest.distanceMi <= AT_SITE_MI ? spotOf(nearest.place) : spotAtMile(fix.mile);
+}

@@ -1,0 +1,86 @@
+import minBy from 'lodash/minBy';
+import { sunOn } from '../forecasts/sun';
+import { milesAhead, milesBetween, signOf } from '../trail/miles';
+import { SHELTERS } from '../trail/places';
+import type { Direction } from '../trail/range';
+import { ridgesBetween } from '../trail/ridges';
+import { placeNearestMile } from '../trail/search';
+import { isOnKatahdin, KATAHDIN_FOOT_MI, roundMile, trailMileOf, WAY_END_MI } from '../trail/way';
+import { isOutOfTheWay, siteAt, spotAtMile, spotOf, type Spot } from './spot';
+import { walkTo, type Setout } from './walk';
+
+const LEAST_WALK_MI = 1;
+const ALWAYS_NEAR_ENOUGH_MI = 3;
+const CLEAR_OF_RIDGE_MI = 0.1;
+
+export const BEFORE_KATAHDIN = spotAtMile(KATAHDIN_FOOT_MI);
+export const BEYOND_KATAHDIN = { ...BEFORE_KATAHDIN, mile: WAY_END_MI };
+
+const SITES = [...SHELTERS.map(spotOf), BEYOND_KATAHDIN];
+
+/** Which way the hike goes, and where it ends. */
+export type Course = { direction: Direction; end: Spot };
+
+export const trailEndOf = (direction: Direction): Spot =>
+  direction === 'NOBO' ? BEYOND_KATAHDIN : { mile: 0 };
+
+/** The sites between here and the course's end, nearest first. */
+export function sitesAhead(from: Spot, { direction, end }: Course) {
+  const sites = SITES.filter(
+    ({ mile }) =>
+      milesAhead(from.mile, mile, direction) > 0 && milesAhead(mile, end.mile, direction) >= 0,
+  );
+  return direction === 'NOBO' ? sites : sites.reverse();
+}
+
+export const sunAt = ({ mile }: Spot, date: string) =>
+  sunOn(placeNearestMile(trailMileOf(mile)), date);
+
+/** A night at no site: at the aim, or at the nearer end of the ridge or the mountain that it is on. */
+function campAt(aimMile: number, from: Spot, { direction, end }: Course): Spot {
+  const [ridge] = ridgesBetween(aimMile, aimMile);
+  const offRidge = ridge && [ridge.fromMile - CLEAR_OF_RIDGE_MI, ridge.toMile + CLEAR_OF_RIDGE_MI];
+  const spots = isOnKatahdin(aimMile)
+    ? [BEFORE_KATAHDIN, BEYOND_KATAHDIN]
+    : (offRidge ?? [aimMile]).map(mile => ({ mile: roundMile(mile) }));
+  const ahead = spots.filter(({ mile }) => milesAhead(from.mile, mile, direction) > 0);
+  const camp = minBy(ahead, ({ mile }) => milesBetween(mile, aimMile)) ?? from;
+  return milesAhead(camp.mile, end.mile, direction) > 0 ? camp : end;
+}
+
+/** A day aims `share` of the usual miles on from `fromMile`. */
+export type Aim = { date: string; fromMile: number; share: number };
+
+/** Where a day ends when the hiker has not chosen. */
+export function usualStop(setout: Setout, aim: Aim, pace: number, course: Course): Spot {
+  const { from } = setout;
+  const { direction, end } = course;
+  const isShortened = aim.share < 1;
+  const mustGoOn = isOnKatahdin(from.mile);
+  const isUnderway = aim.fromMile !== from.mile;
+  if (pace * aim.share < LEAST_WALK_MI && !mustGoOn && !isUnderway) return from;
+
+  const wanted = pace * aim.share - milesAhead(aim.fromMile, from.mile, direction);
+  const aimMiles = Math.min(Math.max(wanted, 0), milesAhead(from.mile, end.mile, direction));
+  // In whole thousandths of a mile, so that a tie is one: the first, the shorter day, wins it.
+  const miss = ({ mile }: Spot) =>
+    Math.round(Math.abs(milesAhead(from.mile, mile, direction) - aimMiles) * 1000);
+  const isNear = (spot: Spot) => miss(spot) <= Math.max(pace / 2, ALWAYS_NEAR_ENOUGH_MI) * 1000;
+  const isInTime = (spot: Spot) =>
+    !isShortened || walkTo(setout, spot).arrivesAt <= sunAt(spot, aim.date).dark;
+  const isOnTheWay = (spot: Spot) => {
+    const site = siteAt(spot);
+    return !site || !isOutOfTheWay(site);
+  };
+
+  const mayStay = from.siteId !== undefined && (isShortened || isUnderway);
+  const sites = [...sitesAhead(from, course).filter(isNear).filter(isOnTheWay), end];
+  const choices = [...(mayStay ? [from] : []), ...sites.filter(isNear).filter(isInTime)];
+  const nearest = minBy(choices.filter(isNear), miss);
+  if (nearest) return nearest.mile === end.mile ? end : nearest;
+
+  const aimMile = roundMile(from.mile + signOf(direction) * aimMiles);
+  const isTooLateToClimb = isShortened && !mustGoOn && isOnKatahdin(aimMile) && from.siteId;
+  const camp = campAt(aimMile, from, course);
+  return isTooLateToClimb && !isInTime(camp) ? from : camp;
+}

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+import { Wrap } from '../../components/layout';
+import { Text } from '../../components/Text';
+import { space } from '../../styles/theme';
+import type { Phrase } from './words';
+
+/** Weather in words, each in its colour. A line breaks between phrases before it breaks within one. */
+export const Phrases = ({ phrases }: { phrases: Phrase[] }) =>
+  phrases.length > 0 && (
+    <Wrap style={styles.phrases}>
+      {phrases.map(({ text, tone, isHazard }) => (
+        <Text key={text} tone={tone} heavy={isHazard}>
+          {text}
+        </Text>
+      ))}
+    </Wrap>
+  );
+
+const styles = StyleSheet.create({
+  phrases: { columnGap: space.md },
+});

@@ -1,0 +1,148 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Dialog } from '../../components/Dialog';
+import { Glyph } from '../../components/Glyph';
+import { Box, Fill } from '../../components/layout';
+import { OptionGrid } from '../../components/OptionGrid';
+import { Row } from '../../components/Row';
+import { Caption, Heading, Muted, Title } from '../../components/Text';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { speedOf } from '../../store/plan/plan';
+import { selectIsAssumed } from '../../store/plan/selectors';
+import type { Spot } from '../../store/plan/spot';
+import { changeFirstDay, changeUsualDay, startAt } from '../../store/plan/thunks';
+import type { Thunk } from '../../store/thunk';
+import { laterDate } from '../../store/trail/calendar';
+import { withUnit } from '../format';
+import { useUnits } from '../useUnits';
+import { firstDayOptions, leavingOptions, MILE_OPTIONS, SPEED_OPTIONS } from './options';
+import { SitesAround } from './SitesAround';
+import { SpotField } from './SpotField';
+import { StartByLocation } from './StartByLocation';
+import { formatTimeOfDay, nameSpot } from './words';
+
+const TITLES = {
+  menu: 'Your plan',
+  start: 'Start',
+  miles: 'Miles a day',
+  speed: 'Speed',
+  leaving: 'Time of leaving',
+  firstDay: 'First day',
+};
+
+type Page = keyof typeof TITLES;
+
+function Setting({ name, value, onPress }: { name: string; value: string; onPress(): void }) {
+  return (
+    <Row aria-label={`${name}: ${value}`} style={styles.setting} onPress={onPress}>
+      <Fill>
+        <Caption>{name}</Caption>
+        <Title>{value}</Title>
+      </Fill>
+      <Glyph name="chevron-right" />
+    </Row>
+  );
+}
+
+/** Each change applies at once. A new start also closes the dialog. */
+export function PlanDialog({ here, onClose }: { here: Spot; onClose(): void }) {
+  const dispatch = useAppDispatch();
+  const units = useUnits();
+  const plan = useAppSelector(state => state.plan);
+  const today = useAppSelector(state => state.session.today);
+  const isAssumed = useAppSelector(selectIsAssumed);
+  const [page, setPage] = useState<Page>('menu');
+
+  function apply(change: Thunk) {
+    dispatch(change);
+    setPage('menu');
+  }
+  function start(spot: Spot) {
+    dispatch(startAt(spot));
+    onClose();
+  }
+
+  const firstDays = firstDayOptions(today);
+  const firstDay = laterDate(plan.start?.leaveOn ?? today, today);
+  const values = {
+    start: nameSpot(here, units),
+    miles: withUnit(plan.pace, 'mi'),
+    speed: withUnit(Number(speedOf(plan).toFixed(2)), 'mph'),
+    leaving: formatTimeOfDay(plan.leavingHour),
+    firstDay: firstDays.find(({ value }) => value === firstDay)?.label ?? firstDay,
+  };
+  const nearby = (
+    <>
+      <SitesAround here={here} onPick={start} />
+      <StartByLocation onStart={start} />
+    </>
+  );
+  const isMenu = page === 'menu';
+  const label = TITLES[page];
+  return (
+    <Dialog
+      title={label}
+      cancelLabel={isMenu ? 'Done' : 'Cancel'}
+      onCancel={isMenu ? onClose : () => setPage('menu')}
+    >
+      {isMenu && isAssumed && <Heading>Where are you now?</Heading>}
+      {isMenu && isAssumed && nearby}
+      {isMenu && (
+        <Box>
+          {(Object.keys(values) as (keyof typeof values)[]).map(key => (
+            <Setting
+              key={key}
+              name={TITLES[key]}
+              value={values[key]}
+              onPress={() => setPage(key)}
+            />
+          ))}
+        </Box>
+      )}
+      {page === 'start' && <SpotField action="Start" onPick={start} />}
+      {page === 'start' && nearby}
+      {page === 'miles' && (
+        <OptionGrid
+          label={label}
+          options={MILE_OPTIONS}
+          value={plan.pace}
+          cellWidth={48}
+          onPick={pace => apply(changeUsualDay({ pace }))}
+        />
+      )}
+      {page === 'speed' && (
+        <>
+          <Muted>Miles an hour on the level, breaks included. Climbs and descents add to it.</Muted>
+          <OptionGrid
+            label={label}
+            options={SPEED_OPTIONS}
+            value={speedOf(plan)}
+            cellWidth={56}
+            onPick={mph => apply(changeUsualDay({ mph }))}
+          />
+        </>
+      )}
+      {page === 'leaving' && (
+        <OptionGrid
+          label={label}
+          options={leavingOptions()}
+          value={plan.leavingHour}
+          onPick={leavingHour => apply(changeUsualDay({ leavingHour }))}
+        />
+      )}
+      {page === 'firstDay' && (
+        <OptionGrid
+          label={label}
+          options={firstDays}
+          value={firstDay}
+          cellWidth={110}
+          onPick={date => apply(changeFirstDay(date))}
+        />
+      )}
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  setting: { paddingHorizontal: 0, paddingVertical: 6 },
+});

@@ -1,0 +1,68 @@
+import { memo } from 'react';
+import { shallowEqual } from 'react-redux';
+import { Label } from '../../components/Text';
+import type { Mark } from '../../store/downloads/coverage';
+import { selectCoverage } from '../../store/downloads/selectors';
+import { selectIsUnsavedAt } from '../../store/forecasts/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { planFreshnessOf } from '../../store/plan/reach';
+import { selectPlanRange, selectReach } from '../../store/plan/selectors';
+import type { RootState } from '../../store/state';
+import { addDays, MINUTE_MS } from '../../store/trail/calendar';
+import { idsIn } from '../../store/trail/range';
+import { describeCheck } from '../alerts/AlertList';
+import { joined } from '../format';
+import { formatAge, formatDay, formatOldness, formatWeekday } from '../formatTime';
+import { selectCause } from '../status/selectors';
+import { AGE_TONES, StatusLine } from '../status/StatusLine';
+import { shortName } from './words';
+
+function nameDate(date: string, today: string) {
+  if (date <= today) return 'today';
+  return date < addDays(today, 7) ? formatWeekday(date) : formatDay(date);
+}
+
+function selectPlanStatus(state: RootState) {
+  const { today, hasAlerts } = state.session;
+  const range = selectPlanRange(state);
+  const ids = idsIn(range);
+  const { isPending, current, total } = selectCoverage(state, [range]);
+  const { through, nearGapOn, age, updatedTo } = selectReach(state);
+  const isUnsaved = ids.some(id => selectIsUnsavedAt(state, id));
+  const isStale = age !== null && planFreshnessOf(age) === 'stale';
+  const isShort = !through || !!nearGapOn || isUnsaved;
+  const settled: Mark = isShort ? 'partial' : isStale ? 'stale' : 'tick';
+  const reach =
+    through && `${isUnsaved ? 'Forecast' : 'Saved'} through ${nameDate(through, today)}`;
+  const update =
+    updatedTo && `Updated as far as ${shortName(updatedTo.place.name)} ${formatAge(updatedTo.age)}`;
+  return {
+    mark: isPending ? ('pending' as const) : settled,
+    isUnsaved,
+    age,
+    reach: reach ?? (age === null && !isPending ? 'Nothing saved' : undefined),
+    gap:
+      !isPending && age !== null && nearGapOn && `Forecast missing ${nameDate(nearGapOn, today)}`,
+    summary: joined(
+      isPending ? `Updating ${current} of ${total}` : update,
+      hasAlerts && describeCheck(state, ids),
+    ),
+    cause: selectCause(state, ids),
+  };
+}
+
+/** How many of the days ahead the phone holds, and how old they are. */
+export const PlanStatus = memo(({ onUpdate }: { onUpdate(): void }) => {
+  const { age, reach, gap, ...status } = useAppSelector(selectPlanStatus, shallowEqual);
+  const freshness = planFreshnessOf(age ?? 0);
+  const oldness = age !== null && (age >= 0 && age < MINUTE_MS ? 'just now' : formatOldness(age));
+  return (
+    <StatusLine {...status} onUpdate={onUpdate}>
+      <Label>{reach}</Label>
+      <Label tone="warning">{gap}</Label>
+      <Label tone={freshness === 'fresh' ? 'mutedText' : AGE_TONES[freshness]}>
+        {oldness && `· ${joined(freshness === 'stale' && 'Stale', oldness)}`}
+      </Label>
+    </StatusLine>
+  );
+});

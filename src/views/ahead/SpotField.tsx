@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { FieldNote, FieldWithAction } from '../../components/Field';
+import { Box } from '../../components/layout';
+import { spotAtMile, spotOf, type Spot } from '../../store/plan/spot';
+import { parseMile } from '../../store/trail/mileInput';
+import { recount } from '../../store/trail/miles';
+import { LONGEST_NAME, placesNamed } from '../../store/trail/names';
+import { COUNTING, MILE_PROBLEMS } from '../find/mileWords';
+import { formatMile, joined } from '../format';
+import { useUnits } from '../useUnits';
+import { SpotRow } from './SpotRow';
+
+const MOST_MATCHES = 6;
+
+/** One field for a name or a mile. */
+export function SpotField({ action, onPick }: { action: string; onPick(spot: Spot): void }) {
+  const units = useUnits();
+  const [typed, setTyped] = useState('');
+  const [problem, setProblem] = useState('');
+  const matches = placesNamed(typed).slice(0, MOST_MATCHES);
+
+  function edit(text: string) {
+    setTyped(text);
+    setProblem('');
+  }
+  function pick(spot: Spot) {
+    Keyboard.dismiss();
+    onPick(spot);
+  }
+  function submit() {
+    const parsed = parseMile(typed);
+    const [first, second] = matches;
+    if ('mile' in parsed) pick(spotAtMile(recount(parsed.mile, units.origin)));
+    else if (parsed.problem === 'empty') setProblem('Enter a name, or a mile such as 1000.5.');
+    else if (parsed.problem !== 'notANumber') setProblem(MILE_PROBLEMS[parsed.problem]);
+    else if (!first) setProblem('No place has that name, and it is not a mile.');
+    else if (second) setProblem('Several places match. Pick one.');
+    else pick(spotOf(first.place));
+  }
+
+  return (
+    <Box>
+      <FieldWithAction
+        label="Name or mile"
+        action={action}
+        autoCorrect={false}
+        maxLength={LONGEST_NAME}
+        value={typed}
+        error={problem !== ''}
+        onChangeText={edit}
+        onSubmit={submit}
+      />
+      <FieldNote problem={problem} hint={COUNTING[units.origin]} />
+      {matches.map(({ place }) => (
+        <SpotRow
+          key={place.id}
+          name={place.name}
+          detail={joined(`Mile ${formatMile(place.mile, units)}`, place.state)}
+          onPress={() => pick(spotOf(place))}
+        />
+      ))}
+    </Box>
+  );
+}

@@ -1,0 +1,81 @@
+import { useEffect, useMemo, useRef } from 'react';
+import { FlatList } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { usePullToUpdate } from '../../components/usePullToUpdate';
+import { useAppSelector } from '../../store/hooks';
+import type { PlanDay } from '../../store/plan/days';
+import { selectDays, selectPlanRange } from '../../store/plan/selectors';
+import { placeWithId } from '../../store/trail/places';
+import { idsIn } from '../../store/trail/range';
+import { AlertList } from '../alerts/AlertList';
+import { Credits, HigherSummits } from '../forecast/Credits';
+import { usePlanUpdates } from '../status/useUpdates';
+import { PlanLine } from './PlanLine';
+import { PlanStatus } from './PlanStatus';
+import { ColumnHeads, WeekRow } from './WeekRow';
+
+const NOTE =
+  "A row runs from that day's time of leaving until the next day's. Hazards are named by this " +
+  "app's own thresholds, and do not replace official warnings.";
+
+interface Props {
+  isVisible: boolean;
+  /** Counts the taps on the tab. */
+  visit: number;
+  onOpenDay(date: string): void;
+}
+
+/** A list that has been hidden cannot be scrolled, so it waits until it is in view. */
+function useTopOnChange(subject: string, isVisible: boolean) {
+  const list = useRef<FlatList<PlanDay>>(null);
+  const shown = useRef(subject);
+  useEffect(() => {
+    if (!isVisible || shown.current === subject) return;
+    shown.current = subject;
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [subject, isVisible]);
+  return list;
+}
+
+export function Week({ isVisible, visit, onOpenDay }: Props) {
+  const days = useAppSelector(selectDays);
+  const today = useAppSelector(state => state.session.today);
+  const toldAt = useAppSelector(state => state.plan.start?.toldAt);
+  const range = useAppSelector(selectPlanRange);
+  const places = useMemo(() => idsIn(range).map(placeWithId), [range]);
+  const update = usePlanUpdates(isVisible);
+  const list = useTopOnChange(`${toldAt} ${today} ${visit}`, isVisible);
+  return (
+    <FlatList
+      ref={list}
+      data={days}
+      initialNumToRender={6}
+      keyExtractor={({ leg }) => leg.date}
+      // The plan's dialog takes its taps through this list too.
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToUpdate(update)}
+      renderItem={({ item }) => <WeekRow day={item} today={today} onOpen={onOpenDay} />}
+      ListHeaderComponent={
+        <>
+          <PlanLine isVisible={isVisible} />
+          <PlanStatus onUpdate={update} />
+          <AlertList places={places} />
+          {days.length > 0 && <ColumnHeads />}
+        </>
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="flag-checkered"
+          title="This plan has reached its end."
+          detail="Tap the line above for a new start, or change direction in Settings."
+        />
+      }
+      ListFooterComponent={
+        <>
+          <HigherSummits places={places} />
+          <Credits places={places} note={NOTE} />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,112 @@
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Box, Line, Stretch, Wrap } from '../../components/layout';
+import { Row } from '../../components/Row';
+import { Caption, Figure, Headline, Label, Muted, Text } from '../../components/Text';
+import type { PlanDay } from '../../store/plan/days';
+import { forText, space } from '../../styles/theme';
+import { SkyGlyph } from '../forecast/SkyGlyph';
+import { isWet, SKY_NAMES } from '../forecast/words';
+import { formatTemp, joined, sentence, spoken } from '../format';
+import { formatDate, formatShortClock, weekdayOf } from '../formatTime';
+import { useUnits } from '../useUnits';
+import { Phrases } from './Phrases';
+import {
+  describeMet,
+  describeWalk,
+  isAtNoSite,
+  nameDay,
+  nameSpot,
+  NO_SITE,
+  shortName,
+  textsOf,
+  type Phrase,
+} from './words';
+
+export const ColumnHeads = () => (
+  <Line aria-hidden style={styles.heads}>
+    <Caption style={styles.temp}>High</Caption>
+    <Caption style={styles.temp}>Night</Caption>
+  </Line>
+);
+
+type Props = { day: PlanDay; today: string; onOpen(date: string): void };
+
+export const WeekRow = memo(({ day, today, onOpen }: Props) => {
+  const units = useUnits();
+  const { leg, weather, before, isColdest } = day;
+  const { date } = leg;
+  const stop = nameSpot(leg.to, units);
+  const walk = joined(describeWalk(day), day.endsHike && 'the end');
+  const high = formatTemp(weather.highF, units);
+  const low = formatTemp(day.lowF, units);
+  const phrases = describeMet(weather, date, units);
+  const early: Phrase[] = before
+    ? [
+        {
+          text: `Until ${formatShortClock(leg.departsAt)}: low\u00A0${formatTemp(before.lowestF, units)}`,
+          tone: 'mutedText',
+        },
+        ...describeMet(before, date, units),
+      ]
+    : [];
+  const label = sentence(
+    [date === today && 'Today', `${weekdayOf(date)} ${formatDate(date)}`],
+    [stop, walk, day.arrivesAfterDark && 'after dark', isAtNoSite(day) && NO_SITE],
+    textsOf(phrases),
+    !isWet(weather) && weather.sky && SKY_NAMES[weather.sky],
+    [`high ${spoken(high)}`, `low ${spoken(low)}`, isColdest && 'coldest night'],
+    textsOf(early),
+  );
+  return (
+    <Row testID="plan-day" aria-label={label} style={styles.row} onPress={() => onOpen(date)}>
+      {before && (
+        <Box style={styles.early}>
+          <Phrases phrases={early} />
+        </Box>
+      )}
+      <Wrap>
+        <Figure tone={date === today ? 'accent' : 'text'} style={styles.day}>
+          {nameDay(date, today)}
+        </Figure>
+        <Stretch style={styles.stop}>
+          <Label>{shortName(stop)}</Label>
+          <Muted>
+            {walk}
+            <Text tone="warning">{day.arrivesAfterDark && ', after\u00A0dark'}</Text>
+          </Muted>
+        </Stretch>
+        <Line style={styles.figures}>
+          <SkyGlyph sky={weather.sky} size={38} />
+          <Headline style={styles.temp}>{high}</Headline>
+          <Box>
+            <Headline tone={isColdest ? 'cold' : 'mutedText'} heavy={isColdest} style={styles.temp}>
+              {low}
+            </Headline>
+            <Caption tone="cold" style={styles.temp}>
+              {isColdest && 'coldest'}
+            </Caption>
+          </Box>
+        </Line>
+      </Wrap>
+      <Box style={styles.under}>
+        <Caption>{isAtNoSite(day) && NO_SITE}</Caption>
+        <Phrases phrases={phrases} />
+      </Box>
+    </Row>
+  );
+});
+
+const DAY_WIDTH = 46;
+
+const styles = StyleSheet.create({
+  heads: { justifyContent: 'flex-end', gap: 0, paddingTop: space.xs, paddingHorizontal: space.lg },
+  row: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', gap: 2 },
+  early: { paddingBottom: space.sm },
+  day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0 },
+  stop: { flexBasis: forText(80) },
+  figures: { flexShrink: 0, gap: 0, marginLeft: 'auto' },
+  temp: { minWidth: forText(46), textAlign: 'right' },
+  // In large text the words need the whole width.
+  under: { marginLeft: forText(1) > 1.3 ? 0 : forText(DAY_WIDTH) + space.sm },
+});

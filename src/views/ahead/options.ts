@@ -1,0 +1,27 @@
+import range from 'lodash/range';
+import { LONGEST_WAIT_DAYS, MILES_A_DAY, SPEEDS_MPH } from '../../store/plan/plan';
+import { addDays } from '../../store/trail/calendar';
+import { formatDay } from '../formatTime';
+import { formatTimeOfDay } from './words';
+
+const SPEED_STEP_MPH = 0.25;
+const LEAVING_HOURS = { least: 3, most: 20 };
+
+const upTo = ({ least, most }: { least: number; most: number }, step: number) =>
+  range(least, most + step, step);
+
+export const MILE_OPTIONS = upTo(MILES_A_DAY, 1).map(value => ({ value, label: String(value) }));
+
+export const SPEED_OPTIONS = upTo(SPEEDS_MPH, SPEED_STEP_MPH).map(value => ({
+  value,
+  label: String(value),
+}));
+
+export const leavingOptions = () =>
+  upTo(LEAVING_HOURS, 0.5).map(value => ({ value, label: formatTimeOfDay(value) }));
+
+export const firstDayOptions = (today: string) =>
+  range(LONGEST_WAIT_DAYS + 1).map(wait => ({
+    value: addDays(today, wait),
+    label: ['Today', 'Tomorrow'][wait] ?? formatDay(addDays(today, wait)),
+  }));

@@ -1,0 +1,83 @@
+import type { Outlook } from '../../store/forecasts/outlook';
+import type { PlanDay } from '../../store/plan/days';
+import { isWalk } from '../../store/plan/legs';
+import { siteAt, type Spot } from '../../store/plan/spot';
+import type { Walk } from '../../store/plan/walk';
+import type { WeatherMet } from '../../store/plan/weatherMet';
+import type { Units } from '../../store/settings/settings';
+import { HOUR_MS, instantOf, trailDate } from '../../store/trail/calendar';
+import { PLACES, TRAIL_LENGTH_MI } from '../../store/trail/places';
+import { trailMileOf } from '../../store/trail/way';
+import type { Tone } from '../../styles/theme';
+import { describeHazard, HAZARDS, SKY_NAMES, untaggedSpells } from '../forecast/words';
+import { formatDistance, formatMile } from '../format';
+import { formatClock, formatShortClock, formatSpans, formatWeekday } from '../formatTime';
+
+export const NO_SITE = 'No listed site; camping may not be allowed';
+
+export function nameSpot(spot: Spot, units: Units) {
+  if (spot.mile === 0) return 'Springer Mountain';
+  const mile = trailMileOf(spot.mile);
+  const summit = PLACES.find(place => place.kind === 'highPoint' && place.mile === mile);
+  return (siteAt(spot) ?? summit)?.name ?? `Mile\u00A0${formatMile(mile, units)}`;
+}
+
+export const shortName = (name: string) =>
+  name.replace(/ (Shelter|(Group )?Campsite|Lean-tos?)$/, '');
+
+export const nameDay = (date: string, today: string) =>
+  date === today ? 'Today' : formatWeekday(date);
+
+/** A clock time with no date, such as the usual time of leaving. Any day of 24 hours serves. */
+export const formatTimeOfDay = (hour: number) =>
+  formatShortClock(instantOf('2027-01-01', 0) + hour * HOUR_MS);
+
+/** A time on another day says which. */
+export const formatClockOn = (date: string, time: number) =>
+  `${trailDate(time) === date ? '' : `${formatWeekday(trailDate(time))} `}${formatClock(time)}`;
+
+const climbsKatahdin = ({ from, to }: Walk) =>
+  Math.min(from.mile, to.mile) < TRAIL_LENGTH_MI && Math.max(from.mile, to.mile) > TRAIL_LENGTH_MI;
+
+const RESTS = { zero: 'Zero', waiting: 'Staying', stillWalking: 'Still walking' };
+
+export function describeWalk({ leg }: PlanDay) {
+  if (!isWalk(leg)) return RESTS[leg.rest ?? 'waiting'];
+  const walk = `${formatDistance(leg.miles)}, ${formatClockOn(leg.date, leg.arrivesAt)}`;
+  return climbsKatahdin(leg) ? `Katahdin and back · ${walk}` : walk;
+}
+
+export const isAtNoSite = ({ leg, endsHike }: PlanDay) => !leg.to.siteId && !endsHike;
+
+export type Phrase = { text: string; tone: Tone; isHazard?: boolean };
+
+/** Every hazard, and then whatever else falls. */
+function describeOutlook(outlook: Outlook, date: string, units: Units): Phrase[] {
+  const hazards = outlook.hazards.map(hazard => ({
+    text: describeHazard(hazard, date, units),
+    tone: HAZARDS[hazard.kind].tone,
+    isHazard: true,
+  }));
+  const spells = untaggedSpells(outlook).map(({ kind, spans }) => ({
+    text: `${SKY_NAMES[kind]} ${formatSpans(spans, date)}`.trim(),
+    tone: 'text' as const,
+  }));
+  return [...hazards, ...spells];
+}
+
+/** The same, and the hours that have no forecast. */
+export function describeMet(met: WeatherMet, date: string, units: Units): Phrase[] {
+  const isBlank = met.forecasts.length === 0;
+  const text = isBlank ? 'No forecast' : `No forecast ${formatSpans(met.gaps, date)}`;
+  const gaps: Phrase[] = met.gaps.length > 0 ? [{ text, tone: 'warning' }] : [];
+  return [...describeOutlook(met, date, units), ...gaps];
+}
+
+/** Without the hours, for a row that is only to be compared with its neighbours. */
+export function describeBriefly(met: WeatherMet, date: string, units: Units) {
+  const hazards = met.hazards.map(hazard => ({ ...hazard, spans: [] }));
+  const spells = met.spells.map(spell => ({ ...spell, spans: [] }));
+  return describeMet({ ...met, hazards, spells }, date, units);
+}
+
+export const textsOf = (phrases: Phrase[]) => phrases.map(({ text }) => text);

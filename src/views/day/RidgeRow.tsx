@@ -1,0 +1,41 @@
+import { use } from 'react';
+import { Muted, Title } from '../../components/Text';
+import type { RidgeWaypoint } from '../../store/plan/waypoints';
+import { milesBetween } from '../../store/trail/miles';
+import { highPointNear } from '../../store/trail/ridges';
+import { describeMet, formatClockOn, textsOf } from '../ahead/words';
+import { isWet, SKY_NAMES } from '../forecast/words';
+import { formatDistance, formatTemp, joined, sentence } from '../format';
+import { OpenPlace } from '../OpenPlace';
+import { useUnits } from '../useUnits';
+import { WaypointFrame } from './WaypointFrame';
+
+export function RidgeRow({ waypoint, date }: { waypoint: RidgeWaypoint; date: string }) {
+  const units = useUnits();
+  const open = use(OpenPlace);
+  const { crossing, weather } = waypoint;
+  const { ridge, onAt, offAt, onMile, offMile } = crossing;
+  const times = `On ${formatClockOn(date, onAt)}, off ${formatClockOn(date, offAt)}`;
+  const length =
+    ridge.isPublished && `${formatDistance(milesBetween(onMile, offMile))} in the open`;
+  const air = joined(
+    weather.lowestF !== null && formatTemp(weather.lowestF, units),
+    !isWet(weather) && weather.sky && SKY_NAMES[weather.sky],
+    length,
+  );
+  const phrases = describeMet(weather, date, units);
+  return (
+    <WaypointFrame
+      testID="plan-ridge"
+      label={sentence(ridge.name, times, air, textsOf(phrases))}
+      icon="image-filter-hdr"
+      tone="accent"
+      phrases={phrases}
+      onPress={() => open(highPointNear(ridge, (onMile + offMile) / 2).id)}
+    >
+      <Title>{ridge.name}</Title>
+      <Muted>{times}</Muted>
+      <Muted>{air}</Muted>
+    </WaypointFrame>
+  );
+}

@@ -1,0 +1,82 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Glyph, type GlyphName } from '../../components/Glyph';
+import { Box, Fill, Wrap } from '../../components/layout';
+import { Touchable } from '../../components/Touchable';
+import { forText, space, TOUCH_TARGET, type Tone } from '../../styles/theme';
+import { Phrases } from '../ahead/Phrases';
+import type { Phrase } from '../ahead/words';
+
+interface Props extends PropsWithChildren {
+  testID: string;
+  /** What a screen reader says for all but `aside`. */
+  label: string;
+  icon: GlyphName;
+  tone?: Tone;
+  isStop?: boolean;
+  /** A control at the row's end. */
+  aside?: ReactNode;
+  /** Its weather, across the whole width. `label` must say it too. */
+  phrases?: Phrase[];
+  onPress?(): void;
+}
+
+/** One thing on a day's line of trail. */
+export function WaypointFrame({
+  testID,
+  label,
+  icon,
+  tone,
+  isStop,
+  aside,
+  phrases = [],
+  onPress,
+  children,
+}: Props) {
+  const ground = isStop ? 'raised' : 'background';
+  return (
+    <Box testID={testID} ground={ground} style={styles.row}>
+      <Box style={styles.rail}>
+        <Box ground="rule" style={styles.trail} />
+        <Box ground={ground} style={styles.mark}>
+          <Glyph name={icon} size={20} tone={tone} />
+        </Box>
+      </Box>
+      <Fill>
+        <Wrap style={styles.parts}>
+          {onPress ? (
+            <Touchable aria-label={label} style={styles.body} onPress={onPress}>
+              {children}
+            </Touchable>
+          ) : (
+            <Box accessible role="group" aria-label={label} style={styles.body}>
+              {children}
+            </Box>
+          )}
+          {aside}
+        </Wrap>
+        {phrases.length > 0 && (
+          <Box aria-hidden style={styles.phrases}>
+            <Phrases phrases={phrases} />
+          </Box>
+        )}
+      </Fill>
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+  rail: { alignItems: 'center', width: 24 },
+  trail: { position: 'absolute', top: 0, bottom: 0, width: 2 },
+  mark: { marginTop: space.sm, paddingVertical: 2 },
+  phrases: { marginTop: -space.sm, paddingBottom: space.sm },
+  parts: { alignItems: 'flex-start', columnGap: 0 },
+  body: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: forText(150),
+    minHeight: TOUCH_TARGET,
+    paddingVertical: space.sm,
+  },
+});

@@ -1,0 +1,143 @@
+import clamp from 'lodash/clamp';
+import range from 'lodash/range';
+import { FALL_DURING } from '../../store/forecasts/hazards';
+import { outlookOfReadings } from '../../store/forecasts/reading';
+import { isDaylight } from '../../store/forecasts/sun';
+import { crossingsOf } from '../../store/plan/crossings';
+import type { PlanDay } from '../../store/plan/days';
+import { isWalk, type Leg } from '../../store/plan/legs';
+import { sunAt } from '../../store/plan/stops';
+import { mileAt } from '../../store/plan/walk';
+import { hoursIn, sumUp } from '../../store/plan/weatherMet';
+import { addDays, HOUR_MS, trailDate } from '../../store/trail/calendar';
+import { heightAt } from '../../store/trail/profile';
+import { space } from '../../styles/theme';
+import { LANE_HEIGHT, lanesOf } from '../forecast/lanes';
+
+export const GLYPH_SIZE = 28;
+const SUMMIT_Y = 64;
+const VALLEY_Y = 146;
+const FLOOR = 178;
+const LANES_TOP = FLOOR + 20;
+const LEAST_SLOT_WIDTH = 40;
+const POINT_SPACING = 4;
+/** So that a level day looks level. */
+const LEAST_RANGE_FT = 1500;
+const NAME_CHARACTER_WIDTH = 6.6;
+
+/** The walk takes most of the width, and the stay until the next morning the rest. */
+function timeScale(leg: Leg, width: number) {
+  const { departsAt, endsAt } = leg;
+  const arrivesAt = Math.min(leg.arrivesAt, endsAt - HOUR_MS);
+  const walkShare = isWalk(leg) ? clamp((arrivesAt - departsAt) / (8 * HOUR_MS), 0.4, 0.76) : 0;
+  const campX = width * walkShare;
+  const share = (time: number, from: number, to: number) =>
+    clamp((time - from) / (to - from), 0, 1);
+  const x = (time: number) =>
+    time < arrivesAt && campX > 0
+      ? campX * share(time, departsAt, arrivesAt)
+      : campX + (width - campX) * share(time, arrivesAt, endsAt);
+  return { x, campX, arrivesAt };
+}
+
+/** Whole hours, put together until each group is wide enough for a glyph. */
+function slotsOf(times: number[], x: (time: number) => number) {
+  const slots: { from: number; to: number }[] = [];
+  const isNarrow = (slot?: { from: number; to: number }) =>
+    slot && x(slot.to) - x(slot.from) < LEAST_SLOT_WIDTH;
+  for (const time of times) {
+    const last = slots.at(-1);
+    if (last && isNarrow(last)) last.to = time + HOUR_MS;
+    else slots.push({ from: time, to: time + HOUR_MS });
+  }
+  const [beforeLast, last] = slots.slice(-2);
+  if (!beforeLast || !last || !isNarrow(last)) return slots;
+  return [...slots.slice(0, -2), { from: beforeLast.from, to: last.to }];
+}
+
+const column = (left: number, right: number) => `M${left} 0H${right}V${FLOOR}H${left}z`;
+
+/** Slanting strokes, for what falls between two edges. */
+const streaks = (left: number, right: number) =>
+  range(Math.ceil(left / 9) * 9, right, 9)
+    .flatMap(x => range(x % 18 ? 6 : 17, VALLEY_Y, 22).map(y => `M${x + 2} ${y}l-2 7`))
+    .join('');
+
+/** The picture's paths, and where its glyphs and words go, in points from its top left. */
+export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: number) {
+  const { x, campX, arrivesAt } = timeScale(leg, width);
+  const steps = Math.max(Math.round(campX / POINT_SPACING), 1);
+  const times = range(steps + 1).map(
+    step => leg.departsAt + ((arrivesAt - leg.departsAt) * step) / steps,
+  );
+  const heights = times.map(time => heightAt(mileAt(leg, time)));
+  const lowestFt = Math.min(...heights);
+  const highestFt = Math.max(...heights);
+  const y = (feet: number) =>
+    VALLEY_Y -
+    ((VALLEY_Y - SUMMIT_Y) * (feet - lowestFt)) / Math.max(highestFt - lowestFt, LEAST_RANGE_FT);
+  const points = times.map((time, at) => ({ time, x: x(time), y: y(heights[at] ?? 0) }));
+  const campY = y(heightAt(leg.to.mile));
+  const lineOf = (some: { x: number; y: number }[]) =>
+    `M${some.map(point => `${point.x} ${point.y}`).join('L')}`;
+  const pointAt = (time: number) => ({ x: x(time), y: y(heightAt(mileAt(leg, time))) });
+  const during = (from: number, to: number) => [
+    pointAt(from),
+    ...points.filter(({ time }) => time > from && time < to),
+    pointAt(to),
+  ];
+
+  const hourly = weather.hours.map(({ time, readings }) => ({
+    left: x(time),
+    right: x(time + HOUR_MS),
+    sky: outlookOfReadings(readings).sky,
+  }));
+  const severe = hourly.filter(({ sky }) => sky === 'thunder' || sky === 'ice');
+  const wet = hourly.filter(({ sky }) => sky === 'rain' || sky === 'snow' || sky === 'rainAndSnow');
+  const sun = sunAt(leg.to, leg.date);
+  const nextSun = sunAt(leg.to, addDays(leg.date, 1));
+  const slots = slotsOf(hoursIn({ from: leg.departsAt, to: leg.endsAt }), x);
+  // The glyphs show what falls; the other hazards need lanes.
+  const dry = weather.hazards.filter(({ kind }) => !FALL_DURING[kind]);
+  const lanes = lanesOf(dry, time => Math.max(x(time), space.xs), LANES_TOP, width);
+  return {
+    height: LANES_TOP + lanes.length * LANE_HEIGHT + space.xs,
+    paths: {
+      night: column(0, x(sun.rise)) + column(x(sun.set), x(nextSun.rise)),
+      wet: wet.map(({ left, right }) => column(left, right)).join(''),
+      wetStreaks: wet.map(({ left, right }) => streaks(left, right)).join(''),
+      severe: severe.map(({ left, right }) => column(left, right)).join(''),
+      severeStreaks: severe.map(({ left, right }) => streaks(left, right)).join(''),
+      ground: `${lineOf(points)}H${width}V${FLOOR}H0z`,
+      trail: lineOf(points),
+      tent: `M${campX + 8} ${campY}l8 -12l8 12z`,
+    },
+    heights: { lowestFt, highestFt, at: { x: width - space.sm, y: FLOOR - 7 } },
+    hiker: now > leg.departsAt && now < leg.endsAt ? pointAt(now) : undefined,
+    ridges: crossingsOf(leg).map(({ ridge, onAt, offAt }, at) => {
+      const half = (ridge.name.length * NAME_CHARACTER_WIDTH) / 2 + space.xs;
+      const middle = clamp(x((onAt + offAt) / 2), half, Math.max(campX, 2 * half) - half);
+      return {
+        name: ridge.name,
+        path: lineOf(during(onAt, offAt)),
+        at: { x: middle, y: FLOOR - 7 - 13 * (at % 2) },
+      };
+    }),
+    ticks: slots
+      .map(({ from }) => ({ time: from, at: { x: Math.max(x(from), 18), y: FLOOR + 14 } }))
+      .filter(({ time, at }, index) => (index === 0 ? time >= leg.departsAt : at.x > 52)),
+    glyphs: slots.flatMap(({ from, to }) => {
+      const hours = weather.hours.filter(({ time }) => time >= from && time < to);
+      if (hours.length === 0) return [];
+      const { sky, lowestF } = sumUp(hours);
+      const middle = from + Math.floor((to - from) / HOUR_MS / 2) * HOUR_MS;
+      const ground = Math.min(
+        ...during(from, to).map(point => point.y),
+        to > arrivesAt ? campY - 10 : FLOOR,
+      );
+      const isNight = !isDaylight(middle, sunAt(leg.to, trailDate(middle)));
+      return [{ from, sky, isNight, tempF: lowestF, x: (x(from) + x(to)) / 2, y: ground - 10 }];
+    }),
+    lanes,
+  };
+}
