@@ -9,7 +9,7 @@ export const Field = (props: Props) => (
   <TextInput mode="outlined" aria-label={props.label} {...props} />
 );
 
-const LEVEL_WITH_FIELD = { marginTop: 6 };
+const LEVEL_WITH_FIELD = { marginTop: 6, flexShrink: 0 };
 
 /** With a button beside it, since iOS's decimal pad has no return key. */
 export const FieldWithAction = ({

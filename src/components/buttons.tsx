@@ -1,30 +1,35 @@
-import type { ComponentProps } from 'react';
 import { Linking, StyleSheet } from 'react-native';
-import { Button as PaperButton } from 'react-native-paper';
 import { useTheme } from 'styled-components/native';
-import { space, TOUCH_TARGET, type Tone } from '../styles/theme';
+import { space, type Tone } from '../styles/theme';
 import { Glyph, type GlyphName } from './Glyph';
 import { Line } from './layout';
-import { useSingleTap } from './singleTap';
 import { Caption, Label } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ButtonProps = Omit<ComponentProps<typeof PaperButton>, 'children'> & { label: string };
+type ButtonProps = TouchableProps & {
+  label: string;
+  icon?: GlyphName;
+  mode?: 'tonal' | 'outlined' | 'text';
+};
 type IconButtonProps = TouchableProps & { label: string; icon: GlyphName; tone?: Tone };
-type ChipProps = TouchableProps & { label: string; icon?: GlyphName; textLimit?: number };
+type ChipProps = TouchableProps & { label: string; icon?: GlyphName };
 
-/** Tonal by default: a filled button would be a light surface at night. */
-export const Button = ({ label, onPress, ...rest }: ButtonProps) => (
-  <PaperButton
-    mode="contained-tonal"
-    contentStyle={styles.target}
-    accessibilityLabel={label}
-    onPress={useSingleTap(onPress)}
-    {...rest}
-  >
-    {label}
-  </PaperButton>
-);
+/** Material's button, which in Paper is slow to draw. Tonal by default: a filled one would be light at night. */
+export function Button({ label, icon, mode = 'tonal', style, ...rest }: ButtonProps) {
+  const { colors, grounds } = useTheme();
+  const looks = {
+    tonal: grounds.accentGround,
+    outlined: [styles.outlined, { borderColor: colors.outline }],
+    text: null,
+  };
+  const tone = mode === 'tonal' ? 'onAccentGround' : 'accent';
+  return (
+    <Touchable aria-label={label} style={[styles.button, looks[mode], style]} {...rest}>
+      {icon && <Glyph name={icon} tone={tone} size={18} />}
+      <Label tone={tone}>{label}</Label>
+    </Touchable>
+  );
+}
 
 export const IconButton = ({ icon, label, tone, ...rest }: IconButtonProps) => (
   <Touchable aria-label={label} style={styles.icon} {...rest}>
@@ -33,15 +38,13 @@ export const IconButton = ({ icon, label, tone, ...rest }: IconButtonProps) => (
 );
 
 /** A small button on the top band, within a target of full size. */
-export function Chip({ label, icon, textLimit, ...rest }: ChipProps) {
+export function Chip({ label, icon, ...rest }: ChipProps) {
   const borderColor = useTheme().colors.outline;
   return (
     <Touchable aria-label={label} {...rest}>
       <Line style={[styles.chip, { borderColor }]}>
         {icon && <Glyph name={icon} tone="blaze" size={18} />}
-        <Label tone="onBand" maxFontSizeMultiplier={textLimit}>
-          {label}
-        </Label>
+        <Label tone="onBand">{label}</Label>
       </Line>
     </Touchable>
   );
@@ -56,7 +59,15 @@ export const Link = ({ url, text }: { url: string; text: string }) => (
 );
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: space.sm,
+    paddingHorizontal: 14,
+    borderRadius: 10,
+  },
+  outlined: { borderWidth: 1 },
   icon: { borderRadius: 10, alignItems: 'center' },
   chip: { gap: space.xs, padding: 10, paddingVertical: 6, borderWidth: 1, borderRadius: 8 },
   underlined: { textDecorationLine: 'underline' },

@@ -20,8 +20,6 @@ export function SavedScreen() {
       <PlaceList
         listings={sortBy(starred, 'place.mile')}
         Item={StarredRow}
-        // A row that swipes is dear, so only a screenful each way is kept.
-        windowSize={3}
         header={
           <Block>
             <Heading>Starred shelters</Heading>

@@ -30,9 +30,8 @@ export function toColumns<Row extends { [Field in keyof Row]: Cell }>(rows: Row[
 function lengthen(column: unknown[]) {
   const cells: unknown[] = [];
   for (const run of column) {
-    const isRun = Array.isArray(run);
-    const count = isRun ? Math.min(run[1], LONGEST_RUN) : 1;
-    for (let made = 0; made < count; made += 1) cells.push(isRun ? run[0] : run);
+    if (!Array.isArray(run)) cells.push(run);
+    else for (let left = Math.min(run[1], LONGEST_RUN); left > 0; left -= 1) cells.push(run[0]);
   }
   return cells;
 }
@@ -42,7 +41,11 @@ export type Table = Record<string, unknown[]>;
 
 export const tableOf = (columns: Record<string, unknown[]>): Table => mapValues(columns, lengthen);
 
-export const rowAt = (table: Table, at: number) => mapValues(table, cells => cells[at]);
+export function rowAt(table: Table, at: number) {
+  const row: Record<string, unknown> = {};
+  for (const field in table) row[field] = table[field]?.[at];
+  return row;
+}
 
 export function rowsOf(columns: Record<string, unknown[]>) {
   const table = tableOf(columns);

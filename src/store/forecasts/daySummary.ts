@@ -1,7 +1,6 @@
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
-import memoize from 'lodash/memoize';
-import { addDays, HOUR_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
+import { HOUR_MS, instantOf, startOfHour } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
 import { fallsOf, hasSky } from './falls';
 import { highest, lowest, total } from './figures';
@@ -10,16 +9,15 @@ import {
   asOneHour,
   hazardsOfDay,
   hazardsOfHour,
-  hazardsOfSum,
   isOfSum,
   mergeHazards,
   type Hazard,
 } from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
 import { leftOf, lowDuring, nightAfter } from './night';
-import { onceEach } from './onceEach';
 import { outlookOf, usualCover, withFalls, type Outlook } from './outlook';
-import { covers, overlap, spanOfHour, type Span } from './spans';
+import { onceEachKey } from '../trail/remember';
+import { sumsOn } from './sums';
 import { isDaylight, sunOn } from './sun';
 
 export interface DaySummary extends Outlook, Figures {
@@ -30,19 +28,6 @@ export interface DaySummary extends Outlook, Figures {
   lowOf: 'night' | 'day';
   /** It has hours, but not a sky for each one that was to come. */
   hasGaps: boolean;
-}
-
-const forecastDuring = (forecast: Forecast, { from, to }: Span) =>
-  withoutObserved(hoursBetween(forecast, from, to));
-
-/** The day's own sums, and those of a night whose snow or rain midnight cuts in two. */
-function sumsOn(forecast: Forecast, date: string, wholeDay: Span) {
-  const own = hazardsOfSum(forecastDuring(forecast, wholeDay));
-  const overnight = [addDays(date, -1), date]
-    .flatMap(evening => hazardsOfSum(forecastDuring(forecast, nightAfter(evening))))
-    .filter(({ spans }) => spans.some(span => overlap(span, wholeDay)))
-    .filter(({ kind }) => !own.some(hazard => hazard.kind === kind));
-  return [...own, ...overnight];
 }
 
 /** Where the hours are whole, they say better what falls; but a day may name thunder that none does. */
@@ -60,7 +45,7 @@ function summarize(forecast: Forecast, day: Day): DaySummary {
   // Late at night every hour may have been observed: the next one stands for what is left.
   const isAllObserved = hasObserved && unobserved.length === 0;
   const hours = isAllObserved
-    ? forecastDuring(forecast, spanOfHour({ time: wholeDay.to }))
+    ? withoutObserved(hoursBetween(forecast, wholeDay.to, wholeDay.to + HOUR_MS))
     : unobserved;
 
   const firstToCome = Math.max(wholeDay.from, startOfHour(forecast.fetchedAt));
@@ -73,7 +58,7 @@ function summarize(forecast: Forecast, day: Day): DaySummary {
   const dailyHazards = daily ? hazardsOfDay(daily) : [];
   const hazards = mergeHazards([
     ...hours.flatMap(hazardsOfHour),
-    ...sumsOn(forecast, date, wholeDay),
+    ...sumsOn(forecast, date),
     ...dailyHazards.filter(hazard => !isWhole || addsToWholeHours(hazard, hours)),
   ]);
 
@@ -81,7 +66,7 @@ function summarize(forecast: Forecast, day: Day): DaySummary {
   const byDaylight = hours.filter(({ time }) => isDaylight(time, sun));
   const cover = usualCover(byDaylight) ?? usualCover(hours) ?? daily?.cover ?? null;
   const untimed = daily && !isWhole ? fallsOf(asOneHour(daily)) : [];
-  const windiest = maxBy([...(daily ? [daily] : []), ...hours], 'windMph');
+  const windiest = maxBy([...(daily ? [daily] : []), ...hours], ({ windMph }) => windMph);
   const nightLowF = lowDuring(forecast, leftOf(nightAfter(date), forecast.fetchedAt));
   return {
     ...outlookOf(hours.map(withFalls), hazards, cover, untimed),
@@ -99,15 +84,13 @@ function summarize(forecast: Forecast, day: Day): DaySummary {
   };
 }
 
-const summariesOf = onceEach((forecast: Forecast) =>
-  memoize((date: string) => {
-    const day = forecast.days.find(candidate => candidate.date === date);
-    return day && summarize(forecast, day);
-  }),
-);
+const summaryOnce = onceEachKey((forecast: Forecast, date: string) => {
+  const day = forecast.days.find(candidate => candidate.date === date);
+  return day && summarize(forecast, day);
+});
 
 export const summaryOn = (forecast: Forecast | undefined, date: string) =>
-  forecast && summariesOf(forecast)(date);
+  forecast && summaryOnce(forecast, date);
 
 /** Today's night is only the part that is still to come. */
 export function summariesFrom(forecast: Forecast, { now, today }: Clock) {
@@ -118,13 +101,4 @@ export function summariesFrom(forecast: Forecast, { now, today }: Clock) {
     if (!summary || lowF === null || lowF === summary.lowF) return summary ?? [];
     return { ...summary, lowF, lowOf: 'night' as const };
   });
-}
-
-/** An hour's own hazards, and the snow or heavy rain of which it is a part. */
-export function hazardsAt(forecast: Forecast, hour: Hour) {
-  if (hour.isObserved) return [];
-  const sums = (summaryOn(forecast, trailDate(hour.time))?.hazards ?? [])
-    .filter(hazard => isOfSum(hazard) && covers(hazard.spans, hour.time))
-    .map(hazard => ({ ...hazard, spans: [spanOfHour(hour)] }));
-  return [...hazardsOfHour(hour), ...sums];
 }

@@ -1,6 +1,3 @@
-import maxBy from 'lodash/maxBy';
-import minBy from 'lodash/minBy';
-import sumBy from 'lodash/sumBy';
 import { COVERS, type Cover, type Day, type Figures, type Hour, type Report } from './forecast';
 
 // Everything from a source or from the disk passes through here. An impossible value is missing.
@@ -46,11 +43,19 @@ export function toDay(date: string, raw: Raw<Day>): Day {
 
 type Figure = keyof Figures | 'tempF';
 
-export const highest = (hours: Hour[], figure: Figure) => maxBy(hours, figure)?.[figure] ?? null;
-export const lowest = (hours: Hour[], figure: Figure) => minBy(hours, figure)?.[figure] ?? null;
+function figuresIn(hours: Hour[], figure: Figure) {
+  return hours.map(hour => hour[figure]).filter(value => value !== null);
+}
+
+const pick = (values: number[], best: typeof Math.max) =>
+  values.length > 0 ? best(...values) : null;
+
+export const highest = (hours: Hour[], figure: Figure) => pick(figuresIn(hours, figure), Math.max);
+export const lowest = (hours: Hour[], figure: Figure) => pick(figuresIn(hours, figure), Math.min);
 
 /** Summed in thousandths, so that ten tenths of an inch make an inch. */
 export function total(amounts: (number | null)[]) {
   const known = amounts.filter(amount => amount !== null);
-  return known.length > 0 ? sumBy(known, amount => Math.round(amount * 1000)) / 1000 : null;
+  const thousandths = known.reduce((sum, amount) => sum + Math.round(amount * 1000), 0);
+  return known.length > 0 ? thousandths / 1000 : null;
 }

@@ -1,11 +1,12 @@
 import memoize from 'lodash/memoize';
-import { hazardsAt, summaryOn } from './daySummary';
+import { summaryOn } from './daySummary';
 import type { Clock, Forecast } from './forecast';
 import { mergeHazards } from './hazards';
 import { hoursBetween } from './hours';
 import { lowDuring, tonightAt } from './night';
-import { onceEach } from './onceEach';
+import { onceEach } from '../trail/remember';
 import type { Span } from './spans';
+import { hazardsAt } from './sums';
 
 function sumUp(forecast: Forecast, date: string, night: Span) {
   const today = summaryOn(forecast, date);

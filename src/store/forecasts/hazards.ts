@@ -87,6 +87,7 @@ const spansWith = (hours: Hour[], fall: Fall, inchesOf: (hour: Hour) => number) 
 /** Snow and heavy rain, which only the sum of a day or a night shows. */
 export function hazardsOfSum(hours: Hour[]) {
   const hazards: Hazard[] = [];
+  if (!hours.some(({ amountIn, snowIn }) => amountIn || snowIn)) return hazards;
   if (sumOf(hours, likelySnowInchesOf) >= HEAVY_IN) {
     // Only a depth that the source gave is shown.
     const depth = sumOf(hours, hour => hour.snowIn);
@@ -125,6 +126,7 @@ export function hazardsOfDay(day: Day) {
 
 /** One of each kind, worst first, with all its hours and its worst figure. */
 export function mergeHazards(hazards: Hazard[]) {
+  if (hazards.length < 2) return hazards;
   return HAZARD_KINDS.flatMap((kind): Hazard[] => {
     const alike = hazards.filter(hazard => hazard.kind === kind);
     if (alike.length === 0) return [];

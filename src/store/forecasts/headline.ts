@@ -1,9 +1,9 @@
 import { DAY_MS, HOUR_MS, startOfHour } from '../trail/calendar';
-import { hazardsAt } from './daySummary';
 import { FALLS, fallsOf, hasSky, type Fall } from './falls';
 import type { Clock, Forecast, Hour } from './forecast';
 import { FALL_DURING } from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
+import { hazardsAt } from './sums';
 import { lowDuring, tonightAt } from './night';
 
 /** A shorter break is a lull, not an end. */

@@ -1,12 +1,10 @@
-import memoize from 'lodash/memoize';
-import range from 'lodash/range';
 import sortedIndex from 'lodash/sortedIndex';
 import { readJson } from '../storage/schema';
 import { HOUR_MS, instantOf } from '../trail/calendar';
 import { ColumnsSchema, rowAt, tableOf, toColumns } from './columns';
 import { toHour } from './figures';
 import type { Forecast, Hour } from './forecast';
-import { onceEach } from './onceEach';
+import { onceEach } from '../trail/remember';
 
 type Packed = Pick<Forecast, 'packedHours'>;
 
@@ -24,14 +22,19 @@ const unpack = onceEach(({ packedHours }: Packed) => {
   let time = 0;
   const times = (table.step ?? []).map(step => (time += Number(step) * HOUR_MS));
   // A list's row needs only the first day or two, so an hour is made when it is first asked for.
-  const hourAt = memoize((at: number) => toHour(times[at] ?? 0, rowAt(table, at)));
+  const made: Hour[] = [];
+  const hourAt = (at: number) => (made[at] ??= toHour(times[at] ?? 0, rowAt(table, at)));
   return { times, hourAt };
 });
 
 /** From `from` up to, but not including, `to`. */
 export function hoursBetween(forecast: Packed, from: number, to = Infinity) {
   const { times, hourAt } = unpack(forecast);
-  return range(sortedIndex(times, from), sortedIndex(times, to), 1).map(at => hourAt(at));
+  const hours: Hour[] = [];
+  for (let at = sortedIndex(times, from); (times[at] ?? Infinity) < to; at += 1) {
+    hours.push(hourAt(at));
+  }
+  return hours;
 }
 
 export const hoursOn = (forecast: Forecast, date: string) =>

@@ -1,4 +1,3 @@
-import countBy from 'lodash/countBy';
 import maxBy from 'lodash/maxBy';
 import { FALLS, fallsOf, skyOf, type Fall, type Sky } from './falls';
 import { COVERS, type Cover, type Hour } from './forecast';
@@ -17,8 +16,8 @@ export interface Outlook {
 }
 
 export function usualCover(hours: { cover: Cover | null }[]) {
-  const counts = countBy(hours, 'cover');
-  return maxBy(COVERS, cover => counts[cover]) ?? null;
+  const count = (cover: Cover) => hours.filter(hour => hour.cover === cover).length || undefined;
+  return maxBy(COVERS, count) ?? null;
 }
 
 export const withFalls = (hour: Hour) => ({ time: hour.time, falls: fallsOf(hour) });

@@ -1,13 +1,12 @@
-import memoize from 'lodash/memoize';
-import { trailDate, trailHour } from '../trail/calendar';
-import { hazardsAt, summaryOn } from './daySummary';
+import { HOUR_MS, trailDate, trailHour } from '../trail/calendar';
+import { summaryOn } from './daySummary';
 import { fallsOf, hasSky, type Fall } from './falls';
 import type { Cover, Forecast } from './forecast';
-import { mergeHazards, type Hazard } from './hazards';
+import { hazardsOfDay, mergeHazards, type Hazard } from './hazards';
 import { hoursBetween } from './hours';
-import { onceEach } from './onceEach';
 import { outlookOf, usualCover } from './outlook';
-import { spanOfHour } from './spans';
+import { onceEachKey } from '../trail/remember';
+import { hazardsAt } from './sums';
 
 /** A daily high stands for these hours, and the low for the others. */
 const WARM_HOURS = { from: 9, to: 18 };
@@ -26,37 +25,52 @@ export interface Reading {
   isKnown: boolean;
 }
 
+/** Those of a day that only its daily figures show. Most days have none, and need no summing up. */
+const untimedHazardsOn = onceEachKey((forecast: Forecast, date: string) => {
+  const day = forecast.days.find(one => one.date === date);
+  const mayHaveAny = day && hazardsOfDay(day).length > 0;
+  const hazards = (mayHaveAny && summaryOn(forecast, date)?.hazards) || [];
+  return hazards.filter(({ spans }) => spans.length === 0);
+});
+
 function read(forecast: Forecast, time: number): Reading | undefined {
   const date = trailDate(time);
-  const summary = summaryOn(forecast, date);
-  const day = forecast.days.find(one => one.date === date);
-  if (!summary || !day) return undefined;
-  const { from, to } = spanOfHour({ time });
-  const [hour] = hoursBetween(forecast, from, to);
+  const [hour] = hoursBetween(forecast, time, time + HOUR_MS);
   // An observed hour was measured somewhere else, so the next one stands for it.
-  if (hour?.isObserved) return readingAt(forecast, to);
+  if (hour?.isObserved) return readingAt(forecast, time + HOUR_MS);
+  const untimed = untimedHazardsOn(forecast, date);
+  const timed = hour && {
+    forecast,
+    time,
+    tempF: hour.tempF,
+    cover: hour.cover,
+    falls: fallsOf(hour),
+    untimedFalls: [],
+    hazards: hazardsAt(forecast, hour).concat(untimed),
+    isKnown: true,
+  };
+  if (hour && hasSky(hour)) return timed;
 
-  const hasOwnSky = hour !== undefined && hasSky(hour);
+  const day = forecast.days.find(one => one.date === date);
+  const summary = summaryOn(forecast, date);
+  if (!day || !summary) return undefined;
   const isWarm = trailHour(time) >= WARM_HOURS.from && trailHour(time) < WARM_HOURS.to;
-  const untimed = summary.hazards.filter(({ spans }) => spans.length === 0);
   return {
     forecast,
     time,
-    tempF: hour ? hour.tempF : isWarm ? day.highF : day.lowF,
-    cover: hour ? hour.cover : day.cover,
-    falls: hour ? fallsOf(hour) : [],
+    tempF: timed?.tempF ?? (isWarm ? day.highF : day.lowF),
+    cover: day.cover,
+    falls: [],
     untimedFalls: summary.spells.filter(({ spans }) => spans.length === 0).map(({ kind }) => kind),
-    hazards: hour ? [...hazardsAt(forecast, hour), ...untimed] : untimed,
-    isKnown: hasOwnSky || (summary.sky !== null && !summary.hasGaps),
+    hazards: timed?.hazards ?? untimed,
+    isKnown: summary.sky !== null && !summary.hasGaps,
   };
 }
 
-const readingsOf = onceEach((forecast: Forecast) =>
-  memoize((time: number) => read(forecast, time)),
-);
+const readOnce = onceEachKey(read);
 
 export const readingAt = (forecast: Forecast | undefined, time: number): Reading | undefined =>
-  forecast && readingsOf(forecast)(time);
+  forecast && readOnce(forecast, time);
 
 /** The cover, which shows only if nothing falls, is the usual one of `typical`. */
 export const outlookOfReadings = (readings: Reading[], typical = readings) =>

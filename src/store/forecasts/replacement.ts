@@ -1,10 +1,10 @@
 import keyBy from 'lodash/keyBy';
 import { addDays, instantOf, startOfHour, trailDate } from '../trail/calendar';
-import { hazardsAt } from './daySummary';
 import { fallsOf, hasSky } from './falls';
 import type { Day, Forecast, Hour, Weather } from './forecast';
 import { asOneHour } from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
+import { hazardsAt } from './sums';
 
 const GUARDED_DAYS = 7;
 /** A stray gap in a day's fine weather is no reason to keep an old forecast. */

@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import { HOUR_MS } from '../trail/calendar';
 
 /** From one instant up to, but not including, another. */
@@ -12,7 +11,7 @@ export const spanOfHour = ({ time }: { time: number }): Span => ({
 /** In order, with those that touch made one. */
 export function joinSpans(spans: Span[]) {
   const joined: Span[] = [];
-  for (const { from, to } of sortBy(spans, 'from')) {
+  for (const { from, to } of [...spans].sort((a, b) => a.from - b.from)) {
     const last = joined.at(-1);
     if (last && from <= last.to) last.to = Math.max(last.to, to);
     else joined.push({ from, to });

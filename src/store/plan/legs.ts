@@ -11,6 +11,7 @@ import { isSameSpot, type Spot } from './spot';
 import {
   BEFORE_KATAHDIN,
   BEYOND_KATAHDIN,
+  LONGEST_DAY_MI,
   trailEndOf,
   usualStop,
   type Aim,
@@ -21,8 +22,6 @@ import { mileAt, walkTo, type Walk } from './walk';
 export const MOST_DAYS = 15;
 const DAY_ENDS = 18;
 const WALKING_HOURS = 10;
-/** A stop further off than this was chosen for a start somewhere else. */
-const LONGEST_CHOSEN_DAY_MI = 60;
 
 /** One day: its walk, which may be of no length, and the stay until the next day's departure. */
 export interface Leg extends Walk {
@@ -65,11 +64,10 @@ function aimOn(date: string, from: Spot, { aim, setAt }: Start): Aim {
   return { date, fromMile: from.mile, share };
 }
 
+/** A stop that is further off than any day's walk was chosen for a start somewhere else. */
 function liesAhead(stop: Spot, from: Spot, { direction, end }: Course) {
   const miles = milesAhead(from.mile, stop.mile, direction);
-  return (
-    miles >= 0 && miles <= LONGEST_CHOSEN_DAY_MI && milesAhead(stop.mile, end.mile, direction) >= 0
-  );
+  return miles >= 0 && miles <= LONGEST_DAY_MI && milesAhead(stop.mile, end.mile, direction) >= 0;
 }
 
 function legOn(date: string, from: Spot, freeAt: number, plan: StartedPlan, course: Course): Leg {
@@ -118,6 +116,7 @@ export const latestWalk = (legs: Leg[], time: number) =>
 export function spotAt(legs: Leg[], time: number): Spot {
   const walk = latestWalk(legs, time);
   if (!walk) return legs[0]?.from ?? { mile: 0 };
+  if (time === walk.departsAt) return walk.from;
   return time >= walk.arrivesAt ? walk.to : { mile: mileAt(walk, time) };
 }
 

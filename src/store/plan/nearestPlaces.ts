@@ -1,31 +1,31 @@
-import sortedIndexBy from 'lodash/sortedIndexBy';
-import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
+import sortedIndex from 'lodash/sortedIndex';
 import { PLACES, type Place } from '../trail/places';
 
 const FURTHEST_BORROWED_MI = 10;
 /** So that a sum of decimals cannot undo a tie. */
 const HAIR_MI = 1e-6;
 
-const placesWithin = (south: number, north: number) =>
-  PLACES.slice(
-    sortedIndexBy<{ mile: number }>(PLACES, { mile: south - HAIR_MI }, 'mile'),
-    sortedLastIndexBy<{ mile: number }>(PLACES, { mile: north + HAIR_MI }, 'mile'),
-  );
+const MILES = PLACES.map(({ mile }) => mile);
 
 /**
  * Each saved place that is the nearest, within 10 miles, to some point between two trail miles;
  * and whether every such point has one.
  */
 export function nearestPlaces(south: number, north: number, isSaved: (place: Place) => boolean) {
-  const inside = placesWithin(south, north).filter(isSaved);
-  const before = placesWithin(south - FURTHEST_BORROWED_MI, south - 2 * HAIR_MI).reverse();
-  const after = placesWithin(north + 2 * HAIR_MI, north + FURTHEST_BORROWED_MI);
-  /** The first that is saved, with any that shares its mile. */
-  function firstOf(places: Place[]) {
-    const first = places.find(isSaved);
-    return places.filter(place => place.mile === first?.mile && isSaved(place));
+  const first = sortedIndex(MILES, south - HAIR_MI);
+  const beyond = sortedIndex(MILES, north + HAIR_MI);
+  /** The first saved one going out from an end, with any that shares its mile. */
+  function outward(from: number, step: number, endMile: number) {
+    const found: Place[] = [];
+    for (let at = from; ; at += step) {
+      const place = PLACES[at];
+      if (!place || Math.abs(place.mile - endMile) > FURTHEST_BORROWED_MI + HAIR_MI) return found;
+      if (found[0] && found[0].mile !== place.mile) return found;
+      if (isSaved(place)) found.push(place);
+    }
   }
-  const saved = [...firstOf(before), ...inside, ...firstOf(after)];
+  const inside = PLACES.slice(first, beyond).filter(isSaved);
+  const saved = [...outward(first - 1, -1, south), ...inside, ...outward(beyond, 1, north)];
 
   const gapTo = (mile: number) => Math.min(...saved.map(place => Math.abs(place.mile - mile)));
   const isNearestTo = (mile: number, place: Place) =>

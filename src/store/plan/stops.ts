@@ -9,6 +9,7 @@ import { isOnKatahdin, KATAHDIN_FOOT_MI, roundMile, trailMileOf, WAY_END_MI } fr
 import { isOutOfTheWay, siteAt, spotAtMile, spotOf, type Spot } from './spot';
 import { walkTo, type Setout } from './walk';
 
+export const LONGEST_DAY_MI = 60;
 const LEAST_WALK_MI = 1;
 const ALWAYS_NEAR_ENOUGH_MI = 3;
 const CLEAR_OF_RIDGE_MI = 0.1;
@@ -24,13 +25,16 @@ export type Course = { direction: Direction; end: Spot };
 export const trailEndOf = (direction: Direction): Spot =>
   direction === 'NOBO' ? BEYOND_KATAHDIN : { mile: 0 };
 
-/** The sites between here and the course's end, nearest first. */
+/** The sites that a day from here could reach, nearest first. */
 export function sitesAhead(from: Spot, { direction, end }: Course) {
-  const sites = SITES.filter(
-    ({ mile }) =>
-      milesAhead(from.mile, mile, direction) > 0 && milesAhead(mile, end.mile, direction) >= 0,
+  const isNorthbound = direction === 'NOBO';
+  const furthest = from.mile + signOf(direction) * LONGEST_DAY_MI;
+  const sites = SITES.filter(({ mile }) =>
+    isNorthbound
+      ? mile > from.mile && mile <= Math.min(end.mile, furthest)
+      : mile < from.mile && mile >= Math.max(end.mile, furthest),
   );
-  return direction === 'NOBO' ? sites : sites.reverse();
+  return isNorthbound ? sites : sites.reverse();
 }
 
 export const sunAt = ({ mile }: Spot, date: string) =>

@@ -4,7 +4,7 @@ import { levelMiles } from '../trail/profile';
 import { roundMile } from '../trail/way';
 import { isSameSpot, spurOf, type Spot } from './spot';
 
-const HALVINGS = 14;
+const HALVINGS = 12;
 
 export interface Setout {
   from: Spot;

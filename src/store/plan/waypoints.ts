@@ -10,7 +10,6 @@ import { walkTo, type Walk } from './walk';
 import { hoursIn, meetAlong, meetAt, nightLowAt, sumUp, type WeatherMet } from './weatherMet';
 
 const SITES_BEYOND = 3;
-const FURTHEST_BEYOND_MI = 30;
 
 /** A spot at which the day could end, and what that would mean. */
 export interface SiteWaypoint {
@@ -58,9 +57,7 @@ export function waypointsOf(leg: Leg, timeline: Timeline, forecasts: ForecastsBy
 
   const sites = sitesAhead(leg.from, timeline).filter(spot => !isSameSpot(spot, leg.to));
   const passed = sites.filter(spot => beyondStop(spot) <= 0);
-  const beyond = sites.filter(
-    spot => beyondStop(spot) > 0 && beyondStop(spot) <= FURTHEST_BEYOND_MI,
-  );
+  const beyond = sites.filter(spot => beyondStop(spot) > 0);
   const onTheWay: Waypoint[] = [
     ...crossingsOf(leg).map(ridge),
     ...passed.map(spot => site(spot, 'passed')),

@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 import type { ForecastsById } from '../forecasts/forecast';
 import { leftOf, lowDuring, nightAfter } from '../forecasts/night';
 import { outlookOfReadings, readingAt, type Reading } from '../forecasts/reading';
-import { spanOfHour, spansOf, type Span } from '../forecasts/spans';
+import { spansOf, type Span } from '../forecasts/spans';
 import { HOUR_MS, startOfHour } from '../trail/calendar';
 import { TRAIL_LENGTH_MI } from '../trail/places';
 import { ridgesBetween } from '../trail/ridges';
@@ -54,14 +54,13 @@ export function meetAt({ mile, siteId }: Spot, time: number, forecasts: Forecast
 }
 
 export function meetAlong(legs: Leg[], span: Span, forecasts: ForecastsById): HourMet[] {
+  let spot = spotAt(legs, span.from);
   return hoursIn(span).map(time => {
-    const hour = spanOfHour({ time });
-    const from = Math.max(hour.from, span.from);
-    const to = Math.min(hour.to, span.to);
-    const spot = spotAt(legs, from);
-    return walksDuring(legs, { from, to })
-      ? meetBetween(spot.mile, spotAt(legs, to).mile, time, forecasts)
-      : meetAt(spot, time, forecasts);
+    const part = { from: Math.max(time, span.from), to: Math.min(time + HOUR_MS, span.to) };
+    if (!walksDuring(legs, part)) return meetAt(spot, time, forecasts);
+    const { mile } = spot;
+    spot = spotAt(legs, part.to);
+    return meetBetween(mile, spot.mile, time, forecasts);
   });
 }
 

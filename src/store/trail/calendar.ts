@@ -1,4 +1,4 @@
-import memoize from 'lodash/memoize';
+import { onceEachValue } from './remember';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -15,7 +15,7 @@ const easternHour = new Intl.DateTimeFormat('en-US', {
 const measureHoursBehind = (hourIndex: number) =>
   (hourIndex - Number(easternHour.format(hourIndex * HOUR_MS).match(/\d+/)?.[0]) + 48) % 12;
 
-const hoursBehindAtStartOf = memoize((dayIndex: number) => measureHoursBehind(dayIndex * 24));
+const hoursBehindAtStartOf = onceEachValue((dayIndex: number) => measureHoursBehind(dayIndex * 24));
 
 /** Intl is slow, so it is asked hour by hour only on the days when the clocks change. */
 function hoursBehindUtc(time: number) {
@@ -29,8 +29,8 @@ function hoursBehindUtc(time: number) {
 const wallHours = (time: number) => Math.floor(time / HOUR_MS) - hoursBehindUtc(time);
 
 // Reading and writing dates is slow, and few are ever met.
-const dateOfDay = memoize((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10));
-const dayOfDate = memoize((date: string) => asUtcDate(date).getTime() / DAY_MS);
+const dateOfDay = onceEachValue((day: number) => new Date(day * DAY_MS).toISOString().slice(0, 10));
+const dayOfDate = onceEachValue((date: string) => asUtcDate(date).getTime() / DAY_MS);
 
 export const isDaylightTime = (time: number) => hoursBehindUtc(time) === 4;
 

@@ -2,7 +2,8 @@ import { useEffect, useMemo, useRef } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
-import { useAppSelector } from '../../store/hooks';
+import { updateIfDue } from '../../store/downloads/thunks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
 import { selectDays, selectPlanRange } from '../../store/plan/selectors';
 import { placeWithId } from '../../store/trail/places';
@@ -38,12 +39,16 @@ function useTopOnChange(subject: string, isVisible: boolean) {
 }
 
 export function Week({ isVisible, visit, onOpenDay }: Props) {
+  const dispatch = useAppDispatch();
   const days = useAppSelector(selectDays);
   const today = useAppSelector(state => state.session.today);
   const toldAt = useAppSelector(state => state.plan.start?.toldAt);
   const range = useAppSelector(selectPlanRange);
   const places = useMemo(() => idsIn(range).map(placeWithId), [range]);
   const update = usePlanUpdates(isVisible);
+  useEffect(() => {
+    if (isVisible) dispatch(updateIfDue(range, idsIn(range)));
+  }, [dispatch, isVisible, range]);
   const list = useTopOnChange(`${toldAt} ${today} ${visit}`, isVisible);
   return (
     <FlatList

@@ -32,11 +32,10 @@ function Leaving({ leg, now }: { leg: Leg; now: number }) {
   return (
     <>
       {options.length > 0 && (
-        <Button compact icon="clock-outline" label={label} onPress={() => setPicking(true)} />
+        <Button icon="clock-outline" label={label} onPress={() => setPicking(true)} />
       )}
       {leg.date === trailDate(now) && (
         <Button
-          compact
           mode="text"
           label="Leave now"
           onPress={() => dispatch(chooseLeaving(leg.date, 'now'))}
@@ -87,7 +86,6 @@ export function DayFacts({ day }: { day: PlanDay }) {
           {!isZero && <Leaving leg={leg} now={now} />}
           {(isZero || isWalk(leg)) && (
             <Button
-              compact
               mode="text"
               label={isZero ? 'Walk this day' : 'Take a zero'}
               onPress={() => dispatch(takeZero(date, !isZero))}

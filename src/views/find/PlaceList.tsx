@@ -12,7 +12,6 @@ interface Props extends Partial<Record<'header' | 'empty' | 'footer', ReactEleme
   isRanked?: boolean;
   reveal?: Place;
   Item?: ComponentType<Listing>;
-  windowSize?: number;
 }
 
 export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...parts }: Props) {
@@ -25,7 +24,8 @@ export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...part
       reveal={reveal && places.indexOf(reveal)}
       // A tap must wait for the batch that is being drawn.
       maxToRenderPerBatch={5}
-      windowSize={parts.windowSize}
+      // Leaving the screen takes down every row that has been drawn.
+      windowSize={3}
       // A row's note dialog takes its taps through this list too.
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

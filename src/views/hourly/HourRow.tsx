@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Box, Stretch, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Label, Text, Title } from '../../components/Text';
-import { hazardsAt } from '../../store/forecasts/daySummary';
+import { hazardsAt } from '../../store/forecasts/sums';
 import type { Forecast, Hour } from '../../store/forecasts/forecast';
 import { mergeHazards, notableChillF } from '../../store/forecasts/hazards';
 import { outlookOf, withFalls, type Outlook } from '../../store/forecasts/outlook';

@@ -18,7 +18,7 @@ export function ClearOfflineData() {
     <Block>
       <Heading>Offline data</Heading>
       <Muted>{countOf(count, 'forecast')} on this phone.</Muted>
-      <Button mode="outlined" compact label="Clear offline data" onPress={ask} />
+      <Button mode="outlined" label="Clear offline data" onPress={ask} />
       {dialog}
     </Block>
   );

@@ -26,13 +26,9 @@ function useUpdates(range: Range, isFocused: boolean, watchedIds = [range.opened
 
 export type ShownPlace = ReturnType<typeof usePlaceUpdates>;
 
-/** The same for the plan's 100 miles, which are also brought up to date whenever they come into view. */
+/** The same for the plan's 100 miles. */
 export function usePlanUpdates(isFocused: boolean) {
-  const dispatch = useAppDispatch();
   const range = useAppSelector(selectPlanRange);
-  useEffect(() => {
-    if (isFocused) dispatch(updateIfDue(range, idsIn(range)));
-  }, [dispatch, isFocused, range]);
   return useUpdates(range, isFocused, idsIn(range));
 }
 

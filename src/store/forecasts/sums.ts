@@ -1,0 +1,36 @@
+import { addDays, instantOf, trailDate } from '../trail/calendar';
+import { fallsOf } from './falls';
+import type { Forecast, Hour } from './forecast';
+import { hazardsOfHour, hazardsOfSum } from './hazards';
+import { hoursBetween, withoutObserved } from './hours';
+import { nightAfter } from './night';
+import { onceEachKey } from '../trail/remember';
+import { covers, overlap, spanOfHour, type Span } from './spans';
+
+const sumsDuring = (forecast: Forecast, { from, to }: Span) =>
+  hazardsOfSum(withoutObserved(hoursBetween(forecast, from, to)));
+
+const sumsOfNight = onceEachKey((forecast: Forecast, date: string) =>
+  sumsDuring(forecast, nightAfter(date)),
+);
+
+/** A day's snow and heavy rain: its own sums, and those of a night that midnight cuts in two. */
+export const sumsOn = onceEachKey((forecast: Forecast, date: string) => {
+  const wholeDay = { from: instantOf(date, 0), to: instantOf(date, 24) };
+  const own = sumsDuring(forecast, wholeDay);
+  const overnight = [...sumsOfNight(forecast, addDays(date, -1)), ...sumsOfNight(forecast, date)]
+    .filter(({ spans }) => spans.some(span => overlap(span, wholeDay)))
+    .filter(({ kind }) => !own.some(hazard => hazard.kind === kind));
+  return [...own, ...overnight];
+});
+
+/** An hour's own hazards, and the snow or heavy rain of which it is a part. */
+export function hazardsAt(forecast: Forecast, hour: Hour) {
+  if (hour.isObserved) return [];
+  const own = hazardsOfHour(hour);
+  if (!hour.amountIn && !hour.snowIn && fallsOf(hour).length === 0) return own;
+  const sums = sumsOn(forecast, trailDate(hour.time))
+    .filter(({ spans }) => covers(spans, hour.time))
+    .map(hazard => ({ ...hazard, spans: [spanOfHour(hour)] }));
+  return [...own, ...sums];
+}
