@@ -9,7 +9,7 @@ const MAY_IMPORT = {
 
 // In the store, these files may touch Redux or the outside world. All others are pure rules.
 const WIRING =
-  '^src/store/([^/]+$|storage/(?!schema|documents)|.*/(\\w*[sS]lice|selectors|thunks|cache|downloader|checker|clients?|http|gps)\\.ts$)';
+  '^src/store/([^/]+$|storage/(?!schema|documents)|.*/(\\w*[sS]lice|selectors|thunks|cache|downloader|couriers|planning|failureToast|events|clients?|http|gps)\\.ts$)';
 
 const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 
@@ -35,7 +35,7 @@ module.exports = {
       'services-stay-in-store',
       { path: '^src/(screens|views)/' },
       {
-        path: '^src/store/(services|sources/.+/|sources/(http|clients)|storage/|location/gps|alerts/(client|checker))',
+        path: '^src/store/(services|sources/.+/|sources/(http|clients)|storage/|location/gps)',
       },
     ),
     rule(

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Geolocation from '@react-native-community/geolocation';
+import { activateKeepAwake, deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { createElement } from 'react';
 import { AppRegistry, Platform } from 'react-native';
 import { App } from './App';
@@ -10,7 +11,14 @@ import { createServices } from './src/store/services';
 // Made once, outside React: Android can remount the root while requests are running.
 const store = createStore(
   createServices(
-    { os: Platform.OS, storage: AsyncStorage, gps: Geolocation, XMLHttpRequest, now: Date.now },
+    {
+      os: Platform.OS,
+      storage: AsyncStorage,
+      gps: Geolocation,
+      XMLHttpRequest,
+      now: Date.now,
+      keepAwake: isNeeded => (isNeeded ? activateKeepAwake() : deactivateKeepAwake()),
+    },
     {
       forecastUrl: process.env.FORECAST_URL,
       openMeteoUrl: process.env.OPEN_METEO_URL,

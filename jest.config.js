@@ -3,6 +3,7 @@ const COMPILED = [
   '@react-native[^/]*',
   '@react-navigation',
   '@reduxjs',
+  'cheap-ruler',
   'immer',
   'p-limit',
   'react-redux',
@@ -10,13 +11,16 @@ const COMPILED = [
   'yocto-queue',
 ];
 
-const project = platform => ({
+// What differs between the platforms: storage, location, timers, and the acceptance checks.
+const ON_BOTH = '{checks,finding,saving,storageV*,weakLink}';
+
+const project = (platform, tests) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   resolver: '<rootDir>/__tests__/support/resolver.js',
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
-  testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+  testMatch: [`<rootDir>/__tests__/**/${tests}.test.js`],
   // A global is slow to reach from inside Jest's sandbox, and the stand-in's weather is all sums.
   sandboxInjectedGlobals: ['Math'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
@@ -25,4 +29,7 @@ const project = platform => ({
   transformIgnorePatterns: [`node_modules/(?!(${COMPILED.join('|')})/)`],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('ios', '*'), project('android', ON_BOTH)],
+  testTimeout: 60_000,
+};

@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
 import { defineConfig, type Plugin } from 'vite';
@@ -6,6 +7,7 @@ import buildVariables from './buildVariables.json' with { type: 'json' };
 
 const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const webFirst = [...extensions.map(extension => `.web${extension}`), ...extensions];
+const inPreview = (file: string) => fileURLToPath(new URL(`preview/${file}`, import.meta.url));
 const inlined = (name: string) => JSON.stringify(process.env[name] ?? '');
 
 // The swipe row's animations only track their values once the worklets plugin has compiled them.
@@ -55,7 +57,10 @@ export default defineConfig(({ mode }) => ({
     ...Object.fromEntries(buildVariables.map(name => [`process.env.${name}`, inlined(name)])),
   },
   resolve: {
-    alias: { 'react-native': 'react-native-web' },
+    alias: {
+      'react-native': 'react-native-web',
+      '@sayem314/react-native-keep-awake': inPreview('keepAwake.js'),
+    },
     extensions: webFirst,
   },
   optimizeDeps: { rolldownOptions: { plugins: [worklets], resolve: { extensions: webFirst } } },

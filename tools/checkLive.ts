@@ -2,7 +2,7 @@
 import chunk from 'lodash/chunk';
 import countBy from 'lodash/countBy';
 import pLimit from 'p-limit';
-import { codesOf } from '../src/store/alerts/alert';
+import { codesOf } from '../src/store/alerts/areas';
 import { fallsOf } from '../src/store/forecasts/falls';
 import { checkReplacement } from '../src/store/forecasts/replacement';
 import { createClients } from '../src/store/sources/clients';
@@ -24,7 +24,7 @@ const { sources, fetchAlerts, isSample } = createClients(http, 'node', build);
 
 const densest = SHELTERS.find(({ name }) => name === 'Liberty Springs Campsite')!;
 const places = idsIn(rangeAhead(densest, 'NOBO')).map(placeWithId);
-const never = new AbortController().signal;
+const never = { cancel: new AbortController().signal };
 
 function report(service: string, result: string, isGood: boolean) {
   const sent = exchanges.splice(0);
@@ -82,9 +82,9 @@ async function main() {
   const reply = await fetchAlerts(codes, Date.now(), never);
   const result =
     reply.kind === 'ok'
-      ? `${reply.asked.length} of ${codes.length} areas accepted, ${reply.alerts.length} alerts`
+      ? `${reply.check.asked.length} of ${codes.length} areas accepted, ${reply.check.alerts.length} alerts`
       : reply.kind;
-  report('National Weather Service', result, reply.kind === 'ok');
+  report('National Weather Service', result, reply.kind === 'ok' && reply.check.isWhole);
 }
 
 main();

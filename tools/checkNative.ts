@@ -6,6 +6,7 @@ const NATIVE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/geolocation',
   '@react-native-vector-icons/material-design-icons',
+  '@sayem314/react-native-keep-awake',
   'react-native-gesture-handler',
   'react-native-reanimated',
   'react-native-safe-area-context',

@@ -11,7 +11,7 @@ export type Exchange = { url: string; body: string; bytes: number; refusal?: str
 /** The app's `Http` for Node, which has no XMLHttpRequest. It notes sizes before unzipping. */
 export function createNodeHttp() {
   const exchanges: Exchange[] = [];
-  const http: Http = async (url, _cancel, headers) => {
+  const http: Http = async (url, _watch, headers) => {
     const get = url.startsWith('https:') ? getSecure : getPlain;
     const options = {
       headers: { ...headers, 'Accept-Encoding': 'gzip' },

@@ -1,9 +1,10 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { dayPalette } from '../../src/styles/palettes';
 import { featureFor } from '../../tools/standIn/weatherService';
 import {
   choose,
   goToTab,
+  hasTick,
   labelsOf,
   launch,
   leaveAndReturn,
@@ -38,10 +39,6 @@ import { DAY, HOUR } from '../support/world';
 const FONTANA = 'Fontana Dam Shelter';
 const STORM = { ...THUNDER, windgust: 55 };
 const isSummit = ({ kind }) => kind === 'highPoint';
-const hasTick = () =>
-  within(screen.getByTestId('status-line')).queryByTestId('mark-tick', {
-    includeHiddenElements: true,
-  }) !== null;
 
 const minutesIn = text =>
   [...text.matchAll(/(\d+):(\d\d) (.M)/g)].map(
@@ -408,6 +405,6 @@ test('an alert shows once, with the miles that it covers', async () => {
     (reply.features = [featureFor(['NCC173', 'TNC155'], at(6))]);
   await begin(FONTANA, { build: { alertsUrl: world.standIn.alerts.url } });
   expect(labelsOf('alert-row')).toEqual([
-    expect.stringMatching(/Wind Advisory until .+, Mile 16\d\.\d to 2[12]\d\.\d\.$/),
+    expect.stringMatching(/Wind Advisory until .+, Mile 166\.1 to 2[23]\d\.\d\.$/),
   ]);
 });

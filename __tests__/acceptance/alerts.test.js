@@ -1,7 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
+import line from '../../src/store/trail/trailLine.json';
 import { featureFor } from '../../tools/standIn/weatherService';
 import {
   goToTab,
+  hasTick,
   labelsOf,
   launch,
   leaveAndReturn,
@@ -11,12 +14,16 @@ import {
   restart,
   rowOf,
   rows,
+  searchMile,
   see,
+  segmentTexts,
+  statusText,
   textOf,
   world,
 } from '../support/app';
+import { typeStart } from '../support/plan';
 import { holdRequests, MOUNTAINEER, script, site } from '../support/sites';
-import { DAY, HOUR, START } from '../support/world';
+import { HOUR, MINUTE, START } from '../support/world';
 
 // In zone TNZ074 and county TNC155, whose SAME code is 047155.
 const COLLINS = site('Mt. Collins Shelter');
@@ -74,13 +81,261 @@ test('an alert stands offline after it has "expired", until it ends; its text st
   expect(titles()).toEqual([]);
 });
 
-test('with no end, it "may have ended" for a day after it expires', async () => {
-  await check(alertOf({ event: 'Flood Warning', ends: null, expires: hoursOn(2) }));
-  await world.standIn.stop();
-  await leaveAndReturn(3 * HOUR);
-  expect(titles()).toEqual(['Flood Warning may have ended.']);
-  await leaveAndReturn(DAY);
-  expect(titles()).toEqual([]);
+describe('with no end', () => {
+  async function offlineAfter(hours) {
+    await world.standIn.stop();
+    await leaveAndReturn(START + hours * HOUR - Date.now());
+    return titles();
+  }
+
+  test('a flood that begins after its message expires stays, and goes 3 days after both', async () => {
+    await check(
+      alertOf({ event: 'Flood Warning', ends: null, expires: hoursOn(9), onset: hoursOn(101) }),
+    );
+    expect(await offlineAfter(100)).toEqual(['Flood Warning from Fri 3 PM until further notice.']);
+    expect(await offlineAfter(172)).toEqual(['Flood Warning may have ended.']);
+    expect(await offlineAfter(173)).toEqual([]);
+  });
+
+  test('a tropical storm keeps its rank', async () => {
+    await check(
+      alertOf({ id: 'frost', event: 'Frost Advisory', severity: 'Minor' }),
+      alertOf({
+        event: 'Tropical Storm Warning',
+        severity: 'Severe',
+        ends: null,
+        expires: hoursOn(8),
+      }),
+    );
+    expect((await offlineAfter(9))[0]).toBe('Tropical Storm Warning may have ended.');
+  });
+
+  test('a statement with no VTEC ends when it expires', async () => {
+    await check(
+      alertOf({
+        event: 'Special Weather Statement',
+        ends: null,
+        expires: hoursOn(2 / 3),
+        parameters: {},
+      }),
+    );
+    expect(titles()).toEqual(['Special Weather Statement until Mon 10:40 AM.']);
+    expect(await offlineAfter(0.7)).toEqual([]);
+  });
+});
+
+describe('a message that is not in force', () => {
+  const vtec = (...actions) => ({
+    parameters: { VTEC: actions.map(action => `/O.${action}.KMRX.WI.Y.0001/`) },
+  });
+  const referring = changes =>
+    alertOf({ id: 'later', references: [{ identifier: 'first' }], ...changes });
+
+  test.each([
+    ['cancelled by VTEC', [alertOf({ messageType: 'Alert', ...vtec('CAN') })], []],
+    ['upgraded', [alertOf(vtec('UPG'))], []],
+    ['an all clear', [alertOf({ response: 'AllClear' })], []],
+    ['cancelled only in part', [alertOf(vtec('CAN', 'CON'))], ['Wind Advisory until Tue 6 AM.']],
+    ['beside its Cancel', [alertOf({ id: 'first' }), referring({ messageType: 'Cancel' })], []],
+    [
+      'beside its Update',
+      [alertOf({ id: 'first' }), referring({ ends: hoursOn(4) })],
+      ['Wind Advisory until Mon 2 PM.'],
+    ],
+    [
+      'cancelled somewhere else',
+      [
+        alertOf({ id: 'first' }, ['TNZ074', 'TNZ043']),
+        alertOf({ id: 'later', messageType: 'Cancel', references: [{ identifier: 'first' }] }, [
+          'TNZ043',
+        ]),
+      ],
+      ['Wind Advisory until Tue 6 AM.'],
+    ],
+  ])('%s', async (_, features, shown) => {
+    await check(...features);
+    expect(titles()).toEqual(shown);
+  });
+});
+
+describe('many alerts', () => {
+  test('of one event are one row, with every text', async () => {
+    await check(
+      ...range(10).map(at =>
+        alertOf({ id: `air${at}`, event: 'Air Quality Alert', description: `Valley ${at}` }),
+      ),
+    );
+    expect(titles()).toEqual(['Air Quality Alert until Tue 6 AM.']);
+    await fireEvent.press(rows('alert-row')[0]);
+    expect(screen.getAllByText(/^Valley \d$/)).toHaveLength(10);
+  });
+
+  test('fold after three rows, but no severe kind does', async () => {
+    const severity = at => (at % 30 < 4 ? 'Severe' : 'Minor');
+    await check(
+      ...range(300).map(at =>
+        alertOf({ id: `id${at}`, event: `Kind ${at % 30}`, severity: severity(at) }),
+      ),
+    );
+    expect(titles().map(title => title.slice(0, 6))).toEqual([
+      'Kind 0',
+      'Kind 1',
+      'Kind 2',
+      'Kind 3',
+    ]);
+    await press(/26 more alerts, Kind 4, /);
+    expect(titles()).toHaveLength(30);
+  });
+});
+
+describe("a polygon goes by the trail's line", () => {
+  // Mile 1170.5, which is over 7 miles from the shelter on either side.
+  const [lat, lon] = line.points[2340];
+  const START_SITE = 'Peters Mountain Shelter';
+
+  async function warnOver(...corners) {
+    world.standIn.alerts.behaviour.edit = (reply, { query }) => {
+      const warning = alertOf({ event: 'Tornado Warning' }, query.get('zone').split(','));
+      reply.features = [
+        { ...warning, geometry: { type: 'Polygon', coordinates: [[...corners, corners[0]]] } },
+      ];
+    };
+    await typeStart(START_SITE);
+  }
+
+  test('between two shelters', async () => {
+    await warnOver([lon - 0.002, lat - 0.002], [lon + 0.002, lat - 0.002], [lon, lat + 0.002]);
+    expect(titles()).toEqual([
+      expect.stringMatching(/^Tornado Warning .+, Mile 116[67]\.\d to 117[34]\.\d\.$/),
+    ]);
+  });
+
+  test('and not by the box around a thin diagonal', async () => {
+    await warnOver([lon - 0.5, lat - 0.1], [lon + 0.1, lat + 0.5], [lon + 0.09, lat + 0.5]);
+    expect(world.standIn.alerts.requests).toHaveLength(1);
+    expect(titles()).toEqual([]);
+  });
+});
+
+describe('a saved warning is kept', () => {
+  beforeEach(async () => {
+    await check(alertOf());
+    await world.skip(HOUR);
+  });
+
+  test.each([
+    ['properties', { properties: null }],
+    ['geocode', alertOf({ geocode: null })],
+  ])('when a feature has null %s, and that is no check', async (_, feature) => {
+    serve(feature, alertOf({ id: 'new', event: 'Flood Watch' }));
+    await press('Update');
+    await see("Couldn't check official alerts. Last checked 1 h ago.");
+    await world.quiet();
+    expect(titles()).toHaveLength(2);
+    expect(hasTick()).toBe(false);
+  });
+
+  test.each([[['047155']], [[]]])(
+    'when its zone is renumbered, with the counties %j',
+    async SAME => {
+      serve(alertOf({ id: 'renumbered', geocode: { UGC: ['TNZ874'], SAME } }));
+      await press('Update');
+      await see('Official alerts checked just now.');
+      expect(titles()).toHaveLength(1);
+    },
+  );
+});
+
+describe('alerts are part of a save', () => {
+  const alertRequests = () => world.standIn.alerts.requests.length;
+
+  test('one that is quit before they arrive has no tick, and fetches them at the next launch', async () => {
+    world.standIn.alerts.behaviour.fault = 'hang';
+    await open(COLLINS);
+    await see(/^Saved next/);
+    expect(hasTick()).toBe(false);
+    await world.standIn.stop();
+    await restart(build());
+    await world.quiet();
+    expect((await segmentTexts())[0]).toContain('Complete but for alerts');
+
+    serve(alertOf());
+    await world.standIn.resume();
+    await restart(build());
+    await world.quiet();
+    expect((await segmentTexts())[0]).toContain('Complete · northbound');
+    await goToTab('Find');
+    await searchMile(String(COLLINS.mile));
+    expect(textOf(rowOf(COLLINS))).toContain('Alert: Wind Advisory');
+  });
+
+  test('a second open does not cancel them', async () => {
+    const service = holdRequests();
+    serve(alertOf());
+    world.standIn.alerts.behaviour.fault = service.fault;
+    await open(COLLINS);
+    await see(/^Saved next/);
+    await open(MOUNTAINEER);
+    await world.until(() => expect(service.held).toHaveLength(2));
+    service.answerAll();
+    await world.quiet();
+    await world.standIn.stop();
+    await open(COLLINS);
+    expect(titles()).toHaveLength(1);
+  });
+
+  test('a 503 gets three tries, with pauses, and no tick until one succeeds', async () => {
+    world.standIn.alerts.behaviour.fault = script('serverError', 'serverError');
+    await openAndSave(COLLINS);
+    expect([alertRequests(), hasTick()]).toEqual([1, false]);
+    await world.live(10_000);
+    expect([alertRequests(), hasTick()]).toEqual([3, true]);
+
+    await world.skip(HOUR);
+    world.standIn.alerts.behaviour.fault = 'serverError';
+    await press('Update');
+    await world.live(60_000);
+    expect([alertRequests(), hasTick()]).toEqual([6, false]);
+  });
+
+  test('they are asked for again when the signal returns', async () => {
+    serve(alertOf());
+    await world.standIn.stop();
+    await open(COLLINS);
+    await see('Offline');
+    await world.live(20_000);
+    await world.standIn.resume();
+    await world.live(8000);
+    expect(titles()).toHaveLength(1);
+    expect(hasTick()).toBe(true);
+  });
+
+  test('they fall due after 15 minutes', async () => {
+    await check();
+    await leaveAndReturn(15 * MINUTE);
+    await world.quiet();
+    expect(alertRequests()).toBe(1);
+    await leaveAndReturn(MINUTE);
+    await world.quiet();
+    expect(alertRequests()).toBe(2);
+  });
+
+  test('a stretch gives its oldest check', async () => {
+    await typeStart('Fontana Dam Shelter');
+    await world.skip(2 * HOUR);
+    await check();
+    await world.standIn.stop();
+    await goToTab('Ahead');
+    await world.quiet();
+    expect(statusText()).toContain('Last checked 2 h ago.');
+  });
+
+  test('no check is claimed for a zone that was never asked', async () => {
+    await openAndSave(site('Lost Pond Shelter'));
+    await world.standIn.stop();
+    await open(site('Hexacuba Shelter'));
+    await see("Couldn't check official alerts.");
+  });
 });
 
 test('the worst comes first; tests, cancellations, duplicates and other zones do not show', async () => {
@@ -96,7 +351,7 @@ test('the worst comes first; tests, cancellations, duplicates and other zones do
   expect(titles()).toEqual(['Tornado Warning until Tue 6 AM.', 'Wind Advisory until Tue 6 AM.']);
 });
 
-test('a polygon covers only places near its box, and a fire zone goes by county', async () => {
+test('a polygon covers only places within 3 miles of it, and a fire zone goes by county', async () => {
   const river = (event, gap) => ({
     ...alertOf({ id: event, event }, ['TNC155']),
     geometry: {
@@ -143,9 +398,10 @@ test.each(['serverError', 'badKey', 'cutOff', 'noDays', 'loginPage', 'drop'])(
   '%s changes no alert, and is no failure of the forecast',
   async fault => {
     await check(alertOf());
+    await world.skip(HOUR);
     world.standIn.alerts.behaviour = { fault };
     await press('Update');
-    await world.quiet();
+    await world.live(10_000);
     await see(/^Couldn't check official alerts/);
     expect(titles()).toHaveLength(1);
     expect(screen.queryByText(/^(Offline|Couldn't update forecast)$/)).toBeNull();

@@ -29,7 +29,9 @@ test('storage written by version 0.1.0 opens whole', async () => {
   expect(screen.getByText('5 forecasts on this phone.')).toBeOnTheScreen();
 
   expect(await segmentTexts()).toEqual([
-    expect.stringContaining('Mile 0.0–8.2Complete · southbound3 places, saved 5 h ago'),
+    expect.stringContaining(
+      'Mile 0.0–8.2Complete but for alerts · southbound3 places, saved 5 h ago',
+    ),
     expect.stringContaining('Mile 2092.5–2192.5Partial · southbound0 of 16 places'),
   ]);
   expect(labelsOf('shelter-row')).toEqual([

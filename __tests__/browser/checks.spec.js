@@ -168,3 +168,20 @@ test('12. a 429 leaves the segment partial, and a later open resumes it', async 
   await app.goToTab('Saved');
   await expect(app.rows('segment-row')).toContainText(['Complete', 'Complete']);
 });
+
+test('the browser holds the screen awake for as long as a save lasts', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  await page.evaluate(() => {
+    window.locks = [];
+    navigator.wakeLock.request = async () => {
+      window.locks.push('held');
+      return { release: () => window.locks.push('released') };
+    };
+  });
+  standIn.behaviour.delayMs = 200;
+  await app.openAndSave(MOUNTAINEER);
+  await expect.poll(() => page.evaluate(() => window.locks)).toEqual(['held', 'released']);
+});

@@ -51,7 +51,7 @@ test.describe('from a folder of a static host', () => {
     await Promise.all([host.close(), standIn.stop(), context.setOffline(true)]);
     await app.relaunchAt(NOW + 24 * 3_600_000);
     await expect(app.text('Offline')).toBeVisible();
-    await expect(app.rows('plan-stop').first()).toHaveAccessibleName(/stop after .+ low \d+°/);
+    await expect(app.rows('plan-day').first()).toHaveAccessibleName(/ mi, .+ low \d+°/);
     await page.goto(`${host.url}some/folder/?go=place/${FONTANA.id}`);
     await expect(app.rows('day-row').first()).toBeVisible();
   });
@@ -73,7 +73,7 @@ test.describe('from a folder of a static host', () => {
     });
     await page.reload();
     await expect(page).toHaveTitle(/^Next/);
-    await expect(drive(page).rows('plan-stop').first()).toHaveAccessibleName(/low \d+°/);
+    await expect(drive(page).rows('plan-day').first()).toHaveAccessibleName(/low \d+°/);
   });
 });
 

@@ -148,7 +148,7 @@ test.describe('on a small phone', () => {
   test('a toast lies at the bottom, and on its own screen only', async ({ app, page, standIn }) => {
     await app.openAndSave(MOUNTAINEER);
     standIn.reset({ fault: 'serverError' });
-    await app.button('Update').click();
+    await app.open(SAUNDERS);
     const toast = await app.rows('toast').boundingBox();
     expect(toast.y).toBeGreaterThan(440);
     await app.goToTab('Settings');

@@ -120,8 +120,7 @@ for (const colorScheme of ['light', 'dark']) {
           [0, 12, 18, { temp: 74 }],
           [0, 13, 17, { ...THUNDER, precip: 0.6, windgust: 52, temp: 66 }],
         );
-        await app.goBack();
-        await app.button('Update').click();
+        await app.open(MOUNTAINEER);
         await look('detail-thunder', /^Thunderstorms 1/);
         await app.rows('day-row').first().click();
         await look('hourly-thunder', /^Thunderstorms/);

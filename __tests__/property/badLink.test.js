@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { updateRange } from '../../src/store/downloads/thunks';
+import { openRange } from '../../src/store/downloads/thunks';
 import { tick } from '../../src/store/session/thunks';
 import { PLACES, SHELTERS } from '../../src/store/trail/places';
 import { rangeAhead } from '../../src/store/trail/range';
@@ -25,7 +25,7 @@ async function launch() {
 
 /** One open, with the app kept in front until it has nothing more to try. */
 async function open(shelter) {
-  world.store.dispatch(updateRange(rangeAhead(shelter, 'NOBO')));
+  world.store.dispatch(openRange(rangeAhead(shelter, 'NOBO')));
   do {
     await world.quiet();
     await jest.advanceTimersToNextTimerAsync();

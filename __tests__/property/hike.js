@@ -7,7 +7,7 @@ import {
   deleteSegments,
   leaveScreen,
   returnToApp,
-  updateRange,
+  openRange,
 } from '../../src/store/downloads/thunks';
 import { changeUsualDay, startAt } from '../../src/store/plan/thunks';
 import { appLeft, toastDismissed } from '../../src/store/session/slice';
@@ -168,7 +168,7 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
       viewed = shelter;
       user.opens.push(nameOf({ openedId: shelter.id, direction }));
       dispatch(runEvents.placeShown({ placeId: shelter.id, screen: 'Detail' }));
-      dispatch(updateRange(rangeAhead(shelter, direction)));
+      dispatch(openRange(rangeAhead(shelter, direction)));
     },
     goBack: () => dispatch(leaveScreen('Detail')),
     leave: () => dispatch(appLeft()),

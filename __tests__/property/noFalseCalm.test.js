@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import { launch, open, press, rows, setSetting, textOf, world } from '../support/app';
+import { launch, open, rows, setSetting, textOf, world } from '../support/app';
 import { site } from '../support/sites';
 import { noaaWeather, weather } from '../support/weather';
 import { HOUR, START } from '../support/world';
@@ -147,7 +147,7 @@ test.each(Object.keys(EDITS))(
         jest.setSystemTime(MIDNIGHT + now * HOUR);
         world.standIn.reset({ dayCount: DAYS + 1 });
         EDITS[source](hours);
-        await (rows('day-row').length > 0 ? press('Update') : open(PLACE));
+        await open(PLACE);
         await world.quiet();
         await world.until(() => expect(screen.getByText('Updated just now')).toBeTruthy());
 

@@ -3,7 +3,7 @@ import cloneDeep from 'lodash/cloneDeep';
 import set from 'lodash/set';
 import * as v from 'valibot';
 import { AlertSchema } from '../../src/store/alerts/alert';
-import { parseAlerts } from '../../src/store/alerts/parser';
+import { parseAlerts } from '../../src/store/sources/weatherService/parser';
 import { summaryOn } from '../../src/store/forecasts/daySummary';
 import { hoursBetween, packHours } from '../../src/store/forecasts/hours';
 import { readForecast, writeForecast } from '../../src/store/forecasts/storedForecast';
@@ -28,6 +28,7 @@ const storm = {
       [
         [-84, 35],
         [-83, 36],
+        [-84, 36],
       ],
     ],
   },
@@ -75,7 +76,7 @@ describe.each([
   [
     'alerts',
     { features: [storm] },
-    text => parseAlerts(text, ALERT_CODES, START) ?? [],
+    text => parseAlerts(text, ALERT_CODES, START)?.alerts ?? [],
     alert => v.parse(AlertSchema, JSON.parse(JSON.stringify(alert))),
   ],
 ])('the %s parser', (_, reply, parse, checkOne) => {

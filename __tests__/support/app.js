@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { App } from '../../App';
 import { siteOf } from './sites';
@@ -88,6 +88,11 @@ export async function leaveAndReturn(awayMs) {
 }
 
 export const statusText = () => textOf(screen.getByTestId('status-line'));
+
+export const hasTick = () =>
+  within(screen.getByTestId('status-line')).queryByTestId('mark-tick', {
+    includeHiddenElements: true,
+  }) !== null;
 
 export function pullDown() {
   const list = screen.root.queryAll(node => node.props.refreshControl).at(-1);

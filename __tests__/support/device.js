@@ -15,6 +15,7 @@ export function createDevice() {
     beforeWrite: () => {},
     network: createNetwork(),
     gps: createGps(),
+    isScreenHeld: false,
 
     /** What one launch of the app sees. After `quit` nothing more reaches the disk or the network. */
     boot() {
@@ -49,6 +50,7 @@ export function createDevice() {
         os: Platform.OS,
         now: () => Date.now(),
         gps: device.gps.library,
+        keepAwake: isNeeded => (device.isScreenHeld = isNeeded),
         XMLHttpRequest: connection.XMLHttpRequest,
         storage: {
           getItem: guarded(beforeRead, key =>

@@ -36,6 +36,7 @@ export function createNetwork() {
         const headers = { ...this.headers, 'X-Request': this.id };
         this.socket = get(this.url, { headers, agent: false }, response => {
           this.status = response.statusCode;
+          this.readyState = 2;
           this.onreadystatechange?.();
           const body = createGunzip().setEncoding('utf8');
           pipeline(response, body, error => error && end('onerror'));
@@ -43,6 +44,7 @@ export function createNetwork() {
           body.on('data', text => {
             if (!network.open.has(this)) return;
             this.responseText += text;
+            this.readyState = 3;
             network.longestBody = Math.max(network.longestBody, this.responseText.length);
             this.onreadystatechange?.();
             this.onprogress?.({ loaded: 0 });
@@ -51,6 +53,7 @@ export function createNetwork() {
       }
 
       abort() {
+        this.readyState = 4;
         if (network.open.delete(this)) this.onreadystatechange?.();
         this.socket?.destroy();
       }

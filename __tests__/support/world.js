@@ -86,6 +86,25 @@ export async function createWorld({ step = work => work() } = {}) {
       await world.quiet();
     },
 
+    /** The same where requests may hang: each has reached the stand-in before the clock moves. */
+    async endure(ms) {
+      for (let passed = 0; passed < ms; passed += 500) {
+        await world.settled();
+        await world.pass(500);
+      }
+      await world.settled();
+    },
+
+    /** Waits until every open request is one that the stand-in will never answer. */
+    settled: () =>
+      world.until(() => {
+        const hung = [standIn, standIn.noaa, standIn.alerts]
+          .flatMap(({ requests }) => requests.filter(({ fault }) => fault === 'hang'))
+          .map(({ headers }) => headers['x-request']);
+        if ([...device.network.open].some(({ id }) => !hung.includes(id)))
+          throw new Error('A request is still open');
+      }),
+
     async end() {
       world.quit();
       await standIn.stop();

@@ -1,5 +1,5 @@
 import { rangeAhead } from '../../src/store/trail/range';
-import { codesOf } from '../../src/store/alerts/alert';
+import { codesOf } from '../../src/store/alerts/areas';
 import { PLACES, SHELTERS, STATES } from '../../src/store/trail/places';
 
 test('the table has 329 distinct sites in mile order, in known states', () => {

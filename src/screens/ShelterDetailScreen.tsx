@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect } from 'react';
 import { Pager } from '../components/Pager';
+import { openRange } from '../store/downloads/thunks';
 import { useAppDispatch } from '../store/hooks';
 import { spotOf } from '../store/plan/spot';
 import { startAt } from '../store/plan/thunks';
@@ -18,8 +19,8 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   const { placeId } = route.params;
   const dispatch = useAppDispatch();
   const shown = usePlaceUpdates(placeId, useIsFocused());
-  const { place, range, onUpdate } = shown;
-  useEffect(onUpdate, [onUpdate]);
+  const { place, range } = shown;
+  useEffect(() => dispatch(openRange(range)), [dispatch, range]);
   const openDay = useCallback(
     (date: string) => navigation.navigate('Hourly', { placeId, date }),
     [navigation, placeId],

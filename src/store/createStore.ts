@@ -1,7 +1,8 @@
 import { configureStore, SHOULD_AUTOBATCH, type Middleware } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST } from 'redux-persist';
-import { createAlertChecker } from './alerts/checker';
+import { createCouriers } from './downloads/couriers';
 import { createDownloader } from './downloads/downloader';
+import { toastOnFailure } from './downloads/failureToast';
 import { resumeSaving } from './downloads/thunks';
 import { createForecastCache } from './forecasts/cache';
 import { forecastEvents } from './forecasts/slice';
@@ -25,21 +26,20 @@ export function createStore(services: Services) {
   };
   const persistence = createPersistence(services, access);
   const cache = createForecastCache(services, access);
-  const alertChecker = createAlertChecker(services, access);
-  const downloader = createDownloader(services, cache, alertChecker.onSignal, access);
+  const downloader = createDownloader(services, createCouriers(services, cache, access), access);
 
   const store = configureStore({
     reducer: persistence.reducers,
     middleware: defaults =>
       defaults({
-        thunk: { extraArgument: { services, cache, downloader, alertChecker } },
+        thunk: { extraArgument: { services, cache, downloader } },
         // These development checks would walk every forecast on every action.
         immutableCheck: false,
         serializableCheck: {
           ignoreState: true,
           ignoredActions: [FLUSH, PERSIST, forecastEvents.loaded.type],
         },
-      }).concat(persistence.writeAtOnce, inOneBatch),
+      }).concat(persistence.writeAtOnce, toastOnFailure, inOneBatch),
     enhancers: defaults => defaults({ autoBatch: { type: 'tick' } }),
   });
 

@@ -10,6 +10,7 @@ interface Device {
   gps: Gps;
   XMLHttpRequest: typeof XMLHttpRequest;
   now(): number;
+  keepAwake(isNeeded: boolean): void;
 }
 
 export type Services = ReturnType<typeof createServices>;
@@ -23,5 +24,6 @@ export function createServices(device: Device, build: Build) {
     cacheCap: CACHE_CAP,
     locator: createLocator(device.gps, device.os, device.now),
     now: device.now,
+    keepAwake: device.keepAwake,
   };
 }

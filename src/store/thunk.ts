@@ -1,5 +1,4 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { AlertChecker } from './alerts/checker';
 import type { Downloader } from './downloads/downloader';
 import type { ForecastCache } from './forecasts/cache';
 import type { Services } from './services';
@@ -9,7 +8,6 @@ interface Context {
   services: Services;
   cache: ForecastCache;
   downloader: Downloader;
-  alertChecker: AlertChecker;
 }
 
 export type Thunk<Result = void> = ThunkAction<Result, RootState, Context, UnknownAction>;

@@ -1,4 +1,4 @@
-import type { Span } from '../store/forecasts/spans';
+import type { Span } from '../store/trail/spans';
 import {
   asUtcDate,
   DAY_MS,

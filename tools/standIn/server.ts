@@ -18,7 +18,7 @@ function createService<Reply>(url: string, protocol: Protocol<Reply>, now: () =>
     const { fault: choose, oneAtATime, delayMs, link, dayCount, edit } = service.behaviour;
     const address = new URL(request.url ?? '/', url);
     const places = protocol.placesIn(address);
-    const seen = {
+    const seen: SeenRequest = {
       places,
       query: address.searchParams,
       headers: request.headers,
@@ -40,6 +40,7 @@ function createService<Reply>(url: string, protocol: Protocol<Reply>, now: () =>
     ];
     const chosen = await (typeof choose === 'function' ? choose(seen) : choose);
     const fault = isCrowded ? 'busy' : (chosen ?? 'healthy');
+    seen.fault = fault;
     if (fault === 'hang') return;
 
     function makeAnswer() {

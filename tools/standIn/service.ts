@@ -15,6 +15,8 @@ export interface SeenRequest {
   at: number;
   /** The reply's size on the wire, once it is known. */
   bytes: number;
+  /** What became of it, once that is chosen. */
+  fault?: Fault;
 }
 
 /** May be replaced while the server runs. */

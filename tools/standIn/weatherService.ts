@@ -29,6 +29,9 @@ export function featureFor(codes: string[], now: number, changes: object = {}) {
       description:
         '* WHAT...Invented weather, to show how an alert reads when its\nlines are wrapped as the real service wraps them.\n\n* WHERE...Ridges along this part of the trail.',
       instruction: null,
+      response: 'Execute',
+      references: [] as object[],
+      parameters: { VTEC: ['/O.CON.KXXX.WI.Y.0001.000000T0000Z-000000T0000Z/'] },
       affectedZones: codes.map(
         code => `https://api.weather.gov/zones/${code[2] === 'C' ? 'county' : 'forecast'}/${code}`,
       ),

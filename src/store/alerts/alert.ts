@@ -1,15 +1,20 @@
-import sortBy from 'lodash/sortBy';
-import uniq from 'lodash/uniq';
-import uniqBy from 'lodash/uniqBy';
 import * as v from 'valibot';
 import { DAY_MS } from '../trail/calendar';
-import type { Place } from '../trail/places';
-import areas from './areas.json';
 
 /** Worst first. */
 export const SEVERITIES = ['Extreme', 'Severe', 'Moderate', 'Minor', 'Unknown'] as const;
 
+const IN_DOUBT_FOR_MS = 3 * DAY_MS;
+
 const instant = v.nullable(v.number());
+
+const FootprintSchema = v.object({
+  placeIds: v.array(v.string()),
+  miles: v.array(v.object({ from: v.number(), to: v.number() })),
+});
+
+/** Some places, and some parts of the trail's line. */
+export type Footprint = v.InferOutput<typeof FootprintSchema>;
 
 export const AlertSchema = v.object({
   id: v.string(),
@@ -17,55 +22,33 @@ export const AlertSchema = v.object({
   severity: v.picklist(SEVERITIES),
   onset: instant,
   ends: instant,
+  /** When the message is due to be reissued, which is often before the hazard ends. */
   expires: v.number(),
+  /** With no `ends`, it runs until further notice rather than until it expires. */
+  isOpenEnded: v.boolean(),
   sender: v.string(),
   paragraphs: v.array(v.string()),
   /** The trail's zones and counties that it names. */
   codes: v.array(v.string()),
-  /** If it has a polygon, only places in this box are covered. */
-  box: v.nullable(
-    v.object({ west: v.number(), east: v.number(), south: v.number(), north: v.number() }),
-  ),
+  /** What lies in or near its polygon, if it has one. */
+  polygon: v.nullable(FootprintSchema),
 });
 
 export type Alert = v.InferOutput<typeof AlertSchema>;
 
-const AREAS: Partial<Record<string, string[]>> = areas;
+/** A river's flood can begin days after its warning expires. */
+const inDoubtFrom = ({ onset, expires }: Alert) => Math.max(onset ?? 0, expires);
 
-/** Both kinds are needed: tornado and flash flood warnings go by county, most others by zone. */
-export const codesOf = (placeIds: string[]) => uniq(placeIds.flatMap(id => AREAS[id] ?? []));
-
-export const isCounty = (code: string) => code[2] === 'C';
-
-/** `expires` is only when the message is due to be reissued, so it proves no end. */
-export const shownUntil = ({ ends, expires }: Alert) => ends ?? expires + DAY_MS;
-
-export const mayHaveEnded = ({ ends, expires }: Alert, now: number) =>
-  ends === null && now > expires;
-
-function covers({ codes, box }: Alert, { id, lat, lon }: Place) {
-  const isInBox =
-    !box || (lon >= box.west && lon <= box.east && lat >= box.south && lat <= box.north);
-  return isInBox && codes.some(code => AREAS[id]?.includes(code));
+export function shownUntil(alert: Alert) {
+  if (alert.ends !== null) return alert.ends;
+  return alert.isOpenEnded ? inDoubtFrom(alert) + IN_DOUBT_FOR_MS : alert.expires;
 }
 
-/** A message that is issued for each of several areas reads as one. */
-const wordingOf = ({ event, onset, ends, paragraphs }: Alert) =>
-  [event, onset, ends, ...paragraphs].join();
+/** Null is until further notice. */
+export const endOf = (alert: Alert) => alert.ends ?? (alert.isOpenEnded ? null : alert.expires);
 
-/** Those in force or to come at any of these places: worst first, and each once. */
-export function alertsOver(alerts: Alert[], places: Place[], now: number) {
-  const standing = alerts.filter(
-    alert => now < shownUntil(alert) && places.some(place => covers(alert, place)),
-  );
-  const worstFirst = sortBy(standing, [
-    alert => mayHaveEnded(alert, now),
-    alert => SEVERITIES.indexOf(alert.severity),
-    'onset',
-  ]);
-  return uniqBy(worstFirst, wordingOf).map(alert => {
-    const twins = standing.filter(other => wordingOf(other) === wordingOf(alert));
-    const covered = places.filter(place => twins.some(twin => covers(twin, place)));
-    return { alert, miles: covered.map(({ mile }) => mile) };
-  });
-}
+export const mayHaveEnded = (alert: Alert, now: number) =>
+  endOf(alert) === null && now > inDoubtFrom(alert);
+
+export const isSevere = ({ severity }: Pick<Alert, 'severity'>) =>
+  severity === 'Extreme' || severity === 'Severe';

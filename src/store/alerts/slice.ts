@@ -1,40 +1,17 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import difference from 'lodash/difference';
-import union from 'lodash/union';
-import unionBy from 'lodash/unionBy';
-import { runEvents } from '../downloads/slice';
-import { DAY_MS } from '../trail/calendar';
-import { shownUntil, type Alert } from './alert';
+import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { offlineDataCleared } from '../session/events';
+import { withCheck, type AlertCheck, type HeldAlerts } from './held';
 
-/** Long enough that a wrong clock hides an alert rather than deleting it. */
-const KEPT_AFTER_END_MS = 30 * DAY_MS;
-
-type Check = { asked: string[]; alerts: Alert[]; at: number };
-
-const initialState = {
-  items: [] as Alert[],
-  /** By zone or county code. */
-  checkedAt: {} as Record<string, number>,
-};
+const initialState: HeldAlerts = { items: [], checkedAt: {} };
 
 export const alertsSlice = createSlice({
   name: 'alerts',
   initialState,
   reducers: {
-    /** Replaces what was stored for the codes asked, and only those. */
-    alertsChecked(state, { payload: { asked, alerts, at } }: PayloadAction<Check>) {
-      const elsewhere = state.items
-        .map(alert => ({ ...alert, codes: difference(alert.codes, asked) }))
-        .filter(alert => alert.codes.length > 0 && at < shownUntil(alert) + KEPT_AFTER_END_MS);
-      const fresh = alerts.map(alert => ({
-        ...alert,
-        codes: union(alert.codes, elsewhere.find(({ id }) => id === alert.id)?.codes),
-      }));
-      state.items = unionBy(fresh, elsewhere, 'id');
-      asked.forEach(code => (state.checkedAt[code] = at));
-    },
+    alertsChecked: (held, { payload }: PayloadAction<AlertCheck & { now: number }>) =>
+      withCheck(original(held) ?? held, payload, payload.now),
   },
-  extraReducers: builder => builder.addCase(runEvents.downloadsCleared, () => initialState),
+  extraReducers: builder => builder.addCase(offlineDataCleared, () => initialState),
 });
 
 export const { alertsChecked } = alertsSlice.actions;

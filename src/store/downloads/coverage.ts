@@ -1,6 +1,9 @@
 import compact from 'lodash/compact';
 import union from 'lodash/union';
+import { codesOf } from '../alerts/areas';
+import type { HeldAlerts } from '../alerts/held';
 import {
+  DUE_AFTER_MS,
   isDue,
   isStale,
   isUsable,
@@ -8,13 +11,36 @@ import {
   type Clock,
   type ForecastsById,
 } from '../forecasts/forecast';
-import type { Range } from '../trail/range';
-import { isQueued, isUnderway, type Run } from './run';
+import { idsIn, isSameRange, type Range } from '../trail/range';
+import { hasAlertsAsOf } from './errands';
+import { isErrandPending, isPlacePending } from './progress';
+import type { Run } from './run';
+
+interface Holdings {
+  stored: ForecastsById;
+  /** None in a build that has no alerts. */
+  alerts?: HeldAlerts;
+  run: Run;
+  clock: Clock;
+}
+
+/** By the errands that ask for all of these places' codes. */
+export function alertErrandState(run: Run, placeIds: string[]) {
+  const codes = codesOf(placeIds);
+  const errands = run.errands.filter(({ subjects }) =>
+    codes.every(code => subjects.includes(code)),
+  );
+  if (errands.length === 0) return 'none';
+  return errands.some(errand => isErrandPending(run, errand)) ? 'pending' : 'failed';
+}
 
 export type Coverage = ReturnType<typeof coverageOf>;
 
 /** Counted from the forecasts on disk, never stored, so it cannot overstate what is saved. */
-export function coverageOf(ranges: Range[], stored: ForecastsById, run: Run, clock: Clock) {
+export function coverageOf(
+  ranges: (Range & { openedAt?: number })[],
+  { stored, alerts, run, clock }: Holdings,
+) {
   const isSaved = (id: string) => isUsable(stored[id], clock);
   const siteIds = union(...ranges.map(range => range.siteIds));
   const allIds = union(
@@ -26,25 +52,40 @@ export function coverageOf(ranges: Range[], stored: ForecastsById, run: Run, clo
   const countedIds = siteIds.every(isSaved) ? [...siteIds, ...missingIds] : siteIds;
   const saved = compact(countedIds.filter(isSaved).map(id => stored[id]));
   const onPhone = compact(allIds.filter(isSaved).map(id => stored[id]));
+  const { latest } = run;
+  // An Update holds its own range to a stricter age than 3 hours.
+  const askedBefore =
+    latest && ranges.some(range => isSameRange(range, latest)) ? latest.dueBefore : 0;
+  const dueBefore = Math.max(askedBefore, clock.now - DUE_AFTER_MS);
+  const alertStates = ranges.map(range => alertErrandState(run, idsIn(range)));
+  // Alerts must be as new as the oldest forecast, and as the open that asked for them.
+  const oldestAt = Math.min(clock.now, ...onPhone.map(({ fetchedAt }) => fetchedAt));
+  function hasOwnAlerts(range: (typeof ranges)[number]) {
+    const askedAt = range.openedAt ?? stored[range.openedId]?.fetchedAt ?? 0;
+    const asOf = Math.min(Math.max(oldestAt, askedAt), clock.now);
+    return !alerts || hasAlertsAsOf(asOf, alerts, idsIn(range));
+  }
   return {
     total: countedIds.length,
     saved: saved.length,
-    current: saved.filter(forecast => !isDue(forecast, clock)).length,
+    current: saved.filter(forecast => !isDue(forecast, clock, dueBefore)).length,
     oldestAge: worstAgeOf(saved, clock),
-    /** The opened places included. */
-    oldestOfAll: worstAgeOf(onPhone, clock),
-    isCurrent: allIds.every(id => !isDue(stored[id], clock)),
     hasStale: onPhone.some(forecast => isStale(forecast, clock)),
     isEmpty: onPhone.length === 0,
-    isPending: allIds.some(id => isUnderway(run.jobs[id]) || (!run.offline && isQueued(run, id))),
+    isPending: allIds.some(id => isPlacePending(run, id)),
+    awaitsAlerts: alertStates.includes('pending'),
+    hasAlerts: ranges.every(hasOwnAlerts),
   };
 }
 
 export type Mark = 'pending' | 'partial' | 'stale' | 'tick';
 
-/** The tick is only for a range that is whole, settled and not stale. */
-export function markOf({ isPending, saved, total, hasStale }: Coverage): Mark {
-  if (isPending) return 'pending';
+/** The tick is only for a range that is whole, settled and not stale, with its alerts. */
+export function markOf(coverage: Coverage): Mark {
+  const { saved, current, total } = coverage;
+  if (coverage.isPending || coverage.awaitsAlerts) return 'pending';
   if (saved < total) return 'partial';
-  return hasStale ? 'stale' : 'tick';
+  if (coverage.hasStale) return 'stale';
+  const isHalfUpdated = current > 0 && current < total;
+  return coverage.hasAlerts && !isHalfUpdated ? 'tick' : 'partial';
 }

@@ -1,128 +1,88 @@
-import compact from 'lodash/compact';
-import keyBy from 'lodash/keyBy';
-import zipObject from 'lodash/zipObject';
-import type { ForecastCache } from '../forecasts/cache';
-import { packHours } from '../forecasts/hours';
-import { checkReplacement } from '../forecasts/replacement';
-import { selectForecasts } from '../forecasts/selectors';
 import type { Services } from '../services';
-import { clockTicked, problemOccurred } from '../session/slice';
-import { wasAnswered, wasRefused, type Outcome } from '../sources/source';
+import { clockTicked } from '../session/slice';
 import type { StoreAccess } from '../state';
-import { findPlace } from '../trail/places';
-import { isDead, nextPauseMs } from './link';
-import { nextStep, waitingIds } from './queue';
-import { failureAt, wasCrowdedOut, type Request, type Run } from './run';
-import { segmentOpened } from './segmentsSlice';
+import type { Couriers } from './couriers';
+import { LONGEST_PAUSE_MS } from './health';
+import { followAnsweredOpens } from './planning';
+import { isUnfinished } from './progress';
+import { nextSteps } from './queue';
+import { isForPlaces, type Flight, type Run } from './run';
 import { runEvents } from './slice';
-import { wantedIds } from './wanted';
+
+/** Through a gap in the signal that is no longer than this, the screen stays awake. */
+const AWAKE_AFTER_ANSWER_MS = 90_000;
 
 export type Downloader = ReturnType<typeof createDownloader>;
 
-const shownHasFailed = (run: Run) =>
-  run.wasAskedFor && run.shown !== null && !!failureAt(run, run.shown.placeId);
-
-/** Sends what the run's rules ask for, and reports back. It keeps only handles. */
+/** Sends what the queue asks for, and reports back. It keeps only handles. */
 export function createDownloader(
-  services: Services,
-  cache: ForecastCache,
-  onSignal: () => void,
-  { dispatch, getState }: StoreAccess,
+  { now, keepAwake }: Services,
+  couriers: Couriers,
+  access: StoreAccess,
 ) {
-  const { now } = services;
-  const sources = keyBy(services.sources, 'id');
+  const { dispatch, getState } = access;
   const cancellers = new Map<number, AbortController>();
-  let pause: ReturnType<typeof setTimeout> | undefined;
-  let lastRequestId = 0;
+  let alarm: ReturnType<typeof setTimeout> | undefined;
+  let lastFlightId = 0;
+  let isAwake = false;
 
-  function reporting(change: () => void) {
-    const before = getState().run;
-    change();
-    const { run } = getState();
-    if (shownHasFailed(run) && !shownHasFailed(before) && !(before.offline && run.offline)) {
-      dispatch(problemOccurred('updateFailed'));
-    }
-  }
-
-  /** An answered open becomes a segment, and the latest one decides what is saved next. */
-  function followOpens(request: Request, outcomes: Record<string, Outcome>) {
-    const answered = getState().run.awaited.flatMap(range => {
-      const outcome = outcomes[range.openedId];
-      const isAnswered = outcome && wasAnswered(outcome) && !wasCrowdedOut(request, outcome);
-      return isAnswered ? [{ ...range, openedAt: now(), refused: wasRefused(outcome) }] : [];
-    });
-    if (answered.length === 0) return;
-    dispatch(runEvents.opensAnswered(request.placeIds));
-    for (const open of answered) if (open.siteIds.length > 0) dispatch(segmentOpened(open));
-
-    const { run, segments, forecasts, session } = getState();
-    const { latest, awaited } = run;
-    if (!latest || awaited.some(({ openedId }) => openedId === latest.openedId)) return;
-    const others = { segments: segments.items, awaited };
-    dispatch(runEvents.queuePlanned(wantedIds(latest, others, forecasts.stored, session)));
-  }
-
-  async function send(request: Request) {
-    const { id, sourceId, placeIds } = request;
+  async function send(flight: Flight) {
     const canceller = new AbortController();
-    const sentAt = now();
-    cancellers.set(id, canceller);
-    dispatch(runEvents.requestSent(request));
-    const places = compact(placeIds.map(findPlace));
-    const reply = await sources[sourceId]?.fetch(places, canceller.signal);
-    if (!cancellers.delete(id) || !reply) return;
+    cancellers.set(flight.id, canceller);
+    dispatch(runEvents.requestSent(flight));
+    const onHeard = () => dispatch(runEvents.requestHeard(flight.id));
+    const delivery = await couriers[flight.serviceId]?.(flight, {
+      cancel: canceller.signal,
+      onHeard,
+    });
+    if (!cancellers.delete(flight.id) || !delivery) return;
 
-    const held = selectForecasts(getState());
-    const weather = reply.kind === 'ok' ? reply.weather : [];
-    const verdicts = placeIds.map((placeId, at) =>
-      reply.kind === 'ok' ? checkReplacement(sentAt, weather[at], held[placeId]) : reply,
-    );
-    const outcomes = zipObject(placeIds, verdicts);
-    // Against the last minute tick, the new forecast would be from the future.
+    // Against the last minute's tick, what has just arrived would be from the future.
     dispatch(clockTicked(now()));
-    reporting(() => {
-      dispatch(runEvents.requestEnded({ request, outcomes, at: now() }));
-      followOpens(request, outcomes);
-    });
-    if (wasAnswered(reply)) onSignal();
-    advance(); // the link need not wait for the disk
-
-    placeIds.forEach(async (placeId, at) => {
-      if (verdicts[at]?.kind !== 'ok' || !weather[at]) return;
-      const [days, packedHours] = [weather[at].days, packHours(weather[at].hours)];
-      const isSaved = await cache.save({ placeId, fetchedAt: sentAt, sourceId, days, packedHours });
-      const outcome = { kind: isSaved ? 'ok' : 'unwritten' } as const;
-      reporting(() => dispatch(runEvents.writeEnded({ placeId, outcome })));
-    });
+    const ending = { flight, outcomes: delivery.outcomes, at: now() };
+    dispatch(runEvents.requestEnded(ending));
+    if (isForPlaces(flight)) followAnsweredOpens(access, ending);
+    // The link need not wait for the disk.
+    advance();
+    await delivery.keep?.();
   }
 
-  function cancel(requestId: number) {
-    cancellers.get(requestId)?.abort();
-    cancellers.delete(requestId);
+  function cancel(flightId: number) {
+    cancellers.get(flightId)?.abort();
+    cancellers.delete(flightId);
   }
 
-  function probeAfterPause() {
-    const { run, session } = getState();
-    const isWaiting = isDead(run.link) && run.inFlight.length === 0 && waitingIds(run).length > 0;
-    const pauseMs = isWaiting && session.inFront && nextPauseMs(run.link, now());
-    if (!pauseMs) return;
-    pause = setTimeout(() => {
-      if (getState().session.inFront) dispatch(runEvents.pauseEnded());
-      advance();
-    }, pauseMs);
+  /** A locked phone stops a save. */
+  function holdScreen(run: Run, isWaiting: boolean) {
+    const hadAnswerLately =
+      run.answeredAt !== null && now() - run.answeredAt < AWAKE_AFTER_ANSWER_MS;
+    const isBusy = run.inFlight.some(({ isProbe }) => !isProbe) && !run.offline;
+    const isNeeded = isBusy || (isWaiting && isUnfinished(run) && hadAnswerLately);
+    if (isNeeded !== isAwake) keepAwake(isNeeded);
+    isAwake = isNeeded;
   }
 
   function advance() {
-    clearTimeout(pause);
-    const { run, limits } = getState();
-    const step = nextStep(run, limits.narrowedAt, now());
-    if (!step) return probeAfterPause();
-    if (step.displaced) {
-      cancel(step.displaced.id);
-      dispatch(runEvents.requestDisplaced(step.displaced));
+    clearTimeout(alarm);
+    const { run, limits, session } = getState();
+    const steps = nextSteps(run, {
+      now: now(),
+      isInFront: session.inFront,
+      narrowedAt: limits.narrowedAt,
+    });
+    const step = steps.find(one => 'send' in one);
+    if (step) {
+      if (step.displaced) {
+        cancel(step.displaced.id);
+        dispatch(runEvents.requestDisplaced(step.displaced));
+      }
+      send({ ...step.send, id: ++lastFlightId, sentAt: now(), isHeard: false });
+      return advance();
     }
-    send({ ...step.request, id: ++lastRequestId });
-    advance();
+    const wakeTimes = steps.flatMap(one => ('wakeAt' in one && one.wakeAt) || []);
+    if (wakeTimes.length > 0)
+      alarm = setTimeout(advance, Math.min(...wakeTimes.map(at => at - now()), LONGEST_PAUSE_MS));
+    holdScreen(run, wakeTimes.length > 0);
   }
 
   return { advance, cancelAll: () => [...cancellers.keys()].forEach(cancel) };

@@ -1,16 +1,26 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { wasCrowdedOut } from './run';
+import type { Limits } from './limits';
+import { isForPlaces, wasCrowdedOut } from './run';
 import { runEvents } from './slice';
 
-/** When each source last said that it takes one request at a time. */
+const initialState: Limits = { narrowedAt: {}, stops: {} };
+
 export const limitsSlice = createSlice({
   name: 'limits',
-  initialState: { narrowedAt: {} as Record<string, number> },
+  initialState,
   reducers: {},
   extraReducers: builder =>
-    builder.addCase(runEvents.requestEnded, (state, { payload: { request, outcomes, at } }) => {
-      if (Object.values(outcomes).some(outcome => wasCrowdedOut(request, outcome))) {
-        state.narrowedAt[request.sourceId] = at;
-      }
-    }),
+    builder
+      .addCase(runEvents.requestEnded, (limits, { payload: { flight, outcomes, at } }) => {
+        const [outcome] = outcomes;
+        if (!outcome || !isForPlaces(flight)) return;
+        if (wasCrowdedOut(flight, outcome)) {
+          limits.narrowedAt[flight.serviceId] = at;
+        } else if (outcome.kind === 'limited' || outcome.kind === 'unauthorized') {
+          limits.stops[flight.serviceId] = { at, failure: outcome };
+        }
+      })
+      .addCase(runEvents.rangeOpened, (limits, { payload }) => {
+        if (payload.wasAskedFor) Object.keys(limits.stops).forEach(id => delete limits.stops[id]);
+      }),
 });

@@ -1,72 +1,147 @@
 import sortBy from 'lodash/sortBy';
-import uniqBy from 'lodash/uniqBy';
+import sum from 'lodash/sum';
 import { SOURCES, type SourceId } from '../sources/catalogue';
 import { DAY_MS } from '../trail/calendar';
-import { isDead } from './link';
-import { sourceFor, type Run } from './run';
+import { LONGEST_PAUSE_MS, nextProbeAt, type ServiceId } from './health';
+import { sourceFor, sourcesLeft, STRIKES_A_TURN } from './routing';
+import { hopeOf, isForPlaces, type Errand, type Flight, type Run } from './run';
 
 const NARROW_FOR_MS = 30 * DAY_MS;
-/** A dead link may be one dead source, so this probe goes to another. */
-const BACKUP_PROBE = 1;
+const ERRANDS_AT_ONCE = 3;
 
-/** The opened place, while it is on screen and unanswered. */
-function urgentId({ shown, awaited, jobs }: Run) {
-  const isAwaited = awaited.some(({ openedId }) => openedId === shown?.placeId);
-  return shown && isAwaited && (jobs[shown.placeId]?.misses ?? 0) < 2 ? shown.placeId : undefined;
+export interface Circumstances {
+  now: number;
+  /** Timers run only then. */
+  isInFront: boolean;
+  narrowedAt: Partial<Record<SourceId, number>>;
+}
+
+type Sending = {
+  send: Pick<Flight, 'serviceId' | 'subjects' | 'isCrowded' | 'isProbe'>;
+  /** A request that must make way for it. */
+  displaced?: Flight;
+};
+
+type Holding = {
+  reason:
+    | 'nothingToAsk'
+    | 'openedPlaceFirst'
+    | 'poolIsFull'
+    | 'pausing'
+    | 'replyIsArriving'
+    | 'appIsBehind'
+    | 'gaveUp';
+  wakeAt?: number;
+};
+
+export type Step = Sending | Holding;
+
+const strikesOn = (run: Run, placeId: string) =>
+  sum(Object.values(run.jobs[placeId]?.strikes ?? {}));
+
+/** The opened place, while it is on screen and has hardly been tried. */
+function urgentId(run: Run) {
+  const placeId = run.shown?.placeId;
+  const isAwaited = run.awaited.some(({ openedId }) => openedId === placeId);
+  return placeId && isAwaited && strikesOn(run, placeId) < 2 ? placeId : undefined;
 }
 
 /** A place that keeps getting no answer falls behind, so that it cannot hold the rest up. */
-export const waitingIds = (run: Run) =>
+const waitingIds = (run: Run) =>
   sortBy(
-    run.queue.filter(id => sourceFor(run, id)),
-    id => Math.floor((run.jobs[id]?.misses ?? 0) / 2),
+    run.queue.filter(id => run.jobs[id]?.stage === 'waiting'),
+    id => Math.floor(strikesOn(run, id) / (2 * STRIKES_A_TURN)),
   );
 
-function probedSource({ link, sources }: Run, usual: SourceId) {
-  const other = sources.find(({ id, stoppedBy }) => id !== usual && !stoppedBy);
-  return isDead(link) && link.probes === BACKUP_PROBE && other ? other.id : usual;
-}
+const flightsTo = (run: Run, serviceId: ServiceId) =>
+  run.inFlight.filter(flight => flight.serviceId === serviceId);
 
-/** The request to send now, if there is one. */
-export function nextStep(run: Run, narrowedAt: Partial<Record<SourceId, number>>, now: number) {
-  const { link } = run;
-  if (isDead(link) && !link.probeIsDue) return undefined;
+const isNarrow = (sourceId: SourceId, { narrowedAt, now }: Circumstances) =>
+  now - (narrowedAt[sourceId] ?? -Infinity) < NARROW_FOR_MS;
 
-  const urgent = urgentId(run);
-  // The opened place has the link to itself.
-  if (urgent && run.jobs[urgent]?.stage === 'sent') return undefined;
-  const waiting = waitingIds(run);
-  const firsts =
-    urgent && waiting.includes(urgent) ? [urgent] : uniqBy(waiting, id => sourceFor(run, id));
-  return firsts.map(first => stepFor(run, first, narrowedAt, now)).find(Boolean);
-}
-
-function stepFor(
+/**
+ * A service that is down gets one request now and then. If there is no room for it, or nothing
+ * else to ask for, the one that has been silent the longest is sent again.
+ */
+function probe(
   run: Run,
-  first: string,
-  narrowedAt: Partial<Record<SourceId, number>>,
-  now: number,
-) {
-  const { link, inFlight } = run;
-  const urgent = urgentId(run);
+  serviceId: ServiceId,
+  subjects: string[] | undefined,
+  width: number,
+  { now, isInFront }: Circumstances,
+): Step {
+  const pool = flightsTo(run, serviceId);
+  const displaced = !subjects || pool.length >= width ? pool[0] : undefined;
+  const asked = subjects ?? displaced?.subjects;
+  if (!asked) return { reason: 'nothingToAsk' };
+  if (!isInFront) return { reason: 'appIsBehind' };
+  if (pool.some(({ isHeard }) => isHeard)) return { reason: 'replyIsArriving' };
+  const dueAt = nextProbeAt(run.health[serviceId], hopeOf(run), now);
+  if (dueAt === undefined) return { reason: 'gaveUp' };
+  // A request gets a whole pause in which to be answered.
+  const wakeAt = Math.max(
+    dueAt,
+    displaced ? Math.min(displaced.sentAt, now) + LONGEST_PAUSE_MS : 0,
+  );
+  if (wakeAt > now) return { reason: 'pausing', wakeAt };
+  return { send: { serviceId, subjects: asked, isCrowded: width > 1, isProbe: true }, displaced };
+}
+
+function stepForSource(run: Run, sourceId: SourceId, circumstances: Circumstances): Step {
   const waiting = waitingIds(run);
-  const usual = sourceFor(run, first);
-  if (!usual) return undefined;
+  const isOneAtATime = isNarrow(sourceId, circumstances);
+  const width = isOneAtATime || run.isSlow ? 1 : SOURCES[sourceId].width;
+  if (run.health[sourceId].isDown) {
+    const stranded = waiting.find(
+      id => !sourceFor(run, id) && sourcesLeft(run, id).includes(sourceId),
+    );
+    return probe(run, sourceId, stranded ? [stranded] : undefined, width, circumstances);
+  }
 
-  const sourceId = probedSource(run, usual);
-  const { width, batchSize } = SOURCES[sourceId];
-  const isNarrow = now - (narrowedAt[sourceId] ?? -Infinity) < NARROW_FOR_MS;
-  const pool = inFlight.filter(request => request.sourceId === sourceId);
-  const isFull = pool.length >= (isNarrow || run.timedOut ? 1 : width);
-  if (isFull && first !== urgent) return undefined;
+  const urgent = urgentId(run);
+  const own = waiting.filter(id => sourceFor(run, id) === sourceId);
+  const first = own.find(id => id === urgent) ?? own[0];
+  if (!first) return { reason: 'nothingToAsk' };
+  const isUrgentUnderway = run.inFlight.some(
+    flight => isForPlaces(flight) && flight.subjects.includes(urgent ?? ''),
+  );
+  const isUrgentNext =
+    urgent !== undefined && waiting.includes(urgent) && sourceFor(run, urgent) !== undefined;
+  if (first !== urgent && (isUrgentUnderway || isUrgentNext)) return { reason: 'openedPlaceFirst' };
+  const pool = flightsTo(run, sourceId);
+  const isFull = pool.length >= width;
+  if (isFull && first !== urgent) return { reason: 'poolIsFull' };
 
-  const goesAlone = isDead(link) || run.awaited.some(({ openedId }) => openedId === first);
-  // Batches grow as 1, 3, 9…, so that a link cut at any moment leaves the nearest places saved.
-  const size = Math.min(2 * (run.queue.length - waiting.length) + 1, batchSize);
-  const batch = waiting.filter(id => sourceFor(run, id) === usual).slice(0, size);
+  // Batches grow as 1, 3, 9… That is nearly as quick as one request for all, yet a link that is
+  // cut at any moment leaves the nearest places saved.
+  const size = Math.min(2 * (run.queue.length - waiting.length) + 1, SOURCES[sourceId].batchSize);
+  const goesAlone = run.awaited.some(({ openedId }) => openedId === first);
+  const subjects = goesAlone ? [first] : own.slice(0, size);
   return {
-    request: { sourceId, placeIds: goesAlone ? [first] : batch, isCrowded: !isNarrow || isFull },
-    /** A background request that must make way. */
+    send: { serviceId: sourceId, subjects, isCrowded: !isOneAtATime || isFull, isProbe: false },
     displaced: isFull ? pool.at(-1) : undefined,
   };
 }
+
+function stepForErrands(
+  run: Run,
+  serviceId: Errand['serviceId'],
+  circumstances: Circumstances,
+): Step {
+  const waiting = run.errands.filter(one => one.serviceId === serviceId && one.stage === 'waiting');
+  const ready = waiting.find(({ notBefore }) => notBefore <= circumstances.now);
+  if (!ready && waiting.length > 0) {
+    return { reason: 'pausing', wakeAt: Math.min(...waiting.map(({ notBefore }) => notBefore)) };
+  }
+  if (run.health[serviceId].isDown)
+    return probe(run, serviceId, ready?.subjects, ERRANDS_AT_ONCE, circumstances);
+  if (!ready) return { reason: 'nothingToAsk' };
+  if (flightsTo(run, serviceId).length >= ERRANDS_AT_ONCE) return { reason: 'poolIsFull' };
+  return { send: { serviceId, subjects: ready.subjects, isCrowded: false, isProbe: false } };
+}
+
+/** For each service, the request to send now or the reason why there is none. No service holds up another. */
+export const nextSteps = (run: Run, circumstances: Circumstances): Step[] => [
+  ...run.sourceIds.map(sourceId => stepForSource(run, sourceId, circumstances)),
+  stepForErrands(run, 'alerts', circumstances),
+];

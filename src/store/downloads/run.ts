@@ -1,56 +1,73 @@
-import sortBy from 'lodash/sortBy';
-import { SOURCES, type SourceId } from '../sources/catalogue';
-import type { Failure, Outcome } from '../sources/source';
-import { findPlace } from '../trail/places';
+import type { SourceId } from '../sources/catalogue';
+import type { Failure } from '../sources/source';
 import type { Range } from '../trail/range';
-import { LIVE_LINK, type Link } from './link';
+import { SOUND, type Health, type ServiceId } from './health';
 
-const ERRORS_THAT_FAIL = 3;
-const MISSES_THAT_FAIL = 5;
+/** A range that was asked for. Its forecasts from before `dueBefore` are to be fetched again. */
+export type Open = Range & { dueBefore: number };
 
 /** One place's part in the run. */
-interface Job {
+export interface Job {
   stage: 'waiting' | 'sent' | 'writing' | 'done';
-  outcome: Outcome | null;
-  misses: number;
-  refusedBy: SourceId[];
+  /** What went wrong last. */
+  failure?: Failure;
+  /** A source that has answered with an error is not asked for this place again. */
+  refusals: Partial<Record<SourceId, Failure>>;
+  /** For each source: its requests that got no answer, a timeout counting as several. */
+  strikes: Partial<Record<SourceId, number>>;
+  deliveredBy?: SourceId;
 }
 
-export interface Request {
+/** One request for a whole stretch. It has no backup. */
+export interface Errand {
+  serviceId: 'alerts';
+  /** What it asks about: zone and county codes. */
+  subjects: string[];
+  stage: 'waiting' | 'sent' | 'failed';
+  serverErrors: number;
+  notBefore: number;
+}
+
+/** A request that has been sent. */
+export interface Flight {
   id: number;
-  sourceId: SourceId;
-  placeIds: string[];
+  serviceId: ServiceId;
+  /** The ids of its places, or an errand's subjects. */
+  subjects: string[];
+  sentAt: number;
   /** Sent when the source may have had another of ours, so a 429 can mean "one at a time". */
   isCrowded: boolean;
-}
-
-interface Standing {
-  id: SourceId;
-  /** A stopped source is not asked again until the next open. */
-  stoppedBy?: Failure;
-  /** A failing one is asked only if the others are no better. */
-  failingBy?: Failure;
-  errorsInARow: number;
-  missesInARow: number;
+  /** Sent to a service that is down. */
+  isProbe: boolean;
+  /** Its reply has begun to arrive. */
+  isHeard: boolean;
 }
 
 /** Everything that downloading is doing. An open or an Update starts it afresh. */
 export interface Run {
   /** The latest open, and those that have had no answer yet. */
-  latest: Range | null;
-  awaited: Range[];
-  /** The hiker asked for the latest, so its failure is worth a toast. */
+  latest: Open | null;
+  awaited: Open[];
+  /** The hiker asked for the latest, and has not yet been told that it failed. */
   wasAskedFor: boolean;
   /** The place on screen, and the screen that shows it. */
   shown: { placeId: string; screen: string } | null;
-  /** Most urgent first. */
+  /** Place ids, most urgent first. */
   queue: string[];
   jobs: Partial<Record<string, Job>>;
-  inFlight: Request[];
+  /** Newest first. One that succeeds is removed. */
+  errands: Errand[];
+  inFlight: Flight[];
   /** The chosen source first. */
-  sources: Standing[];
-  link: Link;
-  timedOut: boolean;
+  sourceIds: SourceId[];
+  health: Record<ServiceId, Health>;
+  /** When the hiker last tapped or came back. */
+  wokenAt: number;
+  /** When any service last answered in this run, and last answered with an error. */
+  answeredAt: number | null;
+  refusedAt: number | null;
+  /** Replies are starving each other, so one runs at a time. */
+  isSlow: boolean;
   offline: boolean;
 }
 
@@ -61,77 +78,37 @@ export const IDLE_RUN: Run = {
   shown: null,
   queue: [],
   jobs: {},
+  errands: [],
   inFlight: [],
-  sources: [],
-  link: LIVE_LINK,
-  timedOut: false,
+  sourceIds: [],
+  health: { visualcrossing: SOUND, noaa: SOUND, alerts: SOUND },
+  wokenAt: 0,
+  answeredAt: null,
+  refusedAt: null,
+  isSlow: false,
   offline: false,
 };
 
-export const newJob = (): Job => ({ stage: 'waiting', outcome: null, misses: 0, refusedBy: [] });
+export const newJob = (): Job => ({ stage: 'waiting', refusals: {}, strikes: {} });
 
-export const newStanding = (id: SourceId): Standing => ({ id, errorsInARow: 0, missesInARow: 0 });
+export const newErrand = (serviceId: Errand['serviceId'], subjects: string[]): Errand => ({
+  serviceId,
+  subjects,
+  stage: 'waiting',
+  serverErrors: 0,
+  notBefore: 0,
+});
+
+export const isForPlaces = (flight: Flight): flight is Flight & { serviceId: SourceId } =>
+  flight.serviceId === 'visualcrossing' || flight.serviceId === 'noaa';
+
+export const isSameErrand = (a: Errand, b: Pick<Flight, 'serviceId' | 'subjects'>) =>
+  a.serviceId === b.serviceId && a.subjects.join() === b.subjects.join();
 
 export const isUnderway = (job?: Job) => job?.stage === 'sent' || job?.stage === 'writing';
 
-export const wasCrowdedOut = (request: Request, outcome: Outcome) =>
-  outcome.kind === 'limited' && !outcome.isQuota && request.isCrowded;
+export const wasCrowdedOut = (flight: Flight, outcome: { kind: string; isQuota?: boolean }) =>
+  outcome.kind === 'limited' && !outcome.isQuota && flight.isCrowded;
 
-export const troubleOf = (source: Standing) => source.stoppedBy ?? source.failingBy;
-
-/** The chosen source first, but for a high point the one that gives a chance of thunder. */
-export function sourcesInOrder({ sources }: Run, placeId: string) {
-  const isHighPoint = findPlace(placeId)?.kind === 'highPoint';
-  return sortBy(sources, ({ id }) => isHighPoint && !SOURCES[id].givesThunderChance);
-}
-
-/** The source that a waiting place will be asked from, if any is left to ask. */
-export function sourceFor(run: Run, placeId: string) {
-  const job = run.jobs[placeId];
-  if (job?.stage !== 'waiting') return undefined;
-  const left = sourcesInOrder(run, placeId).filter(
-    ({ id, stoppedBy }) => !stoppedBy && !job.refusedBy.includes(id),
-  );
-  return (left.find(source => !source.failingBy) ?? left[0])?.id;
-}
-
-export const isQueued = (run: Run, placeId: string) =>
-  run.queue.includes(placeId) && sourceFor(run, placeId) !== undefined;
-
-/** Books an answer for one place against its job and its source. */
-export function bookAnswer(job: Job, source: Standing, outcome: Outcome) {
-  source.missesInARow = 0;
-  job.outcome = outcome;
-  if (outcome.kind === 'ok') {
-    job.stage = 'writing';
-    source.errorsInARow = 0;
-    return;
-  }
-  job.refusedBy.push(source.id);
-  source.errorsInARow += 1;
-  const isFailing = source.errorsInARow >= ERRORS_THAT_FAIL;
-  if (isFailing) source.failingBy = outcome;
-  // With a wrong clock, every further reply would be downloaded only to be refused.
-  const isHopeless = isFailing && outcome.kind === 'wrongDate';
-  if (outcome.kind === 'limited' || outcome.kind === 'unauthorized' || isHopeless) {
-    source.stoppedBy = outcome;
-  }
-}
-
-/** Books a request that got no answer. */
-export function bookMiss(run: Run, source: Standing, failure: Failure, at: number) {
-  source.missesInARow += 1;
-  // Another source has answered since, so the link is not to blame.
-  if (source.missesInARow >= MISSES_THAT_FAIL && run.link.misses === 0) source.failingBy = failure;
-  run.link.misses += 1;
-  run.link.firstMissAt ??= at;
-  run.timedOut ||= failure.kind === 'timeout';
-}
-
-/** Why the place's update failed. A single dropped request is not yet a failure. */
-export function failureAt(run: Run, placeId: string) {
-  const outcome = run.jobs[placeId]?.outcome;
-  if (!outcome || outcome.kind === 'ok') return undefined;
-  if (outcome.kind === 'timeout' || (outcome.kind === 'dropped' && run.offline)) return outcome;
-  return isQueued(run, placeId) || isUnderway(run.jobs[placeId]) ? undefined : outcome;
-}
+/** The last answer or tap. */
+export const hopeOf = ({ wokenAt, answeredAt }: Run) => Math.max(wokenAt, answeredAt ?? 0);

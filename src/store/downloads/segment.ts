@@ -14,20 +14,33 @@ export const SegmentSchema = v.object({
   toMile: v.number(),
   siteIds: v.array(v.string()),
   openedAt: v.number(),
+  /** Its save is unfinished while any of its forecasts is from before this. */
+  dueBefore: v.number(),
   /** Every attempt so far was answered with an error. */
   refused: v.boolean(),
 });
 
 export type Segment = v.InferOutput<typeof SegmentSchema>;
 
+const Listed = v.object({ items: v.array(v.looseObject({})) });
+
 export const upgradeSegmentsV1 = (data: unknown) => ({
   items: v
-    .parse(v.object({ items: v.array(v.looseObject({})) }), data)
+    .parse(Listed, data)
     .items.map(({ openedId, direction, fromMile, toMile, siteIds, createdAt, run }) => ({
-      ...{ openedId, direction, fromMile, toMile, siteIds },
+      openedId,
+      direction,
+      fromMile,
+      toMile,
+      siteIds,
       openedAt: Date.parse(String(createdAt)),
       refused: run === 'refused',
     })),
+});
+
+/** Version 2 did not know of unfinished updates. */
+export const upgradeSegmentsV2 = (data: unknown) => ({
+  items: v.parse(Listed, data).items.map(segment => ({ ...segment, dueBefore: 0 })),
 });
 
 export const openedWithin = (segments: Segment[], now: number, span = FORGOTTEN_AFTER_MS) =>

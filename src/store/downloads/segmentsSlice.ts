@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { offlineDataCleared } from '../session/events';
 import { wasRefused } from '../sources/source';
 import { idsIn, isSameRange } from '../trail/range';
+import { isForPlaces } from './run';
 import { openedWithin, type Segment } from './segment';
 import { runEvents } from './slice';
 
@@ -23,15 +25,19 @@ export const segmentsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      .addCase(runEvents.requestEnded, (state, { payload: { outcomes } }) => {
+      .addCase(runEvents.requestEnded, (state, { payload: { flight, outcomes } }) => {
+        if (!isForPlaces(flight)) return;
+        const unrefused = flight.subjects.filter(
+          (_, at) => outcomes[at] && !wasRefused(outcomes[at]),
+        );
         for (const segment of state.items.filter(({ refused }) => refused)) {
-          segment.refused = idsIn(segment).every(id => !outcomes[id] || wasRefused(outcomes[id]));
+          segment.refused = !idsIn(segment).some(id => unrefused.includes(id));
         }
       })
       .addCase(runEvents.segmentsDeleted, (state, { payload }) => {
         state.items = without(state.items, payload.segments);
       })
-      .addCase(runEvents.downloadsCleared, () => ({ items: [] })),
+      .addCase(offlineDataCleared, () => ({ items: [] })),
 });
 
 export const { segmentOpened, segmentsRestored } = segmentsSlice.actions;

@@ -1,27 +1,25 @@
 import type { RootState } from '../state';
 import type { Range } from '../trail/range';
 import { coverageOf } from './coverage';
-import { failureAt, troubleOf } from './run';
+import { hasAlertsAsOf } from './errands';
+import { failureAt, isPlacePending } from './progress';
 
 /** The one account of what is saved, for Detail and Saved alike. */
-export const selectCoverage = ({ forecasts, run, session }: RootState, ranges: Range[]) =>
-  coverageOf(ranges, forecasts.stored, run, session);
+export const selectCoverage = ({ forecasts, alerts, run, session }: RootState, ranges: Range[]) =>
+  coverageOf(ranges, {
+    stored: forecasts.stored,
+    alerts: session.hasAlerts ? alerts : undefined,
+    run,
+    clock: session,
+  });
 
 /** True until the place's latest request has had an outcome worth telling. */
 export const selectIsAwaitedAt = ({ run }: RootState, placeId: string) =>
-  run.jobs[placeId]?.stage !== 'done' &&
-  !failureAt(run, placeId) &&
-  run.sources.some(({ stoppedBy }) => !stoppedBy);
+  !run.jobs[placeId] || (isPlacePending(run, placeId) && !failureAt(run, placeId));
 
-/** What keeps these places from being saved, other than the signal. */
-export function selectHindrance({ run }: RootState, placeIds: string[]) {
-  if (!placeIds.some(id => run.jobs[id])) return {};
-  const chosen = run.sources[0];
-  const trouble = chosen && troubleOf(chosen);
-  const failures = placeIds.flatMap(id => failureAt(run, id) ?? []);
-  return {
-    sourceId: chosen?.id,
-    failure: failures.find(({ kind }) => kind === 'unwritten') ?? trouble ?? failures[0],
-    backupId: trouble ? run.sources.find(source => !troubleOf(source))?.id : undefined,
-  };
-}
+/** Whether these places' alerts are on the phone, and no older than their forecasts. */
+export const selectHasAlertsFor = (
+  { alerts, session }: RootState,
+  placeIds: string[],
+  age: number,
+) => !session.hasAlerts || hasAlertsAsOf(session.now - Math.max(age, 0), alerts, placeIds);

@@ -1,40 +1,60 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import difference from 'lodash/difference';
+import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
+import { offlineDataCleared } from '../session/events';
 import type { SourceId } from '../sources/catalogue';
-import { wasAnswered, type Failure, type Outcome } from '../sources/source';
-import { isSameRange, type Range } from '../trail/range';
-import { isDead, LIVE_LINK } from './link';
+import { isSameRange } from '../trail/range';
+import { bookEnding, forgetMisses, setStageOf, takeOutOfFlight, type Ending } from './bookkeeping';
+import { SOUND, type Health } from './health';
+import { hasRested, type Limits } from './limits';
 import {
-  bookAnswer,
-  bookMiss,
   IDLE_RUN,
+  isSameErrand,
   isUnderway,
   newJob,
-  newStanding,
-  wasCrowdedOut,
-  type Request,
+  type Errand,
+  type Flight,
+  type Open,
   type Run,
 } from './run';
 import type { Segment } from './segment';
 import { BACKLOG_LIMIT } from './wanted';
 
-type Ending = { request: Request; outcomes: Record<string, Outcome>; at: number };
+const MOST_ERRANDS = 8;
+
+/** A tap, a launch or a return to the app. `stops` are those that an earlier launch met. */
+export interface Waking {
+  at: number;
+  wasAskedFor: boolean;
+  sourceIds: SourceId[];
+  stops: Limits['stops'];
+}
+
+/** Refusals stand until the hiker asks again, or an hour has passed. */
+function wake(run: Run, { at, wasAskedFor, sourceIds, stops }: Waking) {
+  forgetMisses(run);
+  run.wokenAt = at;
+  run.sourceIds = sourceIds;
+  if (!wasAskedFor && run.refusedAt !== null && !hasRested(run.refusedAt, at)) return;
+
+  run.health = mapValues(run.health, (_, id): Health => {
+    const stop = wasAskedFor ? undefined : stops[id];
+    return { ...SOUND, stoppedBy: stop && !hasRested(stop.at, at) ? stop.failure : undefined };
+  });
+  run.answeredAt = null;
+  run.refusedAt = null;
+  run.jobs = mapValues(run.jobs, job => job && { ...newJob(), stage: job.stage });
+  run.errands = run.errands
+    .filter(({ stage }) => stage !== 'failed')
+    .map(errand => ({ ...errand, serverErrors: 0, notBefore: 0 }));
+}
 
 function setQueue(run: Run, placeIds: string[]) {
   run.queue = placeIds;
   placeIds.forEach(id => (run.jobs[id] ??= newJob()));
   run.awaited = run.awaited.filter(({ openedId }) => placeIds.includes(openedId));
-}
-
-function setStage(run: Run, { placeIds }: Request, stage: 'waiting' | 'sent') {
-  placeIds.forEach(id => (run.jobs[id] = { ...newJob(), ...run.jobs[id], stage }));
-}
-
-function land(run: Run, request: Request) {
-  run.inFlight = run.inFlight.filter(({ id }) => id !== request.id);
-  setStage(run, request, 'waiting');
 }
 
 const unfinished = ({ queue, jobs }: Run) => queue.filter(id => jobs[id]?.stage !== 'done');
@@ -43,24 +63,24 @@ export const runSlice = createSlice({
   name: 'run',
   initialState: IDLE_RUN,
   reducers: {
-    rangeOpened(
-      run,
-      { payload }: PayloadAction<{ range: Range; sourceIds: SourceId[]; wasAskedFor: boolean }>,
-    ) {
-      const { range, sourceIds } = payload;
+    rangeOpened(run, { payload }: PayloadAction<Waking & { open: Open }>) {
+      const { open, wasAskedFor } = payload;
       // Opens made with no signal are not kept for later.
-      const earlier = run.offline ? [] : run.awaited.filter(open => !isSameRange(open, range));
+      const earlier = run.offline ? [] : run.awaited.filter(other => !isSameRange(other, open));
       const kept = run.offline ? [] : unfinished(run).slice(0, BACKLOG_LIMIT);
-      run.latest = range;
-      run.wasAskedFor = payload.wasAskedFor;
-      run.awaited = [range, ...earlier];
-      run.jobs = pickBy(run.jobs, (job, id) =>
-        id === range.openedId ? job?.stage === 'sent' : isUnderway(job),
-      );
-      run.sources = sourceIds.map(newStanding);
-      run.link = { ...LIVE_LINK };
-      run.timedOut = false;
-      setQueue(run, union([range.openedId], kept));
+      if (run.offline) run.errands = run.errands.filter(({ stage }) => stage !== 'waiting');
+      wake(run, payload);
+      run.latest = open;
+      run.wasAskedFor = wasAskedFor;
+      run.awaited = [open, ...earlier];
+      run.jobs = pickBy(run.jobs, (job, id) => {
+        const isFetchedAgain = id === open.openedId && job?.stage === 'writing';
+        return job?.stage !== 'done' && !isFetchedAgain && (isUnderway(job) || !wasAskedFor);
+      });
+      setQueue(run, union([open.openedId], kept));
+    },
+    woken(run, { payload }: PayloadAction<Waking>) {
+      wake(run, payload);
     },
     opensAnswered(run, { payload: placeIds }: PayloadAction<string[]>) {
       run.awaited = run.awaited.filter(({ openedId }) => !placeIds.includes(openedId));
@@ -68,50 +88,44 @@ export const runSlice = createSlice({
     queuePlanned(run, { payload: placeIds }: PayloadAction<string[]>) {
       setQueue(run, placeIds);
     },
-    resumed(run, { payload }: PayloadAction<{ placeIds: string[]; sourceIds: SourceId[] }>) {
-      if (run.sources.length === 0) run.sources = payload.sourceIds.map(newStanding);
-      run.link = { ...LIVE_LINK };
-      run.timedOut = false;
-      setQueue(run, union(unfinished(run), payload.placeIds));
+    saveResumed(run, { payload: placeIds }: PayloadAction<string[]>) {
+      run.wasAskedFor = false;
+      setQueue(run, union(unfinished(run), placeIds));
     },
-    requestSent(run, { payload: request }: PayloadAction<Request>) {
-      run.inFlight.push(request);
-      setStage(run, request, 'sent');
-      if (isDead(run.link)) run.link.probes += 1;
-      run.link.probeIsDue = false;
+    /** One that is already listed keeps its state, so a refusal is not asked again. */
+    errandsPlanned(run, { payload: errands }: PayloadAction<Errand[]>) {
+      const fresh = errands.filter(
+        errand => !run.errands.some(other => isSameErrand(other, errand)),
+      );
+      run.errands = [...fresh, ...run.errands].filter(
+        ({ stage }, at) => at < MOST_ERRANDS || stage === 'sent',
+      );
     },
-    requestDisplaced(run, { payload: request }: PayloadAction<Request>) {
-      land(run, request);
+    requestSent(run, { payload: flight }: PayloadAction<Flight>) {
+      const health = run.health[flight.serviceId];
+      run.inFlight.push(flight);
+      setStageOf(run, flight, 'sent');
+      health.lastSentAt = flight.sentAt;
+      if (flight.isProbe) health.probes += 1;
     },
-    requestEnded(run, { payload: { request, outcomes, at } }: PayloadAction<Ending>) {
-      land(run, request);
-      const source = run.sources.find(({ id }) => id === request.sourceId);
-      let miss: Failure | undefined;
-      for (const [id, outcome] of Object.entries(outcomes)) {
-        const job = run.jobs[id];
-        if (!job || !source || wasCrowdedOut(request, outcome)) continue;
-        if (outcome.kind === 'ok' || wasAnswered(outcome)) {
-          bookAnswer(job, source, outcome);
-        } else {
-          miss = job.outcome = outcome;
-          job.misses += 1;
-        }
-      }
-      // Phones' connectivity flags are wrong in both directions, so only requests count.
-      if (miss && source) {
-        bookMiss(run, source, miss, at);
-        run.offline ||= isDead(run.link) && run.inFlight.length === 0;
-      } else {
-        run.link = { ...LIVE_LINK };
-        run.offline = false;
-      }
+    requestHeard(run, { payload: id }: PayloadAction<number>) {
+      const flight = run.inFlight.find(one => one.id === id);
+      if (flight) flight.isHeard = true;
     },
-    writeEnded(run, { payload }: PayloadAction<{ placeId: string; outcome: Outcome }>) {
+    requestDisplaced(run, { payload: flight }: PayloadAction<Flight>) {
+      takeOutOfFlight(run, flight);
+    },
+    requestEnded(run, { payload }: PayloadAction<Ending>) {
+      bookEnding(run, payload);
+    },
+    writeEnded(run, { payload }: PayloadAction<{ placeId: string; isSaved: boolean }>) {
       const job = run.jobs[payload.placeId];
-      if (job?.stage === 'writing') Object.assign(job, { stage: 'done', outcome: payload.outcome });
+      if (job?.stage !== 'writing') return;
+      job.stage = 'done';
+      if (!payload.isSaved) job.failure = { kind: 'unwritten' };
     },
-    pauseEnded(run) {
-      run.link.probeIsDue = isDead(run.link);
+    failureTold(run) {
+      run.wasAskedFor = false;
     },
     placeShown(run, { payload }: PayloadAction<NonNullable<Run['shown']>>) {
       run.shown = payload;
@@ -119,15 +133,23 @@ export const runSlice = createSlice({
     screenLeft(run, { payload: screen }: PayloadAction<string>) {
       if (run.shown?.screen === screen) run.shown = null;
     },
-    segmentsDeleted(run, { payload }: PayloadAction<{ segments: Segment[]; ownIds: string[] }>) {
-      const isKept = (open: Range) => !payload.segments.some(gone => isSameRange(gone, open));
+    segmentsDeleted(
+      run,
+      { payload }: PayloadAction<{ segments: Segment[]; ownIds: string[]; ownErrands: Errand[] }>,
+    ) {
+      const isKept = (open: Open) => !payload.segments.some(gone => isSameRange(gone, open));
       if (run.latest && !isKept(run.latest)) run.latest = null;
       run.awaited = run.awaited.filter(isKept);
       const awaitedIds = run.awaited.map(({ openedId }) => openedId);
       run.queue = difference(run.queue, difference(payload.ownIds, awaitedIds));
+      run.errands = run.errands.filter(
+        errand =>
+          errand.stage === 'sent' || !payload.ownErrands.some(own => isSameErrand(own, errand)),
+      );
     },
-    downloadsCleared: ({ offline, shown }) => ({ ...IDLE_RUN, offline, shown }),
   },
+  extraReducers: builder =>
+    builder.addCase(offlineDataCleared, ({ offline, shown }) => ({ ...IDLE_RUN, offline, shown })),
 });
 
 export const runEvents = runSlice.actions;

@@ -1,48 +1,91 @@
 import difference from 'lodash/difference';
 import sortBy from 'lodash/sortBy';
-import { selectAlertsCheckedAt } from '../alerts/selectors';
-import { isDue, isUsable } from '../forecasts/forecast';
-import { appReturned, toastDismissed, undoOffered } from '../session/slice';
+import { DUE_AFTER_MS, isDue } from '../forecasts/forecast';
+import { selectForecastAt } from '../forecasts/selectors';
+import { offlineDataCleared } from '../session/events';
+import { appReturned, problemOccurred, toastDismissed, undoOffered } from '../session/slice';
 import { tick } from '../session/thunks';
 import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
 import { MINUTE_MS } from '../trail/calendar';
 import { findPlace } from '../trail/places';
-import { idsIn, type Range } from '../trail/range';
+import { idsIn, isSameRange, type Range } from '../trail/range';
+import { areAlertsDue } from './errands';
+import { errandsFor, errandsLeftOver, planQueue } from './planning';
+import { isPlacePending } from './progress';
 import { placeIdsOf, type Segment } from './segment';
 import { segmentsRestored } from './segmentsSlice';
-import { runEvents } from './slice';
+import { runEvents, type Waking } from './slice';
 import { recentSegments, wantedIds } from './wanted';
 
-const ALERTS_DUE_AFTER_MS = 15 * MINUTE_MS;
+const UPDATE_AFTER_MS = 15 * MINUTE_MS;
 
-/** The chosen source, and then its backup. */
-const sourceIdsOf = ({ session, settings }: RootState) =>
-  sortBy(session.sourceIds, id => id !== settings.source);
+const wakingOf = ({ session, settings, limits }: RootState, wasAskedFor: boolean): Waking => ({
+  at: session.now,
+  wasAskedFor,
+  // The chosen source, and then its backup.
+  sourceIds: sortBy(session.sourceIds, id => id !== settings.source),
+  stops: limits.stops,
+});
 
-/** Fetches the opened place, and then what is due in its range. */
-export const updateRange =
-  (range: Range, wasAskedFor = true): Thunk =>
-  (dispatch, getState, { downloader, alertChecker }) => {
-    if (getState().session.toast?.kind === 'updateFailed') dispatch(toastDismissed());
-    dispatch(runEvents.rangeOpened({ range, sourceIds: sourceIdsOf(getState()), wasAskedFor }));
+/** Fetches the opened place, and then whatever in its range is older than `oldestMs`. */
+const fetchRange =
+  (range: Range, oldestMs: number, wasAskedFor: boolean): Thunk =>
+  (dispatch, getState, { downloader }) => {
+    const state = getState();
+    const { alerts, session } = state;
+    if (session.toast?.kind === 'updateFailed') dispatch(toastDismissed());
+    const open = { ...range, dueBefore: session.now - oldestMs };
+    dispatch(runEvents.rangeOpened({ ...wakingOf(state, wasAskedFor), open }));
+    if (wasAskedFor || areAlertsDue(range, alerts, session.now)) {
+      dispatch(runEvents.errandsPlanned(errandsFor(state, range)));
+    }
+    planQueue({ dispatch, getState });
     downloader.advance();
-    alertChecker.check(idsIn(range));
   };
 
-/** With no forecast due, alerts are still checked unless they just were. */
+const fetchErrands =
+  (range: Range, wasAskedFor: boolean): Thunk =>
+  (dispatch, getState, { downloader }) => {
+    dispatch(runEvents.woken(wakingOf(getState(), wasAskedFor)));
+    dispatch(runEvents.errandsPlanned(errandsFor(getState(), range)));
+    downloader.advance();
+  };
+
+export const openRange =
+  (range: Range): Thunk =>
+  dispatch => {
+    dispatch(tick());
+    dispatch(fetchRange(range, DUE_AFTER_MS, true));
+  };
+
+/** Update: everything over 15 minutes old. Alerts can be new at any minute. */
+export const updateRange =
+  (range: Range): Thunk =>
+  (dispatch, getState) => {
+    dispatch(tick());
+    const { forecasts, session } = getState();
+    const isOld = (id: string) =>
+      id in forecasts.unsaved ||
+      isDue(forecasts.stored[id], session, session.now - UPDATE_AFTER_MS);
+    if (idsIn(range).some(isOld)) return dispatch(fetchRange(range, UPDATE_AFTER_MS, true));
+    dispatch(problemOccurred('nothingToUpdate'));
+    dispatch(fetchErrands(range, true));
+  };
+
+/** What the app does by itself. With no forecast due, alerts are still checked unless they just were. */
 export const updateIfDue =
   (range: Range, placeIds: string[]): Thunk =>
-  (dispatch, getState, { alertChecker }) => {
-    const { forecasts, session } = getState();
-    const checkedAt = selectAlertsCheckedAt(getState(), idsIn(range)) ?? 0;
-    if (placeIds.some(id => isDue(forecasts.stored[id], session)))
-      dispatch(updateRange(range, false));
-    else if (Math.abs(session.now - checkedAt) > ALERTS_DUE_AFTER_MS)
-      alertChecker.check(idsIn(range));
+  (dispatch, getState) => {
+    const { alerts, run, session } = getState();
+    const due = placeIds.filter(id => isDue(selectForecastAt(getState(), id), session));
+    const isUnderway =
+      run.latest && isSameRange(run.latest, range) && due.some(id => isPlacePending(run, id));
+    if (due.length > 0 && !isUnderway) dispatch(fetchRange(range, DUE_AFTER_MS, false));
+    else if (areAlertsDue(range, alerts, session.now)) dispatch(fetchErrands(range, false));
   };
 
-/** Goes on with an unfinished run, and fills the holes that an earlier launch left. */
+/** Goes on with an unfinished run, and with whatever an earlier launch left unfinished. */
 export const resumeSaving =
   (): Thunk =>
   (dispatch, getState, { downloader }) => {
@@ -50,8 +93,11 @@ export const resumeSaving =
     const newest = recentSegments(segments.items, session).at(-1);
     const others = { segments: segments.items, awaited: [] };
     const wanted = newest ? wantedIds(newest, others, forecasts.stored, session) : [];
-    const placeIds = wanted.filter(id => findPlace(id) && !isUsable(forecasts.stored[id], session));
-    dispatch(runEvents.resumed({ placeIds, sourceIds: sourceIdsOf(getState()) }));
+    const isWanting = (id: string) =>
+      findPlace(id) && isDue(forecasts.stored[id], session, newest?.dueBefore);
+    dispatch(runEvents.woken(wakingOf(getState(), false)));
+    dispatch(runEvents.saveResumed(wanted.filter(isWanting)));
+    dispatch(runEvents.errandsPlanned(errandsLeftOver(getState())));
     downloader.advance();
   };
 
@@ -74,7 +120,8 @@ export const deleteSegments =
   (dispatch, getState) => {
     const others = difference(getState().segments.items, segments);
     const ownIds = difference(placeIdsOf(segments), placeIdsOf(others));
-    dispatch(runEvents.segmentsDeleted({ segments, ownIds }));
+    const ownErrands = segments.flatMap(segment => errandsFor(getState(), segment));
+    dispatch(runEvents.segmentsDeleted({ segments, ownIds, ownErrands }));
     dispatch(undoOffered(segments));
   };
 
@@ -88,9 +135,9 @@ export const restoreSegments =
 
 export const clearOfflineData =
   (): Thunk<Promise<unknown>> =>
-  (dispatch, _, { downloader, alertChecker, cache }) => {
-    alertChecker.cancel();
+  (dispatch, _, { downloader, cache }) => {
     downloader.cancelAll();
-    dispatch(runEvents.downloadsCleared());
+    dispatch(offlineDataCleared());
+    downloader.advance();
     return cache.clear();
   };

@@ -5,7 +5,8 @@ import uniq from 'lodash/uniq';
 import { isDue, isStale, isUsable, type Clock, type ForecastsById } from '../forecasts/forecast';
 import { DAY_MS } from '../trail/calendar';
 import { findPlace } from '../trail/places';
-import { idsIn, type Range } from '../trail/range';
+import { idsIn } from '../trail/range';
+import type { Open } from './run';
 import { openedWithin, placeIdsOf, type Segment } from './segment';
 
 export const BACKLOG_LIMIT = 25;
@@ -16,12 +17,14 @@ export const recentSegments = (segments: Segment[], { now }: Clock) =>
 
 /** What an answered open saves, most needed first: its place and range, then holes left by others. */
 export function wantedIds(
-  range: Range,
-  others: { segments: Segment[]; awaited: Range[] },
+  range: Open,
+  others: { segments: Segment[]; awaited: Open[] },
   forecasts: ForecastsById,
   clock: Clock,
 ) {
-  const due = range.siteIds.filter(id => findPlace(id) && isDue(forecasts[id], clock));
+  const due = range.siteIds.filter(
+    id => findPlace(id) && isDue(forecasts[id], clock, range.dueBefore),
+  );
   const [needed, merelyDue] = partition(due, id => {
     const forecast = forecasts[id];
     return !isUsable(forecast, clock) || isStale(forecast, clock);

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { Services } from '../services';
 import { problemOccurred } from '../session/slice';
 import type { StoreAccess } from '../state';
-import { idsToEvict, type Forecast } from './forecast';
+import { idsOutlivedBy, idsToEvict, type Forecast } from './forecast';
 import { forecastEvents } from './slice';
 import { readForecast, writeForecast } from './storedForecast';
 
@@ -36,15 +36,22 @@ export function createForecastCache(
     dispatch(forecastEvents.loaded(compact(await Promise.all(keys.map(readOne)))));
   }
 
-  async function evict(newestId: string) {
+  /** False if nothing went. The next save then tries again. */
+  async function evict(ids: string[]) {
+    const hasRemoved =
+      ids.length > 0 &&
+      (await disk.remove(ids.map(keyOf)).then(
+        () => true,
+        () => false,
+      ));
+    if (hasRemoved) dispatch(forecastEvents.evicted(ids));
+    return hasRemoved;
+  }
+
+  function evictOverCap(newestId: string) {
     const { forecasts, stars } = getState();
     const starredIds = stars.items.map(item => item.shelterId);
-    const ids = idsToEvict(forecasts.stored, { cap: cacheCap, starredIds, newestId });
-    if (ids.length === 0) return;
-    await disk.remove(ids.map(keyOf)).then(
-      () => dispatch(forecastEvents.evicted(ids)),
-      () => {}, // the next save tries again
-    );
+    return evict(idsToEvict(forecasts.stored, { cap: cacheCap, starredIds, newestId }));
   }
 
   async function write(forecast: Forecast) {
@@ -57,9 +64,10 @@ export function createForecastCache(
   }
 
   async function save(forecast: Forecast) {
-    const isSaved = await write(forecast);
+    const makeRoom = () => evict(idsOutlivedBy(forecast, getState().forecasts.stored));
+    const isSaved = (await write(forecast)) || ((await makeRoom()) && (await write(forecast)));
     dispatch(isSaved ? forecastEvents.saved(forecast) : forecastEvents.unwritten(forecast));
-    if (isSaved) await evict(forecast.placeId);
+    if (isSaved) await evictOverCap(forecast.placeId);
     return isSaved;
   }
 

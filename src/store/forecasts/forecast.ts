@@ -6,7 +6,7 @@ export const MAX_DAYS = 15;
 export const CACHE_CAP = 400;
 export const FREEZING_F = 32;
 
-const REFETCH_AFTER_MS = 3 * HOUR_MS;
+export const DUE_AFTER_MS = 3 * HOUR_MS;
 const AGING_AFTER_MS = 6 * HOUR_MS;
 const STALE_AFTER_MS = DAY_MS;
 
@@ -96,11 +96,21 @@ export const daysFrom = (forecast: Forecast | undefined, today: string) =>
 export const isUsable = (forecast: Forecast | undefined, { today }: Clock): forecast is Forecast =>
   (forecast?.days.at(-1)?.date ?? '') >= today;
 
-export function isDue(forecast: Forecast | undefined, clock: Clock) {
+/** By default, a forecast falls due after 3 hours. One from the future is always due. */
+export function isDue(
+  forecast: Forecast | undefined,
+  clock: Clock,
+  dueBefore = clock.now - DUE_AFTER_MS,
+) {
   if (!isUsable(forecast, clock)) return true;
-  const age = ageOf(forecast, clock);
-  return age < 0 || age > REFETCH_AFTER_MS;
+  return forecast.fetchedAt > clock.now || forecast.fetchedAt < dueBefore;
 }
+
+/** Those that end before this one begins. Unlike "no day left", that does not hang on the phone's clock. */
+export const idsOutlivedBy = (newer: Forecast, forecasts: ForecastsById) =>
+  Object.keys(forecasts).filter(
+    id => (forecasts[id]?.days.at(-1)?.date ?? '') < (newer.days[0]?.date ?? ''),
+  );
 
 /** The sites over the cap: oldest first, starred last. */
 export function idsToEvict(

@@ -5,7 +5,7 @@ import { mergeHazards } from './hazards';
 import { hoursBetween } from './hours';
 import { lowDuring, tonightAt } from './night';
 import { onceEach } from '../trail/remember';
-import type { Span } from './spans';
+import type { Span } from '../trail/spans';
 import { hazardsAt } from './sums';
 
 function sumUp(forecast: Forecast, date: string, night: Span) {

@@ -1,7 +1,7 @@
 import { fallsOf, likelySnowInchesOf, rainInchesOf, type Fall } from './falls';
 import { total } from './figures';
 import type { Day, Hour } from './forecast';
-import { joinSpans, spanOfHour, spansOf, type Span } from './spans';
+import { joinSpans, spanOfHour, spansOf, type Span } from '../trail/spans';
 
 // These thresholds are the app's own.
 const HEAVY_IN = 1;

@@ -3,7 +3,7 @@ import { placeWithId } from '../trail/places';
 import { lowest } from './figures';
 import type { Clock, Forecast } from './forecast';
 import { hoursBetween, withoutObserved } from './hours';
-import type { Span } from './spans';
+import type { Span } from '../trail/spans';
 import { sunOn } from './sun';
 
 const NIGHT_BEGINS = 18;

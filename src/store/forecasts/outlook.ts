@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import { FALLS, fallsOf, skyOf, type Fall, type Sky } from './falls';
 import { COVERS, type Cover, type Hour } from './forecast';
 import { FALL_DURING, type Hazard } from './hazards';
-import { spansOf, type Span } from './spans';
+import { spansOf, type Span } from '../trail/spans';
 
 /** One kind that falls. It has no spans if only a daily figure shows it. */
 export type Spell = { kind: Fall; spans: Span[] };

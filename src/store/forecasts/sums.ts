@@ -5,7 +5,7 @@ import { hazardsOfHour, hazardsOfSum } from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
 import { nightAfter } from './night';
 import { onceEachKey } from '../trail/remember';
-import { covers, overlap, spanOfHour, type Span } from './spans';
+import { covers, overlap, spanOfHour, type Span } from '../trail/spans';
 
 const sumsDuring = (forecast: Forecast, { from, to }: Span) =>
   hazardsOfSum(withoutObserved(hoursBetween(forecast, from, to)));

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import findLast from 'lodash/findLast';
-import { overlap, type Span } from '../forecasts/spans';
+import { overlap, type Span } from '../trail/spans';
 import { addDays, earlierDate, HOUR_MS, instantOf, trailDate } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
 import { TRAIL_LENGTH_MI } from '../trail/places';

@@ -35,6 +35,8 @@ export function reachOf(days: PlanDay[], direction: Direction, clock: Clock) {
   const lastUpdated = updated.length < forecasts.length ? updated.at(-1) : undefined;
   return {
     through: whole.at(-1)?.leg.date,
+    /** The places of the days that are whole. */
+    placeIds: forecastsOf(whole).map(({ placeId }) => placeId),
     nearGapOn: whole.length < NEAR_DAYS ? days[whole.length]?.leg.date : undefined,
     /** Of the oldest forecast that a day uses. */
     age: forecasts.length > 0 ? worstAgeOf(forecasts, clock) : null,

@@ -1,7 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { selectForecasts } from '../forecasts/selectors';
+import { selectMinute } from '../session/selectors';
 import type { RootState } from '../state';
-import { MINUTE_MS, trailDate } from '../trail/calendar';
+import { trailDate } from '../trail/calendar';
 import { TRAIL_LENGTH_MI } from '../trail/places';
 import { rangeAhead } from '../trail/range';
 import { placeNearestMile } from '../trail/search';
@@ -17,9 +18,6 @@ const selectLatest = createSelector.withTypes<RootState>();
 const LATEST = { memoize: lruMemoize, argsMemoize: lruMemoize };
 
 const selectDirection = ({ settings }: RootState) => settings.direction;
-
-/** Each reply sets the clock, which should not redraw the days. */
-const selectMinute = ({ session }: RootState) => Math.floor(session.now / MINUTE_MS) * MINUTE_MS;
 
 /** A start that was set within this minute has already been left behind by it. */
 export const selectNow = (state: RootState) => {

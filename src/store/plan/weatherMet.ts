@@ -6,7 +6,7 @@ import uniq from 'lodash/uniq';
 import type { ForecastsById } from '../forecasts/forecast';
 import { leftOf, lowDuring, nightAfter } from '../forecasts/night';
 import { outlookOfReadings, readingAt, type Reading } from '../forecasts/reading';
-import { spansOf, type Span } from '../forecasts/spans';
+import { spansOf, type Span } from '../trail/spans';
 import { HOUR_MS, startOfHour } from '../trail/calendar';
 import { TRAIL_LENGTH_MI } from '../trail/places';
 import { ridgesBetween } from '../trail/ridges';

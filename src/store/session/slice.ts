@@ -4,10 +4,9 @@ import type { SourceId } from '../sources/catalogue';
 import type { StorageProblem } from '../storage/documentStorage';
 import { trailDate } from '../trail/calendar';
 
-export type Problem = StorageProblem | 'updateFailed' | 'clearFailed';
+export type Problem = StorageProblem | 'updateFailed' | 'nothingToUpdate' | 'clearFailed';
 
 type Offerings = { isSample: boolean; sourceIds: SourceId[]; hasAlerts: boolean };
-type AlertCheck = 'idle' | 'pending' | 'failed';
 type Toast = { kind: Problem } | { kind: 'segmentsDeleted'; segments: Segment[] };
 
 /** What lasts only until the app quits. */
@@ -19,7 +18,6 @@ export const sessionSlice = createSlice({
     /** The sources that this build can reach. */
     sourceIds: [] as SourceId[],
     hasAlerts: false,
-    alertCheck: 'idle' as AlertCheck,
     now: 0,
     today: '',
     inFront: true,
@@ -34,9 +32,6 @@ export const sessionSlice = createSlice({
     clockTicked(state, { payload: now }: PayloadAction<number>) {
       state.now = now;
       state.today = trailDate(now);
-    },
-    alertCheckChanged(state, { payload }: PayloadAction<AlertCheck>) {
-      state.alertCheck = payload;
     },
     appLeft(state) {
       state.inFront = false;
@@ -60,7 +55,6 @@ export const sessionSlice = createSlice({
 export const {
   launched,
   clockTicked,
-  alertCheckChanged,
   appLeft,
   appReturned,
   problemOccurred,

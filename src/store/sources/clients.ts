@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
-import { ALERTS_URL, createAlertService } from '../alerts/client';
 import type { Http } from './http';
 import { createOpenMeteo, OPEN_METEO_URL } from './openMeteo/client';
 import { createVisualCrossing, VISUAL_CROSSING_URL } from './visualCrossing/client';
+import { ALERTS_URL, createAlertService } from './weatherService/client';
 
 /** The build-time variables. An address replaces the service's own, and `off` removes it. */
 export type Build = Partial<Record<`${'forecast' | 'openMeteo' | 'alerts'}Url` | 'apiKey', string>>;

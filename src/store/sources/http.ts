@@ -1,31 +1,32 @@
-import type { Failure } from './source';
+import type { Failure, Watch } from './source';
 
 const SILENCE_MS = 15_000;
 const TOTAL_MS = 90_000;
 const MAX_BODY_LENGTH = 2_000_000;
+const HEADERS_RECEIVED = 2;
 
-type Headers = Record<string, string>;
-type Response = { kind: 'answered'; status: number; body: string } | Failure;
+type HeaderFields = Record<string, string>;
+type Exchange = { kind: 'answered'; status: number; body: string } | Failure;
 
 /** A GET that never rejects. */
-export type Http = (url: string, cancel: AbortSignal, headers?: Headers) => Promise<Response>;
+export type Http = (url: string, watch: Watch, headers?: HeaderFields) => Promise<Exchange>;
 
 /**
  * Not `fetch`, which on a phone resolves through a timer, and Android stops timers while the
  * screen is locked. Not axios, which reports progress through one, too late to cut a body off.
  */
 export const createHttp =
-  (Request: typeof XMLHttpRequest): Http =>
-  (url, cancel, headers = {}) =>
+  (Connection: typeof XMLHttpRequest): Http =>
+  (url, { cancel, onHeard }, headers = {}) =>
     new Promise(resolve => {
-      const request = new Request();
+      const request = new Connection();
       const timeOut = () => abort('timeout');
       const abandon = () => abort('dropped');
       let silence = setTimeout(timeOut, SILENCE_MS);
       // iOS reads `timeout` as a limit on silence, so the total needs a timer too.
       const total = setTimeout(timeOut, TOTAL_MS);
 
-      function end(response: Response) {
+      function end(response: Exchange) {
         clearTimeout(silence);
         clearTimeout(total);
         cancel.removeEventListener('abort', abandon);
@@ -37,6 +38,7 @@ export const createHttp =
       }
 
       request.onreadystatechange = () => {
+        if (request.readyState === HEADERS_RECEIVED) onHeard?.();
         clearTimeout(silence);
         silence = setTimeout(timeOut, SILENCE_MS);
       };

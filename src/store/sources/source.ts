@@ -8,12 +8,15 @@ export type Failure =
   | { kind: 'timeout' }
   | { kind: 'limited'; isQuota: boolean } // a 429
   | { kind: 'unauthorized' }
-  | { kind: 'rejected' } // any other error status
+  | { kind: 'rejected'; isServerError: boolean } // any other error status
   | { kind: 'unusable' } // a reply that may not replace a forecast
   | { kind: 'wrongDate'; firstDay: string }
   | { kind: 'unwritten' }; // a good reply that the disk would not take
 
 export type Outcome = { kind: 'ok' } | Failure;
+
+/** How a request is called off, and how it tells that its reply has begun to arrive. */
+export type Watch = { cancel: AbortSignal; onHeard?(): void };
 
 /** One entry for each place asked for, in order; undefined where its data was unusable. */
 type Reply = { kind: 'ok'; weather: (Weather | undefined)[] } | Failure;
@@ -21,13 +24,15 @@ type Reply = { kind: 'ok'; weather: (Weather | undefined)[] } | Failure;
 export interface Source extends SourceInfo {
   id: SourceId;
   /** Never rejects. */
-  fetch(places: Position[], cancel: AbortSignal): Promise<Reply>;
+  fetch(places: Position[], watch: Watch): Promise<Reply>;
 }
 
 /** For any status but 200. A 429 that is not for the quota is for too many requests at once. */
 export function refusalOf(status: number, isQuota: boolean): Failure {
   if (status === 429) return { kind: 'limited', isQuota };
-  return { kind: status === 401 ? 'unauthorized' : 'rejected' };
+  return status === 401
+    ? { kind: 'unauthorized' }
+    : { kind: 'rejected', isServerError: status >= 500 };
 }
 
 export const wasAnswered = ({ kind }: Outcome) => kind !== 'dropped' && kind !== 'timeout';

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
-import { AlertSchema } from '../alerts/alert';
-import { SegmentSchema, upgradeSegmentsV1 } from '../downloads/segment';
+import { HeldAlertsSchema, upgradeAlertsV1 } from '../alerts/held';
+import { LimitsSchema } from '../downloads/limits';
+import { SegmentSchema, upgradeSegmentsV1, upgradeSegmentsV2 } from '../downloads/segment';
 import { PlanSchema, upgradePlanV1 } from '../plan/plan';
 import { SettingsSchema } from '../settings/settings';
 import { StarSchema } from '../stars/star';
@@ -13,18 +14,22 @@ export interface Document extends Format<object> {
 }
 
 const itemsOf = (item: v.GenericSchema) => v.object({ items: listOfValid(item) });
-const Times = v.record(v.string(), v.number());
+const unchanged = (older: unknown) => older;
 
 /** The slices that are stored, by their name in the state. */
 export const DOCUMENTS = {
   settings: { key: 'settings', upgrades: [], schema: SettingsSchema },
   stars: { key: 'saved', upgrades: [], schema: itemsOf(StarSchema), keepsCopy: true },
-  segments: { key: 'segments', upgrades: [upgradeSegmentsV1], schema: itemsOf(SegmentSchema) },
+  segments: {
+    key: 'segments',
+    upgrades: [upgradeSegmentsV1, upgradeSegmentsV2],
+    schema: itemsOf(SegmentSchema),
+  },
   alerts: {
     key: 'alerts',
-    upgrades: [],
-    schema: v.object({ items: listOfValid(AlertSchema), checkedAt: Times }),
+    upgrades: [upgradeAlertsV1],
+    schema: HeldAlertsSchema,
   },
   plan: { key: 'plan', upgrades: [upgradePlanV1], schema: PlanSchema },
-  limits: { key: 'limits', upgrades: [], schema: v.object({ narrowedAt: Times }) },
+  limits: { key: 'limits', upgrades: [unchanged], schema: LimitsSchema },
 } satisfies Record<string, Document>;

@@ -24,7 +24,9 @@ export function sheltersNear(here: Position) {
 
 type Point = Position & { mile: number };
 
-const points = once((): Point[] => [
+export const LINE_STEP_MI = line.stepMi;
+
+export const linePoints = once((): Point[] => [
   ...PLACES.slice(0, 1),
   ...line.points.map(([lat = 0, lon = 0], at) => ({
     lat,
@@ -53,7 +55,7 @@ export function projectOntoTrail(here: Position) {
   if (site && site.distanceMi <= AT_SITE_MI) return { mile: site.place.mile, offTrailMi: 0 };
 
   const lonScale = Math.cos(radians(here.lat));
-  const nearest = points()
+  const nearest = linePoints()
     .map((point, at, all) => nearestBetween(point, all[at + 1] ?? point, here, lonScale))
     .reduce((best, next) => (next.gap < best.gap ? next : best));
   return { mile: toTenths(nearest.mile) / 10, offTrailMi: straightLineMiles(here, nearest) };

@@ -1,8 +1,9 @@
+import intersection from 'lodash/intersection';
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Label } from '../../components/Text';
 import type { Mark } from '../../store/downloads/coverage';
-import { selectCoverage } from '../../store/downloads/selectors';
+import { selectCoverage, selectHasAlertsFor } from '../../store/downloads/selectors';
 import { selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { planFreshnessOf } from '../../store/plan/reach';
@@ -10,7 +11,7 @@ import { selectPlanRange, selectReach } from '../../store/plan/selectors';
 import type { RootState } from '../../store/state';
 import { addDays, MINUTE_MS } from '../../store/trail/calendar';
 import { idsIn } from '../../store/trail/range';
-import { describeCheck } from '../alerts/AlertList';
+import { describeCheck } from '../alerts/AlertCheck';
 import { joined } from '../format';
 import { formatAge, formatDay, formatOldness, formatWeekday } from '../formatTime';
 import { selectCause } from '../status/selectors';
@@ -23,21 +24,28 @@ function nameDate(date: string, today: string) {
 }
 
 function selectPlanStatus(state: RootState) {
-  const { today, hasAlerts } = state.session;
+  const { today } = state.session;
   const range = selectPlanRange(state);
   const ids = idsIn(range);
-  const { isPending, current, total } = selectCoverage(state, [range]);
-  const { through, nearGapOn, age, updatedTo } = selectReach(state);
+  const { isPending, awaitsAlerts, current, total } = selectCoverage(state, [range]);
+  const { through, nearGapOn, age, updatedTo, placeIds } = selectReach(state);
   const isUnsaved = ids.some(id => selectIsUnsavedAt(state, id));
   const isStale = age !== null && planFreshnessOf(age) === 'stale';
   const isShort = !through || !!nearGapOn || isUnsaved;
-  const settled: Mark = isShort ? 'partial' : isStale ? 'stale' : 'tick';
+  // The far end of the range may never have been asked for, and nothing is claimed of it.
+  const checkedIds = placeIds.length > 0 ? intersection(placeIds, ids) : ids;
+  const lacksAlerts = !selectHasAlertsFor(state, checkedIds, age ?? 0);
+  const settled: Mark = isStale
+    ? 'stale'
+    : isShort || lacksAlerts || updatedTo
+      ? 'partial'
+      : 'tick';
   const reach =
     through && `${isUnsaved ? 'Forecast' : 'Saved'} through ${nameDate(through, today)}`;
   const update =
     updatedTo && `Updated as far as ${shortName(updatedTo.place.name)} ${formatAge(updatedTo.age)}`;
   return {
-    mark: isPending ? ('pending' as const) : settled,
+    mark: isPending || awaitsAlerts ? ('pending' as const) : settled,
     isUnsaved,
     age,
     reach: reach ?? (age === null && !isPending ? 'Nothing saved' : undefined),
@@ -45,7 +53,7 @@ function selectPlanStatus(state: RootState) {
       !isPending && age !== null && nearGapOn && `Forecast missing ${nameDate(nearGapOn, today)}`,
     summary: joined(
       isPending ? `Updating ${current} of ${total}` : update,
-      hasAlerts && describeCheck(state, ids),
+      describeCheck(state, checkedIds),
     ),
     cause: selectCause(state, ids),
   };

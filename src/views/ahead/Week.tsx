@@ -64,7 +64,9 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
         <>
           <PlanLine isVisible={isVisible} />
           <PlanStatus onUpdate={update} />
-          <AlertList places={places} />
+          <AlertList
+            area={{ placeIds: idsIn(range), miles: [{ from: range.fromMile, to: range.toMile }] }}
+          />
           {days.length > 0 && <ColumnHeads />}
         </>
       }

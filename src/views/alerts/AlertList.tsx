@@ -1,42 +1,38 @@
-import { Inset } from '../../components/layout';
-import { Caption } from '../../components/Text';
-import { alertsOver } from '../../store/alerts/alert';
-import { selectAlertsCheckedAt } from '../../store/alerts/selectors';
+import uniq from 'lodash/uniq';
+import { useState } from 'react';
+import type { Footprint } from '../../store/alerts/alert';
+import { fold, noticesOver, type Notice } from '../../store/alerts/notices';
 import { useAppSelector } from '../../store/hooks';
-import type { RootState } from '../../store/state';
-import type { Place } from '../../store/trail/places';
-import { space } from '../../styles/theme';
-import { formatAge } from '../formatTime';
-import { AlertRow } from './AlertRow';
+import { selectMinute } from '../../store/session/selectors';
+import { overlap, type Span } from '../../store/trail/spans';
+import { countOf } from '../format';
+import { AlertBar, AlertRow } from './AlertRow';
 
-const SNUG = { paddingVertical: space.xs };
-
-/** Never just "No alerts": a thunderstorm warning lasts under an hour, and the app does not watch. */
-export function describeCheck(state: RootState, placeIds: string[]) {
-  const { now, alertCheck } = state.session;
-  const at = selectAlertsCheckedAt(state, placeIds);
-  const last = at === undefined ? '' : `checked ${formatAge(now - at)}`;
-  if (alertCheck === 'pending') return `Checking official alerts…${last && ` Last ${last}.`}`;
-  if (alertCheck === 'failed') return `Couldn't check official alerts.${last && ` Last ${last}.`}`;
-  return last ? `Official alerts ${last}.` : 'Official alerts not checked yet.';
-}
-
-/** For several places, each alert gives the miles that it covers. */
-export function AlertList({ places }: { places: Place[] }) {
+/** For an area with miles, each row gives those that it covers. */
+export function AlertList({ area, during }: { area: Footprint; during?: Span }) {
   const alerts = useAppSelector(state => state.alerts.items);
-  const now = useAppSelector(state => state.session.now);
-  return alertsOver(alerts, places, now).map(({ alert, miles }) => (
-    <AlertRow key={alert.id} alert={alert} now={now} miles={places.length > 1 && miles} />
-  ));
-}
-
-export function AlertCheck({ placeId }: { placeId: string }) {
-  const check = useAppSelector(state => state.session.hasAlerts && describeCheck(state, [placeId]));
+  const now = useAppSelector(selectMinute);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const isDuring = ({ onset, ends }: Notice) =>
+    !during || overlap(during, { from: onset, to: ends ?? Infinity });
+  const { shown, folded } = fold(noticesOver(alerts, area, now).filter(isDuring));
+  const rowOf = (notice: Notice) => (
+    <AlertRow key={notice.id} notice={notice} now={now} showsMiles={area.miles.length > 0} />
+  );
   return (
-    check && (
-      <Inset style={SNUG}>
-        <Caption>{check}</Caption>
-      </Inset>
-    )
+    <>
+      {shown.map(rowOf)}
+      {folded.length > 0 && (
+        <AlertBar
+          testID="alert-fold"
+          tone="warning"
+          title={countOf(folded.length, 'more alert')}
+          detail={uniq(folded.map(({ event }) => event)).join(', ')}
+          isOpen={isUnfolded}
+          onPress={() => setUnfolded(!isUnfolded)}
+        />
+      )}
+      {isUnfolded && folded.map(rowOf)}
+    </>
   );
 }

@@ -4,7 +4,8 @@ import { Glyph } from '../../components/Glyph';
 import { Block, Fill } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Strong, Text } from '../../components/Text';
-import { mayHaveEnded, type Alert } from '../../store/alerts/alert';
+import { isSevere } from '../../store/alerts/alert';
+import type { Notice } from '../../store/alerts/notices';
 import { TOUCH_TARGET } from '../../styles/theme';
 import { formatMiles, sentence } from '../format';
 import { formatMoment } from '../formatTime';
@@ -12,52 +13,72 @@ import { useUnits } from '../useUnits';
 
 const COMPACT = { minHeight: TOUCH_TARGET, paddingVertical: 6, columnGap: 12 };
 
-export const alertTone = ({ severity }: Alert) =>
-  severity === 'Extreme' || severity === 'Severe' ? 'error' : 'warning';
+export const alertTone = (notice: Notice) => (isSevere(notice) ? 'error' : 'warning');
 
-function describeAlert(alert: Alert, now: number) {
-  const { event, onset, ends } = alert;
-  if (mayHaveEnded(alert, now)) return `${event} may have ended`;
-  const from = onset !== null && onset > now ? ` from ${formatMoment(onset, now)}` : '';
-  const until = ends === null ? 'with no end given' : `until ${formatMoment(ends, now)}`;
-  return `${event}${from} ${until}`;
+function describeNotice({ event, onset, ends, mayHaveEnded }: Notice, now: number) {
+  if (mayHaveEnded) return `${event} may have ended`;
+  const from = onset > now ? ` from ${formatMoment(onset, now)}` : '';
+  return `${event}${from} until ${ends === null ? 'further notice' : formatMoment(ends, now)}`;
 }
 
-type Props = { alert: Alert; now: number; miles: number[] | false };
+interface BarProps {
+  testID: string;
+  tone: 'error' | 'warning';
+  title: string;
+  detail: string;
+  isOpen: boolean;
+  onPress(): void;
+}
+
+export const AlertBar = ({ testID, tone, title, detail, isOpen, onPress }: BarProps) => (
+  <Row
+    testID={testID}
+    aria-label={sentence('Official alert', title, detail)}
+    aria-expanded={isOpen}
+    style={[COMPACT, useTheme().grounds[`${tone}Ground`]]}
+    onPress={onPress}
+  >
+    <Glyph name="alert" tone={tone} size={20} />
+    <Fill>
+      <Strong tone={tone}>{title}</Strong>
+      <Caption tone={tone} numberOfLines={2}>
+        {detail}
+      </Caption>
+    </Fill>
+    <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} tone={tone} />
+  </Row>
+);
+
+type Props = { notice: Notice; now: number; showsMiles: boolean };
 
 /** A tap unfolds the whole text. */
-export function AlertRow({ alert, now, miles }: Props) {
+export function AlertRow({ notice, now, showsMiles }: Props) {
   const units = useUnits();
   const [isOpen, setOpen] = useState(false);
-  const tone = alertTone(alert);
-  const title = describeAlert(alert, now);
-  const where = miles && formatMiles(miles, units);
+  const miles = showsMiles
+    ? notice.miles.map(({ from, to }) => formatMiles([from, to], units))
+    : [];
   return (
     <>
-      <Row
+      <AlertBar
         testID="alert-row"
-        aria-label={sentence('Official alert', title, where)}
-        aria-expanded={isOpen}
-        style={[COMPACT, useTheme().grounds[`${tone}Ground`]]}
+        tone={alertTone(notice)}
+        title={describeNotice(notice, now)}
+        detail={miles.join(', ')}
+        isOpen={isOpen}
         onPress={() => setOpen(!isOpen)}
-      >
-        <Glyph name="alert" tone={tone} size={20} />
-        <Fill>
-          <Strong tone={tone}>{title}</Strong>
-          <Caption tone={tone}>{where}</Caption>
-        </Fill>
-        <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} tone={tone} />
-      </Row>
-      {isOpen && (
-        <Block>
-          {alert.paragraphs.map((paragraph, at) => (
-            <Text key={at} selectable>
-              {paragraph}
-            </Text>
-          ))}
-          <Caption>From {alert.sender || 'the National Weather Service'}</Caption>
-        </Block>
-      )}
+      />
+      {isOpen &&
+        notice.messages.map(({ id, paragraphs, sender }) => (
+          <Block key={id}>
+            {paragraphs.map((paragraph, at) => (
+              <Text key={at} selectable>
+                {paragraph}
+              </Text>
+            ))}
+            <Caption>From {sender || 'the National Weather Service'}</Caption>
+          </Block>
+        ))}
     </>
   );
 }

@@ -3,10 +3,12 @@ import { Divider } from 'react-native-paper';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
+import type { Leg } from '../../store/plan/legs';
 import { forecastsOf } from '../../store/plan/reach';
 import { selectWaypointsOn } from '../../store/plan/selectors';
 import type { Waypoint } from '../../store/plan/waypoints';
 import { placeWithId } from '../../store/trail/places';
+import { trailMileOf } from '../../store/trail/way';
 import { PlanStatus } from '../ahead/PlanStatus';
 import { AlertList } from '../alerts/AlertList';
 import { Credits, HigherSummits } from '../forecast/Credits';
@@ -23,6 +25,14 @@ const keyOf = (waypoint: Waypoint) =>
   waypoint.kind === 'site'
     ? `${waypoint.walk.to.siteId} ${waypoint.walk.to.mile}`
     : waypoint.crossing.ridge.name;
+
+/** A day with no walk still has a little of the trail. */
+function areaOf({ from, to }: Leg) {
+  const south = Math.min(trailMileOf(from.mile), trailMileOf(to.mile));
+  const north = Math.max(from.mile, to.mile);
+  const placeIds = [from.siteId ?? [], to.siteId ?? []].flat();
+  return { placeIds, miles: [{ from: south, to: Math.max(north, south + 0.1) }] };
+}
 
 export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }) {
   const { date } = day.leg;
@@ -46,7 +56,10 @@ export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }
         <>
           <DayPicture day={day} />
           <PlanStatus onUpdate={update} />
-          <AlertList places={places} />
+          <AlertList
+            area={areaOf(day.leg)}
+            during={{ from: day.before ? 0 : day.leg.departsAt, to: day.leg.endsAt }}
+          />
           <DayFacts day={day} />
           <Divider />
         </>

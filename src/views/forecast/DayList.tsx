@@ -9,7 +9,8 @@ import { summariesFrom } from '../../store/forecasts/daySummary';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { addDays, trailDate } from '../../store/trail/calendar';
-import { AlertCheck, AlertList } from '../alerts/AlertList';
+import { AlertCheck } from '../alerts/AlertCheck';
+import { AlertList } from '../alerts/AlertList';
 import { selectCause } from '../status/selectors';
 import { PlaceStatus } from '../status/PlaceStatus';
 import type { ShownPlace } from '../status/useUpdates';
@@ -57,7 +58,7 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
         <>
           <PlaceSign place={place} onStartHere={onStartHere} />
           <PlaceStatus range={range} onUpdate={onUpdate} />
-          <AlertList places={[place]} />
+          <AlertList area={{ placeIds: [place.id], miles: [] }} />
           <AlertCheck placeId={place.id} />
           <HigherSummits places={[place]} />
         </>

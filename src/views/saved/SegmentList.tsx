@@ -15,8 +15,12 @@ import { formatAge } from '../formatTime';
 import { Mark } from '../status/StatusLine';
 import { useUnits } from '../useUnits';
 
-function statusOf({ isPending, isEmpty, saved, total }: Coverage, { segments }: Stretch) {
+function statusOf(
+  { isPending, isEmpty, hasAlerts, saved, total }: Coverage,
+  { segments }: Stretch,
+) {
   if (isPending) return [saved < total ? 'Saving' : 'Updating', 'text'] as const;
+  if (saved === total && !hasAlerts) return ['Complete but for alerts', 'warning'] as const;
   if (saved === total) return ['Complete', 'text'] as const;
   const hasFailed = isEmpty && segments.every(({ refused }) => refused);
   return hasFailed ? (['Failed', 'error'] as const) : (['Partial', 'warning'] as const);

@@ -7,6 +7,7 @@ import { toastDismissed, type Problem } from '../../store/session/slice';
 const MESSAGES: Record<Problem | 'segmentsDeleted', string> = {
   segmentsDeleted: 'Segment deleted',
   updateFailed: "Couldn't update forecast",
+  nothingToUpdate: 'No forecast is over 15 minutes old',
   clearFailed: "Couldn't clear offline data. Try again.",
   unreadable: "Couldn't read this phone's storage, so changes won't be kept. Restart the app.",
   damaged: "Some saved data was damaged and couldn't be opened.",

@@ -1,5 +1,6 @@
 import { markOf } from '../../store/downloads/coverage';
-import { selectCoverage, selectHindrance } from '../../store/downloads/selectors';
+import { hindranceAt } from '../../store/downloads/progress';
+import { selectCoverage } from '../../store/downloads/selectors';
 import { ageOf, isUsable } from '../../store/forecasts/forecast';
 import { selectForecastAt, selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import type { RootState } from '../../store/state';
@@ -9,7 +10,7 @@ import { describeCoverage, describeHindrance } from './words';
 export const selectCause = (state: RootState, placeIds: string[]) =>
   state.session.sourceIds.length === 0
     ? 'This build of the app has no forecast source.'
-    : describeHindrance(selectHindrance(state, placeIds), state.session.today);
+    : describeHindrance(hindranceAt(state.run, placeIds), state.session.today);
 
 export function selectPlaceStatus(state: RootState, range: Range) {
   const coverage = selectCoverage(state, [range]);

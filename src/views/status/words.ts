@@ -1,14 +1,13 @@
 import type { Coverage } from '../../store/downloads/coverage';
-import type { selectHindrance } from '../../store/downloads/selectors';
+import type { Hindrance } from '../../store/downloads/progress';
 import { freshnessOf } from '../../store/forecasts/forecast';
 import { SOURCES } from '../../store/sources/catalogue';
+import type { Failure } from '../../store/sources/source';
 import { MINUTE_MS } from '../../store/trail/calendar';
 import { toTenths } from '../../store/trail/places';
 import type { Range } from '../../store/trail/range';
 import { DIRECTION_NAMES, joined } from '../format';
 import { formatAge, formatDate, formatOldness } from '../formatTime';
-
-type Hindrance = ReturnType<typeof selectHindrance>;
 
 export function describeAge(age: number) {
   const advice = age < 0 ? ". Check this phone's clock." : '';
@@ -31,28 +30,37 @@ export function describeCoverage(coverage: Coverage, { fromMile, toMile, directi
   return `Updated ${current} of ${total}; the rest are ${oldness} · ${miles}`;
 }
 
-/** The cause, unless it is the signal. */
-export function describeHindrance({ sourceId, failure, backupId }: Hindrance, today: string) {
-  if (!sourceId || !failure) return undefined;
-  const { name } = SOURCES[sourceId];
-  const backup = backupId ? ` Using ${SOURCES[backupId].name} instead.` : '';
+function describeFailure(name: string, failure: Failure, today: string) {
   switch (failure.kind) {
-    case 'dropped':
-    case 'timeout':
-      return backup ? `${name} is not answering.${backup}` : undefined;
     case 'limited':
-      return `${name} has reached its request limit.${backup || ' Try again later.'}`;
+      return `${name} has reached its request limit.`;
     case 'unauthorized':
-      return `${name} refused this app's access.${backup}`;
+      return `${name} refused this app's access.`;
     case 'rejected':
-      return `${name} answered with an error.${backup}`;
+      return `${name} answered with an error.`;
     case 'unusable':
-      return `${name} sent a forecast that can't be used.${backup}`;
+      return `${name} sent a forecast that can't be used.`;
     case 'wrongDate': {
-      const [sent, ours] = [failure.firstDay, today].map(d => `${formatDate(d)}, ${d.slice(0, 4)}`);
-      return `The forecast starts on ${sent}, but this phone says it is ${ours}.${backup || " Check the phone's clock."}`;
+      const withYear = (date: string) => `${formatDate(date)}, ${date.slice(0, 4)}`;
+      return `The forecast starts on ${withYear(failure.firstDay)}, but this phone says it is ${withYear(today)}.`;
     }
-    case 'unwritten':
-      return "Couldn't write to this phone's storage. It may be full.";
+    default:
+      return `${name} is not answering.`;
   }
+}
+
+function adviceOn({ troubles, backupId }: Hindrance) {
+  const has = (kind: Failure['kind']) => troubles.some(({ failure }) => failure.kind === kind);
+  if (backupId) return `Using ${SOURCES[backupId].name} instead.`;
+  if (has('wrongDate')) return "Check the phone's clock.";
+  return has('limited') ? 'Try again later.' : '';
+}
+
+/** The cause, unless it is the signal. */
+export function describeHindrance(hindrance: Hindrance, today: string) {
+  if (hindrance.isDiskFull) return "Couldn't write to this phone's storage. It may be full.";
+  const causes = hindrance.troubles.map(({ sourceId, failure }) =>
+    describeFailure(SOURCES[sourceId].name, failure, today),
+  );
+  return causes.length > 0 ? [...new Set(causes), adviceOn(hindrance)].join(' ').trim() : undefined;
 }

@@ -13,12 +13,12 @@ const QUERY =
 export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
   id: 'noaa',
   ...SOURCES.noaa,
-  async fetch(places, cancel) {
+  async fetch(places, watch) {
     const where =
       `latitude=${places.map(({ lat }) => lat)}&longitude=${places.map(({ lon }) => lon)}` +
       // `nan` turns off the server's correction for height, which has measured worse on a summit.
       `&elevation=${places.map(() => 'nan')}`;
-    const response = await http(`${baseUrl}?${where}&${QUERY}`, cancel);
+    const response = await http(`${baseUrl}?${where}&${QUERY}`, watch);
     if (response.kind !== 'answered') return response;
     const { status, body } = response;
     if (status !== 200) return refusalOf(status, !/concurrent/i.test(body));

@@ -15,9 +15,9 @@ const QUERY =
 export const createVisualCrossing = (http: Http, baseUrl: string, apiKey?: string): Source => ({
   id: 'visualcrossing',
   ...SOURCES.visualcrossing,
-  async fetch([place], cancel) {
+  async fetch([place], watch) {
     const key = apiKey ? `&key=${encodeURIComponent(apiKey)}` : '';
-    const response = await http(`${baseUrl}/${place?.lat},${place?.lon}?${QUERY}${key}`, cancel);
+    const response = await http(`${baseUrl}/${place?.lat},${place?.lon}?${QUERY}${key}`, watch);
     if (response.kind !== 'answered') return response;
     // An error's body can repeat the key, so none of it leaves this file.
     const { status, body } = response;

@@ -1,6 +1,6 @@
-import { HOUR_MS } from '../trail/calendar';
+import { HOUR_MS } from './calendar';
 
-/** From one instant up to, but not including, another. */
+/** From one instant or mile up to, but not including, another. */
 export type Span = { from: number; to: number };
 
 export const spanOfHour = ({ time }: { time: number }): Span => ({

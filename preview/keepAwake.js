@@ -1,0 +1,24 @@
+// The phone's library does nothing in a browser, so the web build has this in its place.
+
+let isNeeded = false;
+let lock;
+
+// A browser that has no wake lock, or is saving its battery, lets the screen sleep.
+function acquire() {
+  lock = navigator.wakeLock?.request('screen').catch(() => undefined);
+}
+
+export function activateKeepAwake() {
+  isNeeded = true;
+  acquire();
+}
+
+export async function deactivateKeepAwake() {
+  isNeeded = false;
+  (await lock)?.release();
+}
+
+// A page loses its lock whenever it is hidden.
+document.addEventListener('visibilitychange', () => {
+  if (isNeeded && !document.hidden) acquire();
+});

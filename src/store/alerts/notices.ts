@@ -1,0 +1,87 @@
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
+import { placeWithId } from '../trail/places';
+import { joinSpans, type Span } from '../trail/spans';
+import {
+  endOf,
+  isSevere,
+  mayHaveEnded,
+  SEVERITIES,
+  shownUntil,
+  type Alert,
+  type Footprint,
+} from './alert';
+import { footprintOf, isEmpty, shared } from './footprint';
+
+const MOST_ROWS = 3;
+
+/** The alerts of one event whose times overlap, which read as one row. */
+export interface Notice extends Pick<Alert, 'id' | 'event' | 'severity'> {
+  onset: number;
+  /** Null is until further notice. */
+  ends: number | null;
+  mayHaveEnded: boolean;
+  miles: Span[];
+  /** Each wording once. */
+  messages: Alert[];
+}
+
+const rankOf = ({ severity }: Pick<Alert, 'severity'>) => SEVERITIES.indexOf(severity);
+
+function splitByTime(alerts: Alert[]) {
+  const groups: { alerts: Alert[]; until: number }[] = [];
+  for (const alert of sortBy(alerts, ({ onset }) => onset ?? 0)) {
+    const last = groups.at(-1);
+    if (last && (alert.onset ?? 0) <= last.until) {
+      last.alerts.push(alert);
+      last.until = Math.max(last.until, shownUntil(alert));
+    } else {
+      groups.push({ alerts: [alert], until: shownUntil(alert) });
+    }
+  }
+  return groups.map(group => group.alerts);
+}
+
+function noticeOf(alerts: Alert[], area: Footprint, now: number): Notice {
+  const { id, event, severity } = alerts.reduce((a, b) => (rankOf(b) < rankOf(a) ? b : a));
+  const sure = alerts.filter(alert => !mayHaveEnded(alert, now));
+  const ends = sure.map(endOf).filter(end => end !== null);
+  const covered = alerts.map(alert => shared(footprintOf(alert), area));
+  const atPlaces = covered
+    .flatMap(({ placeIds }) => placeIds.map(placeWithId))
+    .map(({ mile }) => ({ from: mile, to: mile }));
+  return {
+    id,
+    event,
+    severity,
+    onset: Math.min(...alerts.map(({ onset }) => onset ?? 0)),
+    ends: ends.length > 0 && ends.length === sure.length ? Math.max(...ends) : null,
+    mayHaveEnded: sure.length === 0,
+    miles: joinSpans([...covered.flatMap(({ miles }) => miles), ...atPlaces]),
+    messages: uniqBy(alerts, ({ paragraphs }) => paragraphs.join()),
+  };
+}
+
+/** Those in force or to come anywhere in the area, worst first. */
+export function noticesOver(alerts: Alert[], area: Footprint, now: number) {
+  const standing = alerts.filter(
+    alert => now < shownUntil(alert) && !isEmpty(shared(area, footprintOf(alert))),
+  );
+  const notices = Object.values(groupBy(standing, ({ event }) => `event ${event}`))
+    .flatMap(splitByTime)
+    .map(group => noticeOf(group, area, now));
+  return sortBy(notices, [rankOf, ({ onset }) => onset]);
+}
+
+/** Past three rows the rest are folded, but never the first of a severe kind. */
+export function fold(notices: Notice[]) {
+  const isFirstOfKind = (notice: Notice) =>
+    notices.find(({ event }) => event === notice.event) === notice;
+  const [shown, folded] = partition(
+    notices,
+    notice => notices.indexOf(notice) < MOST_ROWS || (isSevere(notice) && isFirstOfKind(notice)),
+  );
+  return { shown, folded };
+}

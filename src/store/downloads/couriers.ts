@@ -1,0 +1,70 @@
+import { alertsChecked } from '../alerts/slice';
+import type { ForecastCache } from '../forecasts/cache';
+import type { Forecast } from '../forecasts/forecast';
+import { packHours } from '../forecasts/hours';
+import { checkReplacement } from '../forecasts/replacement';
+import { selectForecasts } from '../forecasts/selectors';
+import type { Services } from '../services';
+import type { Outcome, Source, Watch } from '../sources/source';
+import type { StoreAccess } from '../state';
+import { placeWithId } from '../trail/places';
+import type { ServiceId } from './health';
+import type { Flight } from './run';
+import { runEvents } from './slice';
+
+/** How a request ended, and how to put what it brought on the phone. */
+type Delivery = { outcomes: Outcome[]; keep?(): unknown };
+
+/** Makes one service's request. It changes nothing until `keep` is called, and never rejects. */
+type Courier = (flight: Flight, watch: Watch) => Promise<Delivery>;
+
+export type Couriers = Partial<Record<ServiceId, Courier>>;
+
+export function createCouriers(
+  services: Services,
+  cache: ForecastCache,
+  { dispatch, getState }: StoreAccess,
+): Couriers {
+  async function save(forecast: Forecast) {
+    const isSaved = await cache.save(forecast);
+    dispatch(runEvents.writeEnded({ placeId: forecast.placeId, isSaved }));
+  }
+
+  const forForecasts =
+    (source: Source): Courier =>
+    async ({ subjects: placeIds, sentAt }, watch) => {
+      const reply = await source.fetch(placeIds.map(placeWithId), watch);
+      if (reply.kind !== 'ok') return { outcomes: placeIds.map(() => reply) };
+      const held = selectForecasts(getState());
+      const outcomes = placeIds.map((id, at) =>
+        checkReplacement(sentAt, reply.weather[at], held[id]),
+      );
+      const accepted = () =>
+        placeIds.flatMap((placeId, at): Forecast[] => {
+          const weather = outcomes[at]?.kind === 'ok' && reply.weather[at];
+          if (!weather) return [];
+          const packedHours = packHours(weather.hours);
+          return [
+            { placeId, fetchedAt: sentAt, sourceId: source.id, days: weather.days, packedHours },
+          ];
+        });
+      return { outcomes, keep: () => Promise.all(accepted().map(save)) };
+    };
+
+  const { fetchAlerts, now } = services;
+  const alerts: Courier | undefined =
+    fetchAlerts &&
+    (async ({ subjects: codes, sentAt }, watch) => {
+      const reply = await fetchAlerts(codes, sentAt, watch);
+      if (reply.kind !== 'ok') return { outcomes: [reply] };
+      return {
+        outcomes: [{ kind: reply.check.isWhole ? 'ok' : 'unusable' }],
+        keep: () => dispatch(alertsChecked({ ...reply.check, now: now() })),
+      };
+    });
+
+  return {
+    alerts,
+    ...Object.fromEntries(services.sources.map(source => [source.id, forForecasts(source)])),
+  };
+}

@@ -1,0 +1,54 @@
+import { wasAnswered, wasRefused } from '../sources/source';
+import type { RootState, StoreAccess } from '../state';
+import { idsIn, type Range } from '../trail/range';
+import type { Ending } from './bookkeeping';
+import { alertsErrandFor, hasAlertsAsOf } from './errands';
+import { sourcesLeft } from './routing';
+import { wasCrowdedOut } from './run';
+import { segmentOpened } from './segmentsSlice';
+import { runEvents } from './slice';
+import { recentSegments, wantedIds } from './wanted';
+
+const MOST_OLDER_SEGMENTS = 4;
+
+/** What a stretch needs beside its places' forecasts. */
+export const errandsFor = ({ session }: RootState, range: Range) =>
+  session.hasAlerts ? [alertsErrandFor(range)] : [];
+
+/** Those that the recent segments never got, newest first. */
+export function errandsLeftOver(state: RootState) {
+  const { segments, alerts, session } = state;
+  return recentSegments(segments.items, session)
+    .filter(
+      segment => !hasAlertsAsOf(Math.min(segment.openedAt, session.now), alerts, idsIn(segment)),
+    )
+    .slice(-MOST_OLDER_SEGMENTS)
+    .reverse()
+    .flatMap(segment => errandsFor(state, segment));
+}
+
+/** The latest open decides what is saved, once its own place has been answered or cannot be. */
+export function planQueue({ dispatch, getState }: StoreAccess) {
+  const { run, segments, forecasts, session } = getState();
+  const { latest, awaited } = run;
+  if (!latest) return;
+  const isAwaited = awaited.some(({ openedId }) => openedId === latest.openedId);
+  if (isAwaited && sourcesLeft(run, latest.openedId).length > 0) return;
+  const others = { segments: segments.items, awaited };
+  dispatch(runEvents.queuePlanned(wantedIds(latest, others, forecasts.stored, session)));
+  dispatch(runEvents.errandsPlanned(errandsLeftOver(getState())));
+}
+
+/** An open whose place has been answered, even with an error, becomes a segment. */
+export function followAnsweredOpens(access: StoreAccess, { flight, outcomes, at }: Ending) {
+  const { dispatch, getState } = access;
+  const answered = getState().run.awaited.flatMap(open => {
+    const outcome = outcomes[flight.subjects.indexOf(open.openedId)];
+    const isAnswered = outcome && wasAnswered(outcome) && !wasCrowdedOut(flight, outcome);
+    return isAnswered ? [{ ...open, openedAt: at, refused: wasRefused(outcome) }] : [];
+  });
+  if (answered.length === 0) return;
+  dispatch(runEvents.opensAnswered(flight.subjects));
+  for (const segment of answered) if (segment.siteIds.length > 0) dispatch(segmentOpened(segment));
+  planQueue(access);
+}

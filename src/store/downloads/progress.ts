@@ -1,0 +1,80 @@
+import uniq from 'lodash/uniq';
+import type { SourceId } from '../sources/catalogue';
+import type { Failure } from '../sources/source';
+import { isSilent, preferredSources, sourceFor, sourcesLeft, turnsTaken } from './routing';
+import type { Errand, Run } from './run';
+
+// What the run has to say for itself. A probe is not progress, so that the words stay steady.
+
+const isInEarnestFlight = ({ inFlight }: Run, subject?: string) =>
+  inFlight.some(({ subjects, isProbe }) => !isProbe && subjects.includes(subject ?? ''));
+
+export function isPlacePending(run: Run, placeId: string) {
+  const stage = run.jobs[placeId]?.stage;
+  if (stage === 'waiting')
+    return run.queue.includes(placeId) && sourceFor(run, placeId) !== undefined;
+  return stage === 'writing' || (stage === 'sent' && isInEarnestFlight(run, placeId));
+}
+
+export const isErrandPending = (run: Run, { serviceId, stage }: Errand) =>
+  stage !== 'failed' && !run.health[serviceId].isDown;
+
+export const isAnythingPending = (run: Run) =>
+  run.queue.some(id => isPlacePending(run, id)) ||
+  run.errands.some(one => isErrandPending(run, one));
+
+/** Something is still to be fetched, now or when its service answers again. */
+export const isUnfinished = (run: Run) =>
+  run.queue.some(id => run.jobs[id]?.stage !== 'done' && sourcesLeft(run, id).length > 0) ||
+  run.errands.some(({ stage }) => stage !== 'failed');
+
+/** Why a place's update failed. A dropped request is not yet a failure, nor is one with a backup to try. */
+export function failureAt(run: Run, placeId: string) {
+  const job = run.jobs[placeId];
+  if (!job || !isPlacePending(run, placeId)) return job?.failure;
+  const hasHope =
+    job.failure?.kind !== 'timeout' ||
+    (run.answeredAt !== null &&
+      sourcesLeft(run, placeId).some(id => turnsTaken(run, placeId, id) === 0));
+  return hasHope ? undefined : job.failure;
+}
+
+export type Hindrance = ReturnType<typeof hindranceAt>;
+
+/** What has kept these places from being saved as asked, other than the signal. */
+export function hindranceAt(run: Run, placeIds: string[]) {
+  const jobs = placeIds.flatMap(id => {
+    const job = run.jobs[id];
+    return job ? [{ id, job }] : [];
+  });
+  const backups = jobs.flatMap(({ id, job: { deliveredBy } }) =>
+    deliveredBy && deliveredBy !== preferredSources(run, id)[0] ? [deliveredBy] : [],
+  );
+  function troubleOf(sourceId: SourceId): Failure | undefined {
+    // A source is blamed only for the places that it was passed over for, or that nobody delivered.
+    const hindered = jobs.filter(({ id, job }) =>
+      job.deliveredBy
+        ? job.deliveredBy !== sourceId && preferredSources(run, id)[0] === sourceId
+        : true,
+    );
+    if (hindered.length === 0) return undefined;
+    const { stoppedBy, failingBy } = run.health[sourceId];
+    const refusal = hindered.map(({ job }) => job.refusals[sourceId]).find(Boolean);
+    return (
+      stoppedBy ??
+      refusal ??
+      failingBy ??
+      (isSilent(run, sourceId) ? { kind: 'timeout' } : undefined)
+    );
+  }
+  const troubles = run.sourceIds.flatMap(sourceId => {
+    const failure = troubleOf(sourceId);
+    return failure ? [{ sourceId, failure }] : [];
+  });
+  return {
+    isDiskFull: jobs.some(({ job }) => job.failure?.kind === 'unwritten'),
+    troubles,
+    /** Only one that has delivered, and is not in trouble itself. */
+    backupId: uniq(backups).find(id => !troubles.some(({ sourceId }) => sourceId === id)),
+  };
+}
