@@ -50,7 +50,7 @@ module.exports = {
     ),
     rule(
       'no-tools-on-the-phone',
-      { path: '^(App|index)' },
+      { path: '^(App|index|openStore)' },
       { path: '^(tools|preview|__tests__)/' },
     ),
     rule('no-cycles', {}, { circular: true }),

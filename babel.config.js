@@ -3,7 +3,6 @@ module.exports = {
   plugins: [
     ['transform-inline-environment-variables', { include: require('./buildVariables.json') }],
     // Must come last.
-    'react-native-worklets/plugin',
   ],
   env: {
     // Metro does not tree-shake; this leaves out the Paper components that are not used.

@@ -5,6 +5,7 @@ const COMPILED = [
   '@reduxjs',
   'cheap-ruler',
   'immer',
+  'minisearch',
   'p-limit',
   'react-redux',
   'standard-navigation',
@@ -18,7 +19,6 @@ const project = (platform, tests) => ({
   displayName: platform,
   preset: '@react-native/jest-preset',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
-  resolver: '<rootDir>/__tests__/support/resolver.js',
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
   testMatch: [`<rootDir>/__tests__/**/${tests}.test.js`],
   // A global is slow to reach from inside Jest's sandbox, and the stand-in's weather is all sums.

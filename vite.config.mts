@@ -1,7 +1,6 @@
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
-import { defineConfig, type Plugin } from 'vite';
+import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import buildVariables from './buildVariables.json' with { type: 'json' };
 
@@ -9,19 +8,6 @@ const extensions = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 const webFirst = [...extensions.map(extension => `.web${extension}`), ...extensions];
 const inPreview = (file: string) => fileURLToPath(new URL(`preview/${file}`, import.meta.url));
 const inlined = (name: string) => JSON.stringify(process.env[name] ?? '');
-
-// The swipe row's animations only track their values once the worklets plugin has compiled them.
-const worklets: Plugin = {
-  name: 'worklets',
-  transform: {
-    filter: { id: /ReanimatedSwipeable\.js$/ },
-    async handler(source, filename) {
-      const plugins = ['react-native-worklets/plugin'];
-      const result = await transformAsync(source, { filename, plugins, configFile: false });
-      return { code: result?.code ?? source, map: null };
-    },
-  },
-};
 
 // It caches the app and no forecast reply. A new version is fetched whole, and runs from the next launch.
 const installable = VitePWA({
@@ -50,7 +36,7 @@ export default defineConfig(({ mode }) => ({
   root: 'preview',
   base: './',
   cacheDir: '../node_modules/.vite',
-  plugins: [react(), worklets, installable],
+  plugins: [react(), installable],
   define: {
     global: 'globalThis',
     __DEV__: JSON.stringify(mode !== 'production'),
@@ -63,7 +49,7 @@ export default defineConfig(({ mode }) => ({
     },
     extensions: webFirst,
   },
-  optimizeDeps: { rolldownOptions: { plugins: [worklets], resolve: { extensions: webFirst } } },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions: webFirst } } },
   build: {
     outDir: '../dist',
     emptyOutDir: true,

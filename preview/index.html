@@ -10,6 +10,13 @@
     <link rel="stylesheet" href="./page.css" />
   </head>
   <body>
+    <aside id="home-screen" hidden>
+      <p>
+        <b>Add this to your Home Screen first</b>, then open it there once with signal. What you
+        save in this tab will not be there, and Safari can delete it after 7 days.
+      </p>
+      <button type="button">OK</button>
+    </aside>
     <div id="root"></div>
     <script type="module" src="./main.js"></script>
   </body>

@@ -25,7 +25,7 @@ const withDetail = route =>
     : [route];
 
 /** The page is in the query, as `?go=place/3ff3f750`, so any folder of any static host serves it. */
-export const linking = {
+export const createLinking = onBroken => ({
   prefixes: [],
   getPathFromState(state) {
     const [page] = getPathFromState(state, config).slice(1).split('?');
@@ -34,6 +34,8 @@ export const linking = {
   getStateFromPath(path) {
     const page = new URL(path, window.location.href).searchParams.get('go') ?? '';
     const state = /^[\w/-]+$/.test(page) ? getStateFromPath(page, config) : undefined;
-    return state?.routes.every(isKnown) ? { routes: state.routes.flatMap(withDetail) } : undefined;
+    if (state?.routes.every(isKnown)) return { routes: state.routes.flatMap(withDetail) };
+    if (page) onBroken();
+    return undefined;
   },
-};
+});

@@ -1,15 +1,49 @@
-import { AppRegistry } from 'react-native';
+import { createElement } from 'react';
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
-import { name } from '../app.json';
-// The phone's own entry: its storage and location libraries both have browser builds.
-import '../index';
-import { linking } from './linking';
-import { guardStorage } from './storage';
+import { App } from '../App';
+import { openStore } from '../openStore';
+import { stopSaving } from '../src/store/downloads/thunks';
+import { problemOccurred } from '../src/store/session/slice';
+import { closeDialogsOnBack } from './dialogHistory';
+import { adviseHomeScreen } from './homeScreen';
+import { createLinking } from './linking';
+import { ownDataWhileInUse } from './ownership';
 
-guardStorage();
+// Otherwise a browser that is short of space may throw the forecasts away.
+navigator.storage?.persist?.();
 // On by default only on phones; without it, a tab that was left is still laid out and painted.
 enableScreens();
-AppRegistry.runApplication(name, {
-  rootTag: document.getElementById('root'),
-  initialProps: { linking },
+adviseHomeScreen();
+closeDialogsOnBack();
+
+const root = createRoot(document.getElementById('root'));
+let shownStore;
+// An address is read while the app is being drawn, which is no time to change the store.
+const linking = createLinking(() =>
+  setTimeout(() => shownStore.dispatch(problemOccurred('brokenLink'))),
+);
+
+const whenReady = store =>
+  new Promise(done => {
+    const stopWatching = store.subscribe(
+      () => store.getState().session.ready && done(stopWatching()),
+    );
+  });
+
+// The screens stay as they are, half-typed text included, while the store behind them is replaced.
+ownDataWhileInUse(storage => {
+  const store = openStore(storage);
+  let isOpen = true;
+  function show() {
+    if (!isOpen) return;
+    shownStore = store;
+    flushSync(() => root.render(createElement(App, { store, linking })));
+  }
+  function close() {
+    isOpen = false;
+    store.dispatch(stopSaving());
+  }
+  return { ready: whenReady(store).then(show), close };
 });

@@ -8,11 +8,9 @@ const NATIVE_LIBRARIES = [
   '@react-native-vector-icons/material-design-icons',
   '@sayem314/react-native-keep-awake',
   'react-native-gesture-handler',
-  'react-native-reanimated',
   'react-native-safe-area-context',
   'react-native-screens',
   'react-native-svg',
-  'react-native-worklets',
 ];
 
 const { dependencies } = JSON.parse(reactNative('config'));

@@ -57,7 +57,7 @@ describe.each(['healthy', 'specFields'])('with %s replies', fault => {
     expect(screen.getByText('Tennessee · 3,180 ft')).toBeOnTheScreen();
     expect(await segmentTexts()).toEqual([
       expect.stringContaining(
-        `Mile 404.3–504.3Complete · northbound${AHEAD} places, saved just now`,
+        `Mile 404.3–504.3Complete · northbound${AHEAD + 1} places, saved just now`,
       ),
     ]);
     expect(world.device.forecastIds()).toHaveLength(AHEAD + 1);
@@ -181,7 +181,7 @@ describe.each(['healthy', 'specFields'])('with %s replies', fault => {
     world.standIn.behaviour.fault = after(4, 'quota', fault);
     await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD}`);
     expect(screen.getByText(/^Visual Crossing has reached its request limit/)).toBeOnTheScreen();
-    expect((await segmentTexts())[0]).toContain(`Partial · northbound3 of ${AHEAD} places`);
+    expect((await segmentTexts())[0]).toContain(`Partial · northbound4 of ${AHEAD + 1} places`);
 
     world.standIn.behaviour = { fault };
     await openAndSave(PICKLE_BRANCH);

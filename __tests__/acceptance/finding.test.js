@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
+import line from '../../src/store/trail/trailLine.json';
 import {
   announcements,
   choose,
@@ -56,6 +57,10 @@ describe('Mileage', () => {
     ['１０００．５', '1000.5'],
     ['.5', '0.5'],
     ['5.', '5.0'],
+    ['500 mi', '500.0'],
+    ['Mile 500', '500.0'],
+    ['1,000.5 miles', '1000.5'],
+    ['1000.50', '1000.5'],
     ['0', '0.0'],
     ['2197.9', '2197.9'],
   ])('reads "%s" as mile %s', async (typed, mile) => {
@@ -103,7 +108,7 @@ describe('Nearby', () => {
     await world.until(() => {});
     await act(() => gps().deliver(position));
   };
-  const AT_SAUNDERS = / 0.0 mi straight-line/;
+  const AT_SAUNDERS = /· 0.0 mi straight-line/;
 
   test('asks for an accurate fix on every visit, and neither sends nor stores it', async () => {
     allow(SAUNDERS);
@@ -158,10 +163,52 @@ describe('Nearby', () => {
     await see(result);
   });
 
-  test('does not use a fix that is 9 hours old, nor give up on a passing error', async () => {
-    allow({ ...MOUNTAINEER, ageMs: 9 * HOUR });
+  test.each([
+    ['2 minutes behind', 2 * MINUTE],
+    ['counted from 2001', Date.UTC(2001, 0)],
+  ])("only iOS goes by a fix's own time: one %s", async (_, ageMs) => {
+    allow({ ...SAUNDERS, ageMs });
     await choose('Nearby');
-    await world.until(() => expect(gps().isOn()).toBe(true));
+    await world.pass(100);
+    expect(names()[0]).toBe(Platform.OS === 'ios' ? undefined : SAUNDERS.name);
+  });
+
+  test('takes a better fix after one good to 480 m, and no worse one', async () => {
+    allow({ ...MOUNTAINEER, accuracy: 480 });
+    await choose('Nearby');
+    await see('You are at mile 404.3');
+    await deliver({ lat: 35, lon: -83, accuracy: 490 });
+    expect(names()[0]).toBe(MOUNTAINEER.name);
+    await deliver({ ...SAUNDERS, accuracy: 8 });
+    expect(names()[0]).toBe(SAUNDERS.name);
+    expect(gps().isOn()).toBe(false);
+  });
+
+  test('says when the hiker is off the trail, and no walk is shorter than its straight line', async () => {
+    allow({ lat: SAUNDERS.lat - 0.025, lon: SAUNDERS.lon });
+    await choose('Nearby');
+    await see(/^You are \d\.\d mi off the trail, near mile 4\d\d\.\d$/);
+    for (const label of labelsOf('shelter-row')) {
+      const [, byTrail, straight] = /([\d.]+) mi \w+ by trail, ([\d.]+) mi straight/.exec(label);
+      expect(Number(byTrail)).toBeGreaterThanOrEqual(Number(straight));
+    }
+  });
+
+  test("counts a site's spur", async () => {
+    // Mile 38.0, the junction for Whitley Gap Shelter.
+    const [lat, lon] = line.points[75];
+    allow({ lat, lon });
+    await choose('Nearby');
+    await see('You are at mile 38.0');
+    expect(labelsOf('shelter-row')[0]).toMatch(
+      /^Whitley Gap.+1\.2 mi ahead by trail, 0\.9 mi straight/,
+    );
+  });
+
+  test('does not give up on a passing error, nor on iOS use a fix that is 9 hours old', async () => {
+    allow(Platform.OS === 'ios' ? { ...MOUNTAINEER, ageMs: 9 * HOUR } : undefined);
+    await choose('Nearby');
+    await world.until(() => {});
     await act(() => gps().falter());
     expect(names()).toEqual([]);
     await deliver(SAUNDERS);
@@ -189,6 +236,7 @@ describe('Nearby', () => {
     allow();
     await leaveAndReturn(40 * MINUTE);
     await see('Located 40 min ago · Locating again…');
+    expect(screen.getByText('You were at mile 480.5')).toBeOnTheScreen();
     await world.pass(20_000);
     await see('Location unavailable');
     expect(names()[0]).toBe(SAUNDERS.name);

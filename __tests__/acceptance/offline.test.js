@@ -165,7 +165,7 @@ test.each([
   await restart();
   await world.quiet();
   expect((await segmentTexts())[0]).toContain(
-    `Partial · northbound${AHEAD - 1} of ${AHEAD} places`,
+    `Partial · northbound${AHEAD} of ${AHEAD + 1} places`,
   );
   await goToTab('Settings');
   expect(screen.getByText(`${AHEAD} forecasts on this phone.`)).toBeOnTheScreen();
@@ -182,7 +182,7 @@ test('over the cap, the oldest forecasts go first and starred ones last', async 
   expect(world.device.forecastIds()).toHaveLength(12);
   expect(world.device.forecastIds()).toContain(MOUNTAINEER.id);
   expect(world.device.forecastIds()).not.toContain(SAUNDERS.id);
-  expect((await segmentTexts())[0]).toContain(`Partial · northbound0 of ${AHEAD} places`);
+  expect((await segmentTexts())[1]).toContain(`Partial · northbound1 of ${AHEAD + 1} places`);
   expect(labelsOf('shelter-row')[0]).toContain('today');
 });
 

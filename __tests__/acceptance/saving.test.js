@@ -67,21 +67,33 @@ describe('stars and notes', () => {
     expect(screen.getByText('Water left', { normalizer: text => text })).toBeOnTheScreen();
   });
 
-  test("a screen reader's escape and Back close a dialog, but not over typed text", async () => {
-    const escape = async () => {
-      await fireEvent(screen.getByTestId('dialog'), 'accessibilityEscape');
-    };
+  test.each([
+    [
+      "a screen reader's escape",
+      () => fireEvent(screen.getByTestId('dialog'), 'accessibilityEscape'),
+    ],
+    // Only a native modal keeps both platforms' screen readers in.
+    [
+      'Back',
+      () => fireEvent(screen.root.queryAll(node => node.type === 'Modal')[0], 'requestClose'),
+    ],
+  ])('%s closes the dialog and keeps the text, unless it is too long', async (_, leave) => {
     await goToTab('Saved');
     await screenReaderAction(rowOf(MOUNTAINEER), 'edit');
+    await fireEvent.changeText(screen.getByLabelText('Note'), 'x'.repeat(81));
+    await leave();
     await fireEvent.changeText(screen.getByLabelText('Note'), 'Half a thought');
-    await escape();
-    await fireEvent(screen.root.queryAll(node => node.type === 'Modal')[0], 'requestClose');
-    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Half a thought');
-    // Only a native modal keeps both platforms' screen readers in.
-    expect(screen.root.queryAll(node => node.type === 'Modal')).toHaveLength(1);
-    await fireEvent.changeText(screen.getByLabelText('Note'), 'Resupply');
-    await escape();
+    await leave();
     expect(screen.queryByTestId('dialog')).toBeNull();
+    await expectNothingLost('Half a thought');
+  });
+
+  test('a deleted star comes back with its note', async () => {
+    await goToTab('Saved');
+    await screenReaderAction(rowOf(MOUNTAINEER), 'delete');
+    await press('Undo');
+    await restart();
+    await expectNothingLost();
   });
 
   test('a screen reader can edit a note, which stays plain text', async () => {

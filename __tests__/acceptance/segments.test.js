@@ -65,11 +65,13 @@ test('a segment fails when the provider refuses every site, and the next open re
   world.standIn.behaviour.fault = 'serverError';
   await open(MOUNTAINEER);
   await world.quiet();
-  expect((await segmentTexts())[0]).toContain(`Failed · northbound0 of ${AHEAD} places`);
+  expect((await segmentTexts())[0]).toContain(
+    `Failed · northboundNo forecast for its ${AHEAD + 1} places`,
+  );
 
   world.standIn.behaviour = {};
   await openAndSave(PICKLE_BRANCH);
-  expect((await segmentTexts())[0]).toContain('Mile 404.3–504.3Complete');
+  expect((await segmentTexts())[1]).toContain('Mile 404.3–504.3Complete');
 });
 
 test('a segment is not complete without its opened shelter', async () => {
@@ -89,7 +91,7 @@ test('a run cut short by quitting is partial at the next launch, and resumes wit
   await world.standIn.stop();
   await restart();
   await world.quiet();
-  expect((await segmentTexts())[0]).toContain(`Partial · northbound2 of ${AHEAD} places`);
+  expect((await segmentTexts())[0]).toContain(`Partial · northbound3 of ${AHEAD + 1} places`);
 
   world.standIn.behaviour = {};
   await world.standIn.resume();
@@ -105,14 +107,20 @@ test('looking ahead shows the hole in between, and then fills it', async () => {
   await open(lostMountain);
   await world.quiet();
   expect(await segmentTexts()).toEqual([
-    expect.stringContaining('Mile 404.3–587.0Partial · northbound3 of'),
+    expect.stringMatching(
+      /Mile 487.0–587.0Nothing saved · northboundNo forecast for its \d+ places/,
+    ),
+    expect.stringContaining('Mile 404.3–487.0Partial · northbound4 of'),
   ]);
 
   world.standIn.behaviour = {};
   await openAndSave(lostMountain);
   const wanted = PLACES.filter(({ mile }) => mile >= 404.3 && mile <= 587).map(({ id }) => id);
   expect(world.device.forecastIds().sort()).toEqual(wanted.sort());
-  expect(await segmentTexts()).toEqual([expect.stringContaining('Mile 404.3–587.0Complete')]);
+  expect(await segmentTexts()).toEqual([
+    expect.stringContaining('Mile 487.0–587.0Complete'),
+    expect.stringContaining('Mile 404.3–487.0Complete'),
+  ]);
 });
 
 test('an open fills the 25 nearest holes of other segments, and none older than 7 days', async () => {
@@ -146,7 +154,10 @@ test('two quick opens are both saved, whichever is answered first', async () => 
   await see(/^Saved next/);
   provider.answerAll();
   await world.quiet();
-  expect(await segmentTexts()).toEqual([expect.stringContaining('Mile 404.3–580.5Complete')]);
+  expect(await segmentTexts()).toEqual([
+    expect.stringContaining('Mile 480.5–580.5Complete'),
+    expect.stringContaining('Mile 404.3–480.5Complete'),
+  ]);
 });
 
 test('deleting an old segment does not drop a new open that awaits its reply', async () => {
@@ -163,9 +174,35 @@ test('deleting an old segment does not drop a new open that awaits its reply', a
   expect(await segmentTexts()).toEqual([expect.stringContaining('Mile 480.5–580.5Complete')]);
 });
 
-test('a deleted segment can be brought back', async () => {
+test('the latest stretch stands alone, and the counts agree with Settings', async () => {
+  await openAndSave(SHELTERS[0]);
+  for (const [days, mile] of [
+    [5, 58],
+    [6, 136],
+  ]) {
+    await world.skip(days * DAY);
+    await openAndSave(SHELTERS.find(shelter => shelter.mile >= mile));
+  }
+  const texts = await segmentTexts();
+  expect(texts).toEqual([
+    expect.stringMatching(
+      /Mile 13\d\.\d–23\d\.\dComplete · northbound\d+ places, saved just now(?!.*Stale)/,
+    ),
+    expect.stringMatching(/Mile 0\.2–13\d\.\dComplete.+Stale/),
+  ]);
+  const [latest, older] = texts.map(text => Number(/(\d+) places/.exec(text)[1]));
+  await goToTab('Settings');
+  expect(screen.getByText(`${latest + older} forecasts on this phone.`)).toBeOnTheScreen();
+  await world.skip(16 * DAY);
+  expect(screen.getByText('0 forecasts on this phone.')).toBeOnTheScreen();
+});
+
+test('two deleted segments are both brought back', async () => {
   await openAndSave(MOUNTAINEER);
+  await world.skip(HOUR);
+  await openAndSave(PICKLE_BRANCH);
   const before = await segmentTexts();
+  await press('Delete segment Mile 698.8–798.8');
   await press('Delete segment Mile 404.3–504.3');
   expect(await segmentTexts()).toEqual([]);
   await press('Undo');

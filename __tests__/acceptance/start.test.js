@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Dimensions } from 'react-native';
 import {
   choose,
   goToTab,
@@ -104,6 +105,38 @@ describe("the phone's location", () => {
   });
 });
 
+test('a hiker who counts from Katahdin and opens The Birches is offered southbound', async () => {
+  await setSetting('Katahdin');
+  await open({ name: 'The Birches Lean-to', mile: 5.4 });
+  await press('Hike southbound');
+  await see(/^Saved next 100 mi southbound/);
+  expect(screen.queryByRole('button', { name: /^Hike/ })).toBeNull();
+});
+
+test("the page makes room for the keyboard, and widths follow the text's size", async () => {
+  await goToTab('Ahead');
+  const page = screen.root.queryAll(node => node.props.testID === 'page').at(-1);
+  await fireEvent(page, 'layout', {
+    persist() {},
+    nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 764 } },
+  });
+  await act(() =>
+    DeviceEventEmitter.emit('keyboardWillShow', {
+      duration: 0,
+      endCoordinates: { screenY: 500, height: 344 },
+    }),
+  );
+  expect(page).toHaveStyle({ paddingBottom: 264 });
+
+  await typeStart('Fontana Dam Shelter');
+  const setTextSize = fontScale =>
+    act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+  await setTextSize(1);
+  expect(screen.getByText('High', { includeHiddenElements: true })).toHaveStyle({ minWidth: 46 });
+  await setTextSize(2);
+  expect(screen.getByText('High', { includeHiddenElements: true })).toHaveStyle({ minWidth: 92 });
+});
+
 describe('search by name', () => {
   const search = async text => {
     await fireEvent.changeText(screen.getByLabelText('Shelter name'), text);
@@ -120,7 +153,41 @@ describe('search by name', () => {
     ['Mt. Lafayette', 'Mount Lafayette'],
     ['lafayette mt', 'Mount Lafayette'],
     ['tucker–johnson', 'Tucker-Johnson Shelter'],
+    ['Hurd Brook Shelter', 'Hurd Brook Lean-to'],
+    ['Guyot Campsite', 'Guyot Shelter'],
+    ['Horns Pond Lean-tos', 'Horns Pond Lean-to'],
+    ["Jerry's Cabin", 'Jerry Cabin'],
+    ['the 501', '501 Shelter'],
+    ['Moosilaukee', 'Mount Moosilauke'],
   ])('"%s" finds %s', async (typed, name) => expect(await search(typed)).toEqual([name]));
+
+  test('an exact match comes first', async () => {
+    expect((await search('Silers Bald Shelter')).slice(0, 2)).toEqual([
+      'Silers Bald Shelter',
+      'Siler Bald Shelter',
+    ]);
+  });
+
+  test('the name outlasts a look at Mileage, and can be cleared', async () => {
+    await search('kuwohi');
+    await choose('Mileage');
+    await choose('State');
+    expect(firstWords('shelter-row')).toEqual(['Kuwohi']);
+    await press('Clear');
+    expect(rows('state-row')).toHaveLength(14);
+  });
+
+  test.each([
+    ['Newfound Gap', /^Newfound Gap.+Road, Mile 207/, 'Icewater Spring Shelter'],
+    ['Damascus', /^Damascus.+Mile 47\d/, 'Saunders Shelter'],
+    ['Monson', /Monson.+Mile 208\d/, 'Leeman Brook Lean-to'],
+    ['big wilson', /^Big Wilson Stream, Ford, Mile 2093.0/, 'Wilson Valley Lean-to'],
+    ['presidential', /^Presidential Range, Ridge/, 'Mizpah Spring Hut'],
+  ])('"%s" leads to the sites around its mile', async (typed, row, near) => {
+    await search(typed);
+    await fireEvent.press(screen.getAllByRole('button', { name: row })[0]);
+    expect(firstWords('shelter-row')).toContain(near);
+  });
 
   test.each(['zzz', '🥾', '.*', 'constructor'])('"%s" finds nothing, and says so', async typed => {
     expect(await search(typed)).toEqual([]);

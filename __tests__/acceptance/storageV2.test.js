@@ -28,7 +28,7 @@ test('storage written by version 0.2.0 opens whole', async () => {
   const chosen = screen.getAllByRole('radio', { checked: true }).map(textOf);
   expect(chosen).toEqual(['°F', 'km/h', 'Southbound', 'Katahdin', 'NOAA', 'Night']);
   expect(await segmentTexts()).toEqual([
-    expect.stringContaining('Mile 2189.7–2197.9Complete · southbound3 places, saved 4 h ago'),
+    expect.stringContaining('Mile 2189.7–2197.9Complete · southbound4 places, saved 4 h ago'),
   ]);
   expect(labelsOf('shelter-row')).toEqual([
     expect.stringMatching(/^Hawk Mountain Shelter, .+Resupply 🥾.+high 60°/),

@@ -212,7 +212,7 @@ describe('the status line says what is on the phone', () => {
     world.standIn.behaviour.fault = after(replies, 'drop');
     await openAndSave(MOUNTAINEER, words);
     expect((await segmentTexts())[0]).toContain(
-      `Complete · northbound${AHEAD} places, saved 10 h ago`,
+      `Complete · northbound${AHEAD + 1} places, saved 10 h ago`,
     );
   });
 

@@ -66,11 +66,16 @@ test('6. Mileage refuses "abc" and lists 20 shelters around 1000.5', async ({ ap
   await expect(app.rows('shelter-row')).toHaveText(listed);
 });
 
-test('7. Nearby explains a denied permission and offers the settings', async ({ app }) => {
+test('7. Nearby explains a denied permission and what to do in a browser', async ({ app }) => {
   await app.denyLocation();
   await app.choose('Nearby');
   await expect(app.text('Location permission is off')).toBeVisible();
-  await app.button('Open settings').click();
+  await expect(app.text(/Allow location for this site/)).toBeVisible();
+  await app.allowLocation(SAUNDERS.lat, SAUNDERS.lon);
+  await app.button('Try again').click();
+  await expect(app.text(/^You are at/)).toBeVisible();
+  await app.denyLocation();
+  await app.button('Locate again').click();
   await app.button('Use Mileage').click();
   await expect(app.button('Search')).toBeVisible();
 });
@@ -162,7 +167,9 @@ test('12. a 429 leaves the segment partial, and a later open resumes it', async 
   standIn.noaa.behaviour.fault = 'quota';
   await app.openAndSave(MOUNTAINEER, /^Partly saved/);
   await app.goToTab('Saved');
-  await expect(app.rows('segment-row')).toContainText([`Partial · northbound3 of ${AHEAD} places`]);
+  await expect(app.rows('segment-row')).toContainText([
+    `Partial · northbound4 of ${AHEAD + 1} places`,
+  ]);
   standIn.behaviour = {};
   await app.openAndSave(PICKLE_BRANCH);
   await app.goToTab('Saved');

@@ -13,7 +13,7 @@ export const NOW = Date.parse('2027-05-10T14:00:00Z');
 export const setClock = (page, time) =>
   page.addInitScript(start => {
     const loadedAt = performance.now();
-    Date.now = () => start + Math.round(performance.now() - loadedAt);
+    Date.now = () => start + Math.round(performance.now() - loadedAt) + (window.timeAway ?? 0);
     Object.defineProperty(GeolocationPosition.prototype, 'timestamp', { get: () => Date.now() });
   }, time);
 

@@ -90,7 +90,7 @@ test("the browser's Back and Forward work", async ({ app, page }) => {
   await expect(app.button("I'm here")).toBeVisible();
 });
 
-test("a shared address opens its place and leaves the hiker's start; a bad one opens the app", async ({
+test("a shared address opens its place and leaves the hiker's start; a bad one says so", async ({
   app,
   page,
   build,
@@ -104,29 +104,25 @@ test("a shared address opens its place and leaves the hiker's start; a bad one o
   await expect(app.text('From Fontana Dam Shelter')).toBeVisible();
   for (const bad of ['place/nowhere', `place/${FONTANA.id}/soon`, 'state/constructor', '%']) {
     await page.goto(`${build.url}?go=${bad}`);
+    await expect(app.text(/^That link doesn't lead/)).toBeVisible();
     await expect(app.text('From Fontana Dam Shelter')).toBeVisible();
   }
 });
 
-test('a star made in a second tab is not written over by the first', async ({
-  app,
-  page,
-  context,
-  build,
-}) => {
-  await app.openAndSave(FONTANA);
-  const second = await context.newPage();
-  await setClock(second, NOW);
-  await second.goto(`${build.url}?go=place/${MOUNTAINEER.id}`);
-  await drive(second).button('Save shelter').click();
-  await expect(drive(second).text(/^Saved next/)).toBeVisible();
-  await second.close();
-  // Every tab of a headless browser always has the focus.
-  await Promise.all([
-    page.waitForEvent('load'),
-    page.evaluate(() => window.dispatchEvent(new window.Event('focus'))),
-  ]);
-  await app.button('Save shelter').click();
-  await app.goToTab('Saved');
-  await expect(app.rows('shelter-row')).toHaveCount(2);
-});
+for (const [userAgent, isInstalled, isTold] of [
+  ['iPhone; Safari', false, true],
+  ['iPhone; Safari', true, false],
+  ['Android; Chrome', false, false],
+]) {
+  test.describe(`on ${userAgent}, ${isInstalled ? 'installed' : 'in a tab'}`, () => {
+    test.use({ userAgent });
+    test(`the Home Screen is ${isTold ? '' : 'not '}advised`, async ({ app, page }) => {
+      await page.addInitScript(value => (navigator.standalone = value), isInstalled);
+      await page.reload();
+      await expect(app.text('Georgia')).toBeVisible();
+      await expect(page.getByText('Add this to your Home Screen first')).toBeVisible({
+        visible: isTold,
+      });
+    });
+  });
+}

@@ -1,5 +1,6 @@
 import { MOUNTAINEER, PICKLE_BRANCH, SAUNDERS } from '../support/sites';
-import { expect, NOW, test } from './fixtures';
+import { THUNDER, weather } from '../support/weather';
+import { expect, test } from './fixtures';
 
 test.describe('a double tap does one thing', () => {
   test.use({ viewport: { width: 375, height: 667 } });
@@ -92,6 +93,104 @@ test.describe('a list keeps its place', () => {
     await expect(closest).not.toBeInViewport();
     await app.button('Search').click();
     await expect(closest).toBeInViewport();
+  });
+});
+
+test.describe('a row stays in view', () => {
+  test('when the origin changes with a search open', async ({ app }) => {
+    await app.searchMile('30');
+    await app.goToTab('Settings');
+    await app.choose('Katahdin');
+    await app.goToTab('Find');
+    await expect(app.text('Closest to mile 2167.9')).toBeInViewport();
+  });
+
+  test('after Back, when the rows above it have gained tags', async ({ app, standIn }) => {
+    standIn.behaviour.edit = weather([0, 14, 15, THUNDER]);
+    await app.goToTab('Settings');
+    await app.choose('Southbound');
+    await app.goToTab('Find');
+    await app.text('Georgia').click();
+    const last = app.rows('shelter-row').nth(17);
+    await last.click();
+    await expect(app.text(/^Saved next/)).toBeVisible();
+    await app.goBack();
+    await expect(app.rows('shelter-row').nth(16)).toContainText('Thunderstorms');
+    await expect(last).toBeInViewport({ ratio: 0.3 });
+  });
+});
+
+test("a list's sky glyphs stand in one column, and both distances on one line", async ({
+  app,
+  page,
+  standIn,
+}) => {
+  let count = 0;
+  standIn.behaviour.edit = reply => weather(...(++count % 2 ? [[0, 14, 15, THUNDER]] : []))(reply);
+  await app.openAndSave(MOUNTAINEER);
+  await app.goBack();
+  const glyphs = await page.getByTestId(/^sky-/).filter({ visible: true }).all();
+  const lefts = await Promise.all(glyphs.map(async glyph => (await glyph.boundingBox()).x));
+  expect([lefts.length > 5, new Set(lefts).size]).toEqual([true, 1]);
+
+  await app.allowLocation(SAUNDERS.lat + 0.01, SAUNDERS.lon);
+  await app.choose('Nearby');
+  expect(
+    (
+      await app
+        .text(/by trail.+straight-line/)
+        .nth(4)
+        .boundingBox()
+    ).height,
+  ).toBeLessThan(20);
+});
+
+test.describe('a starred row', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openAndSave(MOUNTAINEER);
+    await app.button('Save shelter').click();
+    await app.goToTab('Saved');
+  });
+
+  test('that has been swiped closes on a tap', async ({ app, page }) => {
+    await app.touch(app.row(MOUNTAINEER), { dragX: -160 });
+    await page.getByTestId('swiped-row').tap();
+    await expect.poll(async () => (await app.row(MOUNTAINEER).boundingBox()).x).toBe(0);
+    await expect(app.text('Starred shelters')).toBeVisible();
+  });
+
+  test('can be edited and deleted with only a keyboard', async ({ app, page }) => {
+    const isUncovered = name =>
+      app.button(name).evaluate(button => {
+        const { x, y } = button.getBoundingClientRect();
+        return (
+          document.activeElement === button &&
+          button.contains(document.elementFromPoint(x + 5, y + 5))
+        );
+      });
+    await app.row(MOUNTAINEER).focus();
+    await page.keyboard.press('Tab');
+    await expect.poll(() => isUncovered('Edit note')).toBe(true);
+    await page.keyboard.press('Enter');
+    await page.getByRole('textbox', { name: 'Note' }).pressSequentially('Water');
+    await page.keyboard.press('Enter');
+    await expect(app.row(MOUNTAINEER)).toContainText('Water');
+
+    await app.row(MOUNTAINEER).focus();
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect.poll(() => isUncovered('Delete')).toBe(true);
+    await page.keyboard.press('Enter');
+    await expect(app.text('Star deleted')).toBeVisible();
+  });
+
+  test("keeps its note when the browser's Back closes the dialog", async ({ app, page }) => {
+    await app.touch(app.row(MOUNTAINEER), { holdMs: 900 });
+    await page.getByRole('textbox', { name: 'Note' }).fill('Half a thought');
+    await page.goBack();
+    await expect(page.getByTestId('dialog')).toHaveCount(0);
+    await expect(app.row(MOUNTAINEER)).toContainText('Half a thought');
+    await expect(page).toHaveURL(/go=saved$/);
   });
 });
 

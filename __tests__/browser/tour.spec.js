@@ -64,7 +64,7 @@ for (const colorScheme of ['light', 'dark']) {
         await look('find-mileage-error', 'Use at most one decimal place.');
         await app.denyLocation();
         await app.choose('Nearby');
-        await look('find-nearby-denied', 'Open settings');
+        await look('find-nearby-denied', 'Try again');
         await app.goToTab('Saved');
         await look('saved-empty', 'Star a shelter to keep it here.');
 

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import compact from 'lodash/compact';
+import sortBy from 'lodash/sortBy';
 import { markOf } from '../../src/store/downloads/coverage';
-import { stretchesOf } from '../../src/store/downloads/segment';
+import { savedRowsOf } from '../../src/store/downloads/savedRows';
 import { selectCoverage } from '../../src/store/downloads/selectors';
 import { PLACES } from '../../src/store/trail/places';
 import { rangeAhead } from '../../src/store/trail/range';
@@ -40,18 +42,20 @@ export function checkStatusLine(state, opened, onDisk) {
 
 /** Saved's rows: apart from each other, and counting what is on the disk. */
 export function checkSavedRows(state, onDisk) {
+  const { latest, older } = savedRowsOf(state.segments.items);
   let lastMile = -1;
-  for (const { fromMile, toMile, segments } of stretchesOf(state.segments.items)) {
+  for (const { fromMile, toMile, parts } of sortBy(compact([latest, ...older]), 'fromMile')) {
     assert(fromMile >= lastMile, 'rows overlap');
     lastMile = toMile;
-    const siteIds = [...new Set(segments.flatMap(segment => segment.siteIds))];
-    const { saved, total } = selectCoverage(state, segments);
-    const within = PLACES.filter(({ mile }) => mile >= fromMile && mile <= toMile);
-    assert.equal(saved, siteIds.filter(id => onDisk[id]?.isUsable).length);
-    if (saved === total)
+    const ids = [...new Set(parts.flatMap(({ openedId, siteIds }) => [openedId, ...siteIds]))];
+    const { onPhoneCount, placeCount } = selectCoverage(state, parts);
+    const within = PLACES.filter(({ mile }) => mile > fromMile && mile < toMile);
+    assert.equal(onPhoneCount, ids.filter(id => onDisk[id]?.isUsable).length);
+    if (onPhoneCount === placeCount) {
       assert(
         within.every(({ id }) => onDisk[id]?.isUsable),
         'a false Complete',
       );
+    }
   }
 }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { stretchesOf } from '../../src/store/downloads/segment';
+import { savedRowsOf } from '../../src/store/downloads/savedRows';
 import { runEvents } from '../../src/store/downloads/slice';
 import {
   clearOfflineData,
@@ -207,7 +207,8 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
       dispatch(shelterUnstarred(id));
     },
     deleteSegment(which) {
-      const rows = stretchesOf(state().segments.items);
+      const { latest, older } = savedRowsOf(state().segments.items);
+      const rows = [latest, ...older];
       const { segments } = rows[which % rows.length] ?? {};
       if (!segments) return;
       user.opens = user.opens.filter(open => !segments.map(nameOf).includes(open));

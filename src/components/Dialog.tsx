@@ -12,8 +12,8 @@ interface Props extends PropsWithChildren {
   /** With none, the dialog only closes. */
   confirm?: { label: string; onPress(): void };
   cancelLabel?: string;
-  /** Stops Back and a screen reader's escape from discarding typed text. */
-  hasChanges?: boolean;
+  /** What Back and a screen reader's escape do, if to cancel would discard typed text. */
+  onBack?(): void;
   onCancel(): void;
 }
 
@@ -22,12 +22,12 @@ export function Dialog({
   title,
   confirm,
   cancelLabel = 'Cancel',
-  hasChanges,
+  onBack,
   onCancel,
   children,
 }: Props) {
   const { top, bottom } = useSafeAreaInsets();
-  const escape = hasChanges ? () => {} : onCancel;
+  const escape = onBack ?? onCancel;
   return (
     <Modal
       transparent

@@ -3,11 +3,16 @@ import { Button } from './buttons';
 import { Fill, Line } from './layout';
 import { Announced, Caption } from './Text';
 
-type Props = Omit<TextInputProps, 'label'> & { label: string };
+type Props = Omit<TextInputProps, 'label'> & { label: string; onClear?(): void };
 
-export const Field = (props: Props) => (
-  <TextInput mode="outlined" aria-label={props.label} {...props} />
-);
+export function Field({ onClear, ...props }: Props) {
+  const clear = onClear && props.value && (
+    <TextInput.Icon icon="close" accessibilityLabel="Clear" onPress={onClear} />
+  );
+  return (
+    <TextInput mode="outlined" aria-label={props.label} right={clear || undefined} {...props} />
+  );
+}
 
 const LEVEL_WITH_FIELD = { marginTop: 6, flexShrink: 0 };
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { forText, space } from '../styles/theme';
+import { space } from '../styles/theme';
 import { Label } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,8 +16,8 @@ interface Props<Value> {
 
 /** Many short options, each one tap away. */
 export function OptionGrid<Value>({ label, options, value, cellWidth = 72, onPick }: Props<Value>) {
-  const { grounds } = useTheme();
-  const width = { flexBasis: forText(cellWidth) };
+  const { grounds, fontScale } = useTheme();
+  const width = { flexBasis: cellWidth * fontScale };
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map(option => {

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT, space } from '../styles/theme';
 import { IconButton } from './buttons';
@@ -13,33 +13,36 @@ export interface PageProps extends PropsWithChildren {
   action?: ReactNode;
 }
 
-/** A screen and its top bar. Paper's app bar would cut large text off. */
+/** A screen and its top bar. Edge to edge, Android no longer makes room for the keyboard. */
 export function Page({ title, subtitle, onBack, action, children }: PageProps) {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // A page with a way back covers the tab bar, which otherwise clears the home bar.
   const insets = { paddingLeft: left, paddingRight: right, paddingBottom: onBack ? bottom : 0 };
   const barInsets = { paddingTop: top, minHeight: top + 56 };
   return (
-    <Fill ground="background" style={insets}>
-      <Line testID="fixed-bar" ground="band" style={[styles.bar, barInsets]}>
-        {onBack && <IconButton icon="arrow-left" label="Back" tone="onBand" onPress={onBack} />}
-        {!onBack && <Box ground="blaze" style={styles.blaze} />}
-        <Fill>
-          <Headline role="heading" tone="onBand" {...BAR_TEXT}>
-            {title}
-          </Headline>
-          <Text tone="mutedOnBand" {...BAR_TEXT}>
-            {subtitle}
-          </Text>
-        </Fill>
-        {action}
-      </Line>
-      {children}
-    </Fill>
+    <KeyboardAvoidingView testID="page" behavior="padding" style={styles.page}>
+      <Fill ground="background" style={insets}>
+        <Line testID="fixed-bar" ground="band" style={[styles.bar, barInsets]}>
+          {onBack && <IconButton icon="arrow-left" label="Back" tone="onBand" onPress={onBack} />}
+          {!onBack && <Box ground="blaze" style={styles.blaze} />}
+          <Fill>
+            <Headline role="heading" tone="onBand" {...BAR_TEXT}>
+              {title}
+            </Headline>
+            <Text tone="mutedOnBand" {...BAR_TEXT}>
+              {subtitle}
+            </Text>
+          </Fill>
+          {action}
+        </Line>
+        {children}
+      </Fill>
+    </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
+  page: { flex: 1 },
   bar: { flexShrink: 0, paddingHorizontal: space.xs },
   blaze: { width: 8, height: 24, marginLeft: space.md, marginRight: space.xs },
 });

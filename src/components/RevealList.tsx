@@ -1,5 +1,4 @@
-import once from 'lodash/once';
-import { createContext, createRef, use, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
 import {
   FlatList,
   View,
@@ -12,21 +11,65 @@ import {
 const PEEK = 56;
 const SCREENFUL = 7;
 
-const Target = createContext({
-  index: -1,
-  cell: createRef<HostInstance>(),
-  onLayout(_top: number) {},
-});
+/** Keeps one row where it is on the screen, whatever becomes of the rows above it. */
+function createAnchor(reveal: number, scrollTo: (offset: number) => void) {
+  const cells = new Map<number, HostInstance | null>();
+  let index = reveal;
+  let gap = PEEK;
+  let offset = 0;
+  let heldTop = 0;
+  let isLaidOut = false;
+  // Rows differ in height, so the row is measured where it lies. In a hidden list that is nowhere.
+  const topOf = (at: number) => cells.get(at)?.offsetTop ?? 0;
+  return {
+    cells,
+    holdAt(top = topOf(index)) {
+      if (index < 0 || !top || top === heldTop) return;
+      heldTop = top;
+      offset = Math.max(top - gap, 0);
+      scrollTo(offset);
+    },
+    /** A phone can measure a row before it can scroll to it, so its first layout scrolls again. */
+    laidOut(at: number, top: number) {
+      if (at !== index || !top) return;
+      if (!isLaidOut) heldTop = 0;
+      isLaidOut = true;
+      this.holdAt(top);
+    },
+    touched(at: number) {
+      index = at;
+      heldTop = topOf(at);
+      gap = heldTop - offset;
+    },
+    /** A row that the user has scrolled out of view is let go. */
+    scrolled(to: number, viewHeight: number) {
+      if (viewHeight === 0) return;
+      offset = to;
+      gap = (topOf(index) || heldTop) - to;
+      if (gap < -PEEK || gap > viewHeight) index = -1;
+    },
+  };
+}
+
+const Anchor = createContext(createAnchor(-1, () => {}));
 
 function Cell({ index, onLayout, style, children }: ViewProps & { index: number }) {
-  const target = use(Target);
-  const isTarget = index === target.index;
+  const anchor = use(Anchor);
   const measured: typeof onLayout = event => {
     onLayout?.(event);
-    if (isTarget) target.onLayout(event.nativeEvent.layout.y);
+    anchor.laidOut(index, event.nativeEvent.layout.y);
   };
+  const touched = () => anchor.touched(index);
   return (
-    <View ref={isTarget ? target.cell : undefined} style={style} onLayout={measured}>
+    <View
+      ref={cell => {
+        anchor.cells.set(index, cell);
+      }}
+      style={style}
+      onLayout={measured}
+      onTouchStart={touched}
+      onPointerDown={touched}
+    >
       {children}
     </View>
   );
@@ -34,22 +77,26 @@ function Cell({ index, onLayout, style, children }: ViewProps & { index: number 
 
 type Props<Item> = FlatListProps<Item> & { reveal?: number };
 
-/** A list that may bring one row into view when it mounts, and never moves by itself again. */
+/** A list that may open at one row, and that keeps that row, or the one last touched, in view. */
 export function RevealList<Item>({ reveal = -1, ...rest }: Props<Item>) {
   const list = useRef<FlatList<Item>>(null);
-  // Rows differ in height, so the row is measured where it lies.
-  const [target] = useState(() => {
-    function scrollTo(top?: number) {
-      if (top) list.current?.scrollToOffset({ offset: Math.max(top - PEEK, 0), animated: false });
-    }
-    return { index: reveal, cell: createRef<HostInstance>(), scrollTo, onLayout: once(scrollTo) };
-  });
+  const [anchor] = useState(() =>
+    createAnchor(reveal, offset => list.current?.scrollToOffset({ offset, animated: false })),
+  );
   // Before the first frame, and again once laid out: a phone may not have mounted the rows yet.
-  useLayoutEffect(() => target.scrollTo(target.cell.current?.offsetTop), [target]);
-  const first = Math.max(reveal, 0) + SCREENFUL;
+  useLayoutEffect(() => anchor.holdAt(), [anchor]);
   return (
-    <Target value={target}>
-      <FlatList ref={list} CellRendererComponent={Cell} initialNumToRender={first} {...rest} />
-    </Target>
+    <Anchor value={anchor}>
+      <FlatList
+        ref={list}
+        CellRendererComponent={Cell}
+        initialNumToRender={Math.max(reveal, 0) + SCREENFUL}
+        onContentSizeChange={() => anchor.holdAt()}
+        onScroll={({ nativeEvent }) =>
+          anchor.scrolled(nativeEvent.contentOffset.y, nativeEvent.layoutMeasurement.height)
+        }
+        {...rest}
+      />
+    </Anchor>
   );
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { forText, space, type Tone } from '../styles/theme';
+import { stylesForText } from '../styles/forText';
+import { space, type Tone } from '../styles/theme';
 
 /** Plain styles, since these are drawn by the hundred: a styled one works out its CSS each time. */
 function boxOf(look: ViewStyle, usualGround?: Tone) {
@@ -22,5 +23,12 @@ export const Band = boxOf({ paddingHorizontal: space.lg, paddingBottom: space.xs
 export const Line = boxOf({ ...LINE, gap: space.sm });
 /** A line whose parts drop below each other when large text needs the room. */
 export const Wrap = boxOf({ ...LINE, flexWrap: 'wrap', columnGap: space.sm });
+
+const useStyles = stylesForText(forText =>
+  StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1, flexBasis: forText(150) } }),
+);
+
 /** The part of a `Wrap` that takes the spare width. */
-export const Stretch = boxOf({ flexGrow: 1, flexShrink: 1, flexBasis: forText(150) });
+export const Grow = ({ style, ...rest }: ViewProps) => (
+  <View style={[useStyles().grow, style]} {...rest} />
+);

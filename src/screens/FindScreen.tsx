@@ -18,15 +18,27 @@ const Nearby = (props: { onUseMileage(): void }) => (
 export function FindScreen() {
   const stack = useStack();
   const [mode, setMode] = useState<keyof typeof MODES>('state');
-  // Held here so that it outlasts a look at another mode.
+  // Held here so that they outlast a look at another mode.
+  const [typed, setTyped] = useState('');
   const [search, setSearch] = useState<MileSearch>();
+  function searchMile(mile: number) {
+    setSearch({ mile, count: (search?.count ?? 0) + 1 });
+    setMode('mileage');
+  }
   return (
     <Screen title="Find a shelter">
       <Block>
         <Choice label="Find by" options={MODES} value={mode} onChange={setMode} />
       </Block>
-      {mode === 'state' && <StateFinder onOpen={state => stack.navigate('State', { state })} />}
-      {mode === 'mileage' && <MileageFinder search={search} onSearch={setSearch} />}
+      {mode === 'state' && (
+        <StateFinder
+          typed={typed}
+          onType={setTyped}
+          onMile={searchMile}
+          onOpen={state => stack.navigate('State', { state })}
+        />
+      )}
+      {mode === 'mileage' && <MileageFinder search={search} onSearch={searchMile} />}
       {mode === 'nearby' && <Nearby onUseMileage={() => setMode('mileage')} />}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { openRange } from '../store/downloads/thunks';
 import { useAppDispatch } from '../store/hooks';
 import { spotOf } from '../store/plan/spot';
 import { startAt } from '../store/plan/thunks';
-import { milesAhead } from '../store/trail/miles';
+import { milesAhead, milesOnFoot } from '../store/trail/miles';
 import type { Place } from '../store/trail/places';
 import { neighboursOf } from '../store/trail/search';
 import { DayList } from '../views/forecast/DayList';
@@ -34,7 +34,10 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   const leadTo = (site?: Place) =>
     site && {
       title: site.name,
-      detail: formatTrailMiles(milesAhead(place.mile, site.mile, range.direction)),
+      detail: formatTrailMiles(
+        milesAhead(place.mile, site.mile, range.direction),
+        milesOnFoot(place, site),
+      ),
       onPress: () => navigation.setParams({ placeId: site.id }),
     };
   const [south, north] = neighboursOf(place).map(leadTo);

@@ -44,10 +44,10 @@ export function createStore(services: Services) {
   });
 
   persistence.start(store, cache.load()).then(() => {
-    const { isSample, sources, fetchAlerts } = services;
+    const { isSample, sources, fetchAlerts, canOpenSettings } = services;
     const sourceIds = sources.map(({ id }) => id);
     store.dispatch(tick());
-    store.dispatch(launched({ isSample, sourceIds, hasAlerts: !!fetchAlerts }));
+    store.dispatch(launched({ isSample, sourceIds, hasAlerts: !!fetchAlerts, canOpenSettings }));
     cache.rewriteUpgraded();
     store.dispatch(resumeSaving());
   });

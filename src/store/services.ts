@@ -23,6 +23,7 @@ export function createServices(device: Device, build: Build) {
     disk: createDisk(device.storage, clients.isSample ? 'sample' : 'trail'),
     cacheCap: CACHE_CAP,
     locator: createLocator(device.gps, device.os, device.now),
+    canOpenSettings: device.os !== 'web',
     now: device.now,
     keepAwake: device.keepAwake,
   };

@@ -1,5 +1,5 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import { Appearance, StatusBar, useColorScheme } from 'react-native';
+import { useEffect, useMemo, type PropsWithChildren } from 'react';
+import { Appearance, StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { ThemeProvider } from 'styled-components/native';
 import { dayTheme, nightTheme } from './theme';
@@ -11,7 +11,11 @@ type Props = PropsWithChildren<{ choice: keyof typeof SCHEMES }>;
 export function AppThemeProvider({ choice, children }: Props) {
   const phoneIsDark = useColorScheme() === 'dark';
   const isNight = choice === 'system' ? phoneIsDark : choice === 'night';
-  const theme = isNight ? nightTheme : dayTheme;
+  const { fontScale } = useWindowDimensions();
+  const theme = useMemo(
+    () => ({ ...(isNight ? nightTheme : dayTheme), fontScale }),
+    [isNight, fontScale],
+  );
 
   // The keyboard and the text menus are the system's, and would stay bright.
   useEffect(() => Appearance.setColorScheme(SCHEMES[choice]), [choice]);

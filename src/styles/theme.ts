@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme as LightTheme } from '@react-navigation/native';
 import mapValues from 'lodash/mapValues';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
 import { dayPalette, nightPalette, type Palette } from './palettes';
 
@@ -9,9 +9,6 @@ export const TOUCH_TARGET = 48;
 /** Bars that do not scroll limit their text's growth, to leave room for the page. */
 export const BAR_TEXT = { maxFontSizeMultiplier: 1.2 };
 
-/** A width that grows with the user's text. */
-export const forText = (width: number) => width * PixelRatio.getFontScale();
-
 /** Fills the Material roles that the app's Paper controls use. A new control may need more. */
 function createTheme(base: MD3Theme, navigation: typeof LightTheme, palette: Palette) {
   const { background, raised, text, accent, accentGround, onAccentGround } = palette;
@@ -19,6 +16,8 @@ function createTheme(base: MD3Theme, navigation: typeof LightTheme, palette: Pal
     ...base,
     mode: 'exact' as const,
     roundness: 2,
+    /** The size of the user's text, which can change while the app runs. */
+    fontScale: 1,
     navigation: { ...navigation, colors: { ...navigation.colors, background } },
     inks: StyleSheet.create(mapValues(palette, color => ({ color }))),
     grounds: StyleSheet.create(mapValues(palette, backgroundColor => ({ backgroundColor }))),

@@ -86,5 +86,6 @@ export const formatFeet = (feet: number) =>
 
 export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-export const formatTrailMiles = (ahead: number) =>
-  `${formatDistance(Math.abs(ahead))} ${ahead < 0 ? 'behind' : 'ahead'}`;
+/** `walked` is the whole walk, if spurs make it longer than the miles between. */
+export const formatTrailMiles = (ahead: number, walked = Math.abs(ahead)) =>
+  `${formatDistance(walked)} ${ahead < 0 ? 'behind' : 'ahead'}`;

@@ -70,8 +70,11 @@ export function coverageOf(
     saved: saved.length,
     current: saved.filter(forecast => !isDue(forecast, clock, dueBefore)).length,
     oldestAge: worstAgeOf(saved, clock),
+    /** With the opened places, as Saved counts. */
+    placeCount: allIds.length,
+    onPhoneCount: onPhone.length,
+    oldestOfAll: worstAgeOf(onPhone, clock),
     hasStale: onPhone.some(forecast => isStale(forecast, clock)),
-    isEmpty: onPhone.length === 0,
     isPending: allIds.some(id => isPlacePending(run, id)),
     awaitsAlerts: alertStates.includes('pending'),
     hasAlerts: ranges.every(hasOwnAlerts),

@@ -25,6 +25,7 @@ export function createDownloader(
   let alarm: ReturnType<typeof setTimeout> | undefined;
   let lastFlightId = 0;
   let isAwake = false;
+  let isStopped = false;
 
   async function send(flight: Flight) {
     const canceller = new AbortController();
@@ -64,6 +65,7 @@ export function createDownloader(
 
   function advance() {
     clearTimeout(alarm);
+    if (isStopped) return;
     const { run, limits, session } = getState();
     const steps = nextSteps(run, {
       now: now(),
@@ -85,5 +87,13 @@ export function createDownloader(
     holdScreen(run, wakeTimes.length > 0);
   }
 
-  return { advance, cancelAll: () => [...cancellers.keys()].forEach(cancel) };
+  const cancelAll = () => [...cancellers.keys()].forEach(cancel);
+
+  function stop() {
+    isStopped = true;
+    cancelAll();
+    if (isAwake) keepAwake(false);
+  }
+
+  return { advance, cancelAll, stop };
 }

@@ -1,6 +1,6 @@
 import { wasAnswered, wasRefused } from '../sources/source';
 import type { RootState, StoreAccess } from '../state';
-import { idsIn, type Range } from '../trail/range';
+import { idsIn, isSameRange, type Range } from '../trail/range';
 import type { Ending } from './bookkeeping';
 import { alertsErrandFor, hasAlertsAsOf } from './errands';
 import { sourcesLeft } from './routing';
@@ -40,15 +40,20 @@ export function planQueue({ dispatch, getState }: StoreAccess) {
 }
 
 /** An open whose place has been answered, even with an error, becomes a segment. */
-export function followAnsweredOpens(access: StoreAccess, { flight, outcomes, at }: Ending) {
+export function followAnsweredOpens(access: StoreAccess, { flight, outcomes }: Ending) {
   const { dispatch, getState } = access;
   const answered = getState().run.awaited.flatMap(open => {
     const outcome = outcomes[flight.subjects.indexOf(open.openedId)];
     const isAnswered = outcome && wasAnswered(outcome) && !wasCrowdedOut(flight, outcome);
-    return isAnswered ? [{ ...open, openedAt: at, refused: wasRefused(outcome) }] : [];
+    return isAnswered ? [{ ...open, refused: wasRefused(outcome) }] : [];
   });
   if (answered.length === 0) return;
   dispatch(runEvents.opensAnswered(flight.subjects));
-  for (const segment of answered) if (segment.siteIds.length > 0) dispatch(segmentOpened(segment));
+  for (const segment of answered.filter(({ siteIds }) => siteIds.length > 0)) {
+    const { latest, awaited } = getState().run;
+    const isLatest =
+      !latest || isSameRange(latest, segment) || awaited.some(open => isSameRange(open, latest));
+    dispatch(segmentOpened({ segment, isLatest }));
+  }
   planQueue(access);
 }

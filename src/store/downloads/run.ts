@@ -4,7 +4,7 @@ import type { Range } from '../trail/range';
 import { SOUND, type Health, type ServiceId } from './health';
 
 /** A range that was asked for. Its forecasts from before `dueBefore` are to be fetched again. */
-export type Open = Range & { dueBefore: number };
+export type Open = Range & { openedAt: number; dueBefore: number };
 
 /** One place's part in the run. */
 export interface Job {

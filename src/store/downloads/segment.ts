@@ -1,4 +1,3 @@
-import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import * as v from 'valibot';
 import { DAY_MS } from '../trail/calendar';
@@ -45,23 +44,5 @@ export const upgradeSegmentsV2 = (data: unknown) => ({
 
 export const openedWithin = (segments: Segment[], now: number, span = FORGOTTEN_AFTER_MS) =>
   segments.filter(({ openedAt }) => now - openedAt <= span);
-
-/** Segments that overlap, shown as one. */
-export type Stretch = { segments: Segment[]; fromMile: number; toMile: number };
-
-/** In mile order. Segments that only meet end to end stay apart. */
-export function stretchesOf(segments: Segment[]) {
-  const stretches: Stretch[] = [];
-  for (const segment of sortBy(segments, 'fromMile')) {
-    const last = stretches.at(-1);
-    if (last && segment.fromMile < last.toMile) {
-      last.segments.push(segment);
-      last.toMile = Math.max(last.toMile, segment.toMile);
-    } else {
-      stretches.push({ segments: [segment], fromMile: segment.fromMile, toMile: segment.toMile });
-    }
-  }
-  return stretches;
-}
 
 export const placeIdsOf = (segments: Segment[]) => uniq(segments.flatMap(idsIn));

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import sortBy from 'lodash/sortBy';
 import { offlineDataCleared } from '../session/events';
 import { wasRefused } from '../sources/source';
 import { idsIn, isSameRange } from '../trail/range';
@@ -14,13 +15,18 @@ export const segmentsSlice = createSlice({
   name: 'segments',
   initialState: { items: [] as Segment[] },
   reducers: {
-    segmentOpened(state, { payload: segment }: PayloadAction<Segment>) {
+    segmentOpened(
+      state,
+      { payload: { segment, isLatest } }: PayloadAction<{ segment: Segment; isLatest: boolean }>,
+    ) {
       // A refusal may be down to a wrong clock, which must not cost the older segments.
       const kept = segment.refused ? state.items : openedWithin(state.items, segment.openedAt);
-      state.items = [...without(kept, [segment]), segment];
+      state.items = without(kept, [segment]);
+      // An earlier open that is answered late does not become the latest.
+      state.items.splice(isLatest ? state.items.length : -1, 0, segment);
     },
     segmentsRestored(state, { payload: segments }: PayloadAction<Segment[]>) {
-      state.items.push(...without(segments, state.items));
+      state.items = sortBy([...state.items, ...without(segments, state.items)], 'openedAt');
     },
   },
   extraReducers: builder =>

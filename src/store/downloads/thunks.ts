@@ -35,7 +35,7 @@ const fetchRange =
     const state = getState();
     const { alerts, session } = state;
     if (session.toast?.kind === 'updateFailed') dispatch(toastDismissed());
-    const open = { ...range, dueBefore: session.now - oldestMs };
+    const open = { ...range, openedAt: session.now, dueBefore: session.now - oldestMs };
     dispatch(runEvents.rangeOpened({ ...wakingOf(state, wasAskedFor), open }));
     if (wasAskedFor || areAlertsDue(range, alerts, session.now)) {
       dispatch(runEvents.errandsPlanned(errandsFor(state, range)));
@@ -122,16 +122,16 @@ export const deleteSegments =
     const ownIds = difference(placeIdsOf(segments), placeIdsOf(others));
     const ownErrands = segments.flatMap(segment => errandsFor(getState(), segment));
     dispatch(runEvents.segmentsDeleted({ segments, ownIds, ownErrands }));
-    dispatch(undoOffered(segments));
+    dispatch(undoOffered({ what: 'segment', undo: segmentsRestored(segments) }));
   };
 
-export const restoreSegments =
-  (segments: Segment[]): Thunk =>
-  dispatch => {
-    dispatch(toastDismissed());
-    dispatch(segmentsRestored(segments));
-    dispatch(resumeSaving());
-  };
+/** Everything that the toast offers to bring back. A segment's save then goes on. */
+export const undoDeletions = (): Thunk => (dispatch, getState) => {
+  const { toast } = getState().session;
+  dispatch(toastDismissed());
+  if (toast?.kind === 'deleted') toast.deletions.forEach(({ undo }) => dispatch(undo));
+  dispatch(resumeSaving());
+};
 
 export const clearOfflineData =
   (): Thunk<Promise<unknown>> =>
@@ -141,3 +141,9 @@ export const clearOfflineData =
     downloader.advance();
     return cache.clear();
   };
+
+/** For good: another store has taken over the disk. */
+export const stopSaving =
+  (): Thunk =>
+  (_dispatch, _getState, { downloader }) =>
+    downloader.stop();

@@ -1,11 +1,12 @@
 import type Geolocation from '@react-native-community/geolocation';
 import type { GeolocationError, GeolocationResponse } from '@react-native-community/geolocation';
 import { projectOntoTrail } from '../trail/position';
-import { isApproximate, type News } from './fix';
+import type { News } from './fix';
 
 const PATIENCE_MS = 20_000;
 export const LISTEN_MS = 90_000;
 const MAX_FIX_AGE_MS = 60_000;
+const GOOD_ENOUGH_M = 50;
 const PERMISSION_DENIED = 1;
 const POSITION_UNAVAILABLE = 2;
 
@@ -15,7 +16,9 @@ export type Gps = typeof Geolocation;
  * `getCurrentPosition` comes first because it asks for permission itself and always reports a
  * denial; on iOS, neither `requestAuthorization` nor a watch does so a second time.
  */
-function seek(gps: Gps, isAndroid: boolean, now: () => number, tell: (news: News) => void) {
+function seek(gps: Gps, os: string, now: () => number, tell: (news: News) => void) {
+  const isAndroid = os === 'android';
+  let bestAccuracyM = Infinity;
   let isWanted = true;
   let isListening = true;
   let watchId: number | undefined;
@@ -30,12 +33,15 @@ function seek(gps: Gps, isAndroid: boolean, now: () => number, tell: (news: News
   }
 
   function take({ coords, timestamp }: GeolocationResponse) {
-    // iOS begins with the last place where it was asked, which can be hours old.
-    if (!isWanted || now() - timestamp > MAX_FIX_AGE_MS) return;
+    // iOS begins with the last place where it was asked, which can be hours old. Elsewhere a
+    // timestamp can be on another clock: the satellites' on Android, and from 2001 in Safari.
+    const at = os === 'ios' ? Math.min(timestamp, now()) : now();
+    if (!isWanted || now() - at > MAX_FIX_AGE_MS || coords.accuracy > bestAccuracyM) return;
+    bestAccuracyM = coords.accuracy;
     const here = { lat: coords.latitude, lon: coords.longitude, accuracyM: coords.accuracy };
-    const fix = { ...here, ...projectOntoTrail(here), at: Math.min(timestamp, now()) };
+    const fix = { ...here, ...projectOntoTrail(here), at };
     clearTimeout(patience);
-    if (!isApproximate(fix)) stopListening();
+    if (fix.accuracyM <= GOOD_ENOUGH_M) stopListening();
     tell({ status: 'found', fix });
   }
 
@@ -78,7 +84,7 @@ export function createLocator(gps: Gps, os: string, now: () => number) {
   return {
     seek(tell: (news: News) => void) {
       stop();
-      stop = seek(gps, os === 'android', now, tell);
+      stop = seek(gps, os, now, tell);
     },
     stop: () => stop(),
   };

@@ -8,8 +8,9 @@ import {
   trailDate,
   trailHour,
 } from '../trail/calendar';
+import { TRAIL_LENGTH_MI } from '../trail/places';
 import type { Direction } from '../trail/range';
-import { roundMile, trailMileOf } from '../trail/way';
+import { KATAHDIN_FOOT_MI, roundMile, trailMileOf } from '../trail/way';
 import { isWalk, latestWalk, spotAt, timelineOf, type StartedPlan } from './legs';
 import type { Choices, Plan, Start, UsualDay } from './plan';
 import type { Spot } from './spot';
@@ -77,9 +78,23 @@ export const changeUsualDay = (plan: StartedPlan, change: Partial<UsualDay>, mom
 export function turnRound(plan: StartedPlan, moment: Moment): StartedPlan {
   const { start, ...rest } = caughtUp(plan, moment);
   const isUnderway = start.aim && start.aim.fromMile !== start.mile;
-  const mile = trailMileOf(start.mile);
-  const aim = isUnderway ? undefined : start.aim && { ...start.aim, fromMile: mile };
-  return { ...rest, start: { ...start, mile, aim, walked: undefined } };
+  // A start on the summit that has not been left is, southbound, a climb still to come.
+  const isUnclimbed = plan.start.mile === TRAIL_LENGTH_MI && start.mile === KATAHDIN_FOOT_MI;
+  const mile = isUnclimbed ? TRAIL_LENGTH_MI : trailMileOf(start.mile);
+  const aim =
+    isUnderway || mile === TRAIL_LENGTH_MI
+      ? undefined
+      : start.aim && { ...start.aim, fromMile: mile };
+  return {
+    ...rest,
+    start: {
+      ...start,
+      mile,
+      siteId: isUnclimbed ? undefined : start.siteId,
+      aim,
+      walked: undefined,
+    },
+  };
 }
 
 export function changeFirstDay(plan: StartedPlan, date: string, moment: Moment): StartedPlan {

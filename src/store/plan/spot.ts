@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
 import * as v from 'valibot';
 import { milesBetween } from '../trail/miles';
+import type { Named } from '../trail/names';
 import { findPlace, isSite, SHELTERS, type Place, type Position } from '../trail/places';
 import { sheltersNear } from '../trail/position';
 import { WAY_END_MI } from '../trail/way';
@@ -35,6 +36,12 @@ export function spotAtMile(mile: number): Spot {
 
 export const spotOf = (place: Place): Spot =>
   isSite(place) ? { mile: place.mile, siteId: place.id } : spotAtMile(place.mile);
+
+/** A road is itself, even with a site close by. */
+export function spotOfNamed({ kind, place, mile }: Named): Spot {
+  if (place) return spotOf(place);
+  return kind === 'road' ? { mile } : spotAtMile(mile);
+}
 
 /** A site at the end of a spur is far from its mile, so the position itself is tried first. */
 export function spotAtFix(fix: Position & { mile: number }) {

@@ -1,13 +1,19 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Segment } from '../downloads/segment';
+import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { SourceId } from '../sources/catalogue';
 import type { StorageProblem } from '../storage/documentStorage';
 import { trailDate } from '../trail/calendar';
 
-export type Problem = StorageProblem | 'updateFailed' | 'nothingToUpdate' | 'clearFailed';
+export type Problem =
+  StorageProblem | 'updateFailed' | 'nothingToUpdate' | 'clearFailed' | 'brokenLink';
 
-type Offerings = { isSample: boolean; sourceIds: SourceId[]; hasAlerts: boolean };
-type Toast = { kind: Problem } | { kind: 'segmentsDeleted'; segments: Segment[] };
+type Offerings = {
+  isSample: boolean;
+  sourceIds: SourceId[];
+  hasAlerts: boolean;
+  canOpenSettings: boolean;
+};
+export type Deletion = { what: 'segment' | 'star'; undo: UnknownAction };
+export type Toast = { kind: Problem } | { kind: 'deleted'; deletions: Deletion[] };
 
 /** What lasts only until the app quits. */
 export const sessionSlice = createSlice({
@@ -18,6 +24,8 @@ export const sessionSlice = createSlice({
     /** The sources that this build can reach. */
     sourceIds: [] as SourceId[],
     hasAlerts: false,
+    /** A browser has no way to its own settings. */
+    canOpenSettings: true,
     now: 0,
     today: '',
     inFront: true,
@@ -43,8 +51,9 @@ export const sessionSlice = createSlice({
     problemOccurred(state, { payload: kind }: PayloadAction<Problem>) {
       state.toast = { kind };
     },
-    undoOffered(state, { payload: segments }: PayloadAction<Segment[]>) {
-      state.toast = { kind: 'segmentsDeleted', segments };
+    undoOffered(state, { payload: deletion }: PayloadAction<Deletion>) {
+      const earlier = state.toast?.kind === 'deleted' ? state.toast.deletions : [];
+      state.toast = { kind: 'deleted', deletions: [...earlier, deletion] };
     },
     toastDismissed(state) {
       state.toast = null;

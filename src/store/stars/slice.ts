@@ -13,6 +13,9 @@ export const starsSlice = createSlice({
     shelterStarred(state, { payload }: PayloadAction<Omit<Star, 'note'>>) {
       if (!starFor(state, payload.shelterId)) state.items.push({ ...payload, note: '' });
     },
+    starRestored(state, { payload: star }: PayloadAction<Star>) {
+      if (!starFor(state, star.shelterId)) state.items.push(star);
+    },
     shelterUnstarred(state, { payload: shelterId }: PayloadAction<string>) {
       state.items = state.items.filter(item => item.shelterId !== shelterId);
     },
@@ -23,4 +26,4 @@ export const starsSlice = createSlice({
   },
 });
 
-export const { shelterStarred, shelterUnstarred, noteEdited } = starsSlice.actions;
+export const { shelterStarred, starRestored, shelterUnstarred, noteEdited } = starsSlice.actions;

@@ -1,9 +1,26 @@
+import { undoOffered } from '../session/slice';
 import type { Thunk } from '../thunk';
-import { shelterStarred } from './slice';
+import { noteEdited, shelterStarred, shelterUnstarred, starFor, starRestored } from './slice';
 
 export const starShelter =
   (shelterId: string): Thunk =>
   (dispatch, _, { services }) => {
     const savedAt = new Date(services.now()).toISOString();
     dispatch(shelterStarred({ shelterId, savedAt }));
+  };
+
+export const deleteStar =
+  (shelterId: string): Thunk =>
+  (dispatch, getState) => {
+    const star = starFor(getState().stars, shelterId);
+    dispatch(shelterUnstarred(shelterId));
+    if (star) dispatch(undoOffered({ what: 'star', undo: starRestored(star) }));
+  };
+
+/** Another tab may have removed the star while its note was being typed. */
+export const saveNote =
+  (shelterId: string, note: string): Thunk =>
+  dispatch => {
+    dispatch(starShelter(shelterId));
+    dispatch(noteEdited({ shelterId, note }));
   };

@@ -1,4 +1,4 @@
-import { TRAIL_LENGTH_MI, toTenths } from './places';
+import { TRAIL_LENGTH_MI, toTenths, type Place } from './places';
 import type { Direction } from './range';
 
 export const ORIGINS = ['springer', 'katahdin'] as const;
@@ -20,3 +20,7 @@ export const milesAhead = (from: number, to: number, direction: Direction) =>
   (direction === 'NOBO' ? toTenths(to) - toTenths(from) : toTenths(from) - toTenths(to)) / 10;
 
 export const milesBetween = (a: number, b: number) => Math.abs(milesAhead(a, b, 'NOBO'));
+
+/** With the spurs at both ends. */
+export const milesOnFoot = (a: Place, b: Place) =>
+  (a.spurMi ?? 0) + milesBetween(a.mile, b.mile) + (b.spurMi ?? 0);

@@ -4,7 +4,7 @@ import { PLACES, SHELTERS, toTenths, type Position } from './places';
 import line from './trailLine.json';
 
 /** Nearer than this to a site is at it, though the site may lie off the trail. */
-const AT_SITE_MI = 0.1;
+export const AT_SITE_MI = 0.1;
 const NEARBY_RESULTS = 10;
 const EARTH_RADIUS_MI = 3958.8;
 

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { FieldNote, FieldWithAction } from '../../components/Field';
 import { Box } from '../../components/layout';
-import { spotAtMile, spotOf, type Spot } from '../../store/plan/spot';
+import { spotAtMile, spotOfNamed, type Spot } from '../../store/plan/spot';
 import { parseMile } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
-import { LONGEST_NAME, placesNamed } from '../../store/trail/names';
+import { LONGEST_NAME, thingsNamed } from '../../store/trail/names';
 import { COUNTING, MILE_PROBLEMS } from '../find/mileWords';
-import { formatMile, joined } from '../format';
+import { describeMatch } from '../find/NameMatches';
 import { useUnits } from '../useUnits';
 import { SpotRow } from './SpotRow';
 
@@ -18,7 +18,7 @@ export function SpotField({ action, onPick }: { action: string; onPick(spot: Spo
   const units = useUnits();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState('');
-  const matches = placesNamed(typed).slice(0, MOST_MATCHES);
+  const matches = thingsNamed(typed).slice(0, MOST_MATCHES);
 
   function edit(text: string) {
     setTyped(text);
@@ -35,8 +35,9 @@ export function SpotField({ action, onPick }: { action: string; onPick(spot: Spo
     else if (parsed.problem === 'empty') setProblem('Enter a name, or a mile such as 1000.5.');
     else if (parsed.problem !== 'notANumber') setProblem(MILE_PROBLEMS[parsed.problem]);
     else if (!first) setProblem('No place has that name, and it is not a mile.');
-    else if (second) setProblem('Several places match. Pick one.');
-    else pick(spotOf(first.place));
+    else if (second && (second.isExact || !first.isExact))
+      setProblem('Several places match. Pick one.');
+    else pick(spotOfNamed(first));
   }
 
   return (
@@ -52,12 +53,12 @@ export function SpotField({ action, onPick }: { action: string; onPick(spot: Spo
         onSubmit={submit}
       />
       <FieldNote problem={problem} hint={COUNTING[units.origin]} />
-      {matches.map(({ place }) => (
+      {matches.map(match => (
         <SpotRow
-          key={place.id}
-          name={place.name}
-          detail={joined(`Mile ${formatMile(place.mile, units)}`, place.state)}
-          onPress={() => pick(spotOf(place))}
+          key={`${match.name} ${match.mile}`}
+          name={match.name}
+          detail={describeMatch(match, units)}
+          onPress={() => pick(spotOfNamed(match))}
         />
       ))}
     </Box>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { Stretch } from '../../components/layout';
+import { Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Muted, Title } from '../../components/Text';
 import { TOUCH_TARGET } from '../../styles/theme';
@@ -16,9 +16,9 @@ export const SpotRow = ({
   onPress(): void;
 }) => (
   <Row testID="spot-row" aria-label={sentence(name, detail)} style={styles.row} onPress={onPress}>
-    <Stretch>
+    <Grow>
       <Title>{name}</Title>
-    </Stretch>
+    </Grow>
     <Muted>{detail}</Muted>
   </Row>
 );

@@ -10,6 +10,7 @@ import { placeWithId } from '../../store/trail/places';
 import { idsIn } from '../../store/trail/range';
 import { AlertList } from '../alerts/AlertList';
 import { Credits, HigherSummits } from '../forecast/Credits';
+import { DirectionOffer } from '../status/DirectionOffer';
 import { usePlanUpdates } from '../status/useUpdates';
 import { PlanLine } from './PlanLine';
 import { PlanStatus } from './PlanStatus';
@@ -79,6 +80,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
       }
       ListFooterComponent={
         <>
+          <DirectionOffer range={range} />
           <HigherSummits places={places} />
           <Credits places={places} note={NOTE} />
         </>

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Line, Stretch, Wrap } from '../../components/layout';
+import { Box, Line, Grow, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Headline, Label, Muted, Text } from '../../components/Text';
 import type { PlanDay } from '../../store/plan/days';
-import { forText, space } from '../../styles/theme';
+import { stylesForText } from '../../styles/forText';
+import { space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import { isWet, SKY_NAMES } from '../forecast/words';
 import { formatTemp, joined, sentence, spoken } from '../format';
@@ -23,17 +24,21 @@ import {
   type Phrase,
 } from './words';
 
-export const ColumnHeads = () => (
-  <Line aria-hidden style={styles.heads}>
-    <Caption style={styles.temp}>High</Caption>
-    <Caption style={styles.temp}>Night</Caption>
-  </Line>
-);
+export function ColumnHeads() {
+  const styles = useStyles();
+  return (
+    <Line aria-hidden style={styles.heads}>
+      <Caption style={styles.temp}>High</Caption>
+      <Caption style={styles.temp}>Night</Caption>
+    </Line>
+  );
+}
 
 type Props = { day: PlanDay; today: string; onOpen(date: string): void };
 
 export const WeekRow = memo(({ day, today, onOpen }: Props) => {
   const units = useUnits();
+  const styles = useStyles();
   const { leg, weather, before, isColdest } = day;
   const { date } = leg;
   const stop = nameSpot(leg.to, units);
@@ -69,13 +74,13 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
         <Figure tone={date === today ? 'accent' : 'text'} style={styles.day}>
           {nameDay(date, today)}
         </Figure>
-        <Stretch style={styles.stop}>
+        <Grow style={styles.stop}>
           <Label>{shortName(stop)}</Label>
           <Muted>
             {walk}
             <Text tone="warning">{day.arrivesAfterDark && ', after\u00A0dark'}</Text>
           </Muted>
-        </Stretch>
+        </Grow>
         <Line style={styles.figures}>
           <SkyGlyph sky={weather.sky} size={38} />
           <Headline style={styles.temp}>{high}</Headline>
@@ -99,14 +104,21 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
 
 const DAY_WIDTH = 46;
 
-const styles = StyleSheet.create({
-  heads: { justifyContent: 'flex-end', gap: 0, paddingTop: space.xs, paddingHorizontal: space.lg },
-  row: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', gap: 2 },
-  early: { paddingBottom: space.sm },
-  day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0 },
-  stop: { flexBasis: forText(80) },
-  figures: { flexShrink: 0, gap: 0, marginLeft: 'auto' },
-  temp: { minWidth: forText(46), textAlign: 'right' },
-  // In large text the words need the whole width.
-  under: { marginLeft: forText(1) > 1.3 ? 0 : forText(DAY_WIDTH) + space.sm },
-});
+const useStyles = stylesForText(forText =>
+  StyleSheet.create({
+    heads: {
+      justifyContent: 'flex-end',
+      gap: 0,
+      paddingTop: space.xs,
+      paddingHorizontal: space.lg,
+    },
+    row: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', gap: 2 },
+    early: { paddingBottom: space.sm },
+    day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0 },
+    stop: { flexBasis: forText(80) },
+    figures: { flexShrink: 0, gap: 0, marginLeft: 'auto' },
+    temp: { minWidth: forText(46), textAlign: 'right' },
+    // In large text the words need the whole width.
+    under: { marginLeft: forText(1) > 1.3 ? 0 : forText(DAY_WIDTH) + space.sm },
+  }),
+);

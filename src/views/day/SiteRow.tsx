@@ -8,7 +8,8 @@ import type { PlanDay } from '../../store/plan/days';
 import { siteAt } from '../../store/plan/spot';
 import { chooseStop, giveStopBack } from '../../store/plan/thunks';
 import type { SiteWaypoint } from '../../store/plan/waypoints';
-import { forText, space } from '../../styles/theme';
+import { stylesForText } from '../../styles/forText';
+import { space } from '../../styles/theme';
 import { describeBriefly, formatClockOn, nameSpot, NO_SITE, textsOf } from '../ahead/words';
 import { formatDistance, formatTemp, joined, sentence, spoken } from '../format';
 import { OpenPlace } from '../OpenPlace';
@@ -16,6 +17,7 @@ import { useUnits } from '../useUnits';
 import { WaypointFrame } from './WaypointFrame';
 
 function Action({ text, subject, onPress }: { text: string; subject: string; onPress(): void }) {
+  const styles = useStyles();
   return (
     <Touchable aria-label={`${text}: ${subject}`} style={styles.action} onPress={onPress}>
       <Label tone="accent">{text}</Label>
@@ -27,6 +29,7 @@ function Action({ text, subject, onPress }: { text: string; subject: string; onP
 export function SiteRow({ waypoint, day }: { waypoint: SiteWaypoint; day: PlanDay }) {
   const dispatch = useAppDispatch();
   const units = useUnits();
+  const styles = useStyles();
   const open = use(OpenPlace);
   const { date, isChosen } = day.leg;
   const { walk, role, isAfterDark } = waypoint;
@@ -91,8 +94,10 @@ export function SiteRow({ waypoint, day }: { waypoint: SiteWaypoint; day: PlanDa
   );
 }
 
-const styles = StyleSheet.create({
-  aside: { gap: space.xs, marginLeft: 'auto' },
-  low: { flexShrink: 0 },
-  action: { alignItems: 'center', minHeight: 48, width: forText(76), borderRadius: 8 },
-});
+const useStyles = stylesForText(forText =>
+  StyleSheet.create({
+    aside: { gap: space.xs, marginLeft: 'auto' },
+    low: { flexShrink: 0 },
+    action: { alignItems: 'center', minHeight: 48, width: forText(76), borderRadius: 8 },
+  }),
+);

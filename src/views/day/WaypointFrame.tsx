@@ -3,7 +3,8 @@ import { StyleSheet } from 'react-native';
 import { Glyph, type GlyphName } from '../../components/Glyph';
 import { Box, Fill, Wrap } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
-import { forText, space, TOUCH_TARGET, type Tone } from '../../styles/theme';
+import { stylesForText } from '../../styles/forText';
+import { space, TOUCH_TARGET, type Tone } from '../../styles/theme';
 import { Phrases } from '../ahead/Phrases';
 import type { Phrase } from '../ahead/words';
 
@@ -33,6 +34,7 @@ export function WaypointFrame({
   onPress,
   children,
 }: Props) {
+  const styles = useStyles();
   const ground = isStop ? 'raised' : 'background';
   return (
     <Box testID={testID} ground={ground} style={styles.row}>
@@ -65,18 +67,20 @@ export function WaypointFrame({
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
-  rail: { alignItems: 'center', width: 24 },
-  trail: { position: 'absolute', top: 0, bottom: 0, width: 2 },
-  mark: { marginTop: space.sm, paddingVertical: 2 },
-  phrases: { marginTop: -space.sm, paddingBottom: space.sm },
-  parts: { alignItems: 'flex-start', columnGap: 0 },
-  body: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: forText(150),
-    minHeight: TOUCH_TARGET,
-    paddingVertical: space.sm,
-  },
-});
+const useStyles = stylesForText(forText =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
+    rail: { alignItems: 'center', width: 24 },
+    trail: { position: 'absolute', top: 0, bottom: 0, width: 2 },
+    mark: { marginTop: space.sm, paddingVertical: 2 },
+    phrases: { marginTop: -space.sm, paddingBottom: space.sm },
+    parts: { alignItems: 'flex-start', columnGap: 0 },
+    body: {
+      flexGrow: 1,
+      flexShrink: 1,
+      flexBasis: forText(150),
+      minHeight: TOUCH_TARGET,
+      paddingVertical: space.sm,
+    },
+  }),
+);

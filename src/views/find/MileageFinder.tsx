@@ -8,7 +8,7 @@ import { PlaceList } from './PlaceList';
 /** `count` tells a repeated search from the one before it. */
 export type MileSearch = { mile: number; count: number };
 
-type Props = { search?: MileSearch; onSearch(search: MileSearch): void };
+type Props = { search?: MileSearch; onSearch(mile: number): void };
 
 function Results({ mile }: { mile: number }) {
   const { shelters, closest } = sheltersAroundMile(mile);
@@ -18,12 +18,12 @@ function Results({ mile }: { mile: number }) {
 }
 
 export function MileageFinder({ search, onSearch }: Props) {
-  const searchFor = (mile: number) => onSearch({ mile, count: (search?.count ?? 0) + 1 });
+  const { origin } = useUnits();
   return (
     <>
-      <MileField mile={search?.mile} onSubmit={searchFor} />
+      <MileField mile={search?.mile} onSubmit={onSearch} />
       <Divider />
-      {search && <Results key={search.count} mile={search.mile} />}
+      {search && <Results key={`${search.count} ${origin}`} mile={search.mile} />}
     </>
   );
 }

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/buttons';
 import { useAppSelector } from '../../store/hooks';
-import { isApproximate, isOnTrail } from '../../store/location/fix';
+import { isApproximate, isNearTrail, milesByTrail } from '../../store/location/fix';
 import { milesAhead } from '../../store/trail/miles';
 import { sheltersNear } from '../../store/trail/position';
-import { formatDistance, formatTrailMiles } from '../format';
+import { formatDistance, formatTrailMiles, joined } from '../format';
 import { FixLine } from './FixLine';
 import { NoFix } from './NoFix';
 import { PlaceList } from './PlaceList';
@@ -27,13 +27,12 @@ export function NearbyFinder({ isVisible, onUseMileage }: Props) {
     );
   }
   const hedge = isApproximate(fix) ? 'Roughly ' : '';
-  const listings = nearest.map(({ place, distanceMi }) => {
-    const byTrail = formatTrailMiles(milesAhead(fix.mile, place.mile, direction));
-    const straight = `${hedge}${formatDistance(distanceMi)} straight-line`;
-    return {
-      place,
-      remark: isOnTrail(fix) ? `${hedge}${byTrail} by trail\n${straight}` : straight,
-    };
+  const listings = nearest.map(measured => {
+    const { place, distanceMi } = measured;
+    const ahead = milesAhead(fix.mile, place.mile, direction);
+    const byTrail = `${formatTrailMiles(ahead, milesByTrail(fix, measured, nearest[0]))} by trail`;
+    const straight = `${formatDistance(distanceMi)} straight-line`;
+    return { place, distance: hedge + joined(isNearTrail(fix) && byTrail, straight) };
   });
   const header = <FixLine fix={fix} status={status} onLocate={locate} />;
   return <PlaceList isRanked listings={listings} header={header} />;

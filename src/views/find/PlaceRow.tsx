@@ -1,7 +1,7 @@
 import { memo, use } from 'react';
 import { StyleSheet, type PressableProps } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Box, Line, Stretch } from '../../components/layout';
+import { Box, Line, Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
 import { selectWorstAlertAt } from '../../store/alerts/selectors';
@@ -14,7 +14,8 @@ import {
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/state';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
-import { forText, space } from '../../styles/theme';
+import { stylesForText } from '../../styles/forText';
+import { space } from '../../styles/theme';
 import { alertTone } from '../alerts/AlertRow';
 import { Tag, Tags } from '../forecast/HazardTags';
 import { SkyGlyph } from '../forecast/SkyGlyph';
@@ -24,8 +25,8 @@ import { formatOldness } from '../formatTime';
 import { OpenPlace } from '../OpenPlace';
 import { useUnits } from '../useUnits';
 
-/** The remark says why the row is here: its distance, or the user's note. */
-export type Listing = { place: Place; remark?: string };
+/** The remark says why the row is here, or is the user's note. */
+export type Listing = { place: Place; remark?: string; distance?: string };
 
 // Each is a lasting object or a primitive, so a row redraws only when its own weather changes.
 const selectHeld = (state: RootState, place: Place) => ({
@@ -37,8 +38,9 @@ const selectHeld = (state: RootState, place: Place) => ({
 
 type Props = Listing & Omit<PressableProps, 'style' | 'children'>;
 
-export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
+export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) => {
   const units = useUnits();
+  const styles = useStyles();
   const open = use(OpenPlace);
   const { glance, isUnsaved, age, alert } = useAppSelector(
     state => selectHeld(state, place),
@@ -57,7 +59,7 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
   const label = sentence(
     place.name,
     `${kind.toLowerCase()} at mile ${mile} in ${STATE_NAMES[place.state]}`,
-    remark,
+    [remark, distance],
     alert && `official alert: ${alert.event}`,
     today
       ? [
@@ -72,7 +74,7 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
   const press = () => open(place.id);
   return (
     <Row testID="shelter-row" aria-label={label} onPress={press} {...actions}>
-      <Stretch>
+      <Grow>
         <Title>{place.name}</Title>
         <Muted>{joined(kind, `Mile ${mile}`, place.state)}</Muted>
         <Text tone="accent">{remark}</Text>
@@ -82,7 +84,7 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
             {hazard && hazardName && <Tag tone={hazard.tone} text={hazardName} />}
           </Tags>
         )}
-      </Stretch>
+      </Grow>
       {today ? (
         <Line style={styles.weather}>
           <SkyGlyph sky={today.sky} />
@@ -103,11 +105,17 @@ export const PlaceRow = memo(({ place, remark, ...actions }: Props) => {
       ) : (
         <Muted>{DASH}</Muted>
       )}
+      <Caption tone="accent" style={styles.distance}>
+        {distance}
+      </Caption>
     </Row>
   );
 });
 
-const styles = StyleSheet.create({
-  weather: { gap: space.xs },
-  figures: { alignItems: 'flex-end', flexShrink: 1, width: forText(80) },
-});
+const useStyles = stylesForText(forText =>
+  StyleSheet.create({
+    distance: { flexBasis: '100%', letterSpacing: 0 },
+    weather: { gap: space.xs },
+    figures: { alignItems: 'flex-end', flexShrink: 0, flexBasis: forText(80), width: forText(80) },
+  }),
+);

@@ -12,6 +12,7 @@ import { addDays, trailDate } from '../../store/trail/calendar';
 import { AlertCheck } from '../alerts/AlertCheck';
 import { AlertList } from '../alerts/AlertList';
 import { selectCause } from '../status/selectors';
+import { DirectionOffer } from '../status/DirectionOffer';
 import { PlaceStatus } from '../status/PlaceStatus';
 import type { ShownPlace } from '../status/useUpdates';
 import { Credits, HigherSummits } from './Credits';
@@ -58,6 +59,7 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
         <>
           <PlaceSign place={place} onStartHere={onStartHere} />
           <PlaceStatus range={range} onUpdate={onUpdate} />
+          <DirectionOffer range={range} />
           <AlertList area={{ placeIds: [place.id], miles: [] }} />
           <AlertCheck placeId={place.id} />
           <HigherSummits places={[place]} />

@@ -4,7 +4,8 @@ import { Fill, Line, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
 import type { DaySummary } from '../../store/forecasts/daySummary';
-import { forText, space } from '../../styles/theme';
+import { stylesForText } from '../../styles/forText';
+import { space } from '../../styles/theme';
 import { DASH, formatTemp, formatWind, joined, sentence, speakWind } from '../format';
 import { formatDate, formatWeekday, weekdayOf } from '../formatTime';
 import { useUnits } from '../useUnits';
@@ -25,6 +26,7 @@ type Props = Scale & { day: DaySummary; isToday: boolean; onOpen(date: string): 
 
 export const DayRow = memo(({ day, isToday, onOpen, ...scale }: Props) => {
   const units = useUnits();
+  const styles = useStyles();
   const { date, hazards, lowF, highF } = day;
   const words = joined(
     describeSky(day, date),
@@ -67,12 +69,14 @@ export const DayRow = memo(({ day, isToday, onOpen, ...scale }: Props) => {
   );
 });
 
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', columnGap: space.md },
-  body: { gap: 2 },
-  day: { flexBasis: forText(98) },
-  words: { flexGrow: 1 },
-  temps: { flexGrow: 1, flexBasis: forText(134), gap: 6 },
-  low: { minWidth: forText(66), textAlign: 'right' },
-  high: { minWidth: forText(34), flexShrink: 0, textAlign: 'right' },
-});
+const useStyles = stylesForText(forText =>
+  StyleSheet.create({
+    row: { alignItems: 'flex-start', columnGap: space.md },
+    body: { gap: 2 },
+    day: { flexBasis: forText(98) },
+    words: { flexGrow: 1 },
+    temps: { flexGrow: 1, flexBasis: forText(134), gap: 6 },
+    low: { minWidth: forText(66), textAlign: 'right' },
+    high: { minWidth: forText(34), flexShrink: 0, textAlign: 'right' },
+  }),
+);

@@ -1,5 +1,5 @@
 import { Chip } from '../../components/buttons';
-import { Band, Stretch, Wrap } from '../../components/layout';
+import { Band, Grow, Wrap } from '../../components/layout';
 import { Figure, Text } from '../../components/Text';
 import { isUsable } from '../../store/forecasts/forecast';
 import { headlineOf } from '../../store/forecasts/headline';
@@ -28,10 +28,10 @@ export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere():
           describeHeadline(headlineOf(forecast, clock), clock.today, units)}
       </Figure>
       <Wrap>
-        <Stretch>
+        <Grow>
           <Text tone="mutedOnBand">{what}</Text>
           <Text tone="mutedOnBand">{where}</Text>
-        </Stretch>
+        </Grow>
         <Chip label="I'm here" icon="map-marker" onPress={onStartHere} />
       </Wrap>
     </Band>

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Stretch, Wrap } from '../../components/layout';
+import { Box, Grow, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Label, Text, Title } from '../../components/Text';
 import { hazardsAt } from '../../store/forecasts/sums';
@@ -9,7 +9,8 @@ import { mergeHazards, notableChillF } from '../../store/forecasts/hazards';
 import { outlookOf, withFalls, type Outlook } from '../../store/forecasts/outlook';
 import { isDaylight, type Sun } from '../../store/forecasts/sun';
 import { MINUTE_MS, startOfHour } from '../../store/trail/calendar';
-import { forText, space } from '../../styles/theme';
+import { stylesForText } from '../../styles/forText';
+import { space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import {
   describeGusts,
@@ -47,6 +48,7 @@ type Props = { forecast: Forecast; hour: Hour; isNow: boolean; sun: Sun };
 /** An hour, and under it a sunrise or sunset that falls in it. */
 export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
   const units = useUnits();
+  const styles = useStyles();
   const outlook = outlookOf([withFalls(hour)], mergeHazards(hazardsAt(forecast, hour)), hour.cover);
   const isGale = isTagged(outlook, 'gusts');
   const { sky, worst } = nameWeather(outlook, hour);
@@ -77,7 +79,7 @@ export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
         <Title tone={tone} heavy={!hour.isObserved} style={styles.temp}>
           {temp}
         </Title>
-        <Stretch>
+        <Grow>
           <Wrap style={styles.sky}>
             <Text tone={worst?.tone ?? tone} heavy={!!worst}>
               {sky || DASH}
@@ -91,7 +93,7 @@ export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
               {gusts}
             </Caption>
           </Wrap>
-        </Stretch>
+        </Grow>
       </Row>
       {sunEvent && (
         <Box ground="raised" style={styles.sunEvent}>
@@ -102,12 +104,14 @@ export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
   );
 });
 
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', columnGap: space.xs, paddingVertical: space.sm },
-  sky: { paddingTop: 2 },
-  now: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
-  time: { flexBasis: forText(44), flexShrink: 0, paddingTop: 2 },
-  temp: { minWidth: forText(36), marginRight: space.xs, textAlign: 'right' },
-  wind: { marginLeft: 'auto' },
-  sunEvent: { alignItems: 'center', padding: space.xs },
-});
+const useStyles = stylesForText(forText =>
+  StyleSheet.create({
+    row: { alignItems: 'flex-start', columnGap: space.xs, paddingVertical: space.sm },
+    sky: { paddingTop: 2 },
+    now: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
+    time: { flexBasis: forText(44), flexShrink: 0, paddingTop: 2 },
+    temp: { minWidth: forText(36), marginRight: space.xs, textAlign: 'right' },
+    wind: { marginLeft: 'auto' },
+    sunEvent: { alignItems: 'center', padding: space.xs },
+  }),
+);

@@ -5,7 +5,8 @@ import { Block, Fill } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Heading, Text, Title } from '../../components/Text';
 import { markOf, type Coverage } from '../../store/downloads/coverage';
-import { openedWithin, stretchesOf, type Stretch } from '../../store/downloads/segment';
+import { savedRowsOf, type SavedRow } from '../../store/downloads/savedRows';
+import { openedWithin } from '../../store/downloads/segment';
 import { selectCoverage } from '../../store/downloads/selectors';
 import { deleteSegments } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
@@ -16,26 +17,34 @@ import { Mark } from '../status/StatusLine';
 import { useUnits } from '../useUnits';
 
 function statusOf(
-  { isPending, isEmpty, hasAlerts, saved, total }: Coverage,
-  { segments }: Stretch,
+  { isPending, hasAlerts, onPhoneCount, placeCount }: Coverage,
+  { segments }: SavedRow,
 ) {
-  if (isPending) return [saved < total ? 'Saving' : 'Updating', 'text'] as const;
-  if (saved === total && !hasAlerts) return ['Complete but for alerts', 'warning'] as const;
-  if (saved === total) return ['Complete', 'text'] as const;
-  const hasFailed = isEmpty && segments.every(({ refused }) => refused);
-  return hasFailed ? (['Failed', 'error'] as const) : (['Partial', 'warning'] as const);
+  const isWhole = onPhoneCount === placeCount;
+  if (isPending) return [isWhole ? 'Updating' : 'Saving', 'text'] as const;
+  if (isWhole && !hasAlerts) return ['Complete but for alerts', 'warning'] as const;
+  if (isWhole) return ['Complete', 'text'] as const;
+  if (onPhoneCount > 0) return ['Partial', 'warning'] as const;
+  const hasFailed = segments.every(({ refused }) => refused);
+  return hasFailed ? (['Failed', 'error'] as const) : (['Nothing saved', 'warning'] as const);
 }
 
-function SegmentRow({ stretch }: { stretch: Stretch }) {
-  const { segments, fromMile, toMile } = stretch;
+function describeTotals({ onPhoneCount, placeCount, oldestOfAll }: Coverage) {
+  const places = countOf(placeCount, 'place');
+  if (onPhoneCount === 0) return `No forecast for its ${places}`;
+  const share = onPhoneCount < placeCount ? `${onPhoneCount} of ` : '';
+  return `${share}${places}, saved ${formatAge(oldestOfAll)}`;
+}
+
+function SegmentRow({ row }: { row: SavedRow }) {
+  const { segments, parts, fromMile, toMile } = row;
   const dispatch = useAppDispatch();
-  const coverage = useAppSelector(state => selectCoverage(state, segments), shallowEqual);
-  const { saved, total, oldestAge, hasStale } = coverage;
-  const [status, tone] = statusOf(coverage, stretch);
+  const coverage = useAppSelector(state => selectCoverage(state, parts), shallowEqual);
+  const { hasStale } = coverage;
+  const [status, tone] = statusOf(coverage, row);
   const miles = formatMiles([fromMile, toMile], useUnits());
-  const direction = uniq(segments.map(segment => DIRECTION_NAMES[segment.direction])).join(' and ');
-  const count = `${saved < total ? `${saved} of ` : ''}${countOf(total, 'place')}`;
-  const totals = saved === 0 ? count : `${count}, saved ${formatAge(oldestAge)}`;
+  const direction = uniq(parts.map(part => DIRECTION_NAMES[part.direction])).join(' and ');
+  const totals = describeTotals(coverage);
   const label = sentence(`${miles} ${direction}`, status, totals, hasStale && 'stale');
   const remove = () => dispatch(deleteSegments(segments));
   return (
@@ -54,14 +63,16 @@ function SegmentRow({ stretch }: { stretch: Stretch }) {
 export function SegmentList() {
   const segments = useAppSelector(state => state.segments.items);
   const now = useAppSelector(state => state.session.now);
+  const { latest, older } = savedRowsOf(openedWithin(segments, now));
   return (
     <>
       <Block>
         <Heading>Offline segments</Heading>
         <Caption>Open a shelter with signal to save the next 100 miles.</Caption>
       </Block>
-      {inOrderFrom(useUnits().origin, stretchesOf(openedWithin(segments, now))).map(stretch => (
-        <SegmentRow key={stretch.fromMile} stretch={stretch} />
+      {latest && <SegmentRow row={latest} />}
+      {inOrderFrom(useUnits().origin, older).map(row => (
+        <SegmentRow key={row.fromMile} row={row} />
       ))}
     </>
   );

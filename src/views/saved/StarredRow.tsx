@@ -1,42 +1,42 @@
-import { memo, useState } from 'react';
-import { SwipeToDelete } from '../../components/SwipeToDelete';
+import { createContext, memo, use } from 'react';
+import { SwipeRow, type SwipeAction } from '../../components/SwipeRow';
 import { useAppDispatch } from '../../store/hooks';
-import { noteEdited, shelterUnstarred } from '../../store/stars/slice';
+import { deleteStar } from '../../store/stars/thunks';
+import type { Place } from '../../store/trail/places';
 import { PlaceRow, type Listing } from '../find/PlaceRow';
-import { NoteDialog } from './NoteDialog';
 
-const ACTIONS = [
+const SPOKEN_ACTIONS = [
   { name: 'edit', label: 'Edit note' },
   { name: 'delete', label: 'Delete' },
 ];
 
-export const StarredRow = memo(({ place, remark: note = '' }: Listing) => {
+/** The note's dialog stands above the list, so that it outlasts its row. */
+export const EditNote = createContext((_place: Place) => {});
+
+export const StarredRow = memo(({ place, remark }: Listing) => {
   const dispatch = useAppDispatch();
-  const [isEditing, setEditing] = useState(false);
-  const [edit, close] = [() => setEditing(true), () => setEditing(false)];
-  const remove = () => dispatch(shelterUnstarred(place.id));
-  function save(edited: string) {
-    dispatch(noteEdited({ shelterId: place.id, note: edited }));
-    close();
-  }
+  const editNote = use(EditNote);
+  const edit = () => editNote(place);
+  const remove = () => dispatch(deleteStar(place.id));
+  const actions: SwipeAction[] = [
+    { label: 'Edit note', tone: 'accent', ground: 'raised', onPress: edit },
+    { label: 'Delete', tone: 'error', ground: 'errorGround', onPress: remove },
+  ];
   return (
-    <>
-      <SwipeToDelete onDelete={remove}>
-        {swiped => (
-          <PlaceRow
-            disabled={swiped}
-            place={place}
-            remark={note}
-            onLongPress={edit}
-            accessibilityActions={ACTIONS}
-            onAccessibilityAction={({ nativeEvent: { actionName } }) => {
-              if (actionName === 'edit') edit();
-              if (actionName === 'delete') remove();
-            }}
-          />
-        )}
-      </SwipeToDelete>
-      {isEditing && <NoteDialog subject={place.name} note={note} onSave={save} onCancel={close} />}
-    </>
+    <SwipeRow actions={actions}>
+      {isSwiped => (
+        <PlaceRow
+          disabled={isSwiped}
+          place={place}
+          remark={remark}
+          onLongPress={edit}
+          accessibilityActions={SPOKEN_ACTIONS}
+          onAccessibilityAction={({ nativeEvent: { actionName } }) => {
+            if (actionName === 'edit') edit();
+            if (actionName === 'delete') remove();
+          }}
+        />
+      )}
+    </SwipeRow>
   );
 });

@@ -3,6 +3,7 @@ import { Block } from '../../components/layout';
 import { Heading, Muted } from '../../components/Text';
 import { useConfirmation } from '../../components/useConfirmation';
 import { clearOfflineData } from '../../store/downloads/thunks';
+import { isUsable } from '../../store/forecasts/forecast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { countOf } from '../format';
 
@@ -11,7 +12,10 @@ const WARNING =
 
 export function ClearOfflineData() {
   const dispatch = useAppDispatch();
-  const count = useAppSelector(state => Object.keys(state.forecasts.stored).length);
+  const count = useAppSelector(
+    ({ forecasts, session }) =>
+      Object.values(forecasts.stored).filter(forecast => isUsable(forecast, session)).length,
+  );
   const clear = () => dispatch(clearOfflineData());
   const { ask, dialog } = useConfirmation('Clear offline data?', WARNING, 'Clear', clear);
   return (

@@ -1,11 +1,11 @@
 import { useCallback, useEffect } from 'react';
 import { Toast } from '../../components/Toast';
-import { restoreSegments } from '../../store/downloads/thunks';
+import { undoDeletions } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { toastDismissed, type Problem } from '../../store/session/slice';
+import { toastDismissed, type Problem, type Toast as Notice } from '../../store/session/slice';
 
-const MESSAGES: Record<Problem | 'segmentsDeleted', string> = {
-  segmentsDeleted: 'Segment deleted',
+const MESSAGES: Record<Problem, string> = {
+  brokenLink: "That link doesn't lead to a page of this app.",
   updateFailed: "Couldn't update forecast",
   nothingToUpdate: 'No forecast is over 15 minutes old',
   clearFailed: "Couldn't clear offline data. Try again.",
@@ -14,6 +14,13 @@ const MESSAGES: Record<Problem | 'segmentsDeleted', string> = {
   newer: "Some saved data is from a newer version, so changes won't be kept. Update the app.",
   unwritten: "Couldn't save your change yet. This phone may be out of space.",
 };
+
+function messageOf(toast: Notice) {
+  if (toast.kind !== 'deleted') return MESSAGES[toast.kind];
+  const [first, second] = toast.deletions;
+  if (second) return `${toast.deletions.length} deleted`;
+  return first?.what === 'star' ? 'Star deleted' : 'Segment deleted';
+}
 
 /** It does not follow the user to the next screen. */
 export function AppToast({ isVisible }: { isVisible: boolean }) {
@@ -28,6 +35,6 @@ export function AppToast({ isVisible }: { isVisible: boolean }) {
     };
   }, [dispatch, isVisible]);
   if (!toast || !isVisible) return null;
-  const undo = 'segments' in toast ? () => dispatch(restoreSegments(toast.segments)) : undefined;
-  return <Toast message={MESSAGES[toast.kind]} onUndo={undo} onDismiss={dismiss} />;
+  const undo = toast.kind === 'deleted' ? () => dispatch(undoDeletions()) : undefined;
+  return <Toast message={messageOf(toast)} onUndo={undo} onDismiss={dismiss} />;
 }

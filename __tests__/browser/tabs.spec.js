@@ -1,0 +1,137 @@
+import { launchOptions } from '../../tools/webBuild';
+import { holdRequests, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS, site } from '../support/sites';
+import { drive, expect, NOW, setClock, test } from './fixtures';
+
+// The cache that keeps a page for Back is off by default.
+test.use({
+  launchOptions: { ...launchOptions, ignoreDefaultArgs: ['--disable-back-forward-cache'] },
+});
+
+const stored = (page, key) => page.evaluate(name => localStorage.getItem(`sample:${name}`), key);
+const forecastCount = page =>
+  page.evaluate(() => Object.keys(localStorage).filter(key => key.includes(':forecast:')).length);
+const addressOf = (build, place) => `${build.url}?go=place/${place.id}`;
+
+async function openTab(context, url) {
+  const page = await context.newPage();
+  await setClock(page, NOW);
+  await page.goto(url);
+  return page;
+}
+
+async function typeNote(page, place, note) {
+  const app = drive(page);
+  await app.goToTab('Saved');
+  await app.touch(app.row(place), { holdMs: 900 });
+  await page.getByRole('textbox', { name: 'Note' }).fill(note);
+}
+
+async function starNoteAndStart(page) {
+  const app = drive(page);
+  await app.button('Save shelter').click();
+  await app.button("I'm here").click();
+  await typeNote(page, SAUNDERS, 'Second');
+  await app.button('Save').click();
+  await expect(app.row(SAUNDERS)).toContainText('Second');
+}
+
+async function expectBothAfterEditingFirst(page) {
+  await typeNote(page, MOUNTAINEER, 'First');
+  await drive(page).button('Save').click();
+  for (const key of ['saved', 'copy:saved']) {
+    await expect.poll(() => stored(page, key)).toMatch(/"First".+"Second"/);
+  }
+  expect(await stored(page, 'plan')).toContain(SAUNDERS.id);
+}
+
+test.describe('with a star in the first page', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.openAndSave(MOUNTAINEER);
+    await app.button('Save shelter').click();
+    await app.goToTab('Saved');
+  });
+
+  test('a page that Back restores does not write over what came after it', async ({
+    page,
+    build,
+  }) => {
+    await page.evaluate(
+      url => {
+        window.isFirstPage = true;
+        window.location.href = url;
+      },
+      addressOf(build, SAUNDERS),
+    );
+    await starNoteAndStart(page);
+    await expect(async () => {
+      await page.evaluate(() => window.isFirstPage || window.history.back());
+      await page.waitForTimeout(500);
+      expect(await page.evaluate(() => window.isFirstPage)).toBe(true);
+    }).toPass({ timeout: 15_000 });
+    await expectBothAfterEditingFirst(page);
+  });
+
+  test('nor does a tab that was frozen', async ({ page, context, build }) => {
+    const devtools = await context.newCDPSession(page);
+    await devtools.send('Page.setWebLifecycleState', { state: 'frozen' });
+    const second = await openTab(context, addressOf(build, SAUNDERS));
+    await starNoteAndStart(second);
+    await second.close();
+    await devtools.send('Page.setWebLifecycleState', { state: 'active' });
+    await page.bringToFront();
+    await expectBothAfterEditingFirst(page);
+  });
+
+  test('a half-typed note outlasts a visit to another tab', async ({
+    app,
+    page,
+    context,
+    build,
+  }) => {
+    await typeNote(page, MOUNTAINEER, 'Half a thought');
+    await starNoteAndStart(await openTab(context, addressOf(build, SAUNDERS)));
+    await app.button('Save').click();
+    await expect(app.rows('shelter-row')).toContainText(['Half a thought', 'Second']);
+    await expect.poll(() => stored(page, 'saved')).toMatch(/"Half a thought".+"Second"/);
+  });
+});
+
+test('two tabs that save at once keep both segments, and the warning', async ({
+  app,
+  page,
+  context,
+  build,
+  standIn,
+}) => {
+  standIn.behaviour.delayMs = 600;
+  await app.open(site('Roan High Knob Shelter'));
+  await expect(app.rows('day-row').first()).toBeVisible();
+  await expect.poll(() => stored(page, 'alerts')).toContain('Winter Storm Warning');
+  const warnings = JSON.parse(await stored(page, 'alerts')).data.items.map(({ id }) => id);
+  const second = drive(await openTab(context, addressOf(build, PICKLE_BRANCH)));
+  await second.goToTab('Saved');
+  await expect(second.rows('segment-row')).toContainText(['Complete · ', 'Complete · ']);
+  const kept = JSON.parse(await stored(page, 'alerts')).data.items.map(({ id }) => id);
+  expect(kept).toEqual(expect.arrayContaining(warnings));
+});
+
+test('what one tab has cleared, the other does not bring back', async ({
+  app,
+  page,
+  context,
+  build,
+  standIn,
+}) => {
+  const provider = holdRequests({ except: 2 });
+  standIn.behaviour.fault = provider.fault;
+  await app.open(MOUNTAINEER);
+  await expect.poll(() => provider.held.length).toBe(4);
+  const second = drive(await openTab(context, `${build.url}?go=settings`));
+  await second.button('Clear offline data').click();
+  await second.button('Clear').click();
+  await expect(second.text('0 forecasts on this phone.')).toBeVisible();
+  standIn.reset();
+  provider.answerAll();
+  await page.waitForTimeout(1500);
+  expect(await forecastCount(page)).toBe(0);
+});

@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+import { thingsNamed } from '../../src/store/trail/names';
+import { PLACES } from '../../src/store/trail/places';
+
+const KIND = / (Shelter|Lean-to|Hut|Campsite|Tentsite|Cabin|Campground|Lodge|Camp)$/;
+const finds = (typed, place) => thingsNamed(typed).some(match => match.place === place);
+
+const SLIPS = {
+  dropped: (word, at) => word.slice(0, at) + word.slice(at + 1),
+  doubled: (word, at) => word.slice(0, at + 1) + word.slice(at),
+  wrong: (word, at) => `${word.slice(0, at)}x${word.slice(at + 1)}`,
+  swapped: (word, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
+};
+
+const WAYS = {
+  'as it is': name => [name, name.toUpperCase()],
+  'with the wrong kind of site': name =>
+    KIND.test(name)
+      ? [' Shelter', ' Lean-to', ' Hut', ' Campsite', ' Tentsite', ''].map(kind =>
+          name.replace(KIND, kind),
+        )
+      : [],
+  'as a plural': name => [`${name}s`, name.replace(KIND, 's$&').replace(/(\d)s/, '$1')],
+  'as a possessive': name => [
+    name.replace(/^\S*[a-z]\b/, "$&'s"),
+    name.replace(KIND, '’s$&').replace(/(\d)’s/, '$1'),
+  ],
+  'with "the"': name => [`the ${name.replace(/^The /, '')}`, name.replace(/^The /, '')],
+};
+
+test.each(Object.keys(WAYS))('every place is found %s', way => {
+  const missed = PLACES.flatMap(place =>
+    WAYS[way](place.name).filter(typed => !finds(typed, place)),
+  );
+  expect(missed).toEqual([]);
+});
+
+test('every place comes first by its exact name', () => {
+  expect(PLACES.filter(({ name }) => thingsNamed(name)[0].name !== name)).toEqual([]);
+});
+
+test.each(Object.keys(SLIPS))('every place is found with a letter %s in a long word', slip => {
+  const property = fc.property(fc.nat(), fc.nat(), (whichWord, whichLetter) => {
+    const missed = PLACES.flatMap(place => {
+      const words = place.name.match(/\b[A-Za-z]{6,}\b/g) ?? [];
+      const word = words[whichWord % words.length];
+      const typed = word
+        ? place.name.replace(word, SLIPS[slip](word, whichLetter % (word.length - 1)))
+        : place.name;
+      return finds(typed, place) ? [] : [typed];
+    });
+    expect(missed).toEqual([]);
+  });
+  fc.assert(property, { seed: 1, numRuns: 8, endOnFailure: true });
+});

@@ -1,0 +1,27 @@
+const hasDialog = () => document.querySelector('[data-testid="dialog"]') !== null;
+
+/** An open dialog has a history entry of its own, so that Back closes it as it does on Android. */
+export function closeDialogsOnBack() {
+  let hasEntry = false;
+  let isLeavingEntry = false;
+
+  function matchHistory() {
+    if (isLeavingEntry || hasDialog() === hasEntry) return;
+    hasEntry = !hasEntry;
+    isLeavingEntry = !hasEntry;
+    if (hasEntry) window.history.pushState(window.history.state, '');
+    else window.history.back();
+  }
+
+  // Added before the navigator's own listener, which must not hear of these entries.
+  window.addEventListener('popstate', event => {
+    if (!hasEntry && !isLeavingEntry) return;
+    event.stopImmediatePropagation();
+    if (hasEntry) document.dispatchEvent(new window.KeyboardEvent('keydown', { key: 'Escape' }));
+    hasEntry = false;
+    isLeavingEntry = false;
+    // A dialog may refuse to close, or only turn a page.
+    setTimeout(matchHistory, 100);
+  });
+  new window.MutationObserver(matchHistory).observe(document.body, { childList: true });
+}

@@ -1,0 +1,13 @@
+import memoize from 'lodash/memoize';
+import { useTheme } from 'styled-components/native';
+
+/** Turns a width into one that grows with the user's text. */
+type ForText = (width: number) => number;
+
+/** A hook for a style sheet that has such widths. */
+export function stylesForText<Sheet>(create: (forText: ForText) => Sheet) {
+  const sheetAt = memoize((fontScale: number) => create(width => width * fontScale));
+  return function useStyles() {
+    return sheetAt(useTheme().fontScale);
+  };
+}
