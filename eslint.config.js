@@ -21,6 +21,11 @@ module.exports = [
           name: 'lodash',
           message: "Metro does not tree-shake: import 'lodash/name'.",
         },
+        {
+          name: 'styled-components/native',
+          importNames: ['default', 'styled', 'css'],
+          message: 'Layout is a StyleSheet, and colours come from useTheme.',
+        },
       ],
     },
   },

@@ -25,7 +25,6 @@ const project = (platform, tests) => ({
   sandboxInjectedGlobals: ['Math'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
-  transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [`node_modules/(?!(${COMPILED.join('|')})/)`],
 });
 

@@ -1,8 +1,3 @@
-@font-face {
-  font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
-
 html,
 body {
   height: 100%;

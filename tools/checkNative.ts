@@ -5,7 +5,6 @@ import { buildReleaseBundle, PLATFORMS, reactNative } from './releaseBundle';
 const NATIVE_LIBRARIES = [
   '@react-native-async-storage/async-storage',
   '@react-native-community/geolocation',
-  '@react-native-vector-icons/material-design-icons',
   '@sayem314/react-native-keep-awake',
   'react-native-gesture-handler',
   'react-native-safe-area-context',
@@ -28,6 +27,5 @@ for (const platform of PLATFORMS) {
   const { source, bytecodeBytes } = buildReleaseBundle(platform);
   assert(source.includes('Mountaineer Falls Shelter'), 'the shelter table is not in the bundle');
   assert(!source.includes('Maximum concurrent jobs'), 'the stand-in is in the bundle');
-  assert(!source.includes('"type": "ttf"'), 'the icon font ships as an asset too');
   console.log(`${platform}: linked, generated and compiled (${bytecodeBytes} bytes of bytecode)`);
 }

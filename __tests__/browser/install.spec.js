@@ -46,7 +46,7 @@ test.describe('from a folder of a static host', () => {
       return (await Promise.all(all.map(cache => cache.keys()))).flat().map(({ url }) => url);
     });
     expect(cached.filter(url => !url.startsWith(`${host.url}some/folder/`))).toEqual([]);
-    expect(cached.join()).toContain('.ttf');
+    expect(cached.join()).toContain('.js');
 
     await Promise.all([host.close(), standIn.stop(), context.setOffline(true)]);
     await app.relaunchAt(NOW + 24 * 3_600_000);

@@ -198,13 +198,10 @@ test.describe('Ahead shows its top', () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
   const comeBackLater = page =>
-    page.evaluate(
-      later => {
-        Date.now = () => later;
-        document.dispatchEvent(new window.Event('visibilitychange'));
-      },
-      NOW + 72 * 3_600_000,
-    );
+    page.evaluate(() => {
+      window.timeAway = 72 * 3_600_000;
+      document.dispatchEvent(new window.Event('visibilitychange'));
+    });
 
   for (const [name, act] of Object.entries({
     'after a tap on the tab': ({ app }) => app.goToTab('Ahead'),

@@ -12,7 +12,6 @@ jest.mock(
 /** The current test's phone and provider. */
 export let world;
 
-const LAID_OUT = { nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 844 } } };
 const appStateListeners = new Set();
 
 beforeEach(async () => {
@@ -104,9 +103,7 @@ export const choose = name => fireEvent.press(screen.getByRole('radio', { name }
 
 export async function goToTab(name) {
   while (screen.queryByRole('button', { name: 'Back' })) await press('Back');
-  // The tab bar ignores presses until it has been measured.
-  await fireEvent(screen.getByTestId('bottom-navigation-bar'), 'layout', LAID_OUT);
-  await fireEvent.press(screen.getByLabelText(name));
+  await fireEvent.press(screen.getByRole('tab', { name }));
 }
 
 export async function setSetting(name) {

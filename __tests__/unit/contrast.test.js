@@ -17,6 +17,7 @@ function contrast(...colors) {
 const TEXT_ON = {
   background: ['text', 'mutedText', 'accent', 'warning', 'error', 'rain', 'snow', 'cold'],
   nightShade: ['text', 'mutedText', 'rain', 'snow', 'cold'],
+  terrain: ['text', 'mutedText'],
   rainGround: ['rain'],
   coldGround: ['cold'],
   raised: ['text', 'mutedText', 'accent', 'warning', 'error'],
@@ -24,7 +25,7 @@ const TEXT_ON = {
   accentGround: ['onAccentGround'],
   warningGround: ['warning'],
   errorGround: ['error'],
-  inverseSurface: ['onBand', 'blaze'],
+  toast: ['onBand', 'blaze'],
 };
 
 test('black on white measures 21', () => expect(contrast('#000000', '#FFFFFF')).toBeCloseTo(21));
@@ -42,10 +43,7 @@ test.each([
 });
 
 test('at night, no surface is light', () => {
-  const { elevation, ...colors } = nightTheme.colors;
-  const surfaces = [
-    ...Object.keys(TEXT_ON).map(name => colors[name]),
-    ...Object.values(elevation).slice(1),
-  ];
+  const { colors } = nightTheme;
+  const surfaces = [...Object.keys(TEXT_ON).map(name => colors[name])];
   expect(surfaces.filter(color => luminance(color) > 0.03)).toEqual([]);
 });

@@ -1,4 +1,5 @@
-import styled from 'styled-components/native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'styled-components/native';
 import { Strong } from './Text';
 import { Touchable } from './Touchable';
 
@@ -10,30 +11,36 @@ interface Props<Value extends string> {
   onChange(value: NoInfer<Value>): void;
 }
 
-/** A segmented control. Paper's is under 48 dp and cuts large text off. */
-export const Choice = <Value extends string>({ label, options, value, onChange }: Props<Value>) => (
-  <Group role="radiogroup" aria-label={label}>
-    {(Object.keys(options) as Value[]).map(key => (
-      <Option key={key} role="radio" aria-checked={key === value} onPress={() => onChange(key)}>
-        <Strong tone={key === value ? 'onAccentGround' : 'mutedText'}>{options[key]}</Strong>
-      </Option>
-    ))}
-  </Group>
-);
+/** A segmented control, whose options wrap in large text. */
+export function Choice<Value extends string>({ label, options, value, onChange }: Props<Value>) {
+  const { colors, grounds } = useTheme();
+  const chosen = [grounds.accentGround, { borderBottomColor: colors.blaze }];
+  const other = [grounds.raised, { borderBottomColor: colors.raised }];
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {(Object.keys(options) as Value[]).map(key => (
+        <Touchable
+          key={key}
+          role="radio"
+          aria-checked={key === value}
+          style={[styles.option, key === value ? chosen : other]}
+          onPress={() => onChange(key)}
+        >
+          <Strong tone={key === value ? 'onAccentGround' : 'mutedText'}>{options[key]}</Strong>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
 
-const Group = styled.View`
-  flex-flow: row wrap;
-  gap: 2px;
-  overflow: hidden;
-  border-radius: 10px;
-`;
-
-const Option = styled(Touchable)`
-  flex-grow: 1;
-  align-items: center;
-  min-width: 26%;
-  padding: 3px 2px 0;
-  border-bottom-width: 3px;
-  border-bottom-color: ${props => props.theme.colors[props['aria-checked'] ? 'blaze' : 'raised']};
-  background-color: ${props => props.theme.colors[props['aria-checked'] ? 'accentGround' : 'raised']};
-`;
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, overflow: 'hidden', borderRadius: 10 },
+  option: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: '26%',
+    paddingTop: 3,
+    paddingHorizontal: 2,
+    borderBottomWidth: 3,
+  },
+});

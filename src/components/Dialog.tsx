@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
+import { useTheme } from 'styled-components/native';
 import { space } from '../styles/theme';
 import { Button } from './buttons';
 import { Box, Fill, Wrap } from './layout';
@@ -17,7 +17,7 @@ interface Props extends PropsWithChildren {
   onCancel(): void;
 }
 
-/** The platform's modal, which a screen reader cannot leave. Paper's also cuts text off on iOS. */
+/** The platform's modal, which a screen reader cannot leave. */
 export function Dialog({
   title,
   confirm,
@@ -37,9 +37,18 @@ export function Dialog({
       aria-label={title}
       onRequestClose={escape}
     >
-      <Backdrop behavior="padding">
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.backdrop, useTheme().grounds.backdrop]}
+      >
         <Fill style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
-          <Card testID="dialog" accessibilityViewIsModal onAccessibilityEscape={escape}>
+          <Box
+            ground="raised"
+            style={styles.card}
+            testID="dialog"
+            accessibilityViewIsModal
+            onAccessibilityEscape={escape}
+          >
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               <Headline role="heading">{title}</Headline>
               {children}
@@ -48,26 +57,16 @@ export function Dialog({
               <Button mode="text" label={cancelLabel} onPress={onCancel} />
               {confirm && <Button mode="text" {...confirm} />}
             </Wrap>
-          </Card>
+          </Box>
         </Fill>
-      </Backdrop>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
 
-const Backdrop = styled(KeyboardAvoidingView)`
-  flex: 1;
-  background-color: ${({ theme }) => theme.colors.backdrop};
-`;
-
-const Card = styled(Box).attrs({ ground: 'raised' })`
-  flex-shrink: 1;
-  width: 100%;
-  max-width: 448px;
-  border-radius: 14px;
-`;
-
 const styles = StyleSheet.create({
+  backdrop: { flex: 1 },
+  card: { flexShrink: 1, width: '100%', maxWidth: 448, borderRadius: 14 },
   centre: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xl, paddingBottom: space.sm },
   actions: { flexShrink: 0, justifyContent: 'flex-end', margin: space.sm, marginRight: space.lg },

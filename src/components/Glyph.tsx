@@ -1,13 +1,27 @@
-import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons';
-import type { ComponentProps } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path, type SvgProps } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from '../styles/theme';
+import outlines from './glyphs.json';
 
-type Props = ComponentProps<typeof MaterialDesignIcons> & { tone?: Tone };
+export type GlyphName = keyof typeof outlines;
 
-export type GlyphName = Props['name'];
+type Props = Pick<SvgProps, 'testID'> & { name: GlyphName; size?: number; tone?: Tone };
 
-/** A decorative icon: the text beside it carries its meaning. */
-export const Glyph = ({ tone = 'mutedText', ...rest }: Props) => (
-  <MaterialDesignIcons aria-hidden size={24} color={useTheme().colors[tone]} {...rest} />
+/** A decorative icon from Material Design Icons: the text beside it carries its meaning. */
+export const Glyph = ({ name, size = 24, tone = 'mutedText', testID }: Props) => (
+  <Svg
+    aria-hidden
+    testID={testID}
+    width={size}
+    height={size}
+    viewBox="0 0 24 24"
+    style={styles.rigid}
+  >
+    <Path d={outlines[name]} fill={useTheme().colors[tone]} />
+  </Svg>
 );
+
+const styles = StyleSheet.create({
+  rigid: { flexShrink: 0 },
+});

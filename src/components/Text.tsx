@@ -1,15 +1,20 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { MD3LightTheme, type MD3TypescaleKey } from 'react-native-paper';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from '../styles/theme';
+import { FONT_FAMILY, TYPE_SCALE } from '../styles/type';
 
 type Props = TextProps & { tone?: Tone; heavy?: boolean };
 
 /** Material type in a palette colour, with figures of equal width. Empty text takes no room. */
-function textIn(variant: `${MD3TypescaleKey}`, usual: Props = {}) {
+function textIn(variant: keyof typeof TYPE_SCALE, usual: Props = {}) {
   const { face, bold } = StyleSheet.create({
-    face: { ...MD3LightTheme.fonts[variant], fontVariant: ['tabular-nums'], flexShrink: 1 },
+    face: {
+      ...TYPE_SCALE[variant],
+      fontFamily: FONT_FAMILY,
+      fontVariant: ['tabular-nums'],
+      flexShrink: 1,
+    },
     bold: { fontWeight: '700' },
   });
   return function Type({ tone = usual.tone, heavy = usual.heavy, style, ...rest }: Props) {
@@ -19,7 +24,7 @@ function textIn(variant: `${MD3TypescaleKey}`, usual: Props = {}) {
 }
 
 export const Headline = textIn('titleLarge', { heavy: true });
-export const Heading = textIn('titleSmall', { tone: 'accent', heavy: true, role: 'heading' });
+export const Heading = textIn('labelLarge', { tone: 'accent', heavy: true, role: 'heading' });
 export const Title = textIn('titleMedium');
 export const Figure = textIn('titleMedium', { heavy: true });
 export const Label = textIn('labelLarge');

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import styled from 'styled-components/native';
+import { StyleSheet } from 'react-native';
 import { space } from '../styles/theme';
 import { Line } from './layout';
 import { Announced, Strong } from './Text';
@@ -7,7 +7,6 @@ import { Touchable } from './Touchable';
 
 const SHOWN_MS = 5000;
 const SHOWN_WITH_UNDO_MS = 10_000;
-const MESSAGE = { flex: 1, paddingVertical: 14 };
 
 type Props = { message: string; onUndo?(): void; onDismiss(): void };
 
@@ -19,8 +18,8 @@ export function Toast({ message, onUndo, onDismiss }: Props) {
     return () => clearTimeout(timer);
   }, [message, shownMs, onDismiss]);
   return (
-    <Frame testID="toast">
-      <Announced tone="onBand" style={MESSAGE}>
+    <Line testID="toast" ground="toast" style={styles.frame}>
+      <Announced tone="onBand" style={styles.message}>
         {message}
       </Announced>
       {onUndo && (
@@ -28,16 +27,19 @@ export function Toast({ message, onUndo, onDismiss }: Props) {
           <Strong tone="blaze">Undo</Strong>
         </Touchable>
       )}
-    </Frame>
+    </Line>
   );
 }
 
-const Frame = styled(Line)`
-  position: absolute;
-  right: ${space.sm}px;
-  bottom: ${space.sm}px;
-  left: ${space.sm}px;
-  padding: 0 ${space.sm}px 0 ${space.lg}px;
-  border-radius: 8px;
-  background-color: ${({ theme }) => theme.colors.inverseSurface};
-`;
+const styles = StyleSheet.create({
+  frame: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    left: space.sm,
+    paddingLeft: space.lg,
+    paddingRight: space.sm,
+    borderRadius: 8,
+  },
+  message: { flex: 1, paddingVertical: 14 },
+});

@@ -7,7 +7,7 @@ const RIPPLE = { color: pressedVeil };
 
 export type TouchableProps = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
 
-/** A target for a thumb that shows its press. Paper's costs too much to put on every row. */
+/** A target for a thumb that shows its press. */
 export function Touchable({ style, onPress, ...rest }: TouchableProps) {
   const singleTap = useSingleTap(onPress);
   return (

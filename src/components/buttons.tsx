@@ -14,7 +14,7 @@ type ButtonProps = TouchableProps & {
 type IconButtonProps = TouchableProps & { label: string; icon: GlyphName; tone?: Tone };
 type ChipProps = TouchableProps & { label: string; icon?: GlyphName };
 
-/** Material's button, which in Paper is slow to draw. Tonal by default: a filled one would be light at night. */
+/** Material's button. Tonal by default: a filled one would be light at night. */
 export function Button({ label, icon, mode = 'tonal', style, ...rest }: ButtonProps) {
   const { colors, grounds } = useTheme();
   const looks = {

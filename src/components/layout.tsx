@@ -3,7 +3,7 @@ import { useTheme } from 'styled-components/native';
 import { stylesForText } from '../styles/forText';
 import { space, type Tone } from '../styles/theme';
 
-/** Plain styles, since these are drawn by the hundred: a styled one works out its CSS each time. */
+/** A view with a fixed layout, and a ground from the theme. */
 function boxOf(look: ViewStyle, usualGround?: Tone) {
   const { box } = StyleSheet.create({ box: look });
   return function Frame({ ground = usualGround, style, ...rest }: ViewProps & { ground?: Tone }) {
@@ -16,6 +16,7 @@ const LINE = { flexDirection: 'row', alignItems: 'center', flexShrink: 1 } as co
 
 export const Box = boxOf({});
 export const Fill = boxOf({ flex: 1 });
+export const Divider = boxOf({ height: 1 }, 'rule');
 export const Inset = boxOf({ paddingHorizontal: space.lg });
 export const Block = boxOf({ gap: space.sm, padding: space.lg, paddingVertical: space.md });
 /** Continues the top bar. */

@@ -1,6 +1,5 @@
 import { useEffect, useMemo, type PropsWithChildren } from 'react';
 import { Appearance, StatusBar, useColorScheme, useWindowDimensions } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { ThemeProvider } from 'styled-components/native';
 import { dayTheme, nightTheme } from './theme';
 
@@ -22,11 +21,9 @@ export function AppThemeProvider({ choice, children }: Props) {
 
   return (
     <ThemeProvider theme={theme}>
-      <PaperProvider theme={theme}>
-        {/* The top bar is dark in both themes. */}
-        <StatusBar barStyle="light-content" />
-        {children}
-      </PaperProvider>
+      {/* The top bar is dark in both themes. */}
+      <StatusBar barStyle="light-content" />
+      {children}
     </ThemeProvider>
   );
 }

@@ -27,6 +27,7 @@ export const dayPalette = {
   sun: '#D98200',
   rain: '#1660B8',
   snow: '#0A7485',
+  toast: '#272B2E',
   backdrop: '#00000080',
 };
 
@@ -59,6 +60,7 @@ export const nightPalette: Palette = {
   sun: '#F0C25A',
   rain: '#86B8FA',
   snow: '#93DCE8',
+  toast: '#25282A',
   backdrop: '#000000B3',
 };
 

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { FieldNote, FieldWithAction } from '../../components/Field';
 import { Box } from '../../components/layout';
 import { spotAtMile, spotOfNamed, type Spot } from '../../store/plan/spot';
 import { parseMile } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
 import { LONGEST_NAME, thingsNamed } from '../../store/trail/names';
+import { space } from '../../styles/theme';
 import { COUNTING, MILE_PROBLEMS } from '../find/mileWords';
 import { describeMatch } from '../find/NameMatches';
 import { useUnits } from '../useUnits';
@@ -41,7 +42,7 @@ export function SpotField({ action, onPick }: { action: string; onPick(spot: Spo
   }
 
   return (
-    <Box>
+    <Box style={styles.apart}>
       <FieldWithAction
         label="Name or mile"
         action={action}
@@ -64,3 +65,7 @@ export function SpotField({ action, onPick }: { action: string; onPick(spot: Spo
     </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  apart: { gap: space.xs },
+});

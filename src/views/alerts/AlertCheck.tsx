@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Inset } from '../../components/layout';
 import { Caption } from '../../components/Text';
 import { lastCheckOf } from '../../store/alerts/held';
@@ -6,8 +7,6 @@ import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/state';
 import { space } from '../../styles/theme';
 import { formatAge } from '../formatTime';
-
-const SNUG = { paddingVertical: space.xs };
 
 /** Never just "No alerts": a thunderstorm warning lasts under an hour, and the app does not watch. */
 export function describeCheck({ alerts, run, session }: RootState, placeIds: string[]) {
@@ -24,8 +23,12 @@ export function AlertCheck({ placeId }: { placeId: string }) {
   const check = useAppSelector(state => describeCheck(state, [placeId]));
   if (!check) return null;
   return (
-    <Inset style={SNUG}>
+    <Inset style={styles.snug}>
       <Caption>{check}</Caption>
     </Inset>
   );
 }
+
+const styles = StyleSheet.create({
+  snug: { paddingVertical: space.xs },
+});

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Glyph } from '../../components/Glyph';
 import { Block, Fill } from '../../components/layout';
@@ -10,8 +11,6 @@ import { TOUCH_TARGET } from '../../styles/theme';
 import { formatMiles, sentence } from '../format';
 import { formatMoment } from '../formatTime';
 import { useUnits } from '../useUnits';
-
-const COMPACT = { minHeight: TOUCH_TARGET, paddingVertical: 6, columnGap: 12 };
 
 export const alertTone = (notice: Notice) => (isSevere(notice) ? 'error' : 'warning');
 
@@ -35,7 +34,7 @@ export const AlertBar = ({ testID, tone, title, detail, isOpen, onPress }: BarPr
     testID={testID}
     aria-label={sentence('Official alert', title, detail)}
     aria-expanded={isOpen}
-    style={[COMPACT, useTheme().grounds[`${tone}Ground`]]}
+    style={[styles.compact, useTheme().grounds[`${tone}Ground`]]}
     onPress={onPress}
   >
     <Glyph name="alert" tone={tone} size={20} />
@@ -82,3 +81,7 @@ export function AlertRow({ notice, now, showsMiles }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  compact: { minHeight: TOUCH_TARGET, paddingVertical: 6, columnGap: 12 },
+});

@@ -1,5 +1,5 @@
 import { FlatList } from 'react-native';
-import { Divider } from 'react-native-paper';
+import { Divider } from '../../components/layout';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';

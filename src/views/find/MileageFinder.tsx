@@ -1,4 +1,4 @@
-import { Divider } from 'react-native-paper';
+import { Divider } from '../../components/layout';
 import { sheltersAroundMile } from '../../store/trail/search';
 import { formatMile } from '../format';
 import { useUnits } from '../useUnits';

@@ -1,4 +1,5 @@
 import uniq from 'lodash/uniq';
+import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Link } from '../../components/buttons';
 import { Inset } from '../../components/layout';
@@ -10,8 +11,6 @@ import type { Place } from '../../store/trail/places';
 import { isInWhites } from '../../store/trail/search';
 import { space } from '../../styles/theme';
 
-const APART = { marginTop: space.md };
-
 /** The sources' terms want their credit beside their data, and linked. */
 export function Credits({ places, note }: { places: Place[]; note?: string | false }) {
   const sourceIds = useAppSelector(
@@ -20,7 +19,7 @@ export function Credits({ places, note }: { places: Place[]; note?: string | fal
   );
   return (
     <Inset>
-      <Caption style={APART}>{note}</Caption>
+      <Caption style={styles.apart}>{note}</Caption>
       {sourceIds.map(id => (
         <Link key={id} {...SOURCES[id].credit} />
       ))}
@@ -37,3 +36,7 @@ export const HigherSummits = ({ places }: { places: Place[] }) =>
       />
     </Inset>
   );
+
+const styles = StyleSheet.create({
+  apart: { marginTop: space.md },
+});

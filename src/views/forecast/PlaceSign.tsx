@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/buttons';
 import { Band, Grow, Wrap } from '../../components/layout';
 import { Figure, Text } from '../../components/Text';
@@ -11,8 +12,6 @@ import { formatFeet, formatMile, joined, KIND_NAMES } from '../format';
 import { useUnits } from '../useUnits';
 import { describeHeadline } from './words';
 
-const ONE_LINE = { letterSpacing: -0.1 };
-
 /** Continues the top bar with the answer, and scrolls away. */
 export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere(): void }) {
   const units = useUnits();
@@ -23,7 +22,7 @@ export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere():
   const where = joined(STATE_NAMES[place.state], formatFeet(place.elevationFt));
   return (
     <Band>
-      <Figure testID="headline" tone="onBand" style={ONE_LINE}>
+      <Figure testID="headline" tone="onBand" style={styles.oneLine}>
         {isUsable(forecast, clock) &&
           describeHeadline(headlineOf(forecast, clock), clock.today, units)}
       </Figure>
@@ -37,3 +36,7 @@ export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere():
     </Band>
   );
 }
+
+const styles = StyleSheet.create({
+  oneLine: { letterSpacing: -0.1 },
+});

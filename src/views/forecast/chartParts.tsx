@@ -3,6 +3,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { Path, Text, type TextProps } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from '../../styles/theme';
+import { FONT_FAMILY } from '../../styles/type';
 import type { Lane } from './lanes';
 import { HAZARDS } from './words';
 
@@ -18,8 +19,8 @@ export function useChartWidth() {
 type NoteProps = TextProps & { text: string; tone?: Tone; heavy?: boolean };
 
 export function Note({ text, tone = 'mutedText', heavy, ...rest }: NoteProps) {
-  const { colors, fonts } = useTheme();
-  const face = { fill: colors[tone], fontSize: 12, fontFamily: fonts.default.fontFamily };
+  const { colors } = useTheme();
+  const face = { fill: colors[tone], fontSize: 12, fontFamily: FONT_FAMILY };
   return (
     <Text textAnchor="middle" fontWeight={heavy ? 'bold' : 'normal'} {...face} {...rest}>
       {text}

@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { Divider } from 'react-native-paper';
 import { EmptyState } from '../../components/EmptyState';
-import { Inset } from '../../components/layout';
+import { Divider, Inset } from '../../components/layout';
 import { RevealList } from '../../components/RevealList';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { summaryOn } from '../../store/forecasts/daySummary';

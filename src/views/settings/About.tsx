@@ -8,9 +8,9 @@ export const About = () => (
     <Heading>Credits</Heading>
     <Caption>
       Sites, high points and mileage: National Park Service and Appalachian Trail Conservancy.
-      States: US Census Bureau. Some locations and elevations: © OpenStreetMap contributors, USGS
-      and Wikipedia. Alerts and their areas: National Weather Service. For general reference, not
-      navigation.
+      States: US Census Bureau. Some locations, roads, streams and elevations: © OpenStreetMap
+      contributors, USGS and Wikipedia. Alerts and their areas: National Weather Service. Icons:
+      Material Design Icons, by Pictogrammers. For general reference, not navigation.
     </Caption>
     {Object.values(SOURCES).map(({ name, credit }) => (
       <Link key={name} {...credit} />

@@ -17,7 +17,7 @@ const MARKS = {
 } as const;
 
 export const Mark = ({ mark }: { mark: keyof typeof MARKS }) => (
-  <Glyph testID={`mark-${mark}`} size={22} style={styles.mark} {...MARKS[mark]} />
+  <Glyph testID={`mark-${mark}`} size={22} {...MARKS[mark]} />
 );
 
 interface Props extends PropsWithChildren {
@@ -54,7 +54,6 @@ export function StatusLine({ mark, isUnsaved, summary, cause, onUpdate, children
 }
 
 const styles = StyleSheet.create({
-  frame: { flexShrink: 0, paddingLeft: space.lg, paddingRight: space.xs },
-  mark: { marginRight: 6 },
+  frame: { flexShrink: 0, gap: space.md, paddingLeft: space.lg, paddingRight: space.xs },
   words: { paddingVertical: space.sm },
 });

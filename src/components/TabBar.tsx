@@ -1,0 +1,56 @@
+import { Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BAR_TEXT, space } from '../styles/theme';
+import { Glyph, type GlyphName } from './Glyph';
+import { Box } from './layout';
+import { Caption } from './Text';
+
+export type Tab = { name: string; icon: GlyphName; chosenIcon?: GlyphName };
+
+type Props = { tabs: Tab[]; chosen?: string; onChoose(name: string): void };
+
+/** Material's navigation bar. */
+export function TabBar({ tabs, chosen, onChoose }: Props) {
+  const { bottom, left, right } = useSafeAreaInsets();
+  const insets = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
+  return (
+    <Box testID="bottom-navigation-bar" role="tablist" ground="raised" style={[styles.bar, insets]}>
+      {tabs.map(({ name, icon, chosenIcon = icon }) => {
+        const isChosen = name === chosen;
+        return (
+          <Pressable
+            key={name}
+            role="tab"
+            aria-label={name}
+            aria-selected={isChosen}
+            style={styles.tab}
+            onPress={() => onChoose(name)}
+          >
+            {({ pressed }) => (
+              <>
+                <Box
+                  ground={isChosen ? 'accentGround' : pressed ? 'rule' : 'raised'}
+                  style={styles.pill}
+                >
+                  <Glyph
+                    name={isChosen ? chosenIcon : icon}
+                    tone={isChosen ? 'onAccentGround' : 'mutedText'}
+                  />
+                </Box>
+                <Caption tone={isChosen ? 'text' : 'mutedText'} heavy={isChosen} {...BAR_TEXT}>
+                  {name}
+                </Caption>
+              </>
+            )}
+          </Pressable>
+        );
+      })}
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: space.xs, paddingVertical: space.sm },
+  pill: { alignItems: 'center', justifyContent: 'center', width: 64, height: 32, borderRadius: 16 },
+});
