@@ -25,6 +25,12 @@ const linking = createLinking(() =>
   setTimeout(() => shownStore.dispatch(problemOccurred('brokenLink'))),
 );
 
+// A browser with no share sheet uses the clipboard.
+navigator.share ??= async ({ text }) => {
+  await navigator.clipboard.writeText(text);
+  shownStore.dispatch(problemOccurred('copied'));
+};
+
 const whenReady = store =>
   new Promise(done => {
     const stopWatching = store.subscribe(

@@ -7,6 +7,7 @@ import { fallsOf } from '../src/store/forecasts/falls';
 import { checkReplacement } from '../src/store/forecasts/replacement';
 import { createClients } from '../src/store/sources/clients';
 import type { Source } from '../src/store/sources/source';
+import { FORDS } from '../src/store/trail/landmarks';
 import { placeWithId, SHELTERS } from '../src/store/trail/places';
 import { idsIn, rangeAhead } from '../src/store/trail/range';
 import { describeFields } from './fieldCounts';
@@ -20,7 +21,7 @@ const build = {
   apiKey,
 };
 const { http, exchanges } = createNodeHttp();
-const { sources, fetchAlerts, isSample } = createClients(http, 'node', build);
+const { sources, fetchAlerts, fetchRain, isSample } = createClients(http, 'node', build);
 
 const densest = SHELTERS.find(({ name }) => name === 'Liberty Springs Campsite')!;
 const places = idsIn(rangeAhead(densest, 'NOBO')).map(placeWithId);
@@ -77,6 +78,15 @@ async function main() {
     `${densest.name} and the 100 miles north of it${isSample ? ' (sample weather)' : ''}`,
   );
   for (const source of sources) await checkSource(source);
+  if (fetchRain) {
+    const rain = await fetchRain(FORDS, Date.now(), never);
+    const isGood = rain.kind === 'ok';
+    report(
+      'Rain at fords',
+      isGood ? `${rain.rainfall.length} of ${FORDS.length} fords accepted` : rain.kind,
+      isGood,
+    );
+  }
   if (!fetchAlerts) return;
   const codes = codesOf(places.map(({ id }) => id));
   const reply = await fetchAlerts(codes, Date.now(), never);

@@ -192,3 +192,14 @@ test('the browser holds the screen awake for as long as a save lasts', async ({
   await app.openAndSave(MOUNTAINEER);
   await expect.poll(() => page.evaluate(() => window.locks)).toEqual(['held', 'released']);
 });
+
+test('with no share sheet, Share copies the week', async ({ app, page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await app.startAt(MOUNTAINEER.name);
+  await expect(app.text(/^Saved through/)).toBeVisible();
+  await app.button('Share').click();
+  await expect(app.text(/^Copied/)).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
+    /May10 10a fcst\..* Mo /,
+  );
+});

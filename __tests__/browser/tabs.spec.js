@@ -1,5 +1,6 @@
+import { featureFor } from '../../tools/standIn/weatherService';
 import { launchOptions } from '../../tools/webBuild';
-import { holdRequests, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS, site } from '../support/sites';
+import { holdRequests, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS } from '../support/sites';
 import { drive, expect, NOW, setClock, test } from './fixtures';
 
 // The cache that keeps a page for Back is off by default.
@@ -104,7 +105,11 @@ test('two tabs that save at once keep both segments, and the warning', async ({
   standIn,
 }) => {
   standIn.behaviour.delayMs = 600;
-  await app.open(site('Roan High Knob Shelter'));
+  standIn.alerts.behaviour.edit = (reply, { query }) =>
+    (reply.features = [
+      featureFor(query.get('zone').split(','), NOW, { event: 'Winter Storm Warning' }),
+    ]);
+  await app.open(MOUNTAINEER);
   await expect(app.rows('day-row').first()).toBeVisible();
   await expect.poll(() => stored(page, 'alerts')).toContain('Winter Storm Warning');
   const warnings = JSON.parse(await stored(page, 'alerts')).data.items.map(({ id }) => id);

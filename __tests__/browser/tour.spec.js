@@ -203,6 +203,29 @@ for (const colorScheme of ['light', 'dark']) {
         await look('ahead-plan', 'Where are you now?');
       });
 
+      test("so do the advice, a ridge's strip and the fords", async ({ app, standIn }) => {
+        const lookAt = async (stop, testID, text) => {
+          await app
+            .rows(testID)
+            .first()
+            .evaluate(row => row.scrollIntoView());
+          await look(stop, text);
+        };
+        standIn.behaviour.edit = weather(...NIGHTS);
+        standIn.noaa.behaviour.edit = noaaWeather([37, 42, STORM]);
+        standIn.rain.behaviour.edit = noaaWeather([64, 78, { precipitation: 0.3 }]);
+        await app.relaunchAt(NOW + 10 * HOUR);
+        await app.startAt('Liberty Springs');
+        await app.rows('plan-day').nth(1).click();
+        await lookAt('day-advice', 'ridge-advice', /^(Leave|No start)/);
+        await lookAt('day-strip', 'plan-ridge', 'You');
+        await app.open(site('Leeman Brook Lean-to'));
+        await app.button("I'm here").click();
+        await lookAt('ahead-fords', 'plan-day', /may be high/);
+        await app.rows('plan-day').nth(1).click();
+        await lookAt('day-fords', 'plan-ford', 'May be high');
+      });
+
       async function expectWeekInView(app) {
         if (scale === 2) return;
         const days = app.rows('plan-day');

@@ -22,7 +22,7 @@ const WAYS = {
       : [],
   'as a plural': name => [`${name}s`, name.replace(KIND, 's$&').replace(/(\d)s/, '$1')],
   'as a possessive': name => [
-    name.replace(/^\S*[a-z]\b/, "$&'s"),
+    name.replace(/[a-z]{3}\b/, "$&'s"),
     name.replace(KIND, '’s$&').replace(/(\d)’s/, '$1'),
   ],
   'with "the"': name => [`the ${name.replace(/^The /, '')}`, name.replace(/^The /, '')],

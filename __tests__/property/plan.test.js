@@ -128,7 +128,11 @@ const legsOf = hike => timelineAt(hike).legs;
 function checkHike(hike, midnight, tally) {
   const { now } = hike;
   const timeline = timelineAt(hike);
-  const days = daysOf(timeline, forecastsFrom(midnight), { now, today: dateAt(now) });
+  const days = daysOf(
+    timeline,
+    { forecasts: forecastsFrom(midnight), rainfall: {} },
+    { now, today: dateAt(now) },
+  );
   const { spotAt, arrivals } = stepThrough(timeline.legs);
 
   timeline.legs.forEach((leg, index) => {

@@ -47,8 +47,11 @@ export const textOf = element => exactTextOf(element).replaceAll('\u00A0', ' ');
 
 export const rows = testID => screen.queryAllByTestId(testID);
 
+const labelOf = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;
+
+/** What a screen reader says for each row, or for the first part of it that speaks. */
 export const labelsOf = testID =>
-  rows(testID).map(row => row.props['aria-label'] ?? row.props.accessibilityLabel);
+  rows(testID).map(row => labelOf(row) ?? labelOf(row.queryAll(labelOf)[0]));
 
 /** Starts the app without waiting for it. */
 export async function boot(options) {

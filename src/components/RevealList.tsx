@@ -56,6 +56,8 @@ const Anchor = createContext(createAnchor(-1, () => {}));
 function Cell({ index, onLayout, style, children }: ViewProps & { index: number }) {
   const anchor = use(Anchor);
   const measured: typeof onLayout = event => {
+    // A browser lays a hidden screen out at no size, which the list would take for the rows' own.
+    if (event.nativeEvent.layout.height === 0) return;
     onLayout?.(event);
     anchor.laidOut(index, event.nativeEvent.layout.y);
   };

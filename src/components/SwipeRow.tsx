@@ -14,7 +14,7 @@ export type SwipeAction = { label: string; tone: Tone; ground: Tone; onPress(): 
 
 interface Props {
   actions: SwipeAction[];
-  /** A swiped row must ignore presses, or the end of the swipe would open it. */
+  /** A row that is being swiped must ignore presses, or the end of the swipe would open it. */
   children(isSwiped: boolean): ReactNode;
 }
 
@@ -47,7 +47,7 @@ export function SwipeRow({ actions, children }: Props) {
         <Animated.View
           style={[styles.front, grounds.background, { transform: [{ translateX: shift }] }]}
         >
-          {children(isOpen || isDragged)}
+          {children(isDragged)}
           {isOpen && !isDragged && (
             <Pressable
               aria-hidden

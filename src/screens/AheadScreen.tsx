@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector } from '../store/hooks';
+import { ShareButton } from '../views/ahead/ShareButton';
 import { StartChooser } from '../views/ahead/StartChooser';
 import { Week } from '../views/ahead/Week';
 import { useStack, type TabRoutes } from './routes';
@@ -18,7 +19,7 @@ export function AheadScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Ahe
   );
   const openDay = useCallback((date: string) => navigate('Day', { date }), [navigate]);
   return (
-    <Screen title="Ahead">
+    <Screen title="Ahead" action={hasPlan && <ShareButton />}>
       {hasPlan ? (
         <Week isVisible={isVisible} visit={visit} onOpenDay={openDay} />
       ) : (

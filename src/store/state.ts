@@ -6,6 +6,7 @@ import { runSlice } from './downloads/slice';
 import { forecastsSlice } from './forecasts/slice';
 import { locationSlice } from './location/slice';
 import { planSlice } from './plan/slice';
+import { rainfallSlice } from './rainfall/slice';
 import { sessionSlice } from './session/slice';
 import { settingsSlice } from './settings/slice';
 import { starsSlice } from './stars/slice';
@@ -17,6 +18,7 @@ export const reducers = {
   limits: limitsSlice.reducer,
   forecasts: forecastsSlice.reducer,
   alerts: alertsSlice.reducer,
+  rainfall: rainfallSlice.reducer,
   plan: planSlice.reducer,
   run: runSlice.reducer,
   location: locationSlice.reducer,

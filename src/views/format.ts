@@ -1,5 +1,6 @@
 import type { Figures } from '../store/forecasts/forecast';
 import type { Units } from '../store/settings/settings';
+import { degreesIn, rainAmountIn, snowDepthIn, speedIn } from '../store/settings/units';
 import { recount } from '../store/trail/miles';
 
 export const DASH = '—';
@@ -7,8 +8,6 @@ export const DASH = '—';
 /** Joined by a space at which a line cannot break. */
 export const withUnit = (figure: string | number, unit: string) => `${figure}\u00A0${unit}`;
 
-const KMH_PER_MPH = 1.609;
-const MM_PER_IN = 25.4;
 const COMPASS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
 const POINTS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
@@ -32,43 +31,35 @@ export const spoken = (value: string) => (value === DASH ? 'unknown' : value);
 
 export function formatTemp(tempF: number | null, units: Units) {
   if (tempF === null) return DASH;
-  const degrees = Math.round(units.temp === 'F' ? tempF : ((tempF - 32) * 5) / 9);
+  const degrees = degreesIn(units, tempF);
   return `${degrees < 0 ? '−' : ''}${Math.abs(degrees)}°`;
 }
 
-const inWindUnit = (mph: number, units: Units) =>
-  Math.round(units.wind === 'mph' ? mph : mph * KMH_PER_MPH);
-
 export const formatSpeed = (mph: number | null, units: Units) =>
-  mph === null ? DASH : withUnit(inWindUnit(mph, units), WIND_UNIT_NAMES[units.wind]);
+  mph === null ? DASH : withUnit(speedIn(units, mph), WIND_UNIT_NAMES[units.wind]);
 
 export const formatCompass = (degrees: number | null) =>
   degrees === null ? DASH : (COMPASS.at(Math.round(degrees / 22.5) % 16) ?? DASH);
 
 export function formatWind({ windMph, windDirDeg }: Figures, units: Units) {
   if (windMph === null) return DASH;
-  if (inWindUnit(windMph, units) === 0) return 'Calm';
+  if (speedIn(units, windMph) === 0) return 'Calm';
   return `${formatCompass(windDirDeg)} ${formatSpeed(windMph, units)}`;
 }
 
 export function speakWind({ windMph, windDirDeg }: Figures, units: Units) {
   if (windMph === null) return 'wind unknown';
-  if (inWindUnit(windMph, units) === 0) return 'calm';
+  if (speedIn(units, windMph) === 0) return 'calm';
   const points = [...formatCompass(windDirDeg)].map(letter => POINTS[letter]).join('-');
   return `wind ${formatSpeed(windMph, units)}${points && ` from the ${points}`}`;
 }
 
-const toPlaces = (value: number, places: number) => Number(value.toFixed(places));
+const formatAmount = ({ figure, unit }: { figure: number; unit: string }) => withUnit(figure, unit);
 
 export const formatRain = (inches: number, units: Units) =>
-  units.temp === 'F'
-    ? withUnit(toPlaces(inches, 2), 'in')
-    : withUnit(toPlaces(inches * MM_PER_IN, inches < 0.4 ? 1 : 0), 'mm');
-
+  formatAmount(rainAmountIn(units, inches));
 export const formatSnow = (inches: number, units: Units) =>
-  units.temp === 'F'
-    ? withUnit(toPlaces(inches, 1), 'in')
-    : withUnit(toPlaces((inches * MM_PER_IN) / 10, 1), 'cm');
+  formatAmount(snowDepthIn(units, inches));
 
 /** A stored mile, counted from the end that the user chose. */
 export const formatMile = (mile: number, units: Units) => recount(mile, units.origin).toFixed(1);

@@ -1,6 +1,8 @@
 import type { Span } from '../store/trail/spans';
 import {
-  asUtcDate,
+  dayOfMonth,
+  monthOf,
+  weekdayOf,
   DAY_MS,
   HOUR_MS,
   instantOf,
@@ -11,18 +13,12 @@ import {
 } from '../store/trail/calendar';
 import { withUnit } from './format';
 
-const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
-const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 const ALL_DAY_MS = 20 * HOUR_MS;
 const MOST_AGE_IN_HOURS = 71;
 
-export const weekdayOf = (date: string) => WEEKDAYS[asUtcDate(date).getUTCDay()] ?? '';
 export const formatWeekday = (date: string) => weekdayOf(date).slice(0, 3);
 
-export function formatDate(date: string) {
-  const day = asUtcDate(date);
-  return `${MONTHS[day.getUTCMonth()]} ${day.getUTCDate()}`;
-}
+export const formatDate = (date: string) => `${monthOf(date)} ${dayOfMonth(date)}`;
 
 export const formatDay = (date: string) => `${formatWeekday(date)}, ${formatDate(date)}`;
 

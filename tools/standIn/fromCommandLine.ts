@@ -15,7 +15,7 @@ const FaultFlag = v.pipe(
   })),
   v.object({
     fault: v.picklist(FAULTS),
-    service: v.optional(v.picklist(['visualcrossing', 'noaa', 'alerts'])),
+    service: v.optional(v.picklist(['visualcrossing', 'noaa', 'rain', 'alerts'])),
   }),
 );
 
@@ -50,7 +50,12 @@ export async function startFromCommandLine(defaultPort: number) {
     link: flags.kbps ? createLink({ kbps: flags.kbps, roundTripMs: 0 }) : undefined,
   });
   standIn.behaviour.oneAtATime = flags['one-at-a-time'];
-  const services = { visualcrossing: standIn, noaa: standIn.noaa, alerts: standIn.alerts };
+  const services = {
+    visualcrossing: standIn,
+    noaa: standIn.noaa,
+    rain: standIn.rain,
+    alerts: standIn.alerts,
+  };
   for (const { fault, service } of flags.fault) {
     (service ? [services[service]] : Object.values(services)).forEach(
       ({ behaviour }) => (behaviour.fault = fault),

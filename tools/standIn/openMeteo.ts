@@ -67,11 +67,12 @@ function forecastFor(
   variables: string[],
   now: number,
   days: number,
+  pastDays: number,
 ) {
   // One fixed offset, so every day has 24 entries, even across a clock change.
   const thisHour = Math.floor(now / HOUR_MS) * HOUR_MS;
   const { date, clock, hour } = localTime(thisHour);
-  const times = range(days * 24).map(at => thisHour + (at - hour) * HOUR_MS);
+  const times = range(-pastDays * 24, days * 24).map(at => thisHour + (at - hour) * HOUR_MS);
   const airs = [times[0]! - HOUR_MS, ...times].map(time => airAt(lat, lon, time));
   const column = (name: string) =>
     times.map((time, at) => {
@@ -150,6 +151,7 @@ export const openMeteo: Protocol<Forecasts> = {
         listIn(query, 'hourly'),
         now,
         dayCount ?? Number(query.get('forecast_days') ?? 7),
+        Number(query.get('past_days') ?? 0),
       ),
     ),
   faults: {

@@ -63,13 +63,14 @@ function createService<Reply>(url: string, protocol: Protocol<Reply>, now: () =>
   return service;
 }
 
-/** A stand-in on loopback for Visual Crossing, with Open-Meteo as `noaa` and the alerts as `alerts`. */
+/** A stand-in on loopback for Visual Crossing, with Open-Meteo as `noaa` and `rain`, and the alerts as `alerts`. */
 export async function startStandIn({ port = 0, now = Date.now } = {}) {
   const server = createServer((request, response) => {
     const named = [standIn.noaa, standIn.alerts].find(({ url }) =>
       request.url?.startsWith(new URL(url).pathname),
     );
-    (named ?? standIn).handle(request, response);
+    const isForRain = named === standIn.noaa && request.url?.includes('past_days=');
+    (isForRain ? standIn.rain : (named ?? standIn)).handle(request, response);
   });
   const listen = (on: number) => once(server.listen(on, '127.0.0.1'), 'listening');
   await listen(port);
@@ -78,6 +79,7 @@ export async function startStandIn({ port = 0, now = Date.now } = {}) {
 
   const standIn = Object.assign(createService(`${origin}/timeline`, visualCrossing, now), {
     noaa: createService(`${origin}/open-meteo`, openMeteo, now),
+    rain: createService(`${origin}/open-meteo`, openMeteo, now),
     alerts: createService(`${origin}/alerts`, weatherService, now),
     /** What points a build at all three. */
     variables: {
@@ -87,7 +89,7 @@ export async function startStandIn({ port = 0, now = Date.now } = {}) {
     },
     /** Forgets the requests so far, and gives all three services this behaviour. */
     reset(behaviour: Omit<Behaviour<unknown>, 'edit'> = {}) {
-      for (const service of [standIn, standIn.noaa, standIn.alerts]) {
+      for (const service of [standIn, standIn.noaa, standIn.rain, standIn.alerts]) {
         Object.assign(service, { behaviour: { ...behaviour }, requests: [] });
       }
     },

@@ -1,12 +1,15 @@
+import zipObject from 'lodash/zipObject';
 import { alertsChecked } from '../alerts/slice';
 import type { ForecastCache } from '../forecasts/cache';
 import type { Forecast } from '../forecasts/forecast';
 import { packHours } from '../forecasts/hours';
 import { checkReplacement } from '../forecasts/replacement';
 import { selectForecasts } from '../forecasts/selectors';
+import { rainfallFetched } from '../rainfall/slice';
 import type { Services } from '../services';
 import type { Outcome, Source, Watch } from '../sources/source';
 import type { StoreAccess } from '../state';
+import { FORDS } from '../trail/landmarks';
 import { placeWithId } from '../trail/places';
 import type { ServiceId } from './health';
 import type { Flight } from './run';
@@ -51,7 +54,7 @@ export function createCouriers(
       return { outcomes, keep: () => Promise.all(accepted().map(save)) };
     };
 
-  const { fetchAlerts, now } = services;
+  const { fetchAlerts, fetchRain, now } = services;
   const alerts: Courier | undefined =
     fetchAlerts &&
     (async ({ subjects: codes, sentAt }, watch) => {
@@ -63,8 +66,24 @@ export function createCouriers(
       };
     });
 
+  const rain: Courier | undefined =
+    fetchRain &&
+    (async ({ subjects: names, sentAt }, watch) => {
+      const reply = await fetchRain(
+        FORDS.filter(({ name }) => names.includes(name)),
+        sentAt,
+        watch,
+      );
+      if (reply.kind !== 'ok') return { outcomes: [reply] };
+      return {
+        outcomes: [{ kind: 'ok' }],
+        keep: () => dispatch(rainfallFetched(zipObject(names, reply.rainfall))),
+      };
+    });
+
   return {
     alerts,
+    rain,
     ...Object.fromEntries(services.sources.map(source => [source.id, forForecasts(source)])),
   };
 }

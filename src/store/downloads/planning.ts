@@ -1,30 +1,40 @@
+import { RAIN_SOURCE } from '../sources/catalogue';
 import { wasAnswered, wasRefused } from '../sources/source';
 import type { RootState, StoreAccess } from '../state';
 import { idsIn, isSameRange, type Range } from '../trail/range';
 import type { Ending } from './bookkeeping';
-import { alertsErrandFor, hasAlertsAsOf } from './errands';
+import { alertsErrandFor, hasAlertsAsOf, isRainDue, rainErrandsFor } from './errands';
 import { sourcesLeft } from './routing';
 import { wasCrowdedOut } from './run';
+import type { Segment } from './segment';
 import { segmentOpened } from './segmentsSlice';
 import { runEvents } from './slice';
 import { recentSegments, wantedIds } from './wanted';
 
-const MOST_OLDER_SEGMENTS = 4;
+const MOST_LEFT_OVER = 6;
 
-/** What a stretch needs beside its places' forecasts. */
-export const errandsFor = ({ session }: RootState, range: Range) =>
+export const alertsErrandsFor = ({ session }: RootState, range: Range) =>
   session.hasAlerts ? [alertsErrandFor(range)] : [];
 
-/** Those that the recent segments never got, newest first. */
+export const rainErrandsDue = ({ session, rainfall }: RootState, range: Range, dueBefore: number) =>
+  rainErrandsFor(range).filter(
+    errand =>
+      session.sourceIds.includes(RAIN_SOURCE) &&
+      isRainDue(errand, rainfall.byFord, dueBefore, session.now),
+  );
+
+/** What the recent segments need beside their forecasts and have not got, newest first. */
 export function errandsLeftOver(state: RootState) {
   const { segments, alerts, session } = state;
+  const lacksAlerts = (segment: Segment) =>
+    !hasAlertsAsOf(Math.min(segment.openedAt, session.now), alerts, idsIn(segment));
   return recentSegments(segments.items, session)
-    .filter(
-      segment => !hasAlertsAsOf(Math.min(segment.openedAt, session.now), alerts, idsIn(segment)),
-    )
-    .slice(-MOST_OLDER_SEGMENTS)
     .reverse()
-    .flatMap(segment => errandsFor(state, segment));
+    .flatMap(segment => [
+      ...(lacksAlerts(segment) ? alertsErrandsFor(state, segment) : []),
+      ...rainErrandsDue(state, segment, Math.min(segment.dueBefore, session.now)),
+    ])
+    .slice(0, MOST_LEFT_OVER);
 }
 
 /** The latest open decides what is saved, once its own place has been answered or cannot be. */

@@ -1,5 +1,5 @@
 import uniq from 'lodash/uniq';
-import type { SourceId } from '../sources/catalogue';
+import { RAIN_SOURCE, type SourceId } from '../sources/catalogue';
 import type { Failure } from '../sources/source';
 import { isSilent, preferredSources, sourceFor, sourcesLeft, turnsTaken } from './routing';
 import type { Errand, Run } from './run';
@@ -17,7 +17,9 @@ export function isPlacePending(run: Run, placeId: string) {
 }
 
 export const isErrandPending = (run: Run, { serviceId, stage }: Errand) =>
-  stage !== 'failed' && !run.health[serviceId].isDown;
+  stage !== 'failed' &&
+  !run.health[serviceId].isDown &&
+  !(serviceId === 'rain' && run.health[RAIN_SOURCE].stoppedBy);
 
 export const isAnythingPending = (run: Run) =>
   run.queue.some(id => isPlacePending(run, id)) ||

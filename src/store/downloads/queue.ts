@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
-import { SOURCES, type SourceId } from '../sources/catalogue';
+import { RAIN_SOURCE, SOURCES, type SourceId } from '../sources/catalogue';
 import { DAY_MS } from '../trail/calendar';
 import { LONGEST_PAUSE_MS, nextProbeAt, type ServiceId } from './health';
 import { sourceFor, sourcesLeft, STRIKES_A_TURN } from './routing';
@@ -30,6 +30,7 @@ type Holding = {
     | 'pausing'
     | 'replyIsArriving'
     | 'appIsBehind'
+    | 'sourceIsStopped'
     | 'gaveUp';
   wakeAt?: number;
 };
@@ -144,4 +145,8 @@ function stepForErrands(
 export const nextSteps = (run: Run, circumstances: Circumstances): Step[] => [
   ...run.sourceIds.map(sourceId => stepForSource(run, sourceId, circumstances)),
   stepForErrands(run, 'alerts', circumstances),
+  // The rain comes from NOAA's server, and counts against the same limits.
+  run.health[RAIN_SOURCE].stoppedBy
+    ? { reason: 'sourceIsStopped' }
+    : stepForErrands(run, 'rain', circumstances),
 ];

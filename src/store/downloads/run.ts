@@ -20,8 +20,8 @@ export interface Job {
 
 /** One request for a whole stretch. It has no backup. */
 export interface Errand {
-  serviceId: 'alerts';
-  /** What it asks about: zone and county codes. */
+  serviceId: 'alerts' | 'rain';
+  /** What it asks about: zone and county codes, or the names of fords. */
   subjects: string[];
   stage: 'waiting' | 'sent' | 'failed';
   serverErrors: number;
@@ -81,7 +81,7 @@ export const IDLE_RUN: Run = {
   errands: [],
   inFlight: [],
   sourceIds: [],
-  health: { visualcrossing: SOUND, noaa: SOUND, alerts: SOUND },
+  health: { visualcrossing: SOUND, noaa: SOUND, alerts: SOUND, rain: SOUND },
   wokenAt: 0,
   answeredAt: null,
   refusedAt: null,

@@ -10,8 +10,8 @@ import type { Thunk } from '../thunk';
 import { MINUTE_MS } from '../trail/calendar';
 import { findPlace } from '../trail/places';
 import { idsIn, isSameRange, type Range } from '../trail/range';
-import { areAlertsDue } from './errands';
-import { errandsFor, errandsLeftOver, planQueue } from './planning';
+import { areAlertsDue, rainErrandsFor } from './errands';
+import { alertsErrandsFor, errandsLeftOver, planQueue, rainErrandsDue } from './planning';
 import { isPlacePending } from './progress';
 import { placeIdsOf, type Segment } from './segment';
 import { segmentsRestored } from './segmentsSlice';
@@ -38,7 +38,7 @@ const fetchRange =
     const open = { ...range, openedAt: session.now, dueBefore: session.now - oldestMs };
     dispatch(runEvents.rangeOpened({ ...wakingOf(state, wasAskedFor), open }));
     if (wasAskedFor || areAlertsDue(range, alerts, session.now)) {
-      dispatch(runEvents.errandsPlanned(errandsFor(state, range)));
+      dispatch(runEvents.errandsPlanned(alertsErrandsFor(state, range)));
     }
     planQueue({ dispatch, getState });
     downloader.advance();
@@ -48,7 +48,14 @@ const fetchErrands =
   (range: Range, wasAskedFor: boolean): Thunk =>
   (dispatch, getState, { downloader }) => {
     dispatch(runEvents.woken(wakingOf(getState(), wasAskedFor)));
-    dispatch(runEvents.errandsPlanned(errandsFor(getState(), range)));
+    const state = getState();
+    const dueBefore = state.session.now - (wasAskedFor ? UPDATE_AFTER_MS : DUE_AFTER_MS);
+    dispatch(
+      runEvents.errandsPlanned([
+        ...alertsErrandsFor(state, range),
+        ...rainErrandsDue(state, range, dueBefore),
+      ]),
+    );
     downloader.advance();
   };
 
@@ -120,7 +127,10 @@ export const deleteSegments =
   (dispatch, getState) => {
     const others = difference(getState().segments.items, segments);
     const ownIds = difference(placeIdsOf(segments), placeIdsOf(others));
-    const ownErrands = segments.flatMap(segment => errandsFor(getState(), segment));
+    const ownErrands = segments.flatMap(segment => [
+      ...alertsErrandsFor(getState(), segment),
+      ...rainErrandsFor(segment),
+    ]);
     dispatch(runEvents.segmentsDeleted({ segments, ownIds, ownErrands }));
     dispatch(undoOffered({ what: 'segment', undo: segmentsRestored(segments) }));
   };

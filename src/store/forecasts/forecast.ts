@@ -1,12 +1,13 @@
 import sortBy from 'lodash/sortBy';
 import type { SourceId } from '../sources/catalogue';
-import { DAY_MS, HOUR_MS } from '../trail/calendar';
+import { addDays, DAY_MS, HOUR_MS, trailDate } from '../trail/calendar';
 
 export const MAX_DAYS = 15;
 export const CACHE_CAP = 400;
 export const FREEZING_F = 32;
 
 export const DUE_AFTER_MS = 3 * HOUR_MS;
+const CERTAIN_DAYS = 7;
 const AGING_AFTER_MS = 6 * HOUR_MS;
 const STALE_AFTER_MS = DAY_MS;
 
@@ -88,6 +89,10 @@ export function freshnessOf(age: number) {
 
 export const isStale = (forecast: Forecast, clock: Clock) =>
   freshnessOf(ageOf(forecast, clock)) === 'stale';
+
+/** Counted from when the forecast was made: its second week gets no surer by being read later. */
+export const isLessCertain = (forecast: Forecast, date: string) =>
+  date >= addDays(trailDate(forecast.fetchedAt), CERTAIN_DAYS);
 
 export const daysFrom = (forecast: Forecast | undefined, today: string) =>
   forecast?.days.filter(day => day.date >= today) ?? [];

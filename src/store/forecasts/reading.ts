@@ -23,6 +23,8 @@ export interface Reading {
   hazards: Hazard[];
   /** False if nothing is known of its sky. */
   isKnown: boolean;
+  /** False if its sky is only that of the whole day. */
+  isHourly: boolean;
 }
 
 /** Those of a day that only its daily figures show. Most days have none, and need no summing up. */
@@ -48,6 +50,7 @@ function read(forecast: Forecast, time: number): Reading | undefined {
     untimedFalls: [],
     hazards: hazardsAt(forecast, hour).concat(untimed),
     isKnown: true,
+    isHourly: true,
   };
   if (hour && hasSky(hour)) return timed;
 
@@ -64,6 +67,7 @@ function read(forecast: Forecast, time: number): Reading | undefined {
     untimedFalls: summary.spells.filter(({ spans }) => spans.length === 0).map(({ kind }) => kind),
     hazards: timed?.hazards ?? untimed,
     isKnown: summary.sky !== null && !summary.hasGaps,
+    isHourly: false,
   };
 }
 

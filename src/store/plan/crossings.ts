@@ -19,7 +19,10 @@ export function crossingsOf(walk: Walk): Crossing[] {
   const crossings = ridgesBetween(from.mile, to.mile).map(ridge => {
     const onMile = clamp(from.mile, ridge.fromMile, ridge.toMile);
     const offMile = clamp(to.mile, ridge.fromMile, ridge.toMile);
-    return { ridge, onMile, offMile, onAt: passesAt(walk, onMile), offAt: passesAt(walk, offMile) };
+    // A spur that leaves from the ridge itself may be as open as the ridge.
+    const onAt = onMile === from.mile ? walk.departsAt : passesAt(walk, onMile);
+    const offAt = offMile === to.mile ? walk.arrivesAt : passesAt(walk, offMile);
+    return { ridge, onMile, offMile, onAt, offAt };
   });
   return sortBy(crossings, 'onAt');
 }

@@ -8,6 +8,7 @@ import {
   trailDate,
   trailHour,
 } from '../trail/calendar';
+import { milesAhead } from '../trail/miles';
 import { TRAIL_LENGTH_MI } from '../trail/places';
 import type { Direction } from '../trail/range';
 import { KATAHDIN_FOOT_MI, roundMile, trailMileOf } from '../trail/way';
@@ -65,9 +66,17 @@ function caughtUp(plan: StartedPlan, moment: Moment, mayTurnBack = false): Start
   return startingFrom(spot, { walked, leaveOn: laterDate(leaveOn, addDays(today, 1)) });
 }
 
-/** "I'm here" means now, so the first day becomes today. */
-export const startAt = (plan: Plan, spot: Spot, { now, today }: Clock) =>
-  withStart(plan, { ...spot, setAt: now, leaveOn: today, toldAt: now }, today);
+/** "I'm here" means now, so the first day becomes today. A finish that has been reached is done with. */
+export function startAt(plan: Plan, spot: Spot, { now, today, direction }: Moment) {
+  const isAhead = plan.finish && milesAhead(spot.mile, plan.finish.mile, direction) > 0;
+  const start = { ...spot, setAt: now, leaveOn: today, toldAt: now };
+  return withStart({ ...plan, finish: isAhead ? plan.finish : null }, start, today);
+}
+
+export const changeFinish = (plan: StartedPlan, finish: Spot | null, moment: Moment) => ({
+  ...caughtUp(plan, moment),
+  finish,
+});
 
 export const changeUsualDay = (plan: StartedPlan, change: Partial<UsualDay>, moment: Moment) => ({
   ...caughtUp(plan, moment),
@@ -87,6 +96,7 @@ export function turnRound(plan: StartedPlan, moment: Moment): StartedPlan {
       : start.aim && { ...start.aim, fromMile: mile };
   return {
     ...rest,
+    finish: null,
     start: {
       ...start,
       mile,
@@ -141,6 +151,13 @@ export function chooseLeaving(plan: StartedPlan, date: string, leaveAt: number, 
   const hasWalked = walked && walked.from.mile !== mile;
   const start = hasWalked ? caught.start : { ...caught.start, walked: undefined };
   return walkingOn({ ...caught, start }, date, { leaveAt });
+}
+
+/** A shortened day's stop hangs on its time of leaving, so advice about its ridges fixes the stop too. */
+export function followAdvice(plan: StartedPlan, date: string, leaveAt: number, moment: Moment) {
+  const leg = timelineOf(plan, moment.direction, moment.today).legs.find(one => one.date === date);
+  const edited = chooseLeaving(plan, date, leaveAt, moment);
+  return leg && leg.aim.share < 1 ? withChoices(edited, date, { stop: leg.to }) : edited;
 }
 
 export function takeZero(plan: StartedPlan, date: string, isZero: boolean, moment: Moment) {

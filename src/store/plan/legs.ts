@@ -12,7 +12,7 @@ import {
   BEFORE_KATAHDIN,
   BEYOND_KATAHDIN,
   LONGEST_DAY_MI,
-  trailEndOf,
+  endOf,
   usualStop,
   type Aim,
   type Course,
@@ -91,11 +91,11 @@ function legOn(date: string, from: Spot, freeAt: number, plan: StartedPlan, cour
 
 /** Every day from the start, until the hike ends or 15 days from today. */
 export function timelineOf(plan: StartedPlan, direction: Direction, today: string): Timeline {
-  const course = { direction, end: trailEndOf(direction) };
   const legs: Leg[] = [];
   // A clock that has been set back leaves today before the start.
   const firstDate = earlierDate(trailDate(plan.start.setAt), today);
   let spot = firstSpot(plan, direction);
+  const course = { direction, end: endOf(plan.finish, spot, direction) };
   let freeAt = 0;
   for (let date = firstDate; date < addDays(today, MOST_DAYS); date = addDays(date, 1)) {
     const leg = legOn(date, spot, freeAt, plan, course);

@@ -37,6 +37,7 @@ const ChoicesSchema = v.object({
 /** What the hiker sets. */
 export const PlanSchema = v.object({
   start: v.fallback(v.nullable(StartSchema), null),
+  finish: v.fallback(v.nullable(SpotSchema), null),
   /** Miles a day. */
   pace: v.fallback(v.pipe(between(MILES_A_DAY), v.integer()), MILES_A_DAY.usual),
   /** Null until it is set: it then follows the miles. */

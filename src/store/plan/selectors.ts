@@ -1,15 +1,18 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { noticesOver } from '../alerts/notices';
 import { selectForecasts } from '../forecasts/selectors';
 import { selectMinute } from '../session/selectors';
+import { unitsOf } from '../settings/settings';
 import type { RootState } from '../state';
 import { trailDate } from '../trail/calendar';
 import { TRAIL_LENGTH_MI } from '../trail/places';
-import { rangeAhead } from '../trail/range';
+import { idsIn, rangeAhead } from '../trail/range';
 import { placeNearestMile } from '../trail/search';
 import { KATAHDIN_FOOT_MI } from '../trail/way';
 import { daysOf, lastStay } from './days';
 import { isAssumed } from './edits';
 import { timelineOf } from './legs';
+import { messageOf } from './message';
 import { reachOf } from './reach';
 import { waypointsOf } from './waypoints';
 
@@ -33,11 +36,16 @@ export const selectTimeline = selectLatest(
   LATEST,
 );
 
+const selectHeld = selectLatest(
+  [selectForecasts, ({ rainfall }) => rainfall.byFord],
+  (forecasts, rainfall) => ({ forecasts, rainfall }),
+  LATEST,
+);
+
 /** The one account of the days ahead. Rows only format it. */
 export const selectDays = selectLatest(
-  [selectTimeline, selectForecasts, selectNow],
-  (timeline, forecasts, now) =>
-    timeline ? daysOf(timeline, forecasts, { now, today: trailDate(now) }) : [],
+  [selectTimeline, selectHeld, selectNow],
+  (timeline, held, now) => (timeline ? daysOf(timeline, held, { now, today: trailDate(now) }) : []),
   LATEST,
 );
 
@@ -45,9 +53,8 @@ export const selectDayOn = (state: RootState, date: string) =>
   selectDays(state).find(({ leg }) => leg.date === date);
 
 export const selectWaypointsOn = selectLatest(
-  [selectDayOn, selectTimeline, selectForecasts, selectNow],
-  (day, timeline, forecasts, now) =>
-    day && timeline ? waypointsOf(day.leg, timeline, forecasts, now) : [],
+  [selectDayOn, selectTimeline, selectHeld, selectNow],
+  (day, timeline, held, now) => (day && timeline ? waypointsOf(day.leg, timeline, held, now) : []),
   LATEST,
 );
 
@@ -77,3 +84,16 @@ export const selectReach = selectLatest(
 
 export const selectIsAssumed = ({ plan, session }: RootState) =>
   plan.start !== null && isAssumed(plan.start, session);
+
+/** The places and miles whose alerts Ahead shows. */
+export const selectPlanArea = selectLatest(
+  [selectPlanRange],
+  range => ({ placeIds: idsIn(range), miles: [{ from: range.fromMile, to: range.toMile }] }),
+  LATEST,
+);
+
+export function selectMessage(state: RootState) {
+  const { alerts, session, settings } = state;
+  const notices = noticesOver(alerts.items, selectPlanArea(state), session.now);
+  return messageOf(selectDays(state), notices, unitsOf(settings), session.isSample);
+}

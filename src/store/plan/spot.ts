@@ -1,5 +1,6 @@
 import minBy from 'lodash/minBy';
 import * as v from 'valibot';
+import { roadAt } from '../trail/landmarks';
 import { milesBetween } from '../trail/miles';
 import type { Named } from '../trail/names';
 import { findPlace, isSite, SHELTERS, type Place, type Position } from '../trail/places';
@@ -18,6 +19,8 @@ export const SpotSchema = v.object({
 export type Spot = v.InferOutput<typeof SpotSchema>;
 
 export const siteAt = ({ siteId }: Spot) => (siteId ? findPlace(siteId) : undefined);
+
+export const roadOf = ({ mile, siteId }: Spot) => (siteId ? undefined : roadAt(mile));
 
 export const spurOf = (spot: Spot) => siteAt(spot)?.spurMi ?? 0;
 

@@ -22,8 +22,13 @@ const SITES = [...SHELTERS.map(spotOf), BEYOND_KATAHDIN];
 /** Which way the hike goes, and where it ends. */
 export type Course = { direction: Direction; end: Spot };
 
-export const trailEndOf = (direction: Direction): Spot =>
-  direction === 'NOBO' ? BEYOND_KATAHDIN : { mile: 0 };
+/** The finish if it lies ahead, or else the trail's end. Nobody finishes on Katahdin itself. */
+export function endOf(finish: Spot | null, from: Spot, direction: Direction): Spot {
+  const trailEnd = direction === 'NOBO' ? BEYOND_KATAHDIN : { mile: 0 };
+  if (!finish || milesAhead(from.mile, finish.mile, direction) < 0) return trailEnd;
+  if (!isOnKatahdin(finish.mile)) return finish;
+  return direction === 'NOBO' ? BEYOND_KATAHDIN : BEFORE_KATAHDIN;
+}
 
 /** The sites that a day from here could reach, nearest first. */
 export function sitesAhead(from: Spot, { direction, end }: Course) {

@@ -1,5 +1,6 @@
 import { tick } from '../session/thunks';
 import { settingsChanged } from '../settings/slice';
+import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
 import type { Direction } from '../trail/range';
 import * as edits from './edits';
@@ -8,21 +9,26 @@ import type { Plan, UsualDay } from './plan';
 import { planEdited } from './slice';
 import type { Spot } from './spot';
 
+const momentOf = ({ session, settings }: RootState): edits.Moment => ({
+  now: session.now,
+  today: session.today,
+  direction: settings.direction,
+});
+
 const edit =
   (change: (plan: StartedPlan, moment: edits.Moment) => Plan): Thunk =>
   (dispatch, getState) => {
     dispatch(tick());
-    const { plan, session, settings } = getState();
-    const moment = { now: session.now, today: session.today, direction: settings.direction };
-    if (plan.start) dispatch(planEdited(change({ ...plan, start: plan.start }, moment)));
+    const { plan } = getState();
+    if (plan.start)
+      dispatch(planEdited(change({ ...plan, start: plan.start }, momentOf(getState()))));
   };
 
 export const startAt =
   (spot: Spot): Thunk =>
   (dispatch, getState) => {
     dispatch(tick());
-    const { plan, session } = getState();
-    dispatch(planEdited(edits.startAt(plan, spot, session)));
+    dispatch(planEdited(edits.startAt(getState().plan, spot, momentOf(getState()))));
   };
 
 export const changeDirection =
@@ -52,3 +58,9 @@ export const chooseLeaving = (date: string, time: number | 'now') =>
 
 export const takeZero = (date: string, isZero: boolean) =>
   edit((plan, moment) => edits.takeZero(plan, date, isZero, moment));
+
+export const changeFinish = (finish: Spot | null) =>
+  edit((plan, moment) => edits.changeFinish(plan, finish, moment));
+
+export const followAdvice = (date: string, leaveAt: number) =>
+  edit((plan, moment) => edits.followAdvice(plan, date, leaveAt, moment));

@@ -1,13 +1,25 @@
 import sortBy from 'lodash/sortBy';
-import type { ForecastsById } from '../forecasts/forecast';
 import { nightAfter } from '../forecasts/night';
+import { instantOf } from '../trail/calendar';
+import { ROADS, type Road } from '../trail/landmarks';
 import { milesAhead } from '../trail/miles';
+import type { Span } from '../trail/spans';
 import { crossingsOf, type Crossing } from './crossings';
+import type { Held } from './days';
+import { fordingsOf, type Fording } from './fordings';
 import type { Leg, Timeline } from './legs';
-import { isSameSpot, type Spot } from './spot';
+import { isSameSpot, roadOf, type Spot } from './spot';
 import { sitesAhead, sunAt } from './stops';
 import { walkTo, type Walk } from './walk';
-import { hoursIn, meetAlong, meetAt, nightLowAt, sumUp, type WeatherMet } from './weatherMet';
+import {
+  hoursIn,
+  meetAlong,
+  meetAt,
+  meetBetween,
+  nightLowAt,
+  sumUp,
+  type WeatherMet,
+} from './weatherMet';
 
 const SITES_BEYOND = 3;
 
@@ -22,15 +34,33 @@ export interface SiteWaypoint {
   stay: WeatherMet;
 }
 
-export type RidgeWaypoint = { kind: 'ridge'; crossing: Crossing; weather: WeatherMet };
+export interface RidgeWaypoint {
+  kind: 'ridge';
+  crossing: Crossing;
+  /** While the hiker is on it. */
+  weather: WeatherMet;
+  /** The whole day on the ridge, of which `allDay` is the part still to come. */
+  day: Span;
+  allDay: WeatherMet;
+}
 
-export type Waypoint = SiteWaypoint | RidgeWaypoint;
+export type RoadWaypoint = { kind: 'road'; road: Road; walk: Walk };
+export type FordWaypoint = Fording & { kind: 'ford'; miles: number };
 
-const mileOf = (waypoint: Waypoint) =>
-  waypoint.kind === 'site' ? waypoint.walk.to.mile : waypoint.crossing.onMile;
+export type Waypoint = SiteWaypoint | RidgeWaypoint | RoadWaypoint | FordWaypoint;
+
+function mileOf(waypoint: Waypoint) {
+  if (waypoint.kind === 'ridge') return waypoint.crossing.onMile;
+  return waypoint.kind === 'ford' ? waypoint.ford.mile : waypoint.walk.to.mile;
+}
 
 /** All that lies on a day's walk, in walking order, and a few sites beyond its stop. */
-export function waypointsOf(leg: Leg, timeline: Timeline, forecasts: ForecastsById, now: number) {
+export function waypointsOf(
+  leg: Leg,
+  timeline: Timeline,
+  { forecasts, rainfall }: Held,
+  now: number,
+) {
   const { direction } = timeline;
   const beyondStop = ({ mile }: Spot) => milesAhead(leg.to.mile, mile, direction);
   // A walk that has yet to begin can only begin from now.
@@ -52,14 +82,43 @@ export function waypointsOf(leg: Leg, timeline: Timeline, forecasts: ForecastsBy
   }
   function ridge(crossing: Crossing): RidgeWaypoint {
     const span = { from: Math.max(crossing.onAt, now), to: crossing.offAt };
-    return { kind: 'ridge', crossing, weather: sumUp(meetAlong(timeline.legs, span, forecasts)) };
+    const day = {
+      from: instantOf(leg.date, 0),
+      to: Math.max(instantOf(leg.date, 24), crossing.offAt),
+    };
+    const hours = hoursIn({ from: Math.max(day.from, now), to: day.to });
+    return {
+      kind: 'ridge',
+      crossing,
+      weather: sumUp(meetAlong(timeline.legs, span, forecasts)),
+      day,
+      allDay: sumUp(
+        hours.map(time => meetBetween(crossing.onMile, crossing.offMile, time, forecasts)),
+      ),
+    };
   }
+  const road = (one: Road): RoadWaypoint => ({
+    kind: 'road',
+    road: one,
+    walk: walkTo(setout, { mile: one.mile }),
+  });
+  const ford = (fording: Fording): FordWaypoint => ({
+    ...fording,
+    kind: 'ford',
+    miles: walkTo(leg, { mile: fording.ford.mile }).miles,
+  });
+  const isRoadOnTheWay = (one: Road) =>
+    milesAhead(leg.from.mile, one.mile, direction) > 0 &&
+    beyondStop(one) <= 0 &&
+    one !== roadOf(leg.to);
 
   const sites = sitesAhead(leg.from, timeline).filter(spot => !isSameSpot(spot, leg.to));
   const passed = sites.filter(spot => beyondStop(spot) <= 0);
   const beyond = sites.filter(spot => beyondStop(spot) > 0);
   const onTheWay: Waypoint[] = [
     ...crossingsOf(leg).map(ridge),
+    ...fordingsOf(leg, rainfall).map(ford),
+    ...ROADS.filter(isRoadOnTheWay).map(road),
     ...passed.map(spot => site(spot, 'passed')),
   ];
   return [

@@ -21,7 +21,7 @@ export type HourMet = { time: number; readings: Reading[]; hasGap: boolean };
 export const hoursIn = ({ from, to }: Span) =>
   from < to ? range(startOfHour(from), to, HOUR_MS) : [];
 
-function meetBetween(
+export function meetBetween(
   a: number,
   b: number,
   time: number,

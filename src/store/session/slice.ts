@@ -4,7 +4,13 @@ import type { StorageProblem } from '../storage/documentStorage';
 import { trailDate } from '../trail/calendar';
 
 export type Problem =
-  StorageProblem | 'updateFailed' | 'nothingToUpdate' | 'clearFailed' | 'brokenLink';
+  | StorageProblem
+  | 'updateFailed'
+  | 'nothingToUpdate'
+  | 'clearFailed'
+  | 'brokenLink'
+  | 'shareFailed'
+  | 'copied';
 
 type Offerings = {
   isSample: boolean;

@@ -38,3 +38,6 @@ export const SOURCES: Record<SourceId, SourceInfo> = {
     givesThunderChance: true,
   },
 };
+
+/** Whose server gives the rain at fords, and is credited for it. */
+export const RAIN_SOURCE: SourceId = 'noaa';

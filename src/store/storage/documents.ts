@@ -3,6 +3,7 @@ import { HeldAlertsSchema, upgradeAlertsV1 } from '../alerts/held';
 import { LimitsSchema } from '../downloads/limits';
 import { SegmentSchema, upgradeSegmentsV1, upgradeSegmentsV2 } from '../downloads/segment';
 import { PlanSchema, upgradePlanV1 } from '../plan/plan';
+import { RainfallSchema } from '../rainfall/rainfall';
 import { SettingsSchema } from '../settings/settings';
 import { StarSchema } from '../stars/star';
 import { listOfValid, type Format } from './schema';
@@ -29,6 +30,11 @@ export const DOCUMENTS = {
     key: 'alerts',
     upgrades: [upgradeAlertsV1],
     schema: HeldAlertsSchema,
+  },
+  rainfall: {
+    key: 'rainfall',
+    upgrades: [],
+    schema: v.object({ byFord: v.record(v.string(), RainfallSchema) }),
   },
   plan: { key: 'plan', upgrades: [upgradePlanV1], schema: PlanSchema },
   limits: { key: 'limits', upgrades: [unchanged], schema: LimitsSchema },

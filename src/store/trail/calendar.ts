@@ -42,7 +42,7 @@ export const trailHour = (time: number) => wallHours(time) % 24;
 export const startOfHour = (time: number) => Math.floor(time / HOUR_MS) * HOUR_MS;
 
 /** A YYYY-MM-DD date as a Date, to be read with the UTC getters alone. */
-export const asUtcDate = (date: string) => new Date(`${date}T00:00:00Z`);
+const asUtcDate = (date: string) => new Date(`${date}T00:00:00Z`);
 
 /** When the trail's clocks first show this hour on this date. 5.5 is 5:30, and 24 the next midnight. */
 export function instantOf(date: string, hour: number) {
@@ -58,3 +58,10 @@ export const addDays = (date: string, days: number) => dateOfDay(dayOfDate(date)
 
 export const earlierDate = (a: string, b: string) => (a < b ? a : b);
 export const laterDate = (a: string, b: string) => (a < b ? b : a);
+
+const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+const MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+export const weekdayOf = (date: string) => WEEKDAYS[asUtcDate(date).getUTCDay()] ?? '';
+export const monthOf = (date: string) => MONTHS[asUtcDate(date).getUTCMonth()] ?? '';
+export const dayOfMonth = (date: string) => asUtcDate(date).getUTCDate();

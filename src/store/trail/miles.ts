@@ -3,7 +3,7 @@ import type { Direction } from './range';
 
 export const ORIGINS = ['springer', 'katahdin'] as const;
 
-type Origin = (typeof ORIGINS)[number];
+export type Origin = (typeof ORIGINS)[number];
 
 /** Between stored miles, which count from Springer, and those shown or typed. It works both ways. */
 export const recount = (mile: number, origin: Origin) =>

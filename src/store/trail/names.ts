@@ -26,7 +26,7 @@ export interface Named {
   place?: Place;
 }
 
-export type Match = Named & { matchedName: string; isExact: boolean };
+export type Match = Named & { matchedName: string; closeness: 'exact' | 'part' | 'loose' };
 
 const wordsOf = (text: string): string[] =>
   deburr(text.normalize('NFKC'))
@@ -119,7 +119,11 @@ export function thingsNamed(typed: string): Match[] {
   const found = new Map<Named, Match>();
   for (const entry of [...ranked, ...loose]) {
     if (!found.has(entry.thing))
-      found.set(entry.thing, { ...entry.thing, matchedName: entry.name, isExact: isExact(entry) });
+      found.set(entry.thing, {
+        ...entry.thing,
+        matchedName: entry.name,
+        closeness: isExact(entry) ? 'exact' : holding.includes(entry) ? 'part' : 'loose',
+      });
   }
   return [...found.values()];
 }

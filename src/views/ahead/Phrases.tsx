@@ -8,8 +8,8 @@ import type { Phrase } from './words';
 export const Phrases = ({ phrases }: { phrases: Phrase[] }) =>
   phrases.length > 0 && (
     <Wrap style={styles.phrases}>
-      {phrases.map(({ text, tone, isHazard }) => (
-        <Text key={text} tone={tone} heavy={isHazard}>
+      {phrases.map(({ text, tone, isHeavy }) => (
+        <Text key={text} tone={tone} heavy={isHeavy}>
           {text}
         </Text>
       ))}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/buttons';
 import { Dialog } from '../../components/Dialog';
 import { Glyph } from '../../components/Glyph';
 import { Box, Fill } from '../../components/layout';
@@ -8,22 +9,25 @@ import { Row } from '../../components/Row';
 import { Caption, Heading, Muted, Title } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { speedOf } from '../../store/plan/plan';
+import { nameSpot } from '../../store/plan/spotName';
 import { selectIsAssumed } from '../../store/plan/selectors';
 import type { Spot } from '../../store/plan/spot';
-import { changeFirstDay, changeUsualDay, startAt } from '../../store/plan/thunks';
+import { changeFinish, changeFirstDay, changeUsualDay, startAt } from '../../store/plan/thunks';
 import type { Thunk } from '../../store/thunk';
 import { laterDate } from '../../store/trail/calendar';
-import { withUnit } from '../format';
+import { milesAhead } from '../../store/trail/miles';
+import { DIRECTION_NAMES, withUnit } from '../format';
 import { useUnits } from '../useUnits';
 import { firstDayOptions, leavingOptions, MILE_OPTIONS, SPEED_OPTIONS } from './options';
 import { SitesAround } from './SitesAround';
 import { SpotField } from './SpotField';
 import { StartByLocation } from './StartByLocation';
-import { formatTimeOfDay, nameSpot } from './words';
+import { formatTimeOfDay } from './words';
 
 const TITLES = {
   menu: 'Your plan',
   start: 'Start',
+  finish: 'Finish',
   miles: 'Miles a day',
   speed: 'Speed',
   leaving: 'Time of leaving',
@@ -50,6 +54,7 @@ export function PlanDialog({ here, onClose }: { here: Spot; onClose(): void }) {
   const units = useUnits();
   const plan = useAppSelector(state => state.plan);
   const today = useAppSelector(state => state.session.today);
+  const direction = useAppSelector(state => state.settings.direction);
   const isAssumed = useAppSelector(selectIsAssumed);
   const [page, setPage] = useState<Page>('menu');
 
@@ -62,10 +67,15 @@ export function PlanDialog({ here, onClose }: { here: Spot; onClose(): void }) {
     onClose();
   }
 
+  const problemWithFinish = ({ mile }: Spot) =>
+    milesAhead(here.mile, mile, direction) <= 0 &&
+    `That is not ahead of you, going ${DIRECTION_NAMES[direction]}. The direction is in Settings.`;
+
   const firstDays = firstDayOptions(today);
   const firstDay = laterDate(plan.start?.leaveOn ?? today, today);
   const values = {
     start: nameSpot(here, units),
+    finish: plan.finish ? nameSpot(plan.finish, units) : 'None',
     miles: withUnit(plan.pace, 'mi'),
     speed: withUnit(Number(speedOf(plan).toFixed(2)), 'mph'),
     leaving: formatTimeOfDay(plan.leavingHour),
@@ -101,6 +111,16 @@ export function PlanDialog({ here, onClose }: { here: Spot; onClose(): void }) {
       )}
       {page === 'start' && <SpotField action="Start" onPick={start} />}
       {page === 'start' && nearby}
+      {page === 'finish' && (
+        <SpotField
+          action="Finish"
+          problemWith={problemWithFinish}
+          onPick={finish => apply(changeFinish(finish))}
+        />
+      )}
+      {page === 'finish' && plan.finish && (
+        <Button mode="text" label="No finish" onPress={() => apply(changeFinish(null))} />
+      )}
       {page === 'miles' && (
         <OptionGrid
           label={label}

@@ -7,6 +7,7 @@ import { selectCoverage, selectHasAlertsFor } from '../../store/downloads/select
 import { selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { planFreshnessOf } from '../../store/plan/reach';
+import { shortName } from '../../store/plan/spotName';
 import { selectPlanRange, selectReach } from '../../store/plan/selectors';
 import type { RootState } from '../../store/state';
 import { addDays, MINUTE_MS } from '../../store/trail/calendar';
@@ -16,7 +17,6 @@ import { joined } from '../format';
 import { formatAge, formatDay, formatOldness, formatWeekday } from '../formatTime';
 import { selectCause } from '../status/selectors';
 import { AGE_TONES, StatusLine } from '../status/StatusLine';
-import { shortName } from './words';
 
 function nameDate(date: string, today: string) {
   if (date <= today) return 'today';

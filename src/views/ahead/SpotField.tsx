@@ -14,8 +14,10 @@ import { SpotRow } from './SpotRow';
 
 const MOST_MATCHES = 6;
 
+type Props = { action: string; problemWith?(spot: Spot): string | false; onPick(spot: Spot): void };
+
 /** One field for a name or a mile. */
-export function SpotField({ action, onPick }: { action: string; onPick(spot: Spot): void }) {
+export function SpotField({ action, problemWith, onPick }: Props) {
   const units = useUnits();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState('');
@@ -26,6 +28,8 @@ export function SpotField({ action, onPick }: { action: string; onPick(spot: Spo
     setProblem('');
   }
   function pick(spot: Spot) {
+    const objection = problemWith?.(spot);
+    if (objection) return setProblem(objection);
     Keyboard.dismiss();
     onPick(spot);
   }
@@ -36,8 +40,7 @@ export function SpotField({ action, onPick }: { action: string; onPick(spot: Spo
     else if (parsed.problem === 'empty') setProblem('Enter a name, or a mile such as 1000.5.');
     else if (parsed.problem !== 'notANumber') setProblem(MILE_PROBLEMS[parsed.problem]);
     else if (!first) setProblem('No place has that name, and it is not a mile.');
-    else if (second && (second.isExact || !first.isExact))
-      setProblem('Several places match. Pick one.');
+    else if (second?.closeness === first.closeness) setProblem('Several places match. Pick one.');
     else pick(spotOfNamed(first));
   }
 

@@ -1,11 +1,12 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { Inset } from '../../components/layout';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
-import { selectDays, selectPlanRange } from '../../store/plan/selectors';
+import { selectDays, selectPlanArea, selectPlanRange } from '../../store/plan/selectors';
 import { placeWithId } from '../../store/trail/places';
 import { idsIn } from '../../store/trail/range';
 import { AlertList } from '../alerts/AlertList';
@@ -14,6 +15,7 @@ import { DirectionOffer } from '../status/DirectionOffer';
 import { usePlanUpdates } from '../status/useUpdates';
 import { PlanLine } from './PlanLine';
 import { PlanStatus } from './PlanStatus';
+import { usesRain } from './fordWords';
 import { ColumnHeads, WeekRow } from './WeekRow';
 
 const NOTE =
@@ -45,6 +47,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
   const today = useAppSelector(state => state.session.today);
   const toldAt = useAppSelector(state => state.plan.start?.toldAt);
   const range = useAppSelector(selectPlanRange);
+  const area = useAppSelector(selectPlanArea);
   const places = useMemo(() => idsIn(range).map(placeWithId), [range]);
   const update = usePlanUpdates(isVisible);
   useEffect(() => {
@@ -65,9 +68,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
         <>
           <PlanLine isVisible={isVisible} />
           <PlanStatus onUpdate={update} />
-          <AlertList
-            area={{ placeIds: idsIn(range), miles: [{ from: range.fromMile, to: range.toMile }] }}
-          />
+          <AlertList area={area} />
           {days.length > 0 && <ColumnHeads />}
         </>
       }
@@ -81,8 +82,10 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
       ListFooterComponent={
         <>
           <DirectionOffer range={range} />
-          <HigherSummits places={places} />
-          <Credits places={places} note={NOTE} />
+          <Inset>
+            <HigherSummits places={places} />
+          </Inset>
+          <Credits places={places} note={NOTE} hasRain={days.some(usesRain)} />
         </>
       }
     />

@@ -4,22 +4,24 @@ import { Box, Line, Grow, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Headline, Label, Muted, Text } from '../../components/Text';
 import type { PlanDay } from '../../store/plan/days';
+import { nameSpot, shortName } from '../../store/plan/spotName';
+import { weekdayOf } from '../../store/trail/calendar';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import { isWet, SKY_NAMES } from '../forecast/words';
 import { formatTemp, joined, sentence, spoken } from '../format';
-import { formatDate, formatShortClock, weekdayOf } from '../formatTime';
+import { formatDate, formatShortClock } from '../formatTime';
 import { useUnits } from '../useUnits';
+import { summarizeAdvice } from './adviceWords';
+import { summarizeFords } from './fordWords';
 import { Phrases } from './Phrases';
 import {
   describeMet,
   describeWalk,
   isAtNoSite,
   nameDay,
-  nameSpot,
   NO_SITE,
-  shortName,
   textsOf,
   type Phrase,
 } from './words';
@@ -45,7 +47,14 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
   const walk = joined(describeWalk(day), day.endsHike && 'the end');
   const high = formatTemp(weather.highF, units);
   const low = formatTemp(day.lowF, units);
-  const phrases = describeMet(weather, date, units);
+  const advice: Phrase[] = day.advice
+    ? [{ text: summarizeAdvice(day.advice), tone: 'accent', isHeavy: true }]
+    : [];
+  const phrases = [
+    ...describeMet(weather, date, units),
+    ...summarizeFords(day.fordings),
+    ...advice,
+  ];
   const early: Phrase[] = before
     ? [
         {
@@ -82,7 +91,9 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
           </Muted>
         </Grow>
         <Line style={styles.figures}>
-          <SkyGlyph sky={weather.sky} size={38} />
+          <Box style={styles.glyph}>
+            <SkyGlyph sky={weather.sky} size={38} />
+          </Box>
           <Headline style={styles.temp}>{high}</Headline>
           <Box>
             <Headline tone={isColdest ? 'cold' : 'mutedText'} heavy={isColdest} style={styles.temp}>
@@ -116,7 +127,8 @@ const useStyles = stylesForText(forText =>
     early: { paddingBottom: space.sm },
     day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0 },
     stop: { flexBasis: forText(80) },
-    figures: { flexShrink: 0, gap: 0, marginLeft: 'auto' },
+    figures: { alignItems: 'flex-start', flexShrink: 0, gap: 0, marginLeft: 'auto' },
+    glyph: { marginVertical: -5 },
     temp: { minWidth: forText(46), textAlign: 'right' },
     // In large text the words need the whole width.
     under: { marginLeft: forText(1) > 1.3 ? 0 : forText(DAY_WIDTH) + space.sm },

@@ -1,29 +1,18 @@
 import type { Outlook } from '../../store/forecasts/outlook';
 import type { PlanDay } from '../../store/plan/days';
 import { isWalk } from '../../store/plan/legs';
-import { siteAt, type Spot } from '../../store/plan/spot';
+import { roadOf } from '../../store/plan/spot';
 import type { Walk } from '../../store/plan/walk';
 import type { WeatherMet } from '../../store/plan/weatherMet';
 import type { Units } from '../../store/settings/settings';
 import { HOUR_MS, instantOf, trailDate } from '../../store/trail/calendar';
-import { PLACES, TRAIL_LENGTH_MI } from '../../store/trail/places';
-import { trailMileOf } from '../../store/trail/way';
+import { TRAIL_LENGTH_MI } from '../../store/trail/places';
 import type { Tone } from '../../styles/theme';
 import { describeHazard, HAZARDS, SKY_NAMES, untaggedSpells } from '../forecast/words';
-import { formatDistance, formatMile } from '../format';
+import { formatDistance } from '../format';
 import { formatClock, formatShortClock, formatSpans, formatWeekday } from '../formatTime';
 
 export const NO_SITE = 'No listed site; camping may not be allowed';
-
-export function nameSpot(spot: Spot, units: Units) {
-  if (spot.mile === 0) return 'Springer Mountain';
-  const mile = trailMileOf(spot.mile);
-  const summit = PLACES.find(place => place.kind === 'highPoint' && place.mile === mile);
-  return (siteAt(spot) ?? summit)?.name ?? `Mile\u00A0${formatMile(mile, units)}`;
-}
-
-export const shortName = (name: string) =>
-  name.replace(/ (Shelter|(Group )?Campsite|Lean-tos?)$/, '');
 
 export const nameDay = (date: string, today: string) =>
   date === today ? 'Today' : formatWeekday(date);
@@ -47,16 +36,17 @@ export function describeWalk({ leg }: PlanDay) {
   return climbsKatahdin(leg) ? `Katahdin and back · ${walk}` : walk;
 }
 
-export const isAtNoSite = ({ leg, endsHike }: PlanDay) => !leg.to.siteId && !endsHike;
+export const isAtNoSite = ({ leg, endsHike }: PlanDay) =>
+  !leg.to.siteId && !roadOf(leg.to) && !endsHike;
 
-export type Phrase = { text: string; tone: Tone; isHazard?: boolean };
+export type Phrase = { text: string; tone: Tone; isHeavy?: boolean };
 
 /** Every hazard, and then whatever else falls. */
 function describeOutlook(outlook: Outlook, date: string, units: Units): Phrase[] {
   const hazards = outlook.hazards.map(hazard => ({
     text: describeHazard(hazard, date, units),
     tone: HAZARDS[hazard.kind].tone,
-    isHazard: true,
+    isHeavy: true,
   }));
   const spells = untaggedSpells(outlook).map(({ kind, spans }) => ({
     text: `${SKY_NAMES[kind]} ${formatSpans(spans, date)}`.trim(),

@@ -11,6 +11,8 @@ import { selectNow } from '../../store/plan/selectors';
 import { sunAt } from '../../store/plan/stops';
 import { chooseLeaving, takeZero } from '../../store/plan/thunks';
 import { instantOf, trailDate } from '../../store/trail/calendar';
+import { isTiming } from '../ahead/adviceWords';
+import { summarizeFords } from '../ahead/fordWords';
 import { leavingOptions } from '../ahead/options';
 import { Phrases } from '../ahead/Phrases';
 import { describeMet, describeWalk } from '../ahead/words';
@@ -65,6 +67,7 @@ export function DayFacts({ day }: { day: PlanDay }) {
   const sun = sunAt(leg.to, date);
   const isZero = leg.rest === 'zero';
   const isOver = isWalk(leg) && leg.arrivesAt <= now;
+  const adviceOffersZero = day.advice && !isTiming(day.advice);
   const early = before ? describeMet(before, date, units) : [];
   return (
     <Block>
@@ -72,6 +75,7 @@ export function DayFacts({ day }: { day: PlanDay }) {
         phrases={[
           ...early.map(phrase => ({ ...phrase, text: `Before leaving: ${phrase.text}` })),
           ...describeMet(weather, date, units),
+          ...summarizeFords(day.fordings),
         ]}
       />
       <Muted>
@@ -84,7 +88,7 @@ export function DayFacts({ day }: { day: PlanDay }) {
       {!isOver && (
         <Wrap>
           {!isZero && <Leaving leg={leg} now={now} />}
-          {(isZero || isWalk(leg)) && (
+          {(isZero || isWalk(leg)) && !adviceOffersZero && (
             <Button
               mode="text"
               label={isZero ? 'Walk this day' : 'Take a zero'}

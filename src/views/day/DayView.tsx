@@ -11,20 +11,39 @@ import { placeWithId } from '../../store/trail/places';
 import { trailMileOf } from '../../store/trail/way';
 import { PlanStatus } from '../ahead/PlanStatus';
 import { AlertList } from '../alerts/AlertList';
-import { Credits, HigherSummits } from '../forecast/Credits';
+import { Credits } from '../forecast/Credits';
 import { usePlanUpdates } from '../status/useUpdates';
 import { DayFacts } from './DayFacts';
 import { DayPicture } from './DayPicture';
+import { FordRow } from './FordRow';
+import { RidgeAdvice } from './RidgeAdvice';
 import { RidgeRow } from './RidgeRow';
+import { RoadRow } from './RoadRow';
 import { SiteRow } from './SiteRow';
 
 const NOTE =
-  'Times are estimates from the terrain, in US Eastern. A low is of the night at that site.';
+  'Times are estimates from the terrain, in US Eastern. A low is of the night at that site. ' +
+  "The thresholds for ridges and fords are this app's own.";
 
-const keyOf = (waypoint: Waypoint) =>
-  waypoint.kind === 'site'
-    ? `${waypoint.walk.to.siteId} ${waypoint.walk.to.mile}`
-    : waypoint.crossing.ridge.name;
+function keyOf(waypoint: Waypoint) {
+  if (waypoint.kind === 'ridge') return waypoint.crossing.ridge.name;
+  if (waypoint.kind === 'ford') return waypoint.ford.name;
+  return `${waypoint.kind} ${waypoint.walk.to.siteId} ${waypoint.walk.to.mile}`;
+}
+
+function WaypointRow({ waypoint, day }: { waypoint: Waypoint; day: PlanDay }) {
+  const { date } = day.leg;
+  switch (waypoint.kind) {
+    case 'site':
+      return <SiteRow waypoint={waypoint} day={day} />;
+    case 'ridge':
+      return <RidgeRow waypoint={waypoint} date={date} />;
+    case 'ford':
+      return <FordRow waypoint={waypoint} date={date} />;
+    case 'road':
+      return <RoadRow waypoint={waypoint} date={date} />;
+  }
+}
 
 /** A day with no walk still has a little of the trail. */
 function areaOf({ from, to }: Leg) {
@@ -45,13 +64,7 @@ export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }
       initialNumToRender={4}
       keyExtractor={keyOf}
       refreshControl={usePullToUpdate(update)}
-      renderItem={({ item }) =>
-        item.kind === 'site' ? (
-          <SiteRow waypoint={item} day={day} />
-        ) : (
-          <RidgeRow waypoint={item} date={date} />
-        )
-      }
+      renderItem={({ item }) => <WaypointRow waypoint={item} day={day} />}
       ListHeaderComponent={
         <>
           <DayPicture day={day} />
@@ -60,15 +73,17 @@ export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }
             area={areaOf(day.leg)}
             during={{ from: day.before ? 0 : day.leg.departsAt, to: day.leg.endsAt }}
           />
+          {day.advice && <RidgeAdvice advice={day.advice} date={date} />}
           <DayFacts day={day} />
           <Divider />
         </>
       }
       ListFooterComponent={
-        <>
-          <HigherSummits places={places} />
-          <Credits places={places} note={NOTE} />
-        </>
+        <Credits
+          places={places}
+          note={NOTE}
+          hasRain={waypoints.some(one => one.kind === 'ford' && one.rain)}
+        />
       }
     />
   );

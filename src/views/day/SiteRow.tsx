@@ -5,16 +5,22 @@ import { Caption, Figure, Label, Muted, Text, Title } from '../../components/Tex
 import { Touchable } from '../../components/Touchable';
 import { useAppDispatch } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
-import { siteAt } from '../../store/plan/spot';
+import { nameSpot } from '../../store/plan/spotName';
+import { roadOf, siteAt, type Spot } from '../../store/plan/spot';
 import { chooseStop, giveStopBack } from '../../store/plan/thunks';
 import type { SiteWaypoint } from '../../store/plan/waypoints';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
-import { describeBriefly, formatClockOn, nameSpot, NO_SITE, textsOf } from '../ahead/words';
+import { describeBriefly, formatClockOn, isAtNoSite, NO_SITE, textsOf } from '../ahead/words';
 import { formatDistance, formatTemp, joined, sentence, spoken } from '../format';
 import { OpenPlace } from '../OpenPlace';
 import { useUnits } from '../useUnits';
 import { WaypointFrame } from './WaypointFrame';
+
+function iconOf(spot: Spot) {
+  if (roadOf(spot)) return 'car';
+  return siteAt(spot)?.kind === 'shelter' ? 'home-variant' : 'tent';
+}
 
 function Action({ text, subject, onPress }: { text: string; subject: string; onPress(): void }) {
   const styles = useStyles();
@@ -43,7 +49,7 @@ export function SiteRow({ waypoint, day }: { waypoint: SiteWaypoint; day: PlanDa
   const notes = joined(
     isStop && (isChosen ? 'Your stop' : 'Planned stop'),
     !!site?.spurMi && `${formatDistance(site.spurMi)} off the trail`,
-    isStop && !site && !day.endsHike && NO_SITE,
+    isStop && isAtNoSite(day) && NO_SITE,
   );
   const low = formatTemp(waypoint.lowF, units);
   const phrases = describeBriefly(waypoint.stay, date, units);
@@ -77,7 +83,7 @@ export function SiteRow({ waypoint, day }: { waypoint: SiteWaypoint; day: PlanDa
         `low ${spoken(low)}`,
         textsOf(phrases),
       )}
-      icon={site?.kind === 'shelter' ? 'home-variant' : 'tent'}
+      icon={iconOf(walk.to)}
       tone={isStop ? 'accent' : 'mutedText'}
       isStop={isStop}
       aside={aside}

@@ -19,6 +19,7 @@ interface Props extends PropsWithChildren {
   aside?: ReactNode;
   /** Its weather, across the whole width. `label` must say it too. */
   phrases?: Phrase[];
+  footer?: ReactNode;
   onPress?(): void;
 }
 
@@ -31,6 +32,7 @@ export function WaypointFrame({
   isStop,
   aside,
   phrases = [],
+  footer,
   onPress,
   children,
 }: Props) {
@@ -62,6 +64,7 @@ export function WaypointFrame({
             <Phrases phrases={phrases} />
           </Box>
         )}
+        {footer}
       </Fill>
     </Box>
   );

@@ -32,7 +32,10 @@ export function NameMatches({ typed, onMile }: Props) {
       : { place, remark: `Also known by: ${matchedName}` };
   });
   const landmarks = matches.filter(({ place }) => !place).slice(0, MOST_LANDMARKS);
-  const [leading, following] = partition(landmarks, ({ isExact }) => isExact && !matches[0]?.place);
+  const [leading, following] = partition(
+    landmarks,
+    ({ closeness }) => closeness === 'exact' && !matches[0]?.place,
+  );
   const rowOf = (match: Match) => (
     <Row
       key={`${match.name} ${match.mile}`}

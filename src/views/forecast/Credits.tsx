@@ -1,3 +1,4 @@
+import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -6,13 +7,15 @@ import { Inset } from '../../components/layout';
 import { Caption } from '../../components/Text';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { SOURCES } from '../../store/sources/catalogue';
+import { RAIN_SOURCE, SOURCES } from '../../store/sources/catalogue';
 import type { Place } from '../../store/trail/places';
 import { isInWhites } from '../../store/trail/search';
 import { space } from '../../styles/theme';
 
+type Props = { places: Place[]; note?: string; hasRain?: boolean };
+
 /** The sources' terms want their credit beside their data, and linked. */
-export function Credits({ places, note }: { places: Place[]; note?: string | false }) {
+export function Credits({ places, note, hasRain }: Props) {
   const sourceIds = useAppSelector(
     state => uniq(places.flatMap(({ id }) => selectForecastAt(state, id)?.sourceId ?? [])),
     shallowEqual,
@@ -20,7 +23,7 @@ export function Credits({ places, note }: { places: Place[]; note?: string | fal
   return (
     <Inset>
       <Caption style={styles.apart}>{note}</Caption>
-      {sourceIds.map(id => (
+      {union(sourceIds, hasRain ? [RAIN_SOURCE] : []).map(id => (
         <Link key={id} {...SOURCES[id].credit} />
       ))}
     </Inset>
@@ -29,12 +32,10 @@ export function Credits({ places, note }: { places: Place[]; note?: string | fal
 
 export const HigherSummits = ({ places }: { places: Place[] }) =>
   places.some(isInWhites) && (
-    <Inset>
-      <Link
-        url="https://mountwashington.org/weather/higher-summits-forecast/"
-        text="Wind here runs above this forecast: see the Mount Washington Observatory's Higher Summits forecast"
-      />
-    </Inset>
+    <Link
+      url="https://mountwashington.org/weather/higher-summits-forecast/"
+      text="Wind here runs above this forecast: see the Mount Washington Observatory's Higher Summits forecast"
+    />
   );
 
 const styles = StyleSheet.create({

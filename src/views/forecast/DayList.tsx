@@ -1,14 +1,15 @@
 import { FlatList } from 'react-native';
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
-import { Block } from '../../components/layout';
+import { Block, Inset } from '../../components/layout';
 import { Heading } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { selectIsAwaitedAt } from '../../store/downloads/selectors';
 import { summariesFrom } from '../../store/forecasts/daySummary';
+import { isLessCertain } from '../../store/forecasts/forecast';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { addDays, trailDate } from '../../store/trail/calendar';
+import { trailDate } from '../../store/trail/calendar';
 import { AlertCheck } from '../alerts/AlertCheck';
 import { AlertList } from '../alerts/AlertList';
 import { selectCause } from '../status/selectors';
@@ -19,7 +20,6 @@ import { Credits, HigherSummits } from './Credits';
 import { DayRow } from './DayRow';
 import { PlaceSign } from './PlaceSign';
 
-const CERTAIN_DAYS = 7;
 const NOTE =
   'A night runs from 6 PM to 9 AM, and the mark on a bar is freezing. High ground can be colder ' +
   'and windier. This does not replace official warnings.';
@@ -45,9 +45,7 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
   const days = forecast ? summariesFrom(forecast, { now, today }) : [];
   const temps = days.flatMap(({ lowF, highF }) => [lowF, highF]).filter(temp => temp !== null);
   const scale = { leastF: Math.min(...temps), mostF: Math.max(...temps) };
-  // Counted from when the forecast was made: its second week gets no surer by being read later.
-  const unsureFrom = addDays(trailDate(forecast?.fetchedAt ?? 0), CERTAIN_DAYS);
-  const firstUnsure = days.find(({ date }) => date >= unsureFrom);
+  const firstUnsure = forecast && days.find(({ date }) => isLessCertain(forecast, date));
 
   return (
     <FlatList
@@ -62,7 +60,9 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
           <DirectionOffer range={range} />
           <AlertList area={{ placeIds: [place.id], miles: [] }} />
           <AlertCheck placeId={place.id} />
-          <HigherSummits places={[place]} />
+          <Inset>
+            <HigherSummits places={[place]} />
+          </Inset>
         </>
       }
       renderItem={({ item: day }) => (

@@ -8,6 +8,8 @@ const MESSAGES: Record<Problem, string> = {
   brokenLink: "That link doesn't lead to a page of this app.",
   updateFailed: "Couldn't update forecast",
   nothingToUpdate: 'No forecast is over 15 minutes old',
+  shareFailed: "Couldn't share the week",
+  copied: 'Copied. Paste it into a message.',
   clearFailed: "Couldn't clear offline data. Try again.",
   unreadable: "Couldn't read this phone's storage, so changes won't be kept. Restart the app.",
   damaged: "Some saved data was damaged and couldn't be opened.",

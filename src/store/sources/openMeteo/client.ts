@@ -1,24 +1,29 @@
+import type { Rainfall } from '../../rainfall/rainfall';
+import type { Position } from '../../trail/places';
 import { SOURCES } from '../catalogue';
 import type { Http } from '../http';
-import { refusalOf, type Source } from '../source';
+import { refusalOf, type Failure, type Source, type Watch } from '../source';
 import { parseForecasts, VARIABLES } from './parser';
+import { parseRainfall } from './rainParser';
 
 export const OPEN_METEO_URL = 'https://api.open-meteo.com/v1/forecast';
 
-const QUERY =
-  `models=ncep_nbm_conus&hourly=${VARIABLES.join()}` +
-  '&temperature_unit=fahrenheit&wind_speed_unit=mph&precipitation_unit=inch' +
+const COMMON_QUERY =
+  'models=ncep_nbm_conus&precipitation_unit=inch' +
   '&timezone=America%2FNew_York&timeformat=unixtime&forecast_days=10';
+const QUERY = `${COMMON_QUERY}&hourly=${VARIABLES.join()}&temperature_unit=fahrenheit&wind_speed_unit=mph`;
+const RAIN_QUERY = `${COMMON_QUERY}&hourly=precipitation&past_days=3`;
+
+/** `nan` turns off the server's correction for height, which has measured worse on a summit. */
+const queryOf = (places: Position[]) =>
+  `latitude=${places.map(({ lat }) => lat)}&longitude=${places.map(({ lon }) => lon)}` +
+  `&elevation=${places.map(() => 'nan')}`;
 
 export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
   id: 'noaa',
   ...SOURCES.noaa,
   async fetch(places, watch) {
-    const where =
-      `latitude=${places.map(({ lat }) => lat)}&longitude=${places.map(({ lon }) => lon)}` +
-      // `nan` turns off the server's correction for height, which has measured worse on a summit.
-      `&elevation=${places.map(() => 'nan')}`;
-    const response = await http(`${baseUrl}?${where}&${QUERY}`, watch);
+    const response = await http(`${baseUrl}?${queryOf(places)}&${QUERY}`, watch);
     if (response.kind !== 'answered') return response;
     const { status, body } = response;
     if (status !== 200) return refusalOf(status, !/concurrent/i.test(body));
@@ -27,3 +32,16 @@ export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
     return weather.length === places.length ? { kind: 'ok', weather } : { kind: 'unusable' };
   },
 });
+
+type RainReply = { kind: 'ok'; rainfall: Rainfall[] } | Failure;
+
+/** The rain of the last three days and the next ten, at each ford. Never rejects. */
+export const createRainService =
+  (http: Http, baseUrl: string) =>
+  async (fords: Position[], askedAt: number, watch: Watch): Promise<RainReply> => {
+    const response = await http(`${baseUrl}?${queryOf(fords)}&${RAIN_QUERY}`, watch);
+    if (response.kind !== 'answered') return response;
+    if (response.status !== 200) return { kind: 'rejected', isServerError: response.status >= 500 };
+    const rainfall = parseRainfall(response.body, fords.length, askedAt);
+    return rainfall ? { kind: 'ok', rainfall } : { kind: 'unusable' };
+  };

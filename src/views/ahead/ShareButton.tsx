@@ -1,0 +1,17 @@
+import { Share } from 'react-native';
+import { useStore } from 'react-redux';
+import { IconButton } from '../../components/buttons';
+import { selectMessage } from '../../store/plan/selectors';
+import { problemOccurred } from '../../store/session/slice';
+import type { RootState } from '../../store/state';
+
+/** The week as one text message. */
+export function ShareButton() {
+  const store = useStore<RootState>();
+  const share = () =>
+    Share.share({ message: selectMessage(store.getState()) }).catch((error: Error) => {
+      // A browser reports a closed share sheet as an error.
+      if (error.name !== 'AbortError') store.dispatch(problemOccurred('shareFailed'));
+    });
+  return <IconButton icon="share-variant" label="Share" tone="onBand" onPress={share} />;
+}
