@@ -7,9 +7,20 @@ const MAY_IMPORT = {
   store: [],
 };
 
+// A feature of the store imports only from the rows below its own.
+const FEATURE_ORDER = [
+  ['plan'],
+  ['downloads'],
+  ['sources'],
+  ['forecasts', 'alerts', 'rainfall', 'stars', 'settings', 'location'],
+  ['session', 'storage'],
+  ['trail'],
+];
+const ROOT_TYPES = '^src/store/(state|thunk|services)\\.ts$';
+
 // In the store, these files may touch Redux or the outside world. All others are pure rules.
 const WIRING =
-  '^src/store/([^/]+$|storage/(?!schema|documents)|.*/(\\w*[sS]lice|selectors|thunks|cache|downloader|couriers|planning|failureToast|events|clients?|http|gps)\\.ts$)';
+  '^src/store/([^/]+$|storage/(?!schema)|.*/(\\w*[sS]lice|selectors|thunks|events|cache|downloader|couriers|planning|failureToast|clients?|http|gps)\\.ts$)';
 
 const rule = (name, from, to) => ({ name, severity: 'error', from, to });
 
@@ -31,6 +42,31 @@ module.exports = {
         numberOfDependentsLessThan: 100,
       },
     },
+    ...FEATURE_ORDER.flatMap((row, at) =>
+      row.map(feature =>
+        rule(
+          `${feature}-imports-downward`,
+          { path: `^src/store/${feature}/` },
+          {
+            path: '^src/store/',
+            pathNot: [
+              `^src/store/(${[feature, ...FEATURE_ORDER.slice(at + 1).flat()].join('|')})/`,
+              ROOT_TYPES,
+            ],
+          },
+        ),
+      ),
+    ),
+    rule(
+      'only-types-upward',
+      { path: '^src/store/[^/]+/' },
+      { path: ROOT_TYPES, dependencyTypesNot: ['type-only'] },
+    ),
+    rule(
+      'features-are-listed',
+      { path: `^src/store/(?!(${FEATURE_ORDER.flat().join('|')})/)[^/]+/` },
+      {},
+    ),
     rule(
       'services-stay-in-store',
       { path: '^src/(screens|views)/' },

@@ -6,7 +6,7 @@ import { AlertSchema } from '../../src/store/alerts/alert';
 import { parseAlerts } from '../../src/store/sources/weatherService/parser';
 import { summaryOn } from '../../src/store/forecasts/daySummary';
 import { hoursBetween, packHours } from '../../src/store/forecasts/hours';
-import { readForecast, writeForecast } from '../../src/store/forecasts/storedForecast';
+import { readForecast, writeForecast } from '../../src/store/downloads/cache/storedForecast';
 import { parseForecasts, VARIABLES } from '../../src/store/sources/openMeteo/parser';
 import { parseMile } from '../../src/store/trail/mileInput';
 import { parseTimeline } from '../../src/store/sources/visualCrossing/parser';

@@ -4,19 +4,21 @@ import { createCouriers } from './downloads/couriers';
 import { createDownloader } from './downloads/downloader';
 import { toastOnFailure } from './downloads/failureToast';
 import { resumeSaving } from './downloads/thunks';
-import { createForecastCache } from './forecasts/cache';
+import { createForecastCache } from './downloads/cache/cache';
 import { forecastEvents } from './forecasts/slice';
 import type { Services } from './services';
 import { launched } from './session/slice';
 import { tick } from './session/thunks';
 import type { StoreAccess } from './state';
-import { createPersistence } from './storage/persistence';
+import { createPersistence } from './persistence';
 
 export type AppStore = ReturnType<typeof createStore>;
 
 /** One open or reply is several actions. Every row on screen should look at the store only once. */
-const inOneBatch: Middleware = () => next => action =>
-  next({ ...(action as object), meta: { [SHOULD_AUTOBATCH]: true } });
+const inOneBatch: Middleware = () => next => action => {
+  const { meta } = action as { meta?: object };
+  return next({ ...(action as object), meta: { ...meta, [SHOULD_AUTOBATCH]: true } });
+};
 
 /** The store starts reading the disk at once, and is `ready` when it has. */
 export function createStore(services: Services) {

@@ -1,6 +1,6 @@
 import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
 import type { Downloader } from './downloads/downloader';
-import type { ForecastCache } from './forecasts/cache';
+import type { ForecastCache } from './downloads/cache/cache';
 import type { Services } from './services';
 import type { RootState } from './state';
 

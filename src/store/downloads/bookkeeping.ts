@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import type { SourceId } from '../sources/catalogue';
+import type { SourceId } from '../session/sourceIds';
 import { wasAnswered, type Failure, type Outcome } from '../sources/source';
 import { hasGoneDown, withoutMisses, type Health } from './health';
 import { isAnythingPending } from './progress';

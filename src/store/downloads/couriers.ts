@@ -1,6 +1,6 @@
 import zipObject from 'lodash/zipObject';
 import { alertsChecked } from '../alerts/slice';
-import type { ForecastCache } from '../forecasts/cache';
+import type { ForecastCache } from './cache/cache';
 import type { Forecast } from '../forecasts/forecast';
 import { packHours } from '../forecasts/hours';
 import { checkReplacement } from '../forecasts/replacement';

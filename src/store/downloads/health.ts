@@ -1,4 +1,4 @@
-import type { SourceId } from '../sources/catalogue';
+import type { SourceId } from '../session/sourceIds';
 import type { Failure } from '../sources/source';
 import { MINUTE_MS } from '../trail/calendar';
 

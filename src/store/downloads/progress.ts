@@ -1,5 +1,6 @@
 import uniq from 'lodash/uniq';
-import { RAIN_SOURCE, type SourceId } from '../sources/catalogue';
+import type { SourceId } from '../session/sourceIds';
+import { RAIN_SOURCE } from '../sources/catalogue';
 import type { Failure } from '../sources/source';
 import { isSilent, preferredSources, sourceFor, sourcesLeft, turnsTaken } from './routing';
 import type { Errand, Run } from './run';

@@ -1,6 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
-import { RAIN_SOURCE, SOURCES, type SourceId } from '../sources/catalogue';
+import type { SourceId } from '../session/sourceIds';
+import { RAIN_SOURCE, SOURCES } from '../sources/catalogue';
 import { DAY_MS } from '../trail/calendar';
 import { LONGEST_PAUSE_MS, nextProbeAt, type ServiceId } from './health';
 import { sourceFor, sourcesLeft, STRIKES_A_TURN } from './routing';

@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy';
-import { SOURCES, type SourceId } from '../sources/catalogue';
+import type { SourceId } from '../session/sourceIds';
+import { SOURCES } from '../sources/catalogue';
 import { findPlace } from '../trail/places';
 import type { ServiceId } from './health';
 import type { Run } from './run';

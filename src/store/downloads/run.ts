@@ -1,4 +1,4 @@
-import type { SourceId } from '../sources/catalogue';
+import type { SourceId } from '../session/sourceIds';
 import type { Failure } from '../sources/source';
 import type { Range } from '../trail/range';
 import { SOUND, type Health, type ServiceId } from './health';

@@ -4,7 +4,7 @@ import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 import { offlineDataCleared } from '../session/events';
-import type { SourceId } from '../sources/catalogue';
+import type { SourceId } from '../session/sourceIds';
 import { isSameRange } from '../trail/range';
 import { bookEnding, forgetMisses, setStageOf, takeOutOfFlight, type Ending } from './bookkeeping';
 import { SOUND, type Health } from './health';

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import type { SourceId } from '../sources/catalogue';
+import type { SourceId } from '../session/sourceIds';
 import { addDays, DAY_MS, HOUR_MS, trailDate } from '../trail/calendar';
 
 export const MAX_DAYS = 15;

@@ -1,10 +1,12 @@
 import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { SourceId } from '../sources/catalogue';
-import type { StorageProblem } from '../storage/documentStorage';
+import type { SourceId } from './sourceIds';
 import { trailDate } from '../trail/calendar';
 
 export type Problem =
-  | StorageProblem
+  | 'unreadable'
+  | 'damaged'
+  | 'newer'
+  | 'unwritten'
   | 'updateFailed'
   | 'nothingToUpdate'
   | 'clearFailed'

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { SOURCE_IDS } from '../sources/catalogue';
+import { SOURCE_IDS } from '../session/sourceIds';
 import { ORIGINS } from '../trail/miles';
 import { DIRECTIONS } from '../trail/range';
 

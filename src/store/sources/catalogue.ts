@@ -1,6 +1,4 @@
-export const SOURCE_IDS = ['visualcrossing', 'noaa'] as const;
-
-export type SourceId = (typeof SOURCE_IDS)[number];
+import type { SourceId } from '../session/sourceIds';
 
 export interface SourceInfo {
   name: string;

@@ -1,6 +1,7 @@
 import type { Weather } from '../forecasts/forecast';
 import type { Position } from '../trail/places';
-import type { SourceId, SourceInfo } from './catalogue';
+import type { SourceId } from '../session/sourceIds';
+import type { SourceInfo } from './catalogue';
 
 /** Why a request left no new forecast. */
 export type Failure =

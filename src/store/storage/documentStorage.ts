@@ -2,19 +2,24 @@ import isMatch from 'lodash/isMatch';
 import pLimit from 'p-limit';
 import * as v from 'valibot';
 import { ForgottenKey, type Disk } from './disk';
-import type { Document } from './documents';
-import { openVersioned, versionOf } from './schema';
+import { openVersioned, versionOf, type Format } from './schema';
 
 const WRITE_RETRY_MS = 2000;
 
 export type StorageProblem = 'unreadable' | 'damaged' | 'newer' | 'unwritten';
+
+export interface StoredDocument extends Format<object> {
+  key: string;
+  /** For what the user typed, which no download can bring back. */
+  keepsCopy?: boolean;
+}
 
 const Envelope = v.object({ data: v.looseObject({}) });
 
 type Options = { disk: Disk; now(): number; report(problem: StorageProblem): void };
 
 /** One stored value that is never written over unless it was read whole or kept aside. */
-export function createDocumentStorage(document: Document, { disk, now, report }: Options) {
+export function createDocumentStorage(document: StoredDocument, { disk, now, report }: Options) {
   const keys = document.keepsCopy ? [document.key, `copy:${document.key}`] : [document.key];
   const inTurn = pLimit(1);
   const onDisk = new Map<string, string>();

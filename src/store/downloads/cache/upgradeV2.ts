@@ -1,11 +1,11 @@
 import * as v from 'valibot';
-import { spreadTotals } from '../sources/visualCrossing/totals';
-import { readJson } from '../storage/schema';
-import { HOUR_MS } from '../trail/calendar';
-import { ColumnsSchema, rowsOf, toColumns } from './columns';
-import { toDay, toHour } from './figures';
-import type { Sayings } from './forecast';
-import { packHours } from './hours';
+import { spreadTotals } from '../../sources/visualCrossing/totals';
+import { readJson } from '../../storage/schema';
+import { HOUR_MS } from '../../trail/calendar';
+import { ColumnsSchema, rowsOf, toColumns } from '../../forecasts/columns';
+import { toDay, toHour } from '../../forecasts/figures';
+import type { Sayings } from '../../forecasts/forecast';
+import { packHours } from '../../forecasts/hours';
 
 const Stored = v.looseObject({
   sourceId: v.string(),

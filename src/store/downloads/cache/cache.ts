@@ -1,10 +1,10 @@
 import compact from 'lodash/compact';
 import pLimit from 'p-limit';
-import type { Services } from '../services';
-import { problemOccurred } from '../session/slice';
-import type { StoreAccess } from '../state';
-import { idsOutlivedBy, idsToEvict, type Forecast } from './forecast';
-import { forecastEvents } from './slice';
+import type { Services } from '../../services';
+import { problemOccurred } from '../../session/slice';
+import type { StoreAccess } from '../../state';
+import { idsOutlivedBy, idsToEvict, type Forecast } from '../../forecasts/forecast';
+import { forecastEvents } from '../../forecasts/slice';
 import { readForecast, writeForecast } from './storedForecast';
 
 // One key a forecast: Android cannot read a row over about 2 MB.

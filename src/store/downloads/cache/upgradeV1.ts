@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import { readDays } from '../sources/visualCrossing/parser';
-import { readJson } from '../storage/schema';
-import { toColumns } from './columns';
-import { packHours } from './hours';
+import { readDays } from '../../sources/visualCrossing/parser';
+import { readJson } from '../../storage/schema';
+import { toColumns } from '../../forecasts/columns';
+import { packHours } from '../../forecasts/hours';
 
 const list = v.array(v.unknown());
 

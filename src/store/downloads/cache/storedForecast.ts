@@ -1,9 +1,9 @@
 import * as v from 'valibot';
-import { SOURCE_IDS } from '../sources/catalogue';
-import { openVersioned, versionOf, type Format } from '../storage/schema';
-import { ColumnsSchema, rowsOf, toColumns } from './columns';
-import { toDay } from './figures';
-import type { Forecast } from './forecast';
+import { SOURCE_IDS } from '../../session/sourceIds';
+import { openVersioned, versionOf, type Format } from '../../storage/schema';
+import { ColumnsSchema, rowsOf, toColumns } from '../../forecasts/columns';
+import { toDay } from '../../forecasts/figures';
+import type { Forecast } from '../../forecasts/forecast';
 import { upgradeForecastV1 } from './upgradeV1';
 import { upgradeForecastV2 } from './upgradeV2';
 

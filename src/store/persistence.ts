@@ -8,11 +8,11 @@ import {
   type PersistedState,
   type Persistor,
 } from 'redux-persist';
-import type { Services } from '../services';
-import { problemOccurred } from '../session/slice';
-import { reducers, type RootState, type StoreAccess } from '../state';
+import type { Services } from './services';
+import { problemOccurred } from './session/slice';
+import { reducers, type RootState, type StoreAccess } from './state';
 import { DOCUMENTS } from './documents';
-import { createDocumentStorage, type StorageProblem } from './documentStorage';
+import { createDocumentStorage, type StorageProblem } from './storage/documentStorage';
 
 const STORED_SLICES = Object.keys(DOCUMENTS) as (keyof typeof DOCUMENTS)[];
 

@@ -1,18 +1,13 @@
 import * as v from 'valibot';
-import { HeldAlertsSchema, upgradeAlertsV1 } from '../alerts/held';
-import { LimitsSchema } from '../downloads/limits';
-import { SegmentSchema, upgradeSegmentsV1, upgradeSegmentsV2 } from '../downloads/segment';
-import { PlanSchema, upgradePlanV1 } from '../plan/plan';
-import { RainfallSchema } from '../rainfall/rainfall';
-import { SettingsSchema } from '../settings/settings';
-import { StarSchema } from '../stars/star';
-import { listOfValid, type Format } from './schema';
-
-export interface Document extends Format<object> {
-  key: string;
-  /** For what the user typed, which no download can bring back. */
-  keepsCopy?: boolean;
-}
+import { HeldAlertsSchema, upgradeAlertsV1 } from './alerts/held';
+import { LimitsSchema } from './downloads/limits';
+import { SegmentSchema, upgradeSegmentsV1, upgradeSegmentsV2 } from './downloads/segment';
+import { PlanSchema, upgradePlanV1 } from './plan/plan';
+import { RainfallSchema } from './rainfall/rainfall';
+import { SettingsSchema } from './settings/settings';
+import { StarSchema } from './stars/star';
+import type { StoredDocument } from './storage/documentStorage';
+import { listOfValid } from './storage/schema';
 
 const itemsOf = (item: v.GenericSchema) => v.object({ items: listOfValid(item) });
 const unchanged = (older: unknown) => older;
@@ -38,4 +33,4 @@ export const DOCUMENTS = {
   },
   plan: { key: 'plan', upgrades: [upgradePlanV1], schema: PlanSchema },
   limits: { key: 'limits', upgrades: [unchanged], schema: LimitsSchema },
-} satisfies Record<string, Document>;
+} satisfies Record<string, StoredDocument>;
