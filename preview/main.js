@@ -5,7 +5,7 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { openStore } from '../openStore';
 import { stopSaving } from '../src/store/downloads/thunks';
-import { problemOccurred } from '../src/store/session/slice';
+import { toastRaised } from '../src/store/session/slice';
 import { closeDialogsOnBack } from './dialogHistory';
 import { adviseHomeScreen } from './homeScreen';
 import { createLinking } from './linking';
@@ -22,13 +22,13 @@ const root = createRoot(document.getElementById('root'));
 let shownStore;
 // An address is read while the app is being drawn, which is no time to change the store.
 const linking = createLinking(() =>
-  setTimeout(() => shownStore.dispatch(problemOccurred('brokenLink'))),
+  setTimeout(() => shownStore.dispatch(toastRaised('brokenLink'))),
 );
 
 // A browser with no share sheet uses the clipboard.
 navigator.share ??= async ({ text }) => {
   await navigator.clipboard.writeText(text);
-  shownStore.dispatch(problemOccurred('copied'));
+  shownStore.dispatch(toastRaised('copied'));
 };
 
 const whenReady = store =>

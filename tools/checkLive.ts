@@ -8,7 +8,7 @@ import { checkReplacement } from '../src/store/forecasts/replacement';
 import { createClients } from '../src/store/sources/clients';
 import type { Source } from '../src/store/sources/source';
 import { FORDS } from '../src/store/trail/landmarks';
-import { placeWithId, SHELTERS } from '../src/store/trail/places';
+import { placeWithId, SITES } from '../src/store/trail/places';
 import { idsIn, rangeAhead } from '../src/store/trail/range';
 import { describeFields } from './fieldCounts';
 import { createNodeHttp } from './nodeHttp';
@@ -23,7 +23,7 @@ const build = {
 const { http, exchanges } = createNodeHttp();
 const { sources, fetchAlerts, fetchRain, isSample } = createClients(http, 'node', build);
 
-const densest = SHELTERS.find(({ name }) => name === 'Liberty Springs Campsite')!;
+const densest = SITES.find(({ name }) => name === 'Liberty Springs Campsite')!;
 const places = idsIn(rangeAhead(densest, 'NOBO')).map(placeWithId);
 const never = { cancel: new AbortController().signal };
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { PLACES, SHELTERS } from '../../src/store/trail/places';
+import { PLACES, SITES } from '../../src/store/trail/places';
 import {
   goToTab,
   labelsOf,
@@ -113,7 +113,7 @@ test('opening a site that is in flight does not ask for it again', async () => {
 test('five shelters opened and left on a hanging link cost one timeout, not five', async () => {
   world.standIn.behaviour.fault = 'hang';
   await launch();
-  const five = [0, 30, 60, 90, 120].map(index => SHELTERS[index]);
+  const five = [0, 30, 60, 90, 120].map(index => SITES[index]);
   for (const shelter of five) await open(shelter);
   expect(sentNames()).toEqual(five.map(({ name }) => name));
   expect(world.device.network.open.size).toBe(4);
@@ -126,9 +126,9 @@ test('thirty quick opens fetch the last range and 25 other sites, not the whole 
   const provider = holdRequests();
   world.standIn.behaviour = { fault: provider.fault, dayCount: 1 };
   await launch();
-  for (let index = 0; index < 300; index += 10) await open(SHELTERS[index]);
+  for (let index = 0; index < 300; index += 10) await open(SITES[index]);
   const lastRange = PLACES.filter(
-    ({ mile }) => mile >= SHELTERS[290].mile && mile <= SHELTERS[290].mile + 100,
+    ({ mile }) => mile >= SITES[290].mile && mile <= SITES[290].mile + 100,
   );
   await requestsReach(30);
   world.standIn.behaviour = { dayCount: 1 };

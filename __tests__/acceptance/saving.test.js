@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SHELTERS } from '../../src/store/trail/places';
+import { SITES } from '../../src/store/trail/places';
 import { nightPalette } from '../../src/styles/palettes';
 import {
   boot,
@@ -116,7 +116,7 @@ describe('stars, notes and settings survive', () => {
       () => world.device.disk.delete('sample:copy:saved'),
     ],
   ])('one failed read of nine stars%s', async (_, prepare) => {
-    const items = SHELTERS.slice(0, 9).map(({ id }) => ({
+    const items = SITES.slice(0, 9).map(({ id }) => ({
       shelterId: id,
       note: 'x'.repeat(80),
       savedAt: '',

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { PLACES, SHELTERS } from '../../src/store/trail/places';
+import { PLACES, SITES } from '../../src/store/trail/places';
 import {
   goToTab,
   launch,
@@ -35,7 +35,7 @@ const queueIsQuiet = async () => {
 beforeEach(() => launch());
 
 test('the range includes another site at the opened mile', async () => {
-  const [first, twin] = SHELTERS.filter(({ mile }) => mile === 1520.5);
+  const [first, twin] = SITES.filter(({ mile }) => mile === 1520.5);
   await openAndSave(twin);
   expect(requestedNames().slice(0, 5)).toContain(first.name);
 });
@@ -51,13 +51,13 @@ test('southbound reaches back 100 miles, nearest first, and says so', async () =
 
 test('the range is clipped at the end of the trail', async () => {
   await setSetting('Southbound');
-  await openAndSave(SHELTERS[2], 'Saved next 8 mi southbound · 2 of 2');
+  await openAndSave(SITES[2], 'Saved next 8 mi southbound · 2 of 2');
   expect((await segmentTexts())[0]).toContain('Mile 0.0–7.8');
 });
 
 test('the last site makes no segment and says that none lie further', async () => {
   await setSetting('Southbound');
-  await openAndSave(SHELTERS[0], 'No sites lie further southbound.');
+  await openAndSave(SITES[0], 'No sites lie further southbound.');
   expect(await segmentTexts()).toEqual([]);
 });
 
@@ -175,13 +175,13 @@ test('deleting an old segment does not drop a new open that awaits its reply', a
 });
 
 test('the latest stretch stands alone, and the counts agree with Settings', async () => {
-  await openAndSave(SHELTERS[0]);
+  await openAndSave(SITES[0]);
   for (const [days, mile] of [
     [5, 58],
     [6, 136],
   ]) {
     await world.skip(days * DAY);
-    await openAndSave(SHELTERS.find(shelter => shelter.mile >= mile));
+    await openAndSave(SITES.find(shelter => shelter.mile >= mile));
   }
   const texts = await segmentTexts();
   expect(texts).toEqual([

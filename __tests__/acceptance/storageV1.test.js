@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { SHELTERS } from '../../src/store/trail/places';
+import { SITES } from '../../src/store/trail/places';
 import stored from '../fixtures/storage-v1.json';
 import {
   goToTab,
@@ -39,7 +39,7 @@ test('storage written by version 0.1.0 opens whole', async () => {
     expect.stringMatching(/^Hawk Mountain Shelter, .+ Georgia, today/),
   ]);
 
-  await open(SHELTERS.find(({ id }) => id === '0bab32fc'));
+  await open(SITES.find(({ id }) => id === '0bab32fc'));
   await see('Offline');
   expect(screen.getByText('Updated 1 h ago')).toBeOnTheScreen();
   expect(rows('day-row')).toHaveLength(15);

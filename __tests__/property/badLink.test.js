@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { openRange } from '../../src/store/downloads/thunks';
 import { tick } from '../../src/store/session/thunks';
-import { PLACES, SHELTERS } from '../../src/store/trail/places';
+import { PLACES, SITES } from '../../src/store/trail/places';
 import { rangeAhead } from '../../src/store/trail/range';
 import { SPRINGER } from '../support/sites';
 import { createWorld, DAY, START } from '../support/world';
@@ -53,7 +53,7 @@ test('on a 160-day hike at that rate, every shelter reached has a forecast for t
     jest.setSystemTime(START + day * DAY);
     world.store.dispatch(tick());
     const date = new Date().toISOString().slice(0, 10);
-    const reached = SHELTERS.filter(({ mile }) => mile > here.mile && mile <= (day * 2197.9) / 160);
+    const reached = SITES.filter(({ mile }) => mile > here.mile && mile <= (day * 2197.9) / 160);
     missing.push(
       ...reached.filter(
         ({ id }) => !world.device.disk.get(`sample:forecast:${id}`)?.includes(`"${date}"`),
@@ -62,6 +62,6 @@ test('on a 160-day hike at that rate, every shelter reached has a forecast for t
     here = reached.at(-1) ?? here;
     if (day % 2 === 0) await open(here);
   }
-  expect(here).toBe(SHELTERS.at(-1));
+  expect(here).toBe(SITES.at(-1));
   expect(missing).toEqual([]);
 }, 300_000);

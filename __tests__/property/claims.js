@@ -47,7 +47,7 @@ export function checkSavedRows(state, onDisk) {
   for (const { fromMile, toMile, parts } of sortBy(compact([latest, ...older]), 'fromMile')) {
     assert(fromMile >= lastMile, 'rows overlap');
     lastMile = toMile;
-    const ids = [...new Set(parts.flatMap(({ openedId, siteIds }) => [openedId, ...siteIds]))];
+    const ids = [...new Set(parts.flatMap(({ openedId, aheadIds }) => [openedId, ...aheadIds]))];
     const { onPhoneCount, placeCount } = selectCoverage(state, parts);
     const within = PLACES.filter(({ mile }) => mile > fromMile && mile < toMile);
     assert.equal(onPhoneCount, ids.filter(id => onDisk[id]?.isUsable).length);

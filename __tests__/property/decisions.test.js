@@ -9,7 +9,7 @@ import { timelineOf } from '../../src/store/plan/legs';
 import { messageOf } from '../../src/store/plan/message';
 import { NO_PLAN } from '../../src/store/plan/plan';
 import { spotOf } from '../../src/store/plan/spot';
-import { PLACES, SHELTERS } from '../../src/store/trail/places';
+import { PLACES, SITES } from '../../src/store/trail/places';
 import ridges from '../../src/store/trail/ridges.json';
 import { HOUR, MINUTE } from '../support/world';
 import { dateAt, minutesOf, trailMile } from './stepper';
@@ -49,7 +49,7 @@ const spellOf = (lastHour, fields) =>
 describe('ridge advice', () => {
   const FIELDS = { thunder: { saysThunder: true }, ice: { saysIce: true }, gusts: { gustMph: 45 } };
   const NONE = [];
-  const nearRidges = SHELTERS.filter(({ mile }) =>
+  const nearRidges = SITES.filter(({ mile }) =>
     ridges.some(({ fromMile, toMile }) => mile > fromMile - 8 && mile < toMile + 8),
   );
 
@@ -156,7 +156,7 @@ test('any week fits one message of the GSM basic set, with every hazard of each 
   });
   let daysListed = 0;
   const property = fc.property(
-    fc.constantFrom(...SHELTERS),
+    fc.constantFrom(...SITES),
     // One kind to an hour, so that none undoes another.
     fc.uniqueArray(
       fc.tuple(fc.oneof(fc.nat(40), fc.nat(7 * 24)), fc.constantFrom(...WORDS.keys())),

@@ -276,7 +276,7 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
         ({ openedAt }) => Date.now() - openedAt <= 7 * DAY,
       );
       const asked = [last, ...placesAhead(last, user.settings.direction)].map(({ id }) => id);
-      asked.push(...recent.flatMap(({ openedId, siteIds }) => [openedId, ...siteIds]));
+      asked.push(...recent.flatMap(({ openedId, aheadIds }) => [openedId, ...aheadIds]));
       return [...new Set(asked)].filter(id => !known[id]?.isUsable);
     },
   };

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { SHELTERS } from '../../src/store/trail/places';
+import { SITES } from '../../src/store/trail/places';
 import { FAULTS } from '../../tools/standIn/faults';
 import { MOUNTAINEER } from '../support/sites';
 import { createWorld, DAY, HOUR } from '../support/world';
@@ -9,12 +9,8 @@ const numRuns = Number(process.env.SEQUENCES ?? 60);
 const seed = Number(process.env.SEED ?? 1);
 
 // Close together, so that ranges overlap; and both ends of the trail.
-const first = SHELTERS.indexOf(MOUNTAINEER);
-const shelter = fc.constantFrom(
-  ...SHELTERS.slice(first, first + 24),
-  SHELTERS[0],
-  ...SHELTERS.slice(-2),
-);
+const first = SITES.indexOf(MOUNTAINEER);
+const shelter = fc.constantFrom(...SITES.slice(first, first + 24), SITES[0], ...SITES.slice(-2));
 // A timeout is a step of its own, and oversized replies are too slow to send by the thousand.
 const reply = fc.oneof(
   { weight: 3, arbitrary: fc.constant('healthy') },

@@ -1,24 +1,24 @@
 import { rangeAhead } from '../../src/store/trail/range';
 import { codesOf } from '../../src/store/alerts/areas';
-import { PLACES, SHELTERS, STATES } from '../../src/store/trail/places';
+import { PLACES, SITES, STATES } from '../../src/store/trail/places';
 
 test('the table has 329 distinct sites in mile order, in known states', () => {
-  expect(new Set(SHELTERS.map(({ id }) => id)).size).toBe(329);
-  expect(SHELTERS).toEqual([...SHELTERS].sort((a, b) => a.mile - b.mile));
-  expect(SHELTERS.filter(({ state }) => !STATES.includes(state))).toEqual([]);
+  expect(new Set(SITES.map(({ id }) => id)).size).toBe(329);
+  expect(SITES).toEqual([...SITES].sort((a, b) => a.mile - b.mile));
+  expect(SITES.filter(({ state }) => !STATES.includes(state))).toEqual([]);
 });
 
 test('a site exactly 100.0 miles away is in range, in both directions', () => {
-  const pairs = SHELTERS.flatMap(south =>
-    SHELTERS.filter(north => (north.mile - south.mile).toFixed(1) === '100.0').map(north => [
+  const pairs = SITES.flatMap(south =>
+    SITES.filter(north => (north.mile - south.mile).toFixed(1) === '100.0').map(north => [
       south,
       north,
     ]),
   );
   expect(pairs.length).toBeGreaterThan(0);
   for (const [south, north] of pairs) {
-    expect(rangeAhead(south, 'NOBO').siteIds).toContain(north.id);
-    expect(rangeAhead(north, 'SOBO').siteIds).toContain(south.id);
+    expect(rangeAhead(south, 'NOBO').aheadIds).toContain(north.id);
+    expect(rangeAhead(north, 'SOBO').aheadIds).toContain(south.id);
   }
 });
 

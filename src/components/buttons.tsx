@@ -50,7 +50,7 @@ export function Chip({ label, icon, ...rest }: ChipProps) {
   );
 }
 
-export const Link = ({ url, text }: { url: string; text: string }) => (
+export const WebLink = ({ url, text }: { url: string; text: string }) => (
   <Touchable role="link" onPress={() => Linking.openURL(url)}>
     <Caption tone="accent" style={styles.underlined}>
       {text}

@@ -1,15 +1,15 @@
 import { Block } from '../components/layout';
 import { Muted } from '../components/Text';
 import { STATE_NAMES } from '../store/trail/places';
-import { sheltersBesideState, sheltersInState } from '../store/trail/search';
+import { sitesBesideState, sitesInState } from '../store/trail/search';
 import { PlaceList } from '../views/find/PlaceList';
 import type { RouteProps } from './routes';
 import { Screen } from './Screen';
 
 export function StateScreen({ route: { params }, navigation }: RouteProps<'State'>) {
   const name = STATE_NAMES[params.state];
-  const own = sheltersInState(params.state);
-  const listed = own.length > 0 ? own : sheltersBesideState(params.state);
+  const own = sitesInState(params.state);
+  const listed = own.length > 0 ? own : sitesBesideState(params.state);
   return (
     <Screen title={name} onBack={navigation.goBack}>
       {listed !== own && (

@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 import { HeldAlertsSchema, upgradeAlertsV1 } from './alerts/held';
 import { LimitsSchema } from './downloads/limits';
-import { SegmentSchema, upgradeSegmentsV1, upgradeSegmentsV2 } from './downloads/segment';
+import {
+  SEGMENT_KEYS,
+  SegmentSchema,
+  upgradeSegmentsV1,
+  upgradeSegmentsV2,
+} from './downloads/segment';
 import { PlanSchema, upgradePlanV1 } from './plan/plan';
 import { RainfallSchema } from './rainfall/rainfall';
 import { SettingsSchema } from './settings/settings';
@@ -20,6 +25,7 @@ export const DOCUMENTS = {
     key: 'segments',
     upgrades: [upgradeSegmentsV1, upgradeSegmentsV2],
     schema: itemsOf(SegmentSchema),
+    renames: SEGMENT_KEYS,
   },
   alerts: {
     key: 'alerts',

@@ -9,7 +9,7 @@ import {
   type Persistor,
 } from 'redux-persist';
 import type { Services } from './services';
-import { problemOccurred } from './session/slice';
+import { toastRaised } from './session/slice';
 import { reducers, type RootState, type StoreAccess } from './state';
 import { DOCUMENTS } from './documents';
 import { createDocumentStorage, type StorageProblem } from './storage/documentStorage';
@@ -21,7 +21,7 @@ const STORED_SLICES = Object.keys(DOCUMENTS) as (keyof typeof DOCUMENTS)[];
  * failed or corrupt. Here it only watches for changes; each document reads and writes itself.
  */
 export function createPersistence({ disk, now }: Services, { dispatch }: StoreAccess) {
-  const report = (problem: StorageProblem) => dispatch(problemOccurred(problem));
+  const report = (problem: StorageProblem) => dispatch(toastRaised(problem));
   const documents = mapValues(DOCUMENTS, document => {
     const { read, write } = createDocumentStorage(document, { disk, now, report });
     return { read: once(read), write, remove: () => disk.remove([document.key]) };

@@ -76,7 +76,7 @@ export const weatherService: Protocol<Collection> = {
     badKey: () => ({ status: 403, type: 'text/html', body: 'Access Denied' }),
     busy: problem(429, 'Too Many Requests'),
     quota: problem(429, 'Too Many Requests'),
-    serverError: problem(500, 'Unexpected Problem'),
+    serverError: problem(500, 'Unexpected ToastKind'),
     noDays: () => ok({}),
   },
 };

@@ -42,14 +42,14 @@ export function coverageOf(
   { stored, alerts, run, clock }: Holdings,
 ) {
   const isSaved = (id: string) => isUsable(stored[id], clock);
-  const siteIds = union(...ranges.map(range => range.siteIds));
+  const aheadIds = union(...ranges.map(range => range.aheadIds));
   const allIds = union(
-    siteIds,
+    aheadIds,
     ranges.map(range => range.openedId),
   );
   // An opened place is counted only when it alone is missing, so that "9 of 9" is always whole.
   const missingIds = allIds.filter(id => !isSaved(id));
-  const countedIds = siteIds.every(isSaved) ? [...siteIds, ...missingIds] : siteIds;
+  const countedIds = aheadIds.every(isSaved) ? [...aheadIds, ...missingIds] : aheadIds;
   const saved = compact(countedIds.filter(isSaved).map(id => stored[id]));
   const onPhone = compact(allIds.filter(isSaved).map(id => stored[id]));
   const { latest } = run;

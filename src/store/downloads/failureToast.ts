@@ -1,5 +1,5 @@
 import type { Middleware } from '@reduxjs/toolkit';
-import { problemOccurred } from '../session/slice';
+import { toastRaised } from '../session/slice';
 import type { RootState } from '../state';
 import { failureAt } from './progress';
 import type { Run } from './run';
@@ -17,7 +17,7 @@ export const toastOnFailure: Middleware<object, RootState> = store => next => ac
   const { run } = store.getState();
   if (shownHasFailed(run)) {
     store.dispatch(runEvents.failureTold());
-    if (!(before.offline && run.offline)) store.dispatch(problemOccurred('updateFailed'));
+    if (!(before.offline && run.offline)) store.dispatch(toastRaised('updateFailed'));
   }
   return result;
 };

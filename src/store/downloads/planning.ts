@@ -59,7 +59,7 @@ export function followAnsweredOpens(access: StoreAccess, { flight, outcomes }: E
   });
   if (answered.length === 0) return;
   dispatch(runEvents.opensAnswered(flight.subjects));
-  for (const segment of answered.filter(({ siteIds }) => siteIds.length > 0)) {
+  for (const segment of answered.filter(({ aheadIds }) => aheadIds.length > 0)) {
     const { latest, awaited } = getState().run;
     const isLatest =
       !latest || isSameRange(latest, segment) || awaited.some(open => isSameRange(open, latest));

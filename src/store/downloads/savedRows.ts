@@ -21,7 +21,7 @@ function partsOutside(segment: Segment, latest: Segment): Segment[] {
   ];
   const ownIds = idsIn(segment).filter(id => !idsIn(latest).includes(id));
   return sides.flatMap(({ fromMile, toMile }) => {
-    const [openedId, ...siteIds] = ownIds.filter(id => {
+    const [openedId, ...aheadIds] = ownIds.filter(id => {
       const mile = findPlace(id)?.mile ?? NaN;
       // The place opened for a plan can lie a little outside its miles.
       const isInside = mile >= fromMile && mile <= toMile;
@@ -31,7 +31,7 @@ function partsOutside(segment: Segment, latest: Segment): Segment[] {
       );
     });
     return openedId && fromMile < toMile
-      ? [{ ...segment, fromMile, toMile, openedId, siteIds }]
+      ? [{ ...segment, fromMile, toMile, openedId, aheadIds }]
       : [];
   });
 }

@@ -19,7 +19,19 @@ export const SegmentSchema = v.object({
   refused: v.boolean(),
 });
 
-export type Segment = v.InferOutput<typeof SegmentSchema>;
+type StoredSegment = v.InferOutput<typeof SegmentSchema>;
+
+export type Segment = Omit<StoredSegment, 'siteIds'> & { aheadIds: string[] };
+
+/** On the disk, the places ahead keep the key that they had when all of them were sites. */
+export const SEGMENT_KEYS = {
+  read: (data: { items: StoredSegment[] }) => ({
+    items: data.items.map(({ siteIds, ...rest }) => ({ ...rest, aheadIds: siteIds })),
+  }),
+  write: (data: { items: Segment[] }) => ({
+    items: data.items.map(({ aheadIds, ...rest }) => ({ ...rest, siteIds: aheadIds })),
+  }),
+};
 
 const Listed = v.object({ items: v.array(v.looseObject({})) });
 

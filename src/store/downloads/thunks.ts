@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { DUE_AFTER_MS, isDue } from '../forecasts/forecast';
 import { selectForecastAt } from '../forecasts/selectors';
 import { offlineDataCleared } from '../session/events';
-import { appReturned, problemOccurred, toastDismissed, undoOffered } from '../session/slice';
+import { appReturned, toastRaised, toastDismissed, undoOffered } from '../session/slice';
 import { tick } from '../session/thunks';
 import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
@@ -76,7 +76,7 @@ export const updateRange =
       id in forecasts.unsaved ||
       isDue(forecasts.stored[id], session, session.now - UPDATE_AFTER_MS);
     if (idsIn(range).some(isOld)) return dispatch(fetchRange(range, UPDATE_AFTER_MS, true));
-    dispatch(problemOccurred('nothingToUpdate'));
+    dispatch(toastRaised('nothingToUpdate'));
     dispatch(fetchErrands(range, true));
   };
 

@@ -22,7 +22,7 @@ export function wantedIds(
   forecasts: ForecastsById,
   clock: Clock,
 ) {
-  const due = range.siteIds.filter(
+  const due = range.aheadIds.filter(
     id => findPlace(id) && isDue(forecasts[id], clock, range.dueBefore),
   );
   const [needed, merelyDue] = partition(due, id => {

@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { roadAt } from '../trail/landmarks';
 import { milesBetween } from '../trail/miles';
 import type { Named } from '../trail/names';
-import { findPlace, isSite, SHELTERS, type Place, type Position } from '../trail/places';
-import { sheltersNear } from '../trail/position';
+import { findPlace, isSite, SITES, type Place, type Position } from '../trail/places';
+import { sitesNear } from '../trail/position';
 import { WAY_END_MI } from '../trail/way';
 
 const AT_SITE_MI = 0.3;
@@ -30,7 +30,7 @@ export const isSameSpot = (a: Spot, b: Spot) => a.mile === b.mile && a.siteId ==
 export const isOutOfTheWay = ({ spurMi = 0 }: Place) => spurMi >= LONG_SPUR_MI;
 
 export function spotAtMile(mile: number): Spot {
-  const near = SHELTERS.filter(
+  const near = SITES.filter(
     site => milesBetween(site.mile, mile) <= AT_SITE_MI && !isOutOfTheWay(site),
   );
   const site = minBy(near, one => milesBetween(one.mile, mile));
@@ -48,6 +48,6 @@ export function spotOfNamed({ kind, place, mile }: Named): Spot {
 
 /** A site at the end of a spur is far from its mile, so the position itself is tried first. */
 export function spotAtFix(fix: Position & { mile: number }) {
-  const [nearest] = sheltersNear(fix);
+  const [nearest] = sitesNear(fix);
   return nearest && nearest.distanceMi <= AT_SITE_MI ? spotOf(nearest.place) : spotAtMile(fix.mile);
 }

@@ -1,7 +1,7 @@
 import minBy from 'lodash/minBy';
 import { sunOn } from '../forecasts/sun';
 import { milesAhead, milesBetween, signOf } from '../trail/miles';
-import { SHELTERS } from '../trail/places';
+import { SITES } from '../trail/places';
 import type { Direction } from '../trail/range';
 import { ridgesBetween } from '../trail/ridges';
 import { placeNearestMile } from '../trail/search';
@@ -17,7 +17,7 @@ const CLEAR_OF_RIDGE_MI = 0.1;
 export const BEFORE_KATAHDIN = spotAtMile(KATAHDIN_FOOT_MI);
 export const BEYOND_KATAHDIN = { ...BEFORE_KATAHDIN, mile: WAY_END_MI };
 
-const SITES = [...SHELTERS.map(spotOf), BEYOND_KATAHDIN];
+const SITE_SPOTS = [...SITES.map(spotOf), BEYOND_KATAHDIN];
 
 /** Which way the hike goes, and where it ends. */
 export type Course = { direction: Direction; end: Spot };
@@ -34,7 +34,7 @@ export function endOf(finish: Spot | null, from: Spot, direction: Direction): Sp
 export function sitesAhead(from: Spot, { direction, end }: Course) {
   const isNorthbound = direction === 'NOBO';
   const furthest = from.mile + signOf(direction) * LONGEST_DAY_MI;
-  const sites = SITES.filter(({ mile }) =>
+  const sites = SITE_SPOTS.filter(({ mile }) =>
     isNorthbound
       ? mile > from.mile && mile <= Math.min(end.mile, furthest)
       : mile < from.mile && mile >= Math.max(end.mile, furthest),

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/to
 import type { SourceId } from './sourceIds';
 import { trailDate } from '../trail/calendar';
 
-export type Problem =
+export type ToastKind =
   | 'unreadable'
   | 'damaged'
   | 'newer'
@@ -21,7 +21,7 @@ type Offerings = {
   canOpenSettings: boolean;
 };
 export type Deletion = { what: 'segment' | 'star'; undo: UnknownAction };
-export type Toast = { kind: Problem } | { kind: 'deleted'; deletions: Deletion[] };
+export type Toast = { kind: ToastKind } | { kind: 'deleted'; deletions: Deletion[] };
 
 /** What lasts only until the app quits. */
 export const sessionSlice = createSlice({
@@ -56,7 +56,7 @@ export const sessionSlice = createSlice({
       state.inFront = true;
       state.returns += 1;
     },
-    problemOccurred(state, { payload: kind }: PayloadAction<Problem>) {
+    toastRaised(state, { payload: kind }: PayloadAction<ToastKind>) {
       state.toast = { kind };
     },
     undoOffered(state, { payload: deletion }: PayloadAction<Deletion>) {
@@ -74,7 +74,7 @@ export const {
   clockTicked,
   appLeft,
   appReturned,
-  problemOccurred,
+  toastRaised,
   undoOffered,
   toastDismissed,
 } = sessionSlice.actions;

@@ -12,6 +12,8 @@ export interface StoredDocument extends Format<object> {
   key: string;
   /** For what the user typed, which no download can bring back. */
   keepsCopy?: boolean;
+  /** Between the names on the disk and those in the store, where they differ. */
+  renames?: { read(stored: object): object; write(data: object): object };
 }
 
 const Envelope = v.object({ data: v.looseObject({}) });
@@ -68,10 +70,11 @@ export function createDocumentStorage(document: StoredDocument, { disk, now, rep
       else if (!best && (found('failed') || found('forgotten'))) lockedBy = 'unreadable';
       if (document.keepsCopy && !best && found('forgotten')) disk.freeze();
       if (!found('whole') && found('damaged')) report('damaged');
-      return best?.data;
+      return best?.data && (document.renames?.read(best.data) ?? best.data);
     },
     async write(data: object) {
-      const text = JSON.stringify({ version: versionOf(document), data });
+      const stored = document.renames?.write(data) ?? data;
+      const text = JSON.stringify({ version: versionOf(document), data: stored });
       keys.forEach(key => wanted.set(key, text));
       const problem = await inTurn(() => lockedBy ?? flush());
       if (problem) report(problem);

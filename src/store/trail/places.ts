@@ -39,10 +39,10 @@ export const STATES = Object.keys(STATE_NAMES) as StateCode[];
 export const TRAIL_LENGTH_MI = table.trailLengthMi;
 
 /** The shelters and campsites, in mile order. */
-export const SHELTERS = table.shelters as readonly Place[];
+export const SITES = table.shelters as readonly Place[];
 
 /** Those and the high points, in mile order. */
-export const PLACES: readonly Place[] = sortBy([...SHELTERS, ...(highPoints as Place[])], 'mile');
+export const PLACES: readonly Place[] = sortBy([...SITES, ...(highPoints as Place[])], 'mile');
 
 export const isSite = ({ kind }: Place) => kind !== 'highPoint';
 

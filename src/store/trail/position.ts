@@ -1,6 +1,6 @@
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
-import { PLACES, SHELTERS, toTenths, type Position } from './places';
+import { PLACES, SITES, toTenths, type Position } from './places';
 import line from './trailLine.json';
 
 /** Nearer than this to a site is at it, though the site may lie off the trail. */
@@ -17,8 +17,8 @@ function straightLineMiles(from: Position, to: Position) {
   return 2 * EARTH_RADIUS_MI * Math.asin(Math.min(1, Math.sqrt(h)));
 }
 
-export function sheltersNear(here: Position) {
-  const measured = SHELTERS.map(place => ({ place, distanceMi: straightLineMiles(here, place) }));
+export function sitesNear(here: Position) {
+  const measured = SITES.map(place => ({ place, distanceMi: straightLineMiles(here, place) }));
   return sortBy(measured, 'distanceMi').slice(0, NEARBY_RESULTS);
 }
 
@@ -51,7 +51,7 @@ function nearestBetween(a: Point, b: Point, here: Position, lonScale: number) {
 
 /** The nearest trail mile, and how far away that is in a straight line. */
 export function projectOntoTrail(here: Position) {
-  const [site] = sheltersNear(here);
+  const [site] = sitesNear(here);
   if (site && site.distanceMi <= AT_SITE_MI) return { mile: site.place.mile, offTrailMi: 0 };
 
   const lonScale = Math.cos(radians(here.lat));

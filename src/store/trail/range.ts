@@ -11,23 +11,25 @@ export interface Range {
   direction: Direction;
   fromMile: number;
   toMile: number;
-  /** Without the opened place; nearest first. */
-  siteIds: string[];
+  /** Its other places, nearest first. */
+  aheadIds: string[];
 }
 
 /** The 100 miles ahead of `mile`, clipped at the ends of the trail. */
 export function rangeAhead(opened: Place, direction: Direction, mile = opened.mile): Range {
-  const [here, reach] = [toTenths(mile), toTenths(REACH_MI)];
+  const here = toTenths(mile);
+  const reach = toTenths(REACH_MI);
   const northbound = direction === 'NOBO';
   const from = northbound ? here : Math.max(here - reach, 0);
   const to = northbound ? Math.min(here + reach, toTenths(TRAIL_LENGTH_MI)) : here;
-  const [fromMile, toMile] = [from / 10, to / 10];
-  const sites = PLACES.filter(one => one !== opened && one.mile >= fromMile && one.mile <= toMile);
-  const siteIds = (northbound ? sites : sites.reverse()).map(({ id }) => id);
-  return { openedId: opened.id, direction, fromMile, toMile, siteIds };
+  const fromMile = from / 10;
+  const toMile = to / 10;
+  const places = PLACES.filter(one => one !== opened && one.mile >= fromMile && one.mile <= toMile);
+  const aheadIds = (northbound ? places : places.reverse()).map(({ id }) => id);
+  return { openedId: opened.id, direction, fromMile, toMile, aheadIds };
 }
 
-export const idsIn = (range: Range) => [range.openedId, ...range.siteIds];
+export const idsIn = (range: Range) => [range.openedId, ...range.aheadIds];
 
 export const isSameRange = (a: Range, b: Range) =>
   a.direction === b.direction && a.fromMile === b.fromMile && a.toMile === b.toMile;

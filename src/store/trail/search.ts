@@ -1,37 +1,28 @@
 import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
 import { milesBetween } from './miles';
-import {
-  isSite,
-  PLACES,
-  placeWithId,
-  SHELTERS,
-  STATES,
-  type Place,
-  type StateCode,
-} from './places';
+import { isSite, PLACES, placeWithId, SITES, STATES, type Place, type StateCode } from './places';
 
 const MILEAGE_RESULTS = 20;
 
-export const sheltersInState = (state: StateCode) =>
-  SHELTERS.filter(shelter => shelter.state === state);
+export const sitesInState = (state: StateCode) => SITES.filter(site => site.state === state);
 
 /** The last site before a state and the first after it, for one that has none. */
-export function sheltersBesideState(state: StateCode): Place[] {
-  const firstBeyond = SHELTERS.findIndex(one => STATES.indexOf(one.state) > STATES.indexOf(state));
-  return SHELTERS.slice(firstBeyond - 1, firstBeyond + 1);
+export function sitesBesideState(state: StateCode): Place[] {
+  const firstBeyond = SITES.findIndex(one => STATES.indexOf(one.state) > STATES.indexOf(state));
+  return SITES.slice(firstBeyond - 1, firstBeyond + 1);
 }
 
-export function sheltersAroundMile(mile: number) {
-  const byGap = sortBy(SHELTERS, shelter => milesBetween(shelter.mile, mile));
-  return { shelters: sortBy(byGap.slice(0, MILEAGE_RESULTS), 'mile'), closest: byGap[0] };
+export function sitesAroundMile(mile: number) {
+  const byGap = sortBy(SITES, site => milesBetween(site.mile, mile));
+  return { sites: sortBy(byGap.slice(0, MILEAGE_RESULTS), 'mile'), closest: byGap[0] };
 }
 
 /** Those at this mile, and so many on each side of it; south first. */
-export const sheltersEachSide = (mile: number, count: number) => [
-  ...SHELTERS.filter(site => site.mile < mile).slice(-count),
-  ...SHELTERS.filter(site => site.mile === mile),
-  ...SHELTERS.filter(site => site.mile > mile).slice(0, count),
+export const sitesEachSide = (mile: number, count: number) => [
+  ...SITES.filter(site => site.mile < mile).slice(-count),
+  ...SITES.filter(site => site.mile === mile),
+  ...SITES.filter(site => site.mile > mile).slice(0, count),
 ];
 
 export const placeNearestMile = memoize((mile: number) =>

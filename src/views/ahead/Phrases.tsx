@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import { Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { space } from '../../styles/theme';
-import type { Phrase } from './words';
+import type { TonedPhrase } from './words';
 
 /** Weather in words, each in its colour. A line breaks between phrases before it breaks within one. */
-export const Phrases = ({ phrases }: { phrases: Phrase[] }) =>
+export const Phrases = ({ phrases }: { phrases: TonedPhrase[] }) =>
   phrases.length > 0 && (
     <Wrap style={styles.phrases}>
       {phrases.map(({ text, tone, isHeavy }) => (

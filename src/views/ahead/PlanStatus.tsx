@@ -12,7 +12,7 @@ import { selectPlanRange, selectReach } from '../../store/plan/selectors';
 import type { RootState } from '../../store/state';
 import { addDays, MINUTE_MS } from '../../store/trail/calendar';
 import { idsIn } from '../../store/trail/range';
-import { describeCheck } from '../alerts/AlertCheck';
+import { describeCheck } from '../alerts/AlertCheckLine';
 import { joined } from '../format';
 import { formatAge, formatDay, formatOldness, formatWeekday } from '../formatTime';
 import { selectCause } from '../status/selectors';

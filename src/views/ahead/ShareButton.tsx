@@ -2,7 +2,7 @@ import { Share } from 'react-native';
 import { useStore } from 'react-redux';
 import { IconButton } from '../../components/buttons';
 import { selectMessage } from '../../store/plan/selectors';
-import { problemOccurred } from '../../store/session/slice';
+import { toastRaised } from '../../store/session/slice';
 import type { RootState } from '../../store/state';
 
 /** The week as one text message. */
@@ -11,7 +11,7 @@ export function ShareButton() {
   const share = () =>
     Share.share({ message: selectMessage(store.getState()) }).catch((error: Error) => {
       // A browser reports a closed share sheet as an error.
-      if (error.name !== 'AbortError') store.dispatch(problemOccurred('shareFailed'));
+      if (error.name !== 'AbortError') store.dispatch(toastRaised('shareFailed'));
     });
   return <IconButton icon="share-variant" label="Share" tone="onBand" onPress={share} />;
 }

@@ -2,7 +2,7 @@ import { Box } from '../../components/layout';
 import { useAppSelector } from '../../store/hooks';
 import { spotOf, type Spot } from '../../store/plan/spot';
 import { milesAhead } from '../../store/trail/miles';
-import { sheltersEachSide } from '../../store/trail/search';
+import { sitesEachSide } from '../../store/trail/search';
 import { trailMileOf } from '../../store/trail/way';
 import { formatTrailMiles } from '../format';
 import { SpotRow } from './SpotRow';
@@ -13,7 +13,7 @@ const EACH_SIDE = 3;
 export function SitesAround({ here, onPick }: { here: Spot; onPick(spot: Spot): void }) {
   const direction = useAppSelector(state => state.settings.direction);
   const mile = trailMileOf(here.mile);
-  const sites = sheltersEachSide(mile, EACH_SIDE);
+  const sites = sitesEachSide(mile, EACH_SIDE);
   return (
     <Box>
       {(direction === 'NOBO' ? sites : sites.reverse()).map(site => (

@@ -23,7 +23,7 @@ import {
   nameDay,
   NO_SITE,
   textsOf,
-  type Phrase,
+  type TonedPhrase,
 } from './words';
 
 export function ColumnHeads() {
@@ -47,7 +47,7 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
   const walk = joined(describeWalk(day), day.endsHike && 'the end');
   const high = formatTemp(weather.highF, units);
   const low = formatTemp(day.lowF, units);
-  const advice: Phrase[] = day.advice
+  const advice: TonedPhrase[] = day.advice
     ? [{ text: summarizeAdvice(day.advice), tone: 'accent', isHeavy: true }]
     : [];
   const phrases = [
@@ -55,7 +55,7 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
     ...summarizeFords(day.fordings),
     ...advice,
   ];
-  const early: Phrase[] = before
+  const early: TonedPhrase[] = before
     ? [
         {
           text: `Until ${formatShortClock(leg.departsAt)}: low\u00A0${formatTemp(before.lowestF, units)}`,

@@ -4,7 +4,7 @@ import type { RainBefore } from '../../store/rainfall/rainfall';
 import type { Units } from '../../store/settings/settings';
 import { formatRain } from '../format';
 import { formatHourOn } from '../formatTime';
-import type { Phrase } from './words';
+import type { TonedPhrase } from './words';
 
 const LEAST_RAIN_IN = 0.05;
 /** An estimate this large is given in whole inches. */
@@ -21,10 +21,10 @@ export function describeRain({ inches, endedAt }: RainBefore, date: string, unit
 }
 
 /** For the week's row. */
-export function summarizeFords(fordings: Fording[]): Phrase[] {
+export function summarizeFords(fordings: Fording[]): TonedPhrase[] {
   const waded = fordings.filter(({ ford }) => !ford.ferry);
   const high = waded.filter(({ rain }) => rain?.mayBeHigh).map(({ ford }) => ford.name);
-  const phrases: Phrase[] = fordings
+  const phrases: TonedPhrase[] = fordings
     .filter(({ ford }) => ford.ferry)
     .map(({ ford }) => ({ text: `${ford.name}: take the ferry`, tone: 'text' }));
   if (high.length > 0) {

@@ -39,10 +39,10 @@ export function describeWalk({ leg }: PlanDay) {
 export const isAtNoSite = ({ leg, endsHike }: PlanDay) =>
   !leg.to.siteId && !roadOf(leg.to) && !endsHike;
 
-export type Phrase = { text: string; tone: Tone; isHeavy?: boolean };
+export type TonedPhrase = { text: string; tone: Tone; isHeavy?: boolean };
 
 /** Every hazard, and then whatever else falls. */
-function describeOutlook(outlook: Outlook, date: string, units: Units): Phrase[] {
+function describeOutlook(outlook: Outlook, date: string, units: Units): TonedPhrase[] {
   const hazards = outlook.hazards.map(hazard => ({
     text: describeHazard(hazard, date, units),
     tone: HAZARDS[hazard.kind].tone,
@@ -56,10 +56,10 @@ function describeOutlook(outlook: Outlook, date: string, units: Units): Phrase[]
 }
 
 /** The same, and the hours that have no forecast. */
-export function describeMet(met: WeatherMet, date: string, units: Units): Phrase[] {
+export function describeMet(met: WeatherMet, date: string, units: Units): TonedPhrase[] {
   const isBlank = met.forecasts.length === 0;
   const text = isBlank ? 'No forecast' : `No forecast ${formatSpans(met.gaps, date)}`;
-  const gaps: Phrase[] = met.gaps.length > 0 ? [{ text, tone: 'warning' }] : [];
+  const gaps: TonedPhrase[] = met.gaps.length > 0 ? [{ text, tone: 'warning' }] : [];
   return [...describeOutlook(met, date, units), ...gaps];
 }
 
@@ -70,4 +70,4 @@ export function describeBriefly(met: WeatherMet, date: string, units: Units) {
   return describeMet({ ...met, hazards, spells }, date, units);
 }
 
-export const textsOf = (phrases: Phrase[]) => phrases.map(({ text }) => text);
+export const textsOf = (phrases: TonedPhrase[]) => phrases.map(({ text }) => text);

@@ -3,16 +3,16 @@ import { useAppSelector } from '../../store/hooks';
 import type { FordWaypoint } from '../../store/plan/waypoints';
 import { HOUR_MS, startOfHour } from '../../store/trail/calendar';
 import { describeRain } from '../ahead/fordWords';
-import { textsOf, type Phrase } from '../ahead/words';
+import { textsOf, type TonedPhrase } from '../ahead/words';
 import { formatDistance, joined, sentence } from '../format';
 import { formatAge, formatHourOn } from '../formatTime';
 import { useUnits } from '../useUnits';
 import { WaypointFrame } from './WaypointFrame';
 
-function warningsOf({ ford, rain }: FordWaypoint): Phrase[] {
+function warningsOf({ ford, rain }: FordWaypoint): TonedPhrase[] {
   // Dams raise it without any rain.
   if (ford.ferry) return [{ text: 'Take the ferry. Never wade', tone: 'error', isHeavy: true }];
-  const phrases: Phrase[] = [];
+  const phrases: TonedPhrase[] = [];
   if (rain?.mayBeHigh) phrases.push({ text: 'May be high', tone: 'error', isHeavy: true });
   if (!rain) phrases.push({ text: 'Recent rain is unknown', tone: 'warning' });
   if (ford.lostBridge) phrases.push({ text: 'Its bridge was reported out', tone: 'warning' });

@@ -6,7 +6,7 @@ import { Touchable } from '../../components/Touchable';
 import { stylesForText } from '../../styles/forText';
 import { space, TOUCH_TARGET, type Tone } from '../../styles/theme';
 import { Phrases } from '../ahead/Phrases';
-import type { Phrase } from '../ahead/words';
+import type { TonedPhrase } from '../ahead/words';
 
 interface Props extends PropsWithChildren {
   testID: string;
@@ -18,7 +18,7 @@ interface Props extends PropsWithChildren {
   /** A control at the row's end. */
   aside?: ReactNode;
   /** Its weather, across the whole width. `label` must say it too. */
-  phrases?: Phrase[];
+  phrases?: TonedPhrase[];
   footer?: ReactNode;
   onPress?(): void;
 }

@@ -1,5 +1,5 @@
 import { Divider } from '../../components/layout';
-import { sheltersAroundMile } from '../../store/trail/search';
+import { sitesAroundMile } from '../../store/trail/search';
 import { formatMile } from '../format';
 import { useUnits } from '../useUnits';
 import { MileField } from './MileField';
@@ -11,9 +11,9 @@ export type MileSearch = { mile: number; count: number };
 type Props = { search?: MileSearch; onSearch(mile: number): void };
 
 function Results({ mile }: { mile: number }) {
-  const { shelters, closest } = sheltersAroundMile(mile);
+  const { sites, closest } = sitesAroundMile(mile);
   const remark = `Closest to mile ${formatMile(mile, useUnits())}`;
-  const listings = shelters.map(place => (place === closest ? { place, remark } : { place }));
+  const listings = sites.map(place => (place === closest ? { place, remark } : { place }));
   return <PlaceList listings={listings} reveal={closest} />;
 }
 

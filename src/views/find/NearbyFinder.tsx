@@ -4,7 +4,7 @@ import { Button } from '../../components/buttons';
 import { useAppSelector } from '../../store/hooks';
 import { isApproximate, isNearTrail, milesByTrail } from '../../store/location/fix';
 import { milesAhead } from '../../store/trail/miles';
-import { sheltersNear } from '../../store/trail/position';
+import { sitesNear } from '../../store/trail/position';
 import { formatDistance, formatTrailMiles, joined } from '../format';
 import { FixLine } from './FixLine';
 import { NoFix } from './NoFix';
@@ -15,7 +15,7 @@ type Props = { isVisible: boolean; onUseMileage(): void };
 
 export function NearbyFinder({ isVisible, onUseMileage }: Props) {
   const { fix, status, locate } = useLocation(isVisible);
-  const nearest = useMemo(() => (fix ? sheltersNear(fix) : []), [fix]);
+  const nearest = useMemo(() => (fix ? sitesNear(fix) : []), [fix]);
   const direction = useAppSelector(state => state.settings.direction);
   if (!fix || status === 'denied') {
     return (

@@ -7,13 +7,13 @@ import { Muted, Title } from '../../components/Text';
 import { inOrderFrom } from '../../store/trail/miles';
 import { LONGEST_NAME } from '../../store/trail/names';
 import { STATE_NAMES, STATES, type StateCode } from '../../store/trail/places';
-import { sheltersInState } from '../../store/trail/search';
+import { sitesInState } from '../../store/trail/search';
 import { countOf, sentence } from '../format';
 import { useUnits } from '../useUnits';
 import { NameMatches } from './NameMatches';
 
 function StateRow({ state, onPress }: { state: StateCode; onPress(): void }) {
-  const count = sheltersInState(state).length;
+  const count = sitesInState(state).length;
   const [name, sites] = [STATE_NAMES[state], count === 0 ? 'No sites' : countOf(count, 'site')];
   return (
     <Row testID="state-row" aria-label={sentence(name, sites)} onPress={onPress}>

@@ -2,7 +2,7 @@ import union from 'lodash/union';
 import uniq from 'lodash/uniq';
 import { StyleSheet } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Link } from '../../components/buttons';
+import { WebLink } from '../../components/buttons';
 import { Inset } from '../../components/layout';
 import { Caption } from '../../components/Text';
 import { selectForecastAt } from '../../store/forecasts/selectors';
@@ -24,7 +24,7 @@ export function Credits({ places, note, hasRain }: Props) {
     <Inset>
       <Caption style={styles.apart}>{note}</Caption>
       {union(sourceIds, hasRain ? [RAIN_SOURCE] : []).map(id => (
-        <Link key={id} {...SOURCES[id].credit} />
+        <WebLink key={id} {...SOURCES[id].credit} />
       ))}
     </Inset>
   );
@@ -32,7 +32,7 @@ export function Credits({ places, note, hasRain }: Props) {
 
 export const HigherSummits = ({ places }: { places: Place[] }) =>
   places.some(isInWhites) && (
-    <Link
+    <WebLink
       url="https://mountwashington.org/weather/higher-summits-forecast/"
       text="Wind here runs above this forecast: see the Mount Washington Observatory's Higher Summits forecast"
     />

@@ -10,7 +10,7 @@ import { isLessCertain } from '../../store/forecasts/forecast';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import { trailDate } from '../../store/trail/calendar';
-import { AlertCheck } from '../alerts/AlertCheck';
+import { AlertCheckLine } from '../alerts/AlertCheckLine';
 import { AlertList } from '../alerts/AlertList';
 import { selectCause } from '../status/selectors';
 import { DirectionOffer } from '../status/DirectionOffer';
@@ -59,7 +59,7 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
           <PlaceStatus range={range} onUpdate={onUpdate} />
           <DirectionOffer range={range} />
           <AlertList area={{ placeIds: [place.id], miles: [] }} />
-          <AlertCheck placeId={place.id} />
+          <AlertCheckLine placeId={place.id} />
           <Inset>
             <HigherSummits places={[place]} />
           </Inset>

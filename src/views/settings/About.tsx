@@ -1,4 +1,4 @@
-import { Link } from '../../components/buttons';
+import { WebLink } from '../../components/buttons';
 import { Block } from '../../components/layout';
 import { Caption, Heading } from '../../components/Text';
 import { SOURCES } from '../../store/sources/catalogue';
@@ -13,9 +13,9 @@ export const About = () => (
       Material Design Icons, by Pictogrammers. For general reference, not navigation.
     </Caption>
     {Object.values(SOURCES).map(({ name, credit }) => (
-      <Link key={name} {...credit} />
+      <WebLink key={name} {...credit} />
     ))}
-    <Link
+    <WebLink
       url="https://creativecommons.org/licenses/by/4.0/"
       text="Open-Meteo's licence: CC BY 4.0"
     />

@@ -2,9 +2,9 @@ import { useCallback, useEffect } from 'react';
 import { Toast } from '../../components/Toast';
 import { undoDeletions } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { toastDismissed, type Problem, type Toast as Notice } from '../../store/session/slice';
+import { toastDismissed, type ToastKind, type Toast as Raised } from '../../store/session/slice';
 
-const MESSAGES: Record<Problem, string> = {
+const MESSAGES: Record<ToastKind, string> = {
   brokenLink: "That link doesn't lead to a page of this app.",
   updateFailed: "Couldn't update forecast",
   nothingToUpdate: 'No forecast is over 15 minutes old',
@@ -17,7 +17,7 @@ const MESSAGES: Record<Problem, string> = {
   unwritten: "Couldn't save your change yet. This phone may be out of space.",
 };
 
-function messageOf(toast: Notice) {
+function messageOf(toast: Raised) {
   if (toast.kind !== 'deleted') return MESSAGES[toast.kind];
   const [first, second] = toast.deletions;
   if (second) return `${toast.deletions.length} deleted`;

@@ -13,10 +13,10 @@ import { useUnits } from '../useUnits';
 export function DirectionOffer({ range }: { range: Range }) {
   const dispatch = useAppDispatch();
   const { origin } = useUnits();
-  const { direction, fromMile, toMile, siteIds } = range;
+  const { direction, fromMile, toMile, aheadIds } = range;
   const countsFromThere = origin === 'katahdin' && direction === 'NOBO';
   const isNearEnd = milesBetween(fromMile, toMile) < REACH_MI;
-  const isLastSite = !siteIds.map(placeWithId).some(isSite);
+  const isLastSite = !aheadIds.map(placeWithId).some(isSite);
   if (!isNearEnd || !(countsFromThere || isLastSite)) return null;
   const other = direction === 'NOBO' ? 'SOBO' : 'NOBO';
   return (

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import pLimit from 'p-limit';
 import type { Services } from '../../services';
-import { problemOccurred } from '../../session/slice';
+import { toastRaised } from '../../session/slice';
 import type { StoreAccess } from '../../state';
 import { idsOutlivedBy, idsToEvict, type Forecast } from '../../forecasts/forecast';
 import { forecastEvents } from '../../forecasts/slice';
@@ -78,11 +78,11 @@ export function createForecastCache(
   }
 
   return {
-    load: () => load().catch(() => dispatch(problemOccurred('unreadable'))),
+    load: () => load().catch(() => dispatch(toastRaised('unreadable'))),
     /** So that the next launch need not upgrade them again. */
     rewriteUpgraded: () => upgraded.splice(0).forEach(forecast => inTurn(write, forecast)),
     /** False if the disk refused, which leaves the earlier forecast on it. */
     save: (forecast: Forecast) => inTurn(save, forecast),
-    clear: () => inTurn(clear).catch(() => dispatch(problemOccurred('clearFailed'))),
+    clear: () => inTurn(clear).catch(() => dispatch(toastRaised('clearFailed'))),
   };
 }

@@ -19,7 +19,7 @@ export function describeCheck({ alerts, run, session }: RootState, placeIds: str
   return last ? `Official alerts ${last}.` : 'Official alerts not checked yet.';
 }
 
-export function AlertCheck({ placeId }: { placeId: string }) {
+export function AlertCheckLine({ placeId }: { placeId: string }) {
   const check = useAppSelector(state => describeCheck(state, [placeId]));
   if (!check) return null;
   return (
