@@ -66,7 +66,8 @@ export const formatMile = (mile: number, units: Units) => recount(mile, units.or
 
 export function formatMiles(miles: number[], units: Units) {
   const shown = miles.map(mile => recount(mile, units.origin));
-  const [first, last] = [Math.min(...shown), Math.max(...shown)].map(mile => mile.toFixed(1));
+  const first = Math.min(...shown).toFixed(1);
+  const last = Math.max(...shown).toFixed(1);
   return first === last ? `Mile ${first}` : `Mile ${first}–${last}`;
 }
 

@@ -32,7 +32,8 @@ export const toHour = (time: number, raw: Raw<Hour>): Hour =>
   });
 
 export function toDay(date: string, raw: Raw<Day>): Day {
-  const [highF, lowF] = [temperature(raw.highF), temperature(raw.lowF)];
+  const highF = temperature(raw.highF);
+  const lowF = temperature(raw.lowF);
   const isUpsideDown = highF !== null && lowF !== null && highF < lowF;
   return Object.assign(reportOf(raw), {
     date,

@@ -38,8 +38,10 @@ export const linePoints = once((): Point[] => [
 
 /** Flat geometry is exact enough over half a mile. */
 function nearestBetween(a: Point, b: Point, here: Position, lonScale: number) {
-  const [dx, dy] = [(b.lon - a.lon) * lonScale, b.lat - a.lat];
-  const [px, py] = [(here.lon - a.lon) * lonScale, here.lat - a.lat];
+  const dx = (b.lon - a.lon) * lonScale;
+  const dy = b.lat - a.lat;
+  const px = (here.lon - a.lon) * lonScale;
+  const py = here.lat - a.lat;
   const along = Math.max(0, Math.min(1, (px * dx + py * dy) / (dx * dx + dy * dy || 1)));
   return {
     lat: a.lat + along * dy,

@@ -14,7 +14,8 @@ import { NameMatches } from './NameMatches';
 
 function StateRow({ state, onPress }: { state: StateCode; onPress(): void }) {
   const count = sitesInState(state).length;
-  const [name, sites] = [STATE_NAMES[state], count === 0 ? 'No sites' : countOf(count, 'site')];
+  const name = STATE_NAMES[state];
+  const sites = count === 0 ? 'No sites' : countOf(count, 'site');
   return (
     <Row testID="state-row" aria-label={sentence(name, sites)} onPress={onPress}>
       <Grow>

@@ -52,9 +52,11 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
     Math.min(...temps) <= FREEZING_F + NEAR_FREEZING_F &&
     Math.max(...temps) >= FREEZING_F - NEAR_FREEZING_F;
   const spanned = showsFreezing ? [...temps, FREEZING_F] : temps;
-  const [least, most] = [Math.min(...spanned), Math.max(...spanned)];
+  const least = Math.min(...spanned);
+  const most = Math.max(...spanned);
   const rangeF = Math.max(most - least, LEAST_RANGE_F);
-  const [from, to] = [instantOf(date, 0), instantOf(date, 24)];
+  const from = instantOf(date, 0);
+  const to = instantOf(date, 24);
 
   const x = (time: number) => space.lg + ((width - 2 * space.lg) * (time - from)) / (to - from);
   const y = (tempF: number) => LINE.middle - (LINE.height * (tempF - (least + most) / 2)) / rangeF;
