@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { Pager } from '../components/Pager';
 import { openRange } from '../store/downloads/thunks';
 import { useAppDispatch } from '../store/hooks';
@@ -11,6 +11,7 @@ import { neighboursOf } from '../store/trail/search';
 import { DayList } from '../views/forecast/DayList';
 import { formatTrailMiles } from '../views/format';
 import { StarButton } from '../views/saved/StarButton';
+import { UpdateOnceShown } from '../views/status/UpdateOnceShown';
 import { usePlaceUpdates } from '../views/status/useUpdates';
 import type { RouteProps } from './routes';
 import { Screen } from './Screen';
@@ -20,7 +21,6 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   const dispatch = useAppDispatch();
   const shown = usePlaceUpdates(placeId, useIsFocused());
   const { place, range } = shown;
-  useEffect(() => dispatch(openRange(range)), [dispatch, range]);
   const openDay = useCallback(
     (date: string) => navigation.navigate('Hourly', { placeId, date }),
     [navigation, placeId],
@@ -46,6 +46,7 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   const star = <StarButton shelterId={placeId} />;
   return (
     <Screen title={place.name} onBack={navigation.goBack} action={star} footer={footer}>
+      <UpdateOnceShown range={range} update={openRange} />
       <DayList key={placeId} {...shown} onOpen={openDay} onStartHere={startHere} />
     </Screen>
   );

@@ -82,7 +82,7 @@ export const updateRange =
 
 /** What the app does by itself. With no forecast due, alerts are still checked unless they just were. */
 export const updateIfDue =
-  (range: Range, placeIds: string[]): Thunk =>
+  (range: Range, placeIds = idsIn(range)): Thunk =>
   (dispatch, getState) => {
     const { alerts, run, session } = getState();
     const due = placeIds.filter(id => isDue(selectForecastAt(getState(), id), session));

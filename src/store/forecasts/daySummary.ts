@@ -4,7 +4,7 @@ import { HOUR_MS, instantOf, startOfHour } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
 import { fallsOf, hasSky } from './falls';
 import { highest, lowest, total } from './figures';
-import type { Clock, Day, Figures, Forecast, Hour } from './forecast';
+import type { Day, Figures, Forecast, Hour } from './forecast';
 import {
   asOneHour,
   hazardsOfDay,
@@ -92,13 +92,10 @@ const summaryOnce = onceEachKey((forecast: Forecast, date: string) => {
 export const summaryOn = (forecast: Forecast | undefined, date: string) =>
   forecast && summaryOnce(forecast, date);
 
-/** Today's night is only the part that is still to come. */
-export function summariesFrom(forecast: Forecast, { now, today }: Clock) {
-  const days = forecast.days.filter(({ date }) => date >= today);
-  return days.flatMap(({ date }) => {
-    const summary = summaryOn(forecast, date);
-    const lowF = date === today ? lowDuring(forecast, leftOf(nightAfter(date), now)) : null;
-    if (!summary || lowF === null || lowF === summary.lowF) return summary ?? [];
-    return { ...summary, lowF, lowOf: 'night' as const };
-  });
+/** The same with only the part of its night that is still to come. */
+export function summaryAsOf(forecast: Forecast, date: string, now: number) {
+  const summary = summaryOn(forecast, date);
+  const lowF = lowDuring(forecast, leftOf(nightAfter(date), now));
+  if (!summary || lowF === null || lowF === summary.lowF) return summary;
+  return { ...summary, lowF, lowOf: 'night' as const };
 }

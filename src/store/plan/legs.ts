@@ -1,6 +1,5 @@
 import clamp from 'lodash/clamp';
-import findLast from 'lodash/findLast';
-import { overlap, type Span } from '../trail/spans';
+import type { Span } from '../trail/spans';
 import { addDays, earlierDate, HOUR_MS, instantOf, trailDate } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
 import { TRAIL_LENGTH_MI } from '../trail/places';
@@ -111,7 +110,7 @@ export const isWalk = ({ from, to }: Walk) => !isSameSpot(from, to);
 
 /** The walk that is under way, or else the last to have begun. */
 export const latestWalk = (legs: Leg[], time: number) =>
-  findLast(legs, leg => isWalk(leg) && leg.departsAt <= time);
+  legs.filter(leg => leg.departsAt <= time && isWalk(leg)).at(-1);
 
 export function spotAt(legs: Leg[], time: number): Spot {
   const walk = latestWalk(legs, time);
@@ -121,4 +120,4 @@ export function spotAt(legs: Leg[], time: number): Spot {
 }
 
 export const walksDuring = (legs: Leg[], span: Span) =>
-  legs.some(leg => isWalk(leg) && overlap({ from: leg.departsAt, to: leg.arrivesAt }, span));
+  legs.some(leg => leg.departsAt < span.to && leg.arrivesAt > span.from && isWalk(leg));

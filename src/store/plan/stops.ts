@@ -1,4 +1,6 @@
 import minBy from 'lodash/minBy';
+import sortedIndex from 'lodash/sortedIndex';
+import sortedLastIndex from 'lodash/sortedLastIndex';
 import { sunOn } from '../forecasts/sun';
 import { milesAhead, milesBetween, signOf } from '../trail/miles';
 import { SITES } from '../trail/places';
@@ -18,6 +20,7 @@ export const BEFORE_KATAHDIN = spotAtMile(KATAHDIN_FOOT_MI);
 export const BEYOND_KATAHDIN = { ...BEFORE_KATAHDIN, mile: WAY_END_MI };
 
 const SITE_SPOTS = [...SITES.map(spotOf), BEYOND_KATAHDIN];
+const SITE_MILES = SITE_SPOTS.map(({ mile }) => mile);
 
 /** Which way the hike goes, and where it ends. */
 export type Course = { direction: Direction; end: Spot };
@@ -32,14 +35,19 @@ export function endOf(finish: Spot | null, from: Spot, direction: Direction): Sp
 
 /** The sites that a day from here could reach, nearest first. */
 export function sitesAhead(from: Spot, { direction, end }: Course) {
-  const isNorthbound = direction === 'NOBO';
   const furthest = from.mile + signOf(direction) * LONGEST_DAY_MI;
-  const sites = SITE_SPOTS.filter(({ mile }) =>
-    isNorthbound
-      ? mile > from.mile && mile <= Math.min(end.mile, furthest)
-      : mile < from.mile && mile >= Math.max(end.mile, furthest),
-  );
-  return isNorthbound ? sites : sites.reverse();
+  if (direction === 'NOBO') {
+    const last = Math.min(end.mile, furthest);
+    return SITE_SPOTS.slice(
+      sortedLastIndex(SITE_MILES, from.mile),
+      sortedLastIndex(SITE_MILES, last),
+    );
+  }
+  const last = Math.max(end.mile, furthest);
+  return SITE_SPOTS.slice(
+    sortedIndex(SITE_MILES, last),
+    sortedIndex(SITE_MILES, from.mile),
+  ).reverse();
 }
 
 export const sunAt = ({ mile }: Spot, date: string) =>

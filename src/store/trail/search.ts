@@ -1,5 +1,5 @@
-import memoize from 'lodash/memoize';
 import sortBy from 'lodash/sortBy';
+import sortedIndex from 'lodash/sortedIndex';
 import { milesBetween } from './miles';
 import { isSite, PLACES, placeWithId, SITES, STATES, type Place, type StateCode } from './places';
 
@@ -25,11 +25,14 @@ export const sitesEachSide = (mile: number, count: number) => [
   ...SITES.filter(site => site.mile > mile).slice(0, count),
 ];
 
-export const placeNearestMile = memoize((mile: number) =>
-  PLACES.reduce((best, place) =>
-    Math.abs(place.mile - mile) < Math.abs(best.mile - mile) ? place : best,
-  ),
-);
+const PLACE_MILES = PLACES.map(({ mile }) => mile);
+
+export function placeNearestMile(mile: number) {
+  const next = sortedIndex(PLACE_MILES, mile);
+  return PLACES.slice(Math.max(next - 1, 0), next + 1).reduce((south, north) =>
+    north.mile - mile < mile - south.mile ? north : south,
+  );
+}
 
 /** The sites to either side, south first. */
 export function neighboursOf(place: Place) {

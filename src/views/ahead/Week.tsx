@@ -4,7 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Inset } from '../../components/layout';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
 import { selectDays, selectPlanArea, selectPlanRange } from '../../store/plan/selectors';
 import { placeWithId } from '../../store/trail/places';
@@ -12,6 +12,7 @@ import { idsIn } from '../../store/trail/range';
 import { AlertList } from '../alerts/AlertList';
 import { Credits, HigherSummits } from '../forecast/Credits';
 import { DirectionOffer } from '../status/DirectionOffer';
+import { UpdateOnceShown } from '../status/UpdateOnceShown';
 import { usePlanUpdates } from '../status/useUpdates';
 import { PlanLine } from './PlanLine';
 import { PlanStatus } from './PlanStatus';
@@ -42,7 +43,6 @@ function useTopOnChange(subject: string, isVisible: boolean) {
 }
 
 export function Week({ isVisible, visit, onOpenDay }: Props) {
-  const dispatch = useAppDispatch();
   const days = useAppSelector(selectDays);
   const today = useAppSelector(state => state.session.today);
   const toldAt = useAppSelector(state => state.plan.start?.toldAt);
@@ -50,9 +50,6 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
   const area = useAppSelector(selectPlanArea);
   const places = useMemo(() => idsIn(range).map(placeWithId), [range]);
   const update = usePlanUpdates(isVisible);
-  useEffect(() => {
-    if (isVisible) dispatch(updateIfDue(range, idsIn(range)));
-  }, [dispatch, isVisible, range]);
   const list = useTopOnChange(`${toldAt} ${today} ${visit}`, isVisible);
   return (
     <FlatList
@@ -66,6 +63,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
       renderItem={({ item }) => <WeekRow day={item} today={today} onOpen={onOpenDay} />}
       ListHeaderComponent={
         <>
+          {isVisible && <UpdateOnceShown range={range} update={updateIfDue} />}
           <PlanLine isVisible={isVisible} />
           <PlanStatus onUpdate={update} />
           <AlertList area={area} />

@@ -5,11 +5,9 @@ import { Block, Inset } from '../../components/layout';
 import { Heading } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { selectIsAwaitedAt } from '../../store/downloads/selectors';
-import { summariesFrom } from '../../store/forecasts/daySummary';
-import { isLessCertain } from '../../store/forecasts/forecast';
+import { daysFrom, isLessCertain } from '../../store/forecasts/forecast';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { trailDate } from '../../store/trail/calendar';
 import { AlertCheckLine } from '../alerts/AlertCheckLine';
 import { AlertList } from '../alerts/AlertList';
 import { selectCause } from '../status/selectors';
@@ -40,9 +38,8 @@ type Props = ShownPlace & { onOpen(date: string): void; onStartHere(): void };
 
 export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) {
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
-  const now = useAppSelector(state => state.session.now);
-  const today = trailDate(now);
-  const days = forecast ? summariesFrom(forecast, { now, today }) : [];
+  const today = useAppSelector(state => state.session.today);
+  const days = daysFrom(forecast, today);
   const temps = days.flatMap(({ lowF, highF }) => [lowF, highF]).filter(temp => temp !== null);
   const scale = { leastF: Math.min(...temps), mostF: Math.max(...temps) };
   const firstUnsure = forecast && days.find(({ date }) => isLessCertain(forecast, date));
@@ -72,7 +69,15 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
               <Heading>Less certain</Heading>
             </Block>
           )}
-          <DayRow day={day} isToday={day.date === today} onOpen={onOpen} {...scale} />
+          {forecast && (
+            <DayRow
+              forecast={forecast}
+              date={day.date}
+              isToday={day.date === today}
+              onOpen={onOpen}
+              {...scale}
+            />
+          )}
         </>
       )}
       ListEmptyComponent={<NoForecast placeId={place.id} onRetry={onUpdate} />}

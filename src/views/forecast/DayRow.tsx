@@ -3,8 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Fill, Line, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
-import type { DaySummary } from '../../store/forecasts/daySummary';
-import { weekdayOf } from '../../store/trail/calendar';
+import { summaryAsOf } from '../../store/forecasts/daySummary';
+import type { Forecast } from '../../store/forecasts/forecast';
+import { useAppSelector } from '../../store/hooks';
+import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
 import { DASH, formatTemp, formatWind, joined, sentence, speakWind } from '../format';
@@ -23,12 +25,20 @@ import {
   speakHighLow,
 } from './words';
 
-type Props = Scale & { day: DaySummary; isToday: boolean; onOpen(date: string): void };
+type Props = Scale & {
+  forecast: Forecast;
+  date: string;
+  isToday: boolean;
+  onOpen(date: string): void;
+};
 
-export const DayRow = memo(({ day, isToday, onOpen, ...scale }: Props) => {
+export const DayRow = memo(({ forecast, date, isToday, onOpen, ...scale }: Props) => {
   const units = useUnits();
   const styles = useStyles();
-  const { date, hazards, lowF, highF } = day;
+  const thisHour = useAppSelector(state => startOfHour(state.session.now));
+  const day = summaryAsOf(forecast, date, thisHour);
+  if (!day) return null;
+  const { hazards, lowF, highF } = day;
   const words = joined(
     describeSky(day, date),
     describeWet(day, day, units),

@@ -9,8 +9,8 @@ export type Scale = { leastF: number; mostF: number };
 /** Blue below the mark at freezing, and warm above it. */
 export function TempBar({ temps, leastF, mostF }: Scale & { temps: number[] }) {
   const share = (degrees: number) => `${(100 * degrees) / (mostF - leastF || 1)}%` as const;
-  const low = Math.min(...temps);
-  const high = Math.max(...temps);
+  const low = Math.max(Math.min(...temps), leastF);
+  const high = Math.min(Math.max(...temps), mostF);
   function part(from: number, to: number, ground: Tone) {
     const extent = { left: share(from - leastF), width: share(to - from) };
     return from <= to && <Box ground={ground} style={[styles.part, extent]} />;

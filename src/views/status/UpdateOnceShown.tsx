@@ -1,0 +1,16 @@
+import { useDeferredValue, useEffect } from 'react';
+import { useAppDispatch } from '../../store/hooks';
+import type { Thunk } from '../../store/thunk';
+import type { Range } from '../../store/trail/range';
+
+type Props = { range: Range; update(range: Range): Thunk };
+
+/** What is on the phone is drawn first, and the network is asked straight after. */
+export function UpdateOnceShown({ range, update }: Props) {
+  const dispatch = useAppDispatch();
+  const shownRange = useDeferredValue<Range | null>(range, null);
+  useEffect(() => {
+    if (shownRange) dispatch(update(shownRange));
+  }, [dispatch, shownRange, update]);
+  return null;
+}
