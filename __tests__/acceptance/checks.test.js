@@ -25,10 +25,11 @@ import { after, AHEAD, MOUNTAINEER, PICKLE_BRANCH, SAUNDERS, SAVED } from '../su
 import { RAIN, weather } from '../support/weather';
 
 // Every check runs against the full reply, and against one with only the specification's fields.
+// These have no second source; the browser's run of them has.
 describe.each(['healthy', 'specFields'])('with %s replies', fault => {
   beforeEach(async () => {
     world.standIn.behaviour.fault = fault;
-    await launch();
+    await launch({ openMeteoUrl: 'off' });
   });
 
   test('1. a fresh install lists 14 states, and Saved is empty', async () => {

@@ -84,7 +84,7 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
     dayCount: 1,
     fault: request =>
       new Promise(answer => {
-        const ids = request.places.map(place => siteAt(place).id);
+        const ids = request.places.flatMap(place => siteAt(place)?.id ?? []);
         held.set(request.headers['x-request'], { ids, request, answer });
       }),
   });
@@ -103,9 +103,9 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
       assert(goodSerials.has(Number(id)), 'a bad reply became an alert');
       assert(Number(id) > user.alertsClearedThrough, 'a cleared alert came back');
     }
-    // Each good reply has an alert for every code asked.
+    // Each good reply has an alert for every code asked, and counties are in every request.
     for (const code of Object.keys(checkedAt).filter(
-      one => Math.abs(Date.now() - checkedAt[one]) < DAY,
+      one => one[2] === 'C' && Math.abs(Date.now() - checkedAt[one]) < DAY,
     )) {
       assert(
         items.some(({ codes }) => codes.includes(code)) || hasClockJumped,
@@ -135,6 +135,7 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
     assert(toTimeline.length <= 4, 'over four at once');
     // The stand-in's own limits have their own test.
     standIn.noaa.requests.length = 0;
+    standIn.rain.requests.length = 0;
     assert(state().run.queue.length <= 30 + 25, 'the queue is too long');
   }
 

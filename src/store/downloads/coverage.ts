@@ -14,7 +14,7 @@ import {
 import { idsIn, isSameRange, type Range } from '../trail/range';
 import { hasAlertsAsOf } from './errands';
 import { isErrandPending, isPlacePending } from './progress';
-import type { Run } from './run';
+import { dueBeforeOf, type Run } from './run';
 
 interface Holdings {
   stored: ForecastsById;
@@ -55,7 +55,7 @@ export function coverageOf(
   const { latest } = run;
   // An Update holds its own range to a stricter age than 3 hours.
   const askedBefore =
-    latest && ranges.some(range => isSameRange(range, latest)) ? latest.dueBefore : 0;
+    latest && ranges.some(range => isSameRange(range, latest)) ? dueBeforeOf(latest, clock.now) : 0;
   const dueBefore = Math.max(askedBefore, clock.now - DUE_AFTER_MS);
   const alertStates = ranges.map(range => alertErrandState(run, idsIn(range)));
   // Alerts must be as new as the oldest forecast, and as the open that asked for them.

@@ -5,7 +5,7 @@ import { idsIn, isSameRange, type Range } from '../trail/range';
 import type { Ending } from './bookkeeping';
 import { alertsErrandFor, hasAlertsAsOf, isRainDue, rainErrandsFor } from './errands';
 import { sourcesLeft } from './routing';
-import { wasCrowdedOut } from './run';
+import { dueBeforeOf, wasCrowdedOut } from './run';
 import type { Segment } from './segment';
 import { segmentOpened } from './segmentsSlice';
 import { runEvents } from './slice';
@@ -32,7 +32,7 @@ export function errandsLeftOver(state: RootState) {
     .reverse()
     .flatMap(segment => [
       ...(lacksAlerts(segment) ? alertsErrandsFor(state, segment) : []),
-      ...rainErrandsDue(state, segment, Math.min(segment.dueBefore, session.now)),
+      ...rainErrandsDue(state, segment, dueBeforeOf(segment, session.now)),
     ])
     .slice(0, MOST_LEFT_OVER);
 }

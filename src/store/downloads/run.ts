@@ -1,4 +1,4 @@
-import type { SourceId } from '../session/sourceIds';
+import { SOURCE_IDS, type SourceId } from '../session/sourceIds';
 import type { Failure } from '../sources/source';
 import type { Range } from '../trail/range';
 import { SOUND, type Health, type ServiceId } from './health';
@@ -100,7 +100,7 @@ export const newErrand = (serviceId: Errand['serviceId'], subjects: string[]): E
 });
 
 export const isForPlaces = (flight: Flight): flight is Flight & { serviceId: SourceId } =>
-  flight.serviceId === 'visualcrossing' || flight.serviceId === 'noaa';
+  SOURCE_IDS.some(id => id === flight.serviceId);
 
 export const isSameErrand = (a: Errand, b: Pick<Flight, 'serviceId' | 'subjects'>) =>
   a.serviceId === b.serviceId && a.subjects.join() === b.subjects.join();
@@ -112,3 +112,6 @@ export const wasCrowdedOut = (flight: Flight, outcome: { kind: string; isQuota?:
 
 /** The last answer or tap. */
 export const hopeOf = ({ wokenAt, answeredAt }: Run) => Math.max(wokenAt, answeredAt ?? 0);
+
+/** An open from the future, after the clock was set back, holds its forecasts to nothing. */
+export const dueBeforeOf = (open: Open, now: number) => (open.openedAt <= now ? open.dueBefore : 0);

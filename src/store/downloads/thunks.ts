@@ -13,6 +13,7 @@ import { idsIn, isSameRange, type Range } from '../trail/range';
 import { areAlertsDue, rainErrandsFor } from './errands';
 import { alertsErrandsFor, errandsLeftOver, planQueue, rainErrandsDue } from './planning';
 import { isPlacePending } from './progress';
+import { dueBeforeOf } from './run';
 import { placeIdsOf, type Segment } from './segment';
 import { segmentsRestored } from './segmentsSlice';
 import { runEvents, type Waking } from './slice';
@@ -101,7 +102,8 @@ export const resumeSaving =
     const others = { segments: segments.items, awaited: [] };
     const wanted = newest ? wantedIds(newest, others, forecasts.stored, session) : [];
     const isWanting = (id: string) =>
-      findPlace(id) && isDue(forecasts.stored[id], session, newest?.dueBefore);
+      findPlace(id) &&
+      isDue(forecasts.stored[id], session, newest && dueBeforeOf(newest, session.now));
     dispatch(runEvents.woken(wakingOf(getState(), false)));
     dispatch(runEvents.saveResumed(wanted.filter(isWanting)));
     dispatch(runEvents.errandsPlanned(errandsLeftOver(getState())));
