@@ -1,4 +1,4 @@
-import { createContext, use, useLayoutEffect, useRef, useState } from 'react';
+import { createContext, use, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import {
   FlatList,
   View,
@@ -11,12 +11,13 @@ import {
 const PEEK = 56;
 const SCREENFUL = 7;
 
+type Scroller = Pick<FlatList, 'scrollToOffset' | 'getNativeScrollRef'>;
+
 /** Keeps one row where it is on the screen, whatever becomes of the rows above it. */
-function createAnchor(reveal: number, scrollTo: (offset: number) => void) {
+function createAnchor(reveal: number, list: RefObject<Scroller | null>) {
   const cells = new Map<number, HostInstance | null>();
   let index = reveal;
   let gap = PEEK;
-  let offset = 0;
   let heldTop = 0;
   let isLaidOut = false;
   // Rows differ in height, so the row is measured where it lies. In a hidden list that is nowhere.
@@ -26,8 +27,7 @@ function createAnchor(reveal: number, scrollTo: (offset: number) => void) {
     holdAt(top = topOf(index)) {
       if (index < 0 || !top || top === heldTop) return;
       heldTop = top;
-      offset = Math.max(top - gap, 0);
-      scrollTo(offset);
+      list.current?.scrollToOffset({ offset: Math.max(top - gap, 0), animated: false });
     },
     /** A phone can measure a row before it can scroll to it, so its first layout scrolls again. */
     laidOut(at: number, top: number) {
@@ -36,22 +36,22 @@ function createAnchor(reveal: number, scrollTo: (offset: number) => void) {
       isLaidOut = true;
       this.holdAt(top);
     },
+    /** The list is asked where it is, since a touch can come before the news of a scroll. */
     touched(at: number) {
       index = at;
       heldTop = topOf(at);
-      gap = heldTop - offset;
+      gap = heldTop - (list.current?.getNativeScrollRef()?.scrollTop ?? 0);
     },
     /** A row that the user has scrolled out of view is let go. */
     scrolled(to: number, viewHeight: number) {
       if (viewHeight === 0) return;
-      offset = to;
       gap = (topOf(index) || heldTop) - to;
       if (gap < -PEEK || gap > viewHeight) index = -1;
     },
   };
 }
 
-const Anchor = createContext(createAnchor(-1, () => {}));
+const Anchor = createContext(createAnchor(-1, { current: null }));
 
 function Cell({ index, onLayout, style, children }: ViewProps & { index: number }) {
   const anchor = use(Anchor);
@@ -82,9 +82,7 @@ type Props<Item> = FlatListProps<Item> & { reveal?: number };
 /** A list that may open at one row, and that keeps that row, or the one last touched, in view. */
 export function RevealList<Item>({ reveal = -1, ...rest }: Props<Item>) {
   const list = useRef<FlatList<Item>>(null);
-  const [anchor] = useState(() =>
-    createAnchor(reveal, offset => list.current?.scrollToOffset({ offset, animated: false })),
-  );
+  const [anchor] = useState(() => createAnchor(reveal, list));
   // Before the first frame, and again once laid out: a phone may not have mounted the rows yet.
   useLayoutEffect(() => anchor.holdAt(), [anchor]);
   return (
