@@ -9,6 +9,7 @@ import {
   open,
   openAndSave,
   press,
+  restart,
   rowOf,
   rows,
   see,
@@ -275,6 +276,25 @@ test('a newer forecast that the disk refused shows everywhere, marked as not sav
   await world.quiet();
   expect(textOf(rows('plan-day')[0])).toContain('Thunder');
   expect(statusText()).toContain('Not saved');
+});
+
+test('one that the disk refused is written after all, when the next reply is worse', async () => {
+  await saveAt(1);
+  await world.skip(8 * HOUR);
+  world.device.beforeWrite = key => key.endsWith(MOUNTAINEER.id) && diskFailure();
+  world.standIn.behaviour.edit = weather([0, 14, 15, THUNDER]);
+  await press('Update');
+  await see('Not saved');
+  await world.quiet();
+  world.device.beforeWrite = () => {};
+  world.standIn.behaviour.edit = ({ days }) => days.shift();
+  await press('Update');
+  await see("Couldn't update forecast");
+  await world.quiet();
+  await world.standIn.stop();
+  await restart();
+  await open(MOUNTAINEER);
+  expect(dayText(0)).toContain('Thunderstorms 2–3 PM');
 });
 
 describe('words', () => {

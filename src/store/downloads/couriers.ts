@@ -51,7 +51,13 @@ export function createCouriers(
             { placeId, fetchedAt: sentAt, sourceId: source.id, days: weather.days, packedHours },
           ];
         });
-      return { outcomes, keep: () => Promise.all(accepted().map(save)) };
+      // A forecast that outranks the reply must not be left off the disk because of it.
+      const outranking = () =>
+        placeIds.flatMap((id, at) =>
+          outcomes[at]?.kind === 'ok' ? [] : (getState().forecasts.unsaved[id] ?? []),
+        );
+      const keep = () => Promise.all([...accepted().map(save), ...outranking().map(cache.save)]);
+      return { outcomes, keep };
     };
 
   const { fetchAlerts, fetchRain, now } = services;
