@@ -52,11 +52,8 @@ export function createCouriers(
           ];
         });
       // A forecast that outranks the reply must not be left off the disk because of it.
-      const outranking = () =>
-        placeIds.flatMap((id, at) =>
-          outcomes[at]?.kind === 'ok' ? [] : (getState().forecasts.unsaved[id] ?? []),
-        );
-      const keep = () => Promise.all([...accepted().map(save), ...outranking().map(cache.save)]);
+      const refusedIds = placeIds.filter((_, at) => outcomes[at]?.kind !== 'ok');
+      const keep = () => Promise.all([...accepted().map(save), ...refusedIds.map(cache.retry)]);
       return { outcomes, keep };
     };
 

@@ -71,6 +71,11 @@ export function createForecastCache(
     return isSaved;
   }
 
+  async function retry(placeId: string) {
+    const forecast = getState().forecasts.unsaved[placeId];
+    if (forecast) await save(forecast);
+  }
+
   async function clear() {
     await disk.remove(await disk.keysStartingWith(PREFIX));
     keysOfNewerVersions.clear();
@@ -83,6 +88,8 @@ export function createForecastCache(
     rewriteUpgraded: () => upgraded.splice(0).forEach(forecast => inTurn(write, forecast)),
     /** False if the disk refused, which leaves the earlier forecast on it. */
     save: (forecast: Forecast) => inTurn(save, forecast),
+    /** Writes the place's forecast that the disk refused, if there is one. */
+    retry: (placeId: string) => inTurn(retry, placeId),
     clear: () => inTurn(clear).catch(() => dispatch(toastRaised('clearFailed'))),
   };
 }
