@@ -7,6 +7,7 @@ import {
   labelsOf,
   launch,
   leaveAndReturn,
+  openAndSave,
   press,
   restart,
   rows,
@@ -29,7 +30,7 @@ import {
   stops,
   typeStart,
 } from '../support/plan';
-import { MOUNTAINEER, script } from '../support/sites';
+import { MOUNTAINEER, script, site } from '../support/sites';
 import { noaaWeather, SNOW, THUNDER, weather } from '../support/weather';
 import { HOUR } from '../support/world';
 
@@ -210,6 +211,16 @@ describe('fords', () => {
     await restart(withNoaa());
     await world.live(3000);
     expect(dayText(0)).toContain('may be high');
+  });
+
+  test("two stretches that lack the same ford's rain ask for it once", async () => {
+    world.standIn.rain.behaviour.fault = 'wrongLength';
+    await launch(withNoaa());
+    for (const name of ['Saunders Shelter', 'Lost Mountain Shelter']) await openAndSave(site(name));
+    world.standIn.reset();
+    await restart(withNoaa());
+    await world.live(1000);
+    expect(world.standIn.rain.requests).toHaveLength(1);
   });
 
   test.each(['cutOff', 'nullFields', 'wrongLength', 'onePlaceBad', 'streamError', 'quota'])(

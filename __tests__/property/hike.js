@@ -264,7 +264,10 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
     },
     async drain() {
       await hike.take('setDisk', 'healthy');
-      while (device.network.open.size > 0) await hike.take('answer', [0, ['healthy']]);
+      for (let answered = 0; device.network.open.size > 0; answered += 1) {
+        assert(answered < 200, 'the run does not end');
+        await hike.take('answer', [0, ['healthy']]);
+      }
     },
     async makeRoom() {
       cacheCap = Infinity;

@@ -3,6 +3,7 @@ import difference from 'lodash/difference';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
+import uniqWith from 'lodash/uniqWith';
 import { offlineDataCleared } from '../session/events';
 import type { SourceId } from '../session/sourceIds';
 import { isSameRange } from '../trail/range';
@@ -94,7 +95,7 @@ export const runSlice = createSlice({
     },
     /** One that is already listed keeps its state, so a refusal is not asked again. */
     errandsPlanned(run, { payload: errands }: PayloadAction<Errand[]>) {
-      const fresh = errands.filter(
+      const fresh = uniqWith(errands, isSameErrand).filter(
         errand => !run.errands.some(other => isSameErrand(other, errand)),
       );
       run.errands = [...fresh, ...run.errands].filter(
