@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { SITES } from '../../src/store/trail/places';
 import { FAULTS } from '../../tools/standIn/faults';
-import { MOUNTAINEER } from '../support/sites';
+import { MOUNTAINEER, site } from '../support/sites';
 import { createWorld, DAY, HOUR } from '../support/world';
 import { startHike } from './hike';
 
@@ -71,6 +71,19 @@ const build = fc.record({
   cacheCap: fc.constantFrom(400, 400, 6),
 });
 
+// An open from before the clock was set back is answered after a later one.
+const answeredLate = [
+  { services: 'one', cacheCap: 400 },
+  [
+    ['open', site('Lost Mountain Shelter')],
+    ['answer', [0, ['healthy']]],
+    ['open', site('Vandeventer Shelter')],
+    ['jumpClock', -30 * DAY],
+    ['open', site('Trimpi Shelter')],
+  ],
+  MOUNTAINEER,
+];
+
 test(
   'no sequence of use, faults and restarts loses anything',
   async () => {
@@ -94,7 +107,8 @@ test(
         world.quit();
       }
     });
-    await fc.assert(property, { seed, numRuns, includeErrorInReport: true }).finally(world.end);
+    const runs = { seed, numRuns, examples: [answeredLate], includeErrorInReport: true };
+    await fc.assert(property, runs).finally(world.end);
   },
   60_000 + numRuns * 2000,
 );

@@ -50,7 +50,7 @@ export function planQueue({ dispatch, getState }: StoreAccess) {
 }
 
 /** An open whose place has been answered, even with an error, becomes a segment. */
-export function followAnsweredOpens(access: StoreAccess, { flight, outcomes }: Ending) {
+export function followAnsweredOpens(access: StoreAccess, { flight, outcomes, at }: Ending) {
   const { dispatch, getState } = access;
   const answered = getState().run.awaited.flatMap(open => {
     const outcome = outcomes[flight.subjects.indexOf(open.openedId)];
@@ -63,7 +63,7 @@ export function followAnsweredOpens(access: StoreAccess, { flight, outcomes }: E
     const { latest, awaited } = getState().run;
     const isLatest =
       !latest || isSameRange(latest, segment) || awaited.some(open => isSameRange(open, latest));
-    dispatch(segmentOpened({ segment, isLatest }));
+    dispatch(segmentOpened({ segment, isLatest, answeredAt: at }));
   }
   planQueue(access);
 }

@@ -17,10 +17,13 @@ export const segmentsSlice = createSlice({
   reducers: {
     segmentOpened(
       state,
-      { payload: { segment, isLatest } }: PayloadAction<{ segment: Segment; isLatest: boolean }>,
+      { payload }: PayloadAction<{ segment: Segment; isLatest: boolean; answeredAt: number }>,
     ) {
-      // A refusal may be down to a wrong clock, which must not cost the older segments.
-      const kept = segment.refused ? state.items : openedWithin(state.items, segment.openedAt);
+      const { segment, isLatest, answeredAt } = payload;
+      // A wrong clock must not cost the older segments. It may have been put right since the open,
+      // or be the cause of a refusal.
+      const now = Math.min(segment.openedAt, answeredAt);
+      const kept = segment.refused ? state.items : openedWithin(state.items, now);
       state.items = without(kept, [segment]);
       // An earlier open that is answered late does not become the latest.
       state.items.splice(isLatest ? state.items.length : -1, 0, segment);
