@@ -51,7 +51,7 @@ export function formatMoment(time: number, now: number) {
   return `${day(trailDate(time))} ${formatShortClock(time)}`;
 }
 
-const dayUnless = (date: string, time: number) =>
+export const dayUnless = (date: string, time: number) =>
   trailDate(time) === date ? '' : `${formatWeekday(trailDate(time))} `;
 
 /** An hour as read on `date`: one on another day says which. */

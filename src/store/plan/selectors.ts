@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { noticesOver } from '../alerts/notices';
 import { selectForecasts } from '../forecasts/selectors';
 import { selectMinute } from '../session/selectors';
@@ -16,9 +16,11 @@ import { messageOf } from './message';
 import { reachOf } from './reach';
 import { waypointsOf } from './waypoints';
 
-const selectLatest = createSelector.withTypes<RootState>();
 // The default keeps a result for every minute that it has ever seen.
-const LATEST = { memoize: lruMemoize, argsMemoize: lruMemoize };
+const selectLatest = createSelectorCreator({
+  memoize: lruMemoize,
+  argsMemoize: lruMemoize,
+}).withTypes<RootState>();
 
 const selectDirection = ({ settings }: RootState) => settings.direction;
 
@@ -33,20 +35,17 @@ export const selectTimeline = selectLatest(
   [({ plan }) => plan, selectDirection, ({ session }) => session.today],
   (plan, direction, today) =>
     plan.start && timelineOf({ ...plan, start: plan.start }, direction, today),
-  LATEST,
 );
 
 const selectHeld = selectLatest(
   [selectForecasts, ({ rainfall }) => rainfall.byFord],
   (forecasts, rainfall) => ({ forecasts, rainfall }),
-  LATEST,
 );
 
 /** The one account of the days ahead. Rows only format it. */
 export const selectDays = selectLatest(
   [selectTimeline, selectHeld, selectNow],
   (timeline, held, now) => (timeline ? daysOf(timeline, held, { now, today: trailDate(now) }) : []),
-  LATEST,
 );
 
 export const selectDayOn = (state: RootState, date: string) =>
@@ -55,13 +54,11 @@ export const selectDayOn = (state: RootState, date: string) =>
 export const selectWaypointsOn = selectLatest(
   [selectDayOn, selectTimeline, selectHeld, selectNow],
   (day, timeline, held, now) => (day && timeline ? waypointsOf(day.leg, timeline, held, now) : []),
-  LATEST,
 );
 
 export const selectLastStay = selectLatest(
   [selectTimeline, selectNow],
   (timeline, now) => timeline && lastStay(timeline, now),
-  LATEST,
 );
 
 /** The 100 miles that Ahead keeps saved. */
@@ -73,24 +70,21 @@ export const selectPlanRange = selectLatest(
     const mile = isBeyondSummit ? furthest : wayMile;
     return rangeAhead(placeNearestMile(mile), direction, mile);
   },
-  LATEST,
 );
 
 export const selectReach = selectLatest(
   [selectDays, selectDirection, ({ session }) => session.now],
   (days, direction, now) => reachOf(days, direction, { now, today: trailDate(now) }),
-  LATEST,
 );
 
 export const selectIsAssumed = ({ plan, session }: RootState) =>
   plan.start !== null && isAssumed(plan.start, session);
 
 /** The places and miles whose alerts Ahead shows. */
-export const selectPlanArea = selectLatest(
-  [selectPlanRange],
-  range => ({ placeIds: idsIn(range), miles: [{ from: range.fromMile, to: range.toMile }] }),
-  LATEST,
-);
+export const selectPlanArea = selectLatest([selectPlanRange], range => ({
+  placeIds: idsIn(range),
+  miles: [{ from: range.fromMile, to: range.toMile }],
+}));
 
 export function selectMessage(state: RootState) {
   const { alerts, session, settings } = state;

@@ -91,7 +91,7 @@ export function usualStop(setout: Setout, aim: Aim, pace: number, course: Course
   };
 
   const mayStay = from.siteId !== undefined && (isShortened || isUnderway);
-  const sites = [...sitesAhead(from, course).filter(isNear).filter(isOnTheWay), end];
+  const sites = [...sitesAhead(from, course).filter(isOnTheWay), end];
   const choices = [...(mayStay ? [from] : []), ...sites.filter(isNear).filter(isInTime)];
   const nearest = minBy(choices.filter(isNear), miss);
   if (nearest) return nearest.mile === end.mile ? end : nearest;

@@ -10,7 +10,7 @@ import { spansOf, type Span } from '../trail/spans';
 import { HOUR_MS, startOfHour } from '../trail/calendar';
 import { TRAIL_LENGTH_MI } from '../trail/places';
 import { ridgesBetween } from '../trail/ridges';
-import { trailMileOf } from '../trail/way';
+import { crossesSummit, trailMileOf } from '../trail/way';
 import { spotAt, walksDuring, type Leg } from './legs';
 import { nearestPlaces } from './nearestPlaces';
 import type { Spot } from './spot';
@@ -28,9 +28,8 @@ export function meetBetween(
   forecasts: ForecastsById,
   isExposed = true,
 ) {
-  const crossesSummit = Math.min(a, b) < TRAIL_LENGTH_MI && Math.max(a, b) > TRAIL_LENGTH_MI;
   const ends = [trailMileOf(a), trailMileOf(b)];
-  const north = crossesSummit ? TRAIL_LENGTH_MI : Math.max(...ends);
+  const north = crossesSummit(a, b) ? TRAIL_LENGTH_MI : Math.max(...ends);
   const readingOf = (id: string) => readingAt(forecasts[id], time);
   const { places, isCovered } = nearestPlaces(
     Math.min(...ends),

@@ -31,9 +31,7 @@ export interface Source extends SourceInfo {
 /** For any status but 200. A 429 that is not for the quota is for too many requests at once. */
 export function refusalOf(status: number, isQuota: boolean): Failure {
   if (status === 429) return { kind: 'limited', isQuota };
-  return status === 401
-    ? { kind: 'unauthorized' }
-    : { kind: 'rejected', isServerError: status >= 500 };
+  return status === 401 ? { kind: 'unauthorized' } : rejectedWith(status);
 }
 
 export const wasAnswered = ({ kind }: Outcome) => kind !== 'dropped' && kind !== 'timeout';
@@ -41,3 +39,7 @@ export const wasAnswered = ({ kind }: Outcome) => kind !== 'dropped' && kind !==
 /** An error that neither waiting nor better signal would cure. */
 export const wasRefused = ({ kind }: Outcome) =>
   kind === 'rejected' || kind === 'unusable' || kind === 'wrongDate' || kind === 'unauthorized';
+
+export function rejectedWith(status: number): Failure {
+  return { kind: 'rejected', isServerError: status >= 500 };
+}

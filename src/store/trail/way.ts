@@ -16,3 +16,6 @@ export const trailMileOf = (wayMile: number) =>
   wayMile <= TRAIL_LENGTH_MI ? wayMile : Math.round(acrossSummit(wayMile) * 1000) / 1000;
 
 export const isOnKatahdin = (wayMile: number) => wayMile > KATAHDIN_FOOT_MI && wayMile < WAY_END_MI;
+
+export const crossesSummit = (a: number, b: number) =>
+  Math.min(a, b) < TRAIL_LENGTH_MI && Math.max(a, b) > TRAIL_LENGTH_MI;

@@ -2,15 +2,20 @@ import type { Outlook } from '../../store/forecasts/outlook';
 import type { PlanDay } from '../../store/plan/days';
 import { isWalk } from '../../store/plan/legs';
 import { roadOf } from '../../store/plan/spot';
-import type { Walk } from '../../store/plan/walk';
 import type { WeatherMet } from '../../store/plan/weatherMet';
 import type { Units } from '../../store/settings/settings';
-import { HOUR_MS, instantOf, trailDate } from '../../store/trail/calendar';
-import { TRAIL_LENGTH_MI } from '../../store/trail/places';
+import { HOUR_MS, instantOf } from '../../store/trail/calendar';
+import { crossesSummit } from '../../store/trail/way';
 import type { Tone } from '../../styles/theme';
-import { describeHazard, HAZARDS, SKY_NAMES, untaggedSpells } from '../forecast/words';
+import { describeHazard, HAZARDS, describeSpells } from '../forecast/words';
 import { formatDistance } from '../format';
-import { formatClock, formatShortClock, formatSpans, formatWeekday } from '../formatTime';
+import {
+  dayUnless,
+  formatClock,
+  formatShortClock,
+  formatSpans,
+  formatWeekday,
+} from '../formatTime';
 
 export const NO_SITE = 'No listed site; camping may not be allowed';
 
@@ -23,17 +28,14 @@ export const formatTimeOfDay = (hour: number) =>
 
 /** A time on another day says which. */
 export const formatClockOn = (date: string, time: number) =>
-  `${trailDate(time) === date ? '' : `${formatWeekday(trailDate(time))} `}${formatClock(time)}`;
-
-const climbsKatahdin = ({ from, to }: Walk) =>
-  Math.min(from.mile, to.mile) < TRAIL_LENGTH_MI && Math.max(from.mile, to.mile) > TRAIL_LENGTH_MI;
+  dayUnless(date, time) + formatClock(time);
 
 const RESTS = { zero: 'Zero', waiting: 'Staying', stillWalking: 'Still walking' };
 
 export function describeWalk({ leg }: PlanDay) {
   if (!isWalk(leg)) return RESTS[leg.rest ?? 'waiting'];
   const walk = `${formatDistance(leg.miles)}, ${formatClockOn(leg.date, leg.arrivesAt)}`;
-  return climbsKatahdin(leg) ? `Katahdin and back · ${walk}` : walk;
+  return crossesSummit(leg.from.mile, leg.to.mile) ? `Katahdin and back · ${walk}` : walk;
 }
 
 export const isAtNoSite = ({ leg, endsHike }: PlanDay) =>
@@ -48,10 +50,7 @@ function describeOutlook(outlook: Outlook, date: string, units: Units): TonedPhr
     tone: HAZARDS[hazard.kind].tone,
     isHeavy: true,
   }));
-  const spells = untaggedSpells(outlook).map(({ kind, spans }) => ({
-    text: `${SKY_NAMES[kind]} ${formatSpans(spans, date)}`.trim(),
-    tone: 'text' as const,
-  }));
+  const spells = describeSpells(outlook, date).map(text => ({ text, tone: 'text' as const }));
   return [...hazards, ...spells];
 }
 

@@ -86,17 +86,18 @@ export const untaggedSpells = ({ spells, hazards }: Outlook) =>
     ({ spans }) => spans[0]?.from,
   );
 
+export const describeSpells = (outlook: Outlook, date: string) =>
+  untaggedSpells(outlook).map(({ kind, spans }) =>
+    `${SKY_NAMES[kind]} ${formatSpans(spans, date)}`.trim(),
+  );
+
 export const isWet = ({ spells, hazards }: Outlook) =>
   spells.length > 0 || hazards.some(({ kind }) => FALL_DURING[kind]);
 
 /** "Rain 1–4 AM · Snow 4–8 AM", or if nothing falls, the cover. */
 export function describeSky(outlook: Outlook, date: string) {
   if (!isWet(outlook)) return outlook.sky ? SKY_NAMES[outlook.sky] : '';
-  return joined(
-    ...untaggedSpells(outlook).map(({ kind, spans }) =>
-      `${SKY_NAMES[kind]} ${formatSpans(spans, date)}`.trim(),
-    ),
-  );
+  return joined(...describeSpells(outlook, date));
 }
 
 export const describeGusts = ({ gustMph }: Figures, units: Units) =>

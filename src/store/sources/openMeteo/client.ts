@@ -2,7 +2,7 @@ import type { Rainfall } from '../../rainfall/rainfall';
 import type { Position } from '../../trail/places';
 import { SOURCES } from '../catalogue';
 import type { Http } from '../http';
-import { refusalOf, type Failure, type Source, type Watch } from '../source';
+import { rejectedWith, refusalOf, type Failure, type Source, type Watch } from '../source';
 import { parseForecasts, VARIABLES } from './parser';
 import { parseRainfall } from './rainParser';
 
@@ -41,7 +41,7 @@ export const createRainService =
   async (fords: Position[], askedAt: number, watch: Watch): Promise<RainReply> => {
     const response = await http(`${baseUrl}?${queryOf(fords)}&${RAIN_QUERY}`, watch);
     if (response.kind !== 'answered') return response;
-    if (response.status !== 200) return { kind: 'rejected', isServerError: response.status >= 500 };
+    if (response.status !== 200) return rejectedWith(response.status);
     const rainfall = parseRainfall(response.body, fords.length, askedAt);
     return rainfall ? { kind: 'ok', rainfall } : { kind: 'unusable' };
   };

@@ -1,7 +1,7 @@
 import { isCounty } from '../../alerts/areas';
 import type { AlertCheck } from '../../alerts/held';
 import type { Http } from '../http';
-import type { Failure, Watch } from '../source';
+import { rejectedWith, type Failure, type Watch } from '../source';
 import { parseAlerts } from './parser';
 
 export const ALERTS_URL = 'https://api.weather.gov/alerts/active';
@@ -22,7 +22,7 @@ export function createAlertService(http: Http, baseUrl: string, os: string) {
       response = await ask(asked);
     }
     if (response.kind !== 'answered') return response;
-    if (response.status !== 200) return { kind: 'rejected', isServerError: response.status >= 500 };
+    if (response.status !== 200) return rejectedWith(response.status);
     const report = parseAlerts(response.body, codes, askedAt);
     return report
       ? { kind: 'ok', check: { ...report, codes, asked, at: askedAt } }
