@@ -5,6 +5,7 @@ import {
   FLUSH,
   persistReducer,
   persistStore,
+  type PersistConfig,
   type PersistedState,
   type Persistor,
 } from 'redux-persist';
@@ -16,6 +17,14 @@ import { createDocumentStorage, type StorageProblem } from './storage/documentSt
 
 const STORED_SLICES = Object.keys(DOCUMENTS) as (keyof typeof DOCUMENTS)[];
 
+/** A flush gives every stored slice a new identity, which would redraw all that reads one. */
+const unchangedByFlush =
+  (reducer: Reducer): Reducer =>
+  (state, action) => {
+    const next = reducer(state, action);
+    return action.type === FLUSH ? state : next;
+  };
+
 /**
  * By default redux-persist writes the initial state over a read that was slow,
  * failed or corrupt. Here it only watches for changes; each document reads and writes itself.
@@ -26,19 +35,17 @@ export function createPersistence({ disk, now }: Services, { dispatch }: StoreAc
     const { read, write } = createDocumentStorage(document, { disk, now, report });
     return { read: once(read), write, remove: () => disk.remove([document.key]) };
   });
-  const persisted = mapValues(documents, ({ read, write, remove }, key: keyof typeof DOCUMENTS) =>
-    persistReducer(
-      {
-        key,
-        timeout: 0,
-        serialize: false,
-        blacklist: ['_persist'],
-        getStoredState: read as () => Promise<PersistedState>,
-        storage: { getItem: read, setItem: (_, state) => write(state), removeItem: remove },
-      },
-      reducers[key] as Reducer,
-    ),
-  );
+  const persisted = mapValues(documents, ({ read, write, remove }, key: keyof typeof DOCUMENTS) => {
+    const config: PersistConfig<unknown> = {
+      key,
+      timeout: 0,
+      serialize: false,
+      blacklist: ['_persist'],
+      getStoredState: read as () => Promise<PersistedState>,
+      storage: { getItem: read, setItem: (_, state) => write(state), removeItem: remove },
+    };
+    return unchangedByFlush(persistReducer(config, reducers[key] as Reducer));
+  });
   let persistor: Persistor | undefined;
 
   /** redux-persist writes on a timer, and a locked Android phone runs none. */
