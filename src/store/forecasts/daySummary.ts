@@ -1,23 +1,14 @@
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
-import { HOUR_MS, instantOf, startOfHour } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
+import { evidenceOf } from './dayEvidence';
 import { fallsOf, hasSky } from './falls';
 import { highest, lowest, total } from './figures';
-import type { Day, Figures, Forecast, Hour } from './forecast';
-import {
-  asOneHour,
-  hazardsOfDay,
-  hazardsOfHour,
-  isOfSum,
-  mergeHazards,
-  type Hazard,
-} from './hazards';
-import { hoursBetween, withoutObserved } from './hours';
+import type { Day, Figures, Forecast } from './forecast';
+import { asOneHour } from './hazards';
 import { leftOf, lowDuring, nightAfter } from './night';
 import { outlookOf, usualCover, withFalls, type Outlook } from './outlook';
 import { onceEachKey } from '../trail/remember';
-import { sumsOn } from './sums';
 import { isDaylight, sunOn } from './sun';
 
 export interface DaySummary extends Outlook, Figures {
@@ -30,38 +21,9 @@ export interface DaySummary extends Outlook, Figures {
   hasGaps: boolean;
 }
 
-/** Where the hours are whole, they say better what falls; but a day may name thunder that none does. */
-const addsToWholeHours = (hazard: Hazard, hours: Hour[]) =>
-  isOfSum(hazard)
-    ? hours.every(({ amountIn }) => amountIn === null)
-    : hazard.kind !== 'ice' && hazard.kind !== 'coldRain';
-
 function summarize(forecast: Forecast, day: Day): DaySummary {
   const { date } = day;
-  const wholeDay = { from: instantOf(date, 0), to: instantOf(date, 24) };
-  const allHours = hoursBetween(forecast, wholeDay.from, wholeDay.to);
-  const unobserved = withoutObserved(allHours);
-  const hasObserved = unobserved.length < allHours.length;
-  // Late at night every hour may have been observed: the next one stands for what is left.
-  const isAllObserved = hasObserved && unobserved.length === 0;
-  const hours = isAllObserved
-    ? withoutObserved(hoursBetween(forecast, wholeDay.to, wholeDay.to + HOUR_MS))
-    : unobserved;
-
-  const firstToCome = Math.max(wholeDay.from, startOfHour(forecast.fetchedAt));
-  const known = allHours.filter(
-    hour => hour.time >= firstToCome && (hour.isObserved || hasSky(hour)),
-  );
-  const isWhole = known.length >= (wholeDay.to - firstToCome) / HOUR_MS && hours.length > 0;
-  // The source's daily figures include its observations.
-  const daily = hasObserved ? undefined : day;
-  const dailyHazards = daily ? hazardsOfDay(daily) : [];
-  const hazards = mergeHazards([
-    ...hours.flatMap(hazardsOfHour),
-    ...sumsOn(forecast, date),
-    ...dailyHazards.filter(hazard => !isWhole || addsToWholeHours(hazard, hours)),
-  ]);
-
+  const { hours, daily, isWhole, hazards } = evidenceOf(forecast, day);
   const sun = sunOn(placeWithId(forecast.placeId), date);
   const byDaylight = hours.filter(({ time }) => isDaylight(time, sun));
   const cover = usualCover(byDaylight) ?? usualCover(hours) ?? daily?.cover ?? null;

@@ -1,4 +1,5 @@
 import { HOUR_MS, trailDate, trailHour } from '../trail/calendar';
+import { evidenceOf } from './dayEvidence';
 import { summaryOn } from './daySummary';
 import { fallsOf, hasSky, type Fall } from './falls';
 import type { Cover, Forecast } from './forecast';
@@ -30,9 +31,8 @@ export interface Reading {
 /** Those of a day that only its daily figures show. Most days have none, and need no summing up. */
 const untimedHazardsOn = onceEachKey((forecast: Forecast, date: string) => {
   const day = forecast.days.find(one => one.date === date);
-  const mayHaveAny = day && hazardsOfDay(day).length > 0;
-  const hazards = (mayHaveAny && summaryOn(forecast, date)?.hazards) || [];
-  return hazards.filter(({ spans }) => spans.length === 0);
+  if (!day || hazardsOfDay(day).length === 0) return [];
+  return evidenceOf(forecast, day).hazards.filter(({ spans }) => spans.length === 0);
 });
 
 function read(forecast: Forecast, time: number): Reading | undefined {
