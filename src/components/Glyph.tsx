@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, type SvgProps } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
@@ -9,7 +10,7 @@ export type GlyphName = keyof typeof outlines;
 type Props = Pick<SvgProps, 'testID'> & { name: GlyphName; size?: number; tone?: Tone };
 
 /** A decorative icon from Material Design Icons: the text beside it carries its meaning. */
-export const Glyph = ({ name, size = 24, tone = 'mutedText', testID }: Props) => (
+export const Glyph = memo(({ name, size = 24, tone = 'mutedText', testID }: Props) => (
   <Svg
     aria-hidden
     testID={testID}
@@ -20,7 +21,7 @@ export const Glyph = ({ name, size = 24, tone = 'mutedText', testID }: Props) =>
   >
     <Path d={outlines[name]} fill={useTheme().colors[tone]} />
   </Svg>
-);
+));
 
 const styles = StyleSheet.create({
   rigid: { flexShrink: 0 },

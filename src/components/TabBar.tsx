@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BAR_TEXT, space } from '../styles/theme';
@@ -9,42 +10,41 @@ export type Tab = { name: string; icon: GlyphName; chosenIcon?: GlyphName };
 
 type Props = { tabs: Tab[]; chosen?: string; onChoose(name: string): void };
 
+type ButtonProps = Tab & Pick<Props, 'onChoose'> & { isChosen: boolean };
+
+const TabButton = memo(({ name, icon, chosenIcon = icon, isChosen, onChoose }: ButtonProps) => (
+  <Pressable
+    role="tab"
+    aria-label={name}
+    aria-selected={isChosen}
+    style={styles.tab}
+    onPress={() => onChoose(name)}
+  >
+    {({ pressed }) => (
+      <>
+        <Box ground={isChosen ? 'accentGround' : pressed ? 'rule' : 'raised'} style={styles.pill}>
+          <Glyph
+            name={isChosen ? chosenIcon : icon}
+            tone={isChosen ? 'onAccentGround' : 'mutedText'}
+          />
+        </Box>
+        <Caption tone={isChosen ? 'text' : 'mutedText'} heavy={isChosen} {...BAR_TEXT}>
+          {name}
+        </Caption>
+      </>
+    )}
+  </Pressable>
+));
+
 /** Material's navigation bar. */
 export function TabBar({ tabs, chosen, onChoose }: Props) {
   const { bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
     <Box testID="bottom-navigation-bar" role="tablist" ground="raised" style={[styles.bar, insets]}>
-      {tabs.map(({ name, icon, chosenIcon = icon }) => {
-        const isChosen = name === chosen;
-        return (
-          <Pressable
-            key={name}
-            role="tab"
-            aria-label={name}
-            aria-selected={isChosen}
-            style={styles.tab}
-            onPress={() => onChoose(name)}
-          >
-            {({ pressed }) => (
-              <>
-                <Box
-                  ground={isChosen ? 'accentGround' : pressed ? 'rule' : 'raised'}
-                  style={styles.pill}
-                >
-                  <Glyph
-                    name={isChosen ? chosenIcon : icon}
-                    tone={isChosen ? 'onAccentGround' : 'mutedText'}
-                  />
-                </Box>
-                <Caption tone={isChosen ? 'text' : 'mutedText'} heavy={isChosen} {...BAR_TEXT}>
-                  {name}
-                </Caption>
-              </>
-            )}
-          </Pressable>
-        );
-      })}
+      {tabs.map(tab => (
+        <TabButton key={tab.name} {...tab} isChosen={tab.name === chosen} onChoose={onChoose} />
+      ))}
     </Box>
   );
 }

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useCallback } from 'react';
 import { TabBar, type Tab } from '../components/TabBar';
 
 const TABS: Tab[] = [
@@ -9,10 +10,13 @@ const TABS: Tab[] = [
 ];
 
 export function AppTabBar({ state, navigation }: BottomTabBarProps) {
-  function choose(name: string) {
-    const target = state.routes.find(route => route.name === name)?.key;
-    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-    navigation.navigate(name);
-  }
+  const choose = useCallback(
+    (name: string) => {
+      const target = navigation.getState().routes.find(route => route.name === name)?.key;
+      navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+      navigation.navigate(name);
+    },
+    [navigation],
+  );
   return <TabBar tabs={TABS} chosen={state.routes[state.index]?.name} onChoose={choose} />;
 }

@@ -6,6 +6,7 @@ import { isUsable } from '../../store/forecasts/forecast';
 import { headlineOf } from '../../store/forecasts/headline';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectMinute } from '../../store/session/selectors';
 import { trailDate } from '../../store/trail/calendar';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
 import { formatFeet, formatMile, joined, KIND_NAMES } from '../format';
@@ -16,7 +17,7 @@ import { describeHeadline } from './words';
 export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere(): void }) {
   const units = useUnits();
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
-  const now = useAppSelector(state => state.session.now);
+  const now = useAppSelector(selectMinute);
   const clock = { now, today: trailDate(now) };
   const what = joined(KIND_NAMES[place.kind], `Mile ${formatMile(place.mile, units)}`);
   const where = joined(STATE_NAMES[place.state], formatFeet(place.elevationFt));

@@ -9,6 +9,7 @@ import { hoursOn, withoutObserved } from '../../store/forecasts/hours';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { sunOn } from '../../store/forecasts/sun';
 import { useAppSelector } from '../../store/hooks';
+import { selectMinute } from '../../store/session/selectors';
 import { startOfHour } from '../../store/trail/calendar';
 import { Credits } from '../forecast/Credits';
 import { HazardTags } from '../forecast/HazardTags';
@@ -22,7 +23,7 @@ const ROOM_TO_PIN_CHART = 700;
 
 export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: string }) {
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
-  const now = useAppSelector(state => state.session.now);
+  const now = useAppSelector(selectMinute);
   const { height, fontScale } = useWindowDimensions();
   const { hours, ...day } = useMemo(() => {
     const all = forecast ? hoursOn(forecast, date) : [];
