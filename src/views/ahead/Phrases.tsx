@@ -1,13 +1,15 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewProps } from 'react-native';
 import { Wrap } from '../../components/layout';
 import { Text } from '../../components/Text';
 import { space } from '../../styles/theme';
 import type { TonedPhrase } from './words';
 
+type Props = Pick<ViewProps, 'style'> & { phrases: TonedPhrase[] };
+
 /** Weather in words, each in its colour. A line breaks between phrases before it breaks within one. */
-export const Phrases = ({ phrases }: { phrases: TonedPhrase[] }) =>
+export const Phrases = ({ phrases, style }: Props) =>
   phrases.length > 0 && (
-    <Wrap style={styles.phrases}>
+    <Wrap style={[styles.phrases, style]}>
       {phrases.map(({ text, tone, isHeavy }) => (
         <Text key={text} tone={tone} heavy={isHeavy}>
           {text}

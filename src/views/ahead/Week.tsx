@@ -1,11 +1,10 @@
-import { useEffect, useMemo, useRef } from 'react';
-import { FlatList } from 'react-native';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { ScrollView, type ScrollViewInstance } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Inset } from '../../components/layout';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
 import { useAppSelector } from '../../store/hooks';
-import type { PlanDay } from '../../store/plan/days';
 import { selectDays, selectPlanArea, selectPlanRange } from '../../store/plan/selectors';
 import { placeWithId } from '../../store/trail/places';
 import { idsIn } from '../../store/trail/range';
@@ -19,6 +18,8 @@ import { PlanStatus } from './PlanStatus';
 import { usesRain } from './fordWords';
 import { ColumnHeads, WeekRow } from './WeekRow';
 
+/** The days that are drawn first. The rest, and the credits, lie below them and follow at once. */
+const SCREENFUL = 6;
 const NOTE =
   "A row runs from that day's time of leaving until the next day's. Hazards are named by this " +
   "app's own thresholds, and do not replace official warnings.";
@@ -32,12 +33,12 @@ interface Props {
 
 /** A list that has been hidden cannot be scrolled, so it waits until it is in view. */
 function useTopOnChange(subject: string, isVisible: boolean) {
-  const list = useRef<FlatList<PlanDay>>(null);
+  const list = useRef<ScrollViewInstance>(null);
   const shown = useRef(subject);
   useEffect(() => {
     if (!isVisible || shown.current === subject) return;
     shown.current = subject;
-    list.current?.scrollToOffset({ offset: 0, animated: false });
+    list.current?.scrollTo({ y: 0, animated: false });
   }, [subject, isVisible]);
   return list;
 }
@@ -51,33 +52,31 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
   const places = useMemo(() => idsIn(range).map(placeWithId), [range]);
   const update = usePlanUpdates(isVisible);
   const list = useTopOnChange(`${toldAt} ${today} ${visit}`, isVisible);
+  const isWhole = useDeferredValue(true, false);
   return (
-    <FlatList
+    <ScrollView
       ref={list}
-      data={days}
-      initialNumToRender={6}
-      keyExtractor={({ leg }) => leg.date}
       // The plan's dialog takes its taps through this list too.
       keyboardShouldPersistTaps="handled"
       refreshControl={usePullToUpdate(update)}
-      renderItem={({ item }) => <WeekRow day={item} today={today} onOpen={onOpenDay} />}
-      ListHeaderComponent={
-        <>
-          {isVisible && <UpdateOnceShown range={range} update={updateIfDue} />}
-          <PlanLine isVisible={isVisible} />
-          <PlanStatus onUpdate={update} />
-          <AlertList area={area} />
-          {days.length > 0 && <ColumnHeads />}
-        </>
-      }
-      ListEmptyComponent={
+    >
+      {isVisible && <UpdateOnceShown range={range} update={updateIfDue} />}
+      <PlanLine isVisible={isVisible} />
+      <PlanStatus onUpdate={update} />
+      <AlertList area={area} />
+      {days.length > 0 ? (
+        <ColumnHeads />
+      ) : (
         <EmptyState
           icon="flag-checkered"
           title="This plan has reached its end."
           detail="Tap the line above for a new start, or change direction in Settings."
         />
-      }
-      ListFooterComponent={
+      )}
+      {(isWhole ? days : days.slice(0, SCREENFUL)).map(day => (
+        <WeekRow key={day.leg.date} day={day} today={today} onOpen={onOpenDay} />
+      ))}
+      {isWhole && (
         <>
           <DirectionOffer range={range} />
           <Inset>
@@ -85,7 +84,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
           </Inset>
           <Credits places={places} note={NOTE} hasRain={days.some(usesRain)} />
         </>
-      }
-    />
+      )}
+    </ScrollView>
   );
 }

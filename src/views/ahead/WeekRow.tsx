@@ -36,6 +36,20 @@ export function ColumnHeads() {
   );
 }
 
+function ColdestLow({ low }: { low: string }) {
+  const styles = useStyles();
+  return (
+    <Box>
+      <Headline tone="cold" style={styles.temp}>
+        {low}
+      </Headline>
+      <Caption tone="cold" style={styles.temp}>
+        coldest
+      </Caption>
+    </Box>
+  );
+}
+
 type Props = { day: PlanDay; today: string; onOpen(date: string): void };
 
 export const WeekRow = memo(({ day, today, onOpen }: Props) => {
@@ -74,11 +88,7 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
   );
   return (
     <Row testID="plan-day" aria-label={label} style={styles.row} onPress={() => onOpen(date)}>
-      {before && (
-        <Box style={styles.early}>
-          <Phrases phrases={early} />
-        </Box>
-      )}
+      <Phrases phrases={early} style={styles.early} />
       <Wrap>
         <Figure tone={date === today ? 'accent' : 'text'} style={styles.day}>
           {nameDay(date, today)}
@@ -91,24 +101,19 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
           </Muted>
         </Grow>
         <Line style={styles.figures}>
-          <Box style={styles.glyph}>
-            <SkyGlyph sky={weather.sky} size={38} />
-          </Box>
+          <SkyGlyph sky={weather.sky} size={38} style={styles.glyph} />
           <Headline style={styles.temp}>{high}</Headline>
-          <Box>
-            <Headline tone={isColdest ? 'cold' : 'mutedText'} heavy={isColdest} style={styles.temp}>
+          {isColdest ? (
+            <ColdestLow low={low} />
+          ) : (
+            <Headline tone="mutedText" heavy={false} style={styles.temp}>
               {low}
             </Headline>
-            <Caption tone="cold" style={styles.temp}>
-              {isColdest && 'coldest'}
-            </Caption>
-          </Box>
+          )}
         </Line>
       </Wrap>
-      <Box style={styles.under}>
-        <Caption>{isAtNoSite(day) && NO_SITE}</Caption>
-        <Phrases phrases={phrases} />
-      </Box>
+      {isAtNoSite(day) && <Caption style={styles.under}>{NO_SITE}</Caption>}
+      <Phrases phrases={phrases} style={styles.under} />
     </Row>
   );
 });

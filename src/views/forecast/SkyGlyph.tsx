@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Sky } from '../../store/forecasts/falls';
@@ -14,7 +15,7 @@ const flake = (x: number, y: number) =>
 
 type Shape = [path: string, tone: Tone, strokeWidth?: number];
 
-const FRAME = { viewBox: '0 0 32 32', strokeLinecap: 'round', style: { flexShrink: 0 } } as const;
+const FRAME = { viewBox: '0 0 32 32', strokeLinecap: 'round' } as const;
 const HIGH_CLOUD: Shape = [cloud(8.5, 19), 'cloud'];
 const LOW_CLOUD: Shape = [cloud(11, 27), 'cloud'];
 const RAYS =
@@ -46,19 +47,30 @@ const BY_NIGHT: Partial<Record<Sky, keyof typeof SHAPES>> = {
   partlyCloudy: 'cloudedMoon',
 };
 
-type Props = { sky: Sky | null; isNight?: boolean; size?: number };
+type Props = { sky: Sky | null; isNight?: boolean; size?: number; style?: ViewStyle };
 
 /** Decorative: words beside it, or the row's sentence, carry its meaning. */
-export const SkyGlyph = memo(({ sky, isNight, size = 28 }: Props) => {
+export const SkyGlyph = memo(({ sky, isNight, size = 28, style }: Props) => {
   const { colors } = useTheme();
   const look = (sky && isNight && BY_NIGHT[sky]) || sky || 'unknown';
   const paint = (color: string, strokeWidth?: number) =>
     strokeWidth ? { fill: 'none', stroke: color, strokeWidth } : { fill: color };
   return (
-    <Svg aria-hidden testID={`sky-${look}`} width={size} height={size} {...FRAME}>
+    <Svg
+      aria-hidden
+      testID={`sky-${look}`}
+      width={size}
+      height={size}
+      style={[styles.rigid, style]}
+      {...FRAME}
+    >
       {SHAPES[look].map(([d, tone, strokeWidth]) => (
         <Path key={d} d={d} {...paint(colors[tone], strokeWidth)} />
       ))}
     </Svg>
   );
+});
+
+const styles = StyleSheet.create({
+  rigid: { flexShrink: 0 },
 });
