@@ -90,6 +90,19 @@ test("the browser's Back and Forward work", async ({ app, page }) => {
   await expect(app.button("I'm here")).toBeVisible();
 });
 
+test('"I\'m here" on a shared address shows the week, and a reload stays there', async ({
+  app,
+  page,
+  build,
+}) => {
+  await page.goto(`${build.url}?go=place/${FONTANA.id}`);
+  await app.button("I'm here").click();
+  await expect(app.text('From Fontana Dam Shelter')).toBeVisible();
+  await expect(page).toHaveURL(/\?go=ahead$/);
+  await page.reload();
+  await expect(app.rows('plan-day').first()).toBeVisible();
+});
+
 test("a shared address opens its place and leaves the hiker's start; a bad one says so", async ({
   app,
   page,

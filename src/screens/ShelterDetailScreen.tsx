@@ -8,18 +8,21 @@ import { startAt } from '../store/plan/thunks';
 import { milesAhead, milesOnFoot } from '../store/trail/miles';
 import type { Place } from '../store/trail/places';
 import { neighboursOf } from '../store/trail/search';
+import { WeekInAdvance } from '../views/ahead/WeekInAdvance';
 import { DayList } from '../views/forecast/DayList';
 import { formatTrailMiles } from '../views/format';
 import { StarButton } from '../views/saved/StarButton';
 import { UpdateOnceShown } from '../views/status/UpdateOnceShown';
 import { usePlaceUpdates } from '../views/status/useUpdates';
-import type { RouteProps } from './routes';
+import { useReturnToTab, type RouteProps } from './routes';
 import { Screen } from './Screen';
 
 export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDetail'>) {
   const { placeId } = route.params;
   const dispatch = useAppDispatch();
-  const shown = usePlaceUpdates(placeId, useIsFocused());
+  const returnToTab = useReturnToTab();
+  const isVisible = useIsFocused();
+  const shown = usePlaceUpdates(placeId, isVisible);
   const { place, range } = shown;
   const openDay = useCallback(
     (date: string) => navigation.navigate('Hourly', { placeId, date }),
@@ -28,7 +31,7 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
 
   function startHere() {
     dispatch(startAt(spotOf(place)));
-    navigation.popTo('Tabs', { screen: 'Ahead' });
+    returnToTab('Ahead');
   }
 
   const leadTo = (site?: Place) =>
@@ -47,6 +50,7 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   return (
     <Screen title={place.name} onBack={navigation.goBack} action={star} footer={footer}>
       <UpdateOnceShown range={range} update={openRange} />
+      {isVisible && <WeekInAdvance place={place} />}
       <DayList key={placeId} {...shown} onOpen={openDay} onStartHere={startHere} />
     </Screen>
   );

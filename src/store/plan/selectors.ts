@@ -37,7 +37,7 @@ export const selectTimeline = selectLatest(
     plan.start && timelineOf({ ...plan, start: plan.start }, direction, today),
 );
 
-const selectHeld = selectLatest(
+export const selectHeld = selectLatest(
   [selectForecasts, ({ rainfall }) => rainfall.byFord],
   (forecasts, rainfall) => ({ forecasts, rainfall }),
 );

@@ -3,9 +3,11 @@ import { settingsChanged } from '../settings/slice';
 import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
 import type { Direction } from '../trail/range';
+import { daysOf } from './days';
 import * as edits from './edits';
-import type { StartedPlan } from './legs';
+import { timelineOf, type StartedPlan } from './legs';
 import type { Plan, UsualDay } from './plan';
+import { selectHeld } from './selectors';
 import { planEdited } from './slice';
 import type { Spot } from './spot';
 
@@ -29,6 +31,15 @@ export const startAt =
   (dispatch, getState) => {
     dispatch(tick());
     dispatch(planEdited(edits.startAt(getState().plan, spot, momentOf(getState()))));
+  };
+
+/** Changes nothing. The hours that it reads are remembered, so a start here has less left to do. */
+export const readWeekFrom =
+  (spot: Spot): Thunk =>
+  (_, getState) => {
+    const moment = momentOf(getState());
+    const plan = edits.startAt(getState().plan, spot, moment);
+    daysOf(timelineOf(plan, moment.direction, moment.today), selectHeld(getState()), moment);
   };
 
 export const changeDirection =
