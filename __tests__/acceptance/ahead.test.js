@@ -1,13 +1,16 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { selectDays } from '../../src/store/plan/selectors';
 import { dayPalette } from '../../src/styles/palettes';
 import { featureFor } from '../../tools/standIn/weatherService';
 import {
   choose,
+  exactTextOf,
   goToTab,
   hasTick,
   labelsOf,
   launch,
   leaveAndReturn,
+  open,
   openAndSave,
   press,
   restart,
@@ -170,7 +173,7 @@ describe('every hour has a row', () => {
     everywhere([0, 0, 20, { source: 'obs' }]);
     await leaveAndReturn(13 * HOUR);
     await world.quiet();
-    await see('· just now');
+    await see('just now');
     expect(dayText(0)).not.toContain('No forecast');
   });
 
@@ -355,11 +358,13 @@ test('ten days with signal every third morning raise no alarm and no toast', asy
 test('the age is amber after 24 hours and Stale after 72, and a failed Update says so', async () => {
   await begin(FONTANA);
   await offlineAt(6 + 24);
-  expect(screen.getByText('· 24 h old')).toHaveStyle({ color: dayPalette.mutedText });
+  expect(screen.getByText('24 h old')).toHaveStyle({ color: dayPalette.mutedText });
   await offlineAt(6 + 25);
-  expect(screen.getByText('· 25 h old')).toHaveStyle({ color: dayPalette.warning });
+  expect(screen.getByText('25 h old')).toHaveStyle({ color: dayPalette.warning });
   await offlineAt(6 + 73);
-  expect(screen.getByText('· Stale · 3 d 1 h old')).toHaveStyle({ color: dayPalette.error });
+  expect(screen.getByText('Stale · 3 d 1 h old')).toHaveStyle({ color: dayPalette.error });
+  // A dot that could begin a line would follow a space that can break, or begin a text of its own.
+  expect(exactTextOf(screen.getByTestId('status-line'))).toMatch(/^[^·]+(\u00A0· [^·]+){2}$/);
   await world.standIn.resume();
   world.standIn.behaviour.fault = 'serverError';
   await press('Update');
@@ -384,7 +389,7 @@ test('opening Ahead, or coming back to it, updates what is due and nothing else'
   expect(world.standIn.requests).toHaveLength(asked);
   await leaveAndReturn(4 * HOUR);
   await world.quiet();
-  await see('· just now');
+  await see('just now');
   expect(world.standIn.requests).toHaveLength(2 * asked);
   expect(hasTick()).toBe(true);
 });
@@ -400,6 +405,52 @@ test('looking at a place never moves the start, "I\'m here" does, and the plan o
   await openAndSave(PICKLE_BRANCH);
   await press("I'm here");
   expect(planLine()).toMatch(/^From Pickle Branch Shelter15 mi/);
+});
+
+describe('the week from a place that is being read', () => {
+  async function readPickleBranch() {
+    jest.setSystemTime(at(6));
+    await launch();
+    await openAndSave(PICKLE_BRANCH);
+    await world.pass(1000);
+  }
+
+  test('is unpacked before "I\'m here" is tapped', async () => {
+    await readPickleBranch();
+    const parse = jest.spyOn(JSON, 'parse');
+    await press("I'm here");
+    const unpacked = parse.mock.calls.filter(([text]) => text.includes('"tempF"'));
+    parse.mockRestore();
+    expect(rows('plan-day').length).toBeGreaterThan(6);
+    expect(unpacked).toHaveLength(0);
+  });
+
+  test('starts no plan', async () => {
+    await readPickleBranch();
+    await goToTab('Ahead');
+    await see('Where do you start?');
+  });
+
+  test('shows a storm that a later update brought', async () => {
+    everywhere();
+    await readPickleBranch();
+    everywhere([0, 15, 18, STORM]);
+    await world.skip(HOUR);
+    await press('Update');
+    await world.quiet();
+    await press("I'm here");
+    expect(dayText(0)).toContain('Thunderstorms 3–6 PM');
+  });
+});
+
+test('storing a star does not work the week out again', async () => {
+  await begin(PICKLE_BRANCH.name);
+  await open(PICKLE_BRANCH);
+  await world.quiet();
+  const before = selectDays(world.store.getState());
+  await press('Save shelter');
+  expect(world.store.getState().stars.items).toHaveLength(1);
+  expect(selectDays(world.store.getState())).toBe(before);
 });
 
 test('an alert shows once, with the miles that it covers', async () => {

@@ -17,7 +17,10 @@ export const KIND_NAMES = { shelter: 'Shelter', campsite: 'Campsite', highPoint:
 
 export type Phrase = string | false | null | undefined;
 
-export const joined = (...phrases: Phrase[]) => phrases.filter(Boolean).join(' · ');
+/** It keeps to the word before it, so that no line begins with a dot. */
+export const DOT = '\u00A0· ';
+
+export const joined = (...phrases: Phrase[]) => phrases.filter(Boolean).join(DOT);
 
 /** Joins phrases into what a screen reader says for a row. */
 export const sentence = (...phrases: (Phrase | Phrase[])[]) =>

@@ -1,5 +1,5 @@
 import intersection from 'lodash/intersection';
-import { memo } from 'react';
+import { Fragment, memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Label } from '../../components/Text';
 import type { Mark } from '../../store/downloads/coverage';
@@ -13,7 +13,7 @@ import type { RootState } from '../../store/state';
 import { addDays, MINUTE_MS } from '../../store/trail/calendar';
 import { idsIn } from '../../store/trail/range';
 import { describeCheck } from '../alerts/AlertCheckLine';
-import { joined } from '../format';
+import { DOT, joined } from '../format';
 import { formatAge, formatDay, formatOldness, formatWeekday } from '../formatTime';
 import { selectCause } from '../status/selectors';
 import { AGE_TONES, StatusLine } from '../status/StatusLine';
@@ -64,12 +64,25 @@ export const PlanStatus = memo(({ onUpdate }: { onUpdate(): void }) => {
   const { age, reach, gap, ...status } = useAppSelector(selectPlanStatus, shallowEqual);
   const freshness = planFreshnessOf(age ?? 0);
   const oldness = age !== null && (age >= 0 && age < MINUTE_MS ? 'just now' : formatOldness(age));
+  const parts = [
+    { text: reach, tone: 'text' },
+    { text: gap, tone: 'warning' },
+    {
+      text: joined(freshness === 'stale' && 'Stale', oldness),
+      tone: freshness === 'fresh' ? 'mutedText' : AGE_TONES[freshness],
+    },
+  ] as const;
   return (
     <StatusLine {...status} onUpdate={onUpdate}>
-      <Label>{reach}</Label>
-      <Label tone="warning">{gap}</Label>
-      <Label tone={freshness === 'fresh' ? 'mutedText' : AGE_TONES[freshness]}>
-        {oldness && `· ${joined(freshness === 'stale' && 'Stale', oldness)}`}
+      <Label tone="mutedText">
+        {parts
+          .filter(({ text }) => text)
+          .map(({ text, tone }, at) => (
+            <Fragment key={at}>
+              {at > 0 && DOT}
+              <Label tone={tone}>{text}</Label>
+            </Fragment>
+          ))}
       </Label>
     </StatusLine>
   );

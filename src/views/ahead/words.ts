@@ -8,7 +8,7 @@ import { HOUR_MS, instantOf } from '../../store/trail/calendar';
 import { crossesSummit } from '../../store/trail/way';
 import type { Tone } from '../../styles/theme';
 import { describeHazard, HAZARDS, describeSpells } from '../forecast/words';
-import { formatDistance } from '../format';
+import { formatDistance, joined } from '../format';
 import {
   dayUnless,
   formatClock,
@@ -35,7 +35,7 @@ const RESTS = { zero: 'Zero', waiting: 'Staying', stillWalking: 'Still walking' 
 export function describeWalk({ leg }: PlanDay) {
   if (!isWalk(leg)) return RESTS[leg.rest ?? 'waiting'];
   const walk = `${formatDistance(leg.miles)}, ${formatClockOn(leg.date, leg.arrivesAt)}`;
-  return crossesSummit(leg.from.mile, leg.to.mile) ? `Katahdin and back · ${walk}` : walk;
+  return joined(crossesSummit(leg.from.mile, leg.to.mile) && 'Katahdin and back', walk);
 }
 
 export const isAtNoSite = ({ leg, endsHike }: PlanDay) =>

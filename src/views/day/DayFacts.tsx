@@ -16,7 +16,7 @@ import { summarizeFords } from '../ahead/fordWords';
 import { leavingOptions } from '../ahead/options';
 import { Phrases } from '../ahead/Phrases';
 import { describeMet, describeWalk } from '../ahead/words';
-import { joined } from '../format';
+import { DOT, joined } from '../format';
 import { formatClock, formatShortClock } from '../formatTime';
 import { useUnits } from '../useUnits';
 
@@ -83,7 +83,7 @@ export function DayFacts({ day }: { day: PlanDay }) {
         <Text heavy tone="warning">
           {day.arrivesAfterDark && ', after\u00A0dark'}
         </Text>
-        {` · ${joined(`Sunset\u00A0${formatClock(sun.set)}`, `Dark\u00A0${formatClock(sun.dark)}`)}`}
+        {DOT + joined(`Sunset\u00A0${formatClock(sun.set)}`, `Dark\u00A0${formatClock(sun.dark)}`)}
       </Muted>
       {!isOver && (
         <Wrap>

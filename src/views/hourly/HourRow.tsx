@@ -29,7 +29,7 @@ const toMinute = (time: number) => formatClock(time + MINUTE_MS / 2);
 
 function sunEventIn({ time }: Hour, { rise, set, dark }: Sun) {
   if (startOfHour(rise) === time) return `Sunrise ${toMinute(rise)}`;
-  return startOfHour(set) === time && `Sunset ${toMinute(set)} · Dark ${toMinute(dark)}`;
+  return startOfHour(set) === time && joined(`Sunset ${toMinute(set)}`, `Dark ${toMinute(dark)}`);
 }
 
 /** Each hazard and each kind that falls; gusts that have a figure are named by it. */

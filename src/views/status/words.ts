@@ -23,11 +23,11 @@ export function describeCoverage(coverage: Coverage, { fromMile, toMile, directi
   const oldness = formatOldness(oldestAge);
   const count = `${saved} of ${total}${oldestAge < 0 || oldestAge >= MINUTE_MS ? `, ${oldness}` : ''}`;
   if (isPending && saved < total) return `Saving ${miles}… ${saved} of ${total}`;
-  if (isPending && current < total) return `Updating ${current} of ${total} · ${miles}`;
+  if (isPending && current < total) return joined(`Updating ${current} of ${total}`, miles);
   if (saved === 0) return `Nothing saved for the ${miles}`;
-  if (saved < total) return `Partly saved ${miles} · ${count}`;
-  if (current === 0 || current === total) return `Saved ${miles} · ${count}`;
-  return `Updated ${current} of ${total}; the rest are ${oldness} · ${miles}`;
+  if (saved < total) return joined(`Partly saved ${miles}`, count);
+  if (current === 0 || current === total) return joined(`Saved ${miles}`, count);
+  return joined(`Updated ${current} of ${total}; the rest are ${oldness}`, miles);
 }
 
 function describeFailure(name: string, failure: Failure, today: string) {
