@@ -453,6 +453,17 @@ test('storing a star does not work the week out again', async () => {
   expect(selectDays(world.store.getState())).toBe(before);
 });
 
+test('a time of leaving changes its own day and the night before, and no later row', async () => {
+  await begin(FONTANA);
+  const before = selectDays(world.store.getState());
+  await openDay(1);
+  await press('Leave 8 AM');
+  await choose('6:30 AM');
+  const isSame = selectDays(world.store.getState()).map((day, index) => day === before[index]);
+  expect(isSame.slice(0, 2)).toEqual([false, false]);
+  expect(isSame.slice(3)).not.toContain(false);
+});
+
 test('an alert shows once, with the miles that it covers', async () => {
   world.standIn.alerts.behaviour.edit = reply =>
     (reply.features = [featureFor(['NCC173', 'TNC155'], at(6))]);

@@ -125,14 +125,13 @@ function applyEdit(hike, { name, usual, day, pick }) {
 const timelineAt = ({ plan, direction, now }) => timelineOf(plan, direction, dateAt(now));
 const legsOf = hike => timelineAt(hike).legs;
 
+// One object for every hike and edit, so that a day that is wrongly remembered is caught.
+const heldFrom = memoize(midnight => ({ forecasts: forecastsFrom(midnight), rainfall: {} }));
+
 function checkHike(hike, midnight, tally) {
   const { now } = hike;
   const timeline = timelineAt(hike);
-  const days = daysOf(
-    timeline,
-    { forecasts: forecastsFrom(midnight), rainfall: {} },
-    { now, today: dateAt(now) },
-  );
+  const days = daysOf(timeline, heldFrom(midnight), { now, today: dateAt(now) });
   const { spotAt, arrivals } = stepThrough(timeline.legs);
 
   timeline.legs.forEach((leg, index) => {

@@ -2,8 +2,10 @@ import minBy from 'lodash/minBy';
 import type { Clock, ForecastsById } from '../forecasts/forecast';
 import { nightAfter } from '../forecasts/night';
 import type { RainfallByFord } from '../rainfall/rainfall';
+import { instantOf } from '../trail/calendar';
 import { milesBetween } from '../trail/miles';
 import { REACH_MI } from '../trail/range';
+import { onceEachKey, untilChanged } from '../trail/remember';
 import { adviceFor, type Advice } from './advice';
 import { fordingsOf, type Fording } from './fordings';
 import { isWalk, latestWalk, spotAt, type Leg, type Timeline } from './legs';
@@ -37,24 +39,48 @@ export function lastStay({ legs }: Timeline, now: number): Spot {
   return walk && now < walk.arrivesAt ? walk.from : spotAt(legs, now);
 }
 
-function dayOf(leg: Leg, timeline: Timeline, { forecasts, rainfall }: Held, { now, today }: Clock) {
+/** All that a day depends on, apart from what is on the phone. */
+interface Terms {
+  leg: Leg;
+  /** The last walk before it, which may run on into it. */
+  earlier?: Leg;
+  /** Until the day has begun, its beginning. */
+  now: number;
+  isToday: boolean;
+  endMile: number;
+}
+
+const termsOf = (leg: Leg, { legs, end }: Timeline, { now, today }: Clock): Terms => ({
+  leg,
+  earlier: legs.filter(one => one.date < leg.date && isWalk(one)).at(-1),
+  now: Math.max(now, Math.min(instantOf(leg.date, 0), leg.departsAt)),
+  isToday: leg.date === today,
+  endMile: end.mile,
+});
+
+function dayOf({ forecasts, rainfall }: Held, terms: Terms): PlanDay {
+  const { leg, earlier, now } = terms;
   const { date, departsAt, endsAt } = leg;
-  const meet = (from: number, to: number) => meetAlong(timeline.legs, { from, to }, forecasts);
-  const freeAt = timeline.legs[timeline.legs.indexOf(leg) - 1]?.arrivesAt ?? now;
-  const isEarly = date === today && now < departsAt;
+  const legs = earlier ? [earlier, leg] : [leg];
+  const meet = (from: number, to: number) => meetAlong(legs, { from, to }, forecasts);
   const dayEndsAt = Math.max(nightAfter(date).from, leg.arrivesAt);
   return {
     leg,
     weather: sumUp(meet(Math.max(departsAt, now), endsAt), dayEndsAt),
-    before: isEarly ? sumUp(meet(now, departsAt)) : undefined,
-    advice: adviceFor(leg, forecasts, Math.max(now, freeAt)),
+    before: terms.isToday && now < departsAt ? sumUp(meet(now, departsAt)) : undefined,
+    advice: adviceFor(leg, forecasts, Math.max(now, earlier?.arrivesAt ?? now)),
     fordings: now < leg.arrivesAt ? fordingsOf(leg, rainfall) : [],
     lowF: nightLowAt(leg.to, date, now, forecasts),
     isColdest: false,
     arrivesAfterDark: isWalk(leg) && leg.arrivesAt > sunAt(leg.to, date).dark,
-    endsHike: leg.to.mile === timeline.end.mile,
+    endsHike: leg.to.mile === terms.endMile,
   };
 }
+
+// An edit, or a minute passing, leaves most days as they were, and so their rows too.
+const dayOn = onceEachKey((held: Held, _date: string) =>
+  untilChanged((terms: Terms) => dayOf(held, terms)),
+);
 
 /** From today, within 100 miles. The last night of a hike that has ended stays until its morning. */
 export function daysOf(timeline: Timeline, held: Held, clock: Clock): PlanDay[] {
@@ -63,7 +89,7 @@ export function daysOf(timeline: Timeline, held: Held, clock: Clock): PlanDay[] 
   const days = timeline.legs
     .filter(leg => leg.date >= clock.today || (leg === last && clock.now < leg.endsAt))
     .filter(({ to }) => milesBetween(here.mile, to.mile) <= REACH_MI)
-    .map(leg => dayOf(leg, timeline, held, clock));
+    .map(leg => dayOn(held, leg.date)(termsOf(leg, timeline, clock)));
   const cold = days.filter(
     ({ leg, lowF }) => lowF !== null && lowF <= COLD_NIGHT_F && !roadOf(leg.to),
   );

@@ -26,3 +26,13 @@ export function onceEachKey<Subject extends object, Key, Value>(
   const lookUp = onceEach((subject: Subject) => onceEachValue((key: Key) => workOut(subject, key)));
   return (subject: Subject, key: Key) => lookUp(subject)(key);
 }
+
+/** Keeps the last value for as long as it is asked for with the same plain data. */
+export function untilChanged<Data, Value>(workOut: (data: Data) => Value) {
+  let last: { text: string; value: Value } | undefined;
+  return (data: Data) => {
+    const text = JSON.stringify(data);
+    if (last?.text !== text) last = { text, value: workOut(data) };
+    return last.value;
+  };
+}
