@@ -1,28 +1,21 @@
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { ScrollView, type ScrollViewInstance } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { Inset } from '../../components/layout';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
 import { useAppSelector } from '../../store/hooks';
 import { selectDays, selectPlanArea, selectPlanRange } from '../../store/plan/selectors';
-import { placeWithId } from '../../store/trail/places';
-import { idsIn } from '../../store/trail/range';
 import { AlertList } from '../alerts/AlertList';
-import { Credits, HigherSummits } from '../forecast/Credits';
-import { DirectionOffer } from '../status/DirectionOffer';
 import { UpdateOnceShown } from '../status/UpdateOnceShown';
 import { usePlanUpdates } from '../status/useUpdates';
 import { PlanLine } from './PlanLine';
 import { PlanStatus } from './PlanStatus';
 import { usesRain } from './fordWords';
+import { WeekFooter } from './WeekFooter';
 import { ColumnHeads, WeekRow } from './WeekRow';
 
-/** The days that are drawn first. The rest, and the credits, lie below them and follow at once. */
+/** The days that are drawn first. The rest lie below them, and follow at once. */
 const SCREENFUL = 6;
-const NOTE =
-  "A row runs from that day's time of leaving until the next day's. Hazards are named by this " +
-  "app's own thresholds, and do not replace official warnings.";
 
 interface Props {
   isVisible: boolean;
@@ -49,7 +42,6 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
   const toldAt = useAppSelector(state => state.plan.start?.toldAt);
   const range = useAppSelector(selectPlanRange);
   const area = useAppSelector(selectPlanArea);
-  const places = useMemo(() => idsIn(range).map(placeWithId), [range]);
   const update = usePlanUpdates(isVisible);
   const list = useTopOnChange(`${toldAt} ${today} ${visit}`, isVisible);
   const isWhole = useDeferredValue(true, false);
@@ -76,15 +68,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
       {(isWhole ? days : days.slice(0, SCREENFUL)).map(day => (
         <WeekRow key={day.leg.date} day={day} today={today} onOpen={onOpenDay} />
       ))}
-      {isWhole && (
-        <>
-          <DirectionOffer range={range} />
-          <Inset>
-            <HigherSummits places={places} />
-          </Inset>
-          <Credits places={places} note={NOTE} hasRain={days.some(usesRain)} />
-        </>
-      )}
+      {isWhole && <WeekFooter range={range} hasRain={days.some(usesRain)} />}
     </ScrollView>
   );
 }
