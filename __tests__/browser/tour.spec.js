@@ -148,7 +148,7 @@ for (const colorScheme of ['light', 'dark']) {
         await app.relaunchAt(NOW + 25 * HOUR);
         await app.open(MOUNTAINEER);
         await expect(app.text('Offline')).toBeVisible();
-        await look('detail-stale', /^Stale · Updated 2[56]\sh ago/);
+        await look('detail-stale', /^Stale\s· Updated 2[56]\sh ago/);
       });
 
       test('so do the week and the day: fine, in a storm and stale', async ({
