@@ -5,7 +5,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 /** A list's row, which is a button if it has something to do. */
 export function Row({ style, ...rest }: TouchableProps & ViewProps) {
-  const look = [styles.row, { borderBottomColor: useTheme().colors.rule }, style];
+  const look = [styles.row, useTheme().lines.under, style];
   return rest.onPress ? <Touchable style={look} {...rest} /> : <View style={look} {...rest} />;
 }
 

@@ -14,6 +14,7 @@ function createTheme(navigation: typeof LightTheme, colors: Palette) {
     /** Each colour as a style: for text, and for what lies behind it. */
     inks: StyleSheet.create(mapValues(colors, color => ({ color }))),
     grounds: StyleSheet.create(mapValues(colors, backgroundColor => ({ backgroundColor }))),
+    lines: StyleSheet.create({ under: { borderBottomColor: colors.rule } }),
     navigation: { ...navigation, colors: { ...navigation.colors, background: colors.background } },
     /** The size of the user's text, which can change while the app runs. */
     fontScale: 1,
