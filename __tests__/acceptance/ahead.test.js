@@ -363,6 +363,8 @@ test('the age is amber after 24 hours and Stale after 72, and a failed Update sa
   expect(screen.getByText('25 h old')).toHaveStyle({ color: dayPalette.warning });
   await offlineAt(6 + 73);
   expect(screen.getByText('Stale · 3 d 1 h old')).toHaveStyle({ color: dayPalette.error });
+  // Broken after its days, the age would read as "1 h old".
+  expect(exactTextOf(screen.getByTestId('status-line'))).toContain('3\u00A0d\u00A01\u00A0h');
   // A dot that could begin a line would follow a space that can break, or begin a text of its own.
   expect(exactTextOf(screen.getByTestId('status-line'))).toMatch(/^[^·]+(\u00A0· [^·]+){2}$/);
   await world.standIn.resume();

@@ -81,15 +81,16 @@ export function formatSpans(spans: Span[], date: string) {
   return spans.length === 1 ? when : `on and off ${when}`;
 }
 
-/** Past the minute it is rounded up, since an age is never understated. */
+/** An age is never understated: past the minute it is rounded up, and no line breaks within it. */
 function formatDuration(ms: number) {
   const minutes = Math.floor(ms / MINUTE_MS);
   const hours = Math.ceil(minutes / 60);
   if (minutes < 60) return withUnit(minutes, 'min');
-  if (minutes > 60 && minutes < 120) return `${withUnit(1, 'h')} ${withUnit(minutes - 60, 'min')}`;
+  if (minutes > 60 && minutes < 120)
+    return `${withUnit(1, 'h')}\u00A0${withUnit(minutes - 60, 'min')}`;
   if (hours <= MOST_AGE_IN_HOURS) return withUnit(hours, 'h');
   const days = withUnit(Math.floor(hours / 24), 'd');
-  return hours % 24 === 0 ? days : `${days} ${withUnit(hours % 24, 'h')}`;
+  return hours % 24 === 0 ? days : `${days}\u00A0${withUnit(hours % 24, 'h')}`;
 }
 
 export function formatAge(age: number) {
