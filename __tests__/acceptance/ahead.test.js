@@ -466,6 +466,14 @@ test('a time of leaving changes its own day and the night before, and no later r
   expect(isSame.slice(3)).not.toContain(false);
 });
 
+test('a later usual time of leaving, set on Katahdin, keeps the way down and its storm', async () => {
+  everywhere([0, 9, 11, STORM]);
+  await begin('2197.9', { hour: 9 });
+  await setPlan('Time of leaving', '12 PM');
+  expect(stops()[0]).toMatch(/, 5\.4 mi, /);
+  expect(dayText(0)).toContain('Thunderstorms');
+});
+
 test('an alert shows once, with the miles that it covers', async () => {
   world.standIn.alerts.behaviour.edit = reply =>
     (reply.features = [featureFor(['NCC173', 'TNC155'], at(6))]);

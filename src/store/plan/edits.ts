@@ -11,7 +11,7 @@ import {
 import { milesAhead } from '../trail/miles';
 import { TRAIL_LENGTH_MI } from '../trail/places';
 import type { Direction } from '../trail/range';
-import { KATAHDIN_FOOT_MI, roundMile, trailMileOf } from '../trail/way';
+import { isOnKatahdin, KATAHDIN_FOOT_MI, roundMile, trailMileOf } from '../trail/way';
 import { isWalk, latestWalk, spotAt, timelineOf, type StartedPlan } from './legs';
 import type { Choices, Plan, Start, UsualDay } from './plan';
 import type { Spot } from './spot';
@@ -52,7 +52,9 @@ function caughtUp(plan: StartedPlan, moment: Moment, mayTurnBack = false): Start
     const aim = { ...walk.aim, date: today };
     if (walk === leg && mayTurnBack) return startingFrom(walk.from, { aim });
     const hasJustLeft = walk === leg && now - walk.departsAt < SETTING_OUT_MS;
-    if (hasJustLeft) return startingFrom(walk.from, { aim, setAt: walk.departsAt });
+    // Nobody waits on Katahdin, so a hiker there has left.
+    if (hasJustLeft && !isOnKatahdin(walk.from.mile))
+      return startingFrom(walk.from, { aim, setAt: walk.departsAt });
     const here = startingFrom({ mile: roundMile(spotAt(legs, now).mile) }, { aim, leaveOn: today });
     const stop = walk.isChosen ? walk.to : undefined;
     return withChoices(here, today, { leaveAt: now, isZero: false, stop });
