@@ -474,6 +474,17 @@ test('a later usual time of leaving, set on Katahdin, keeps the way down and its
   expect(dayText(0)).toContain('Thunderstorms');
 });
 
+test('turning north after climbing Katahdin southbound leaves the hiker at its foot', async () => {
+  jest.setSystemTime(at(6));
+  await launch();
+  await setSetting(/^South/);
+  await typeStart('2197.9');
+  await offlineAt(24 + 8.25);
+  await setSetting(/^North/);
+  await goToTab('Ahead');
+  expect(planLine()).toMatch(/^From The Birches/);
+});
+
 test('an alert shows once, with the miles that it covers', async () => {
   world.standIn.alerts.behaviour.edit = reply =>
     (reply.features = [featureFor(['NCC173', 'TNC155'], at(6))]);

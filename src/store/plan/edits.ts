@@ -90,7 +90,10 @@ export function turnRound(plan: StartedPlan, moment: Moment): StartedPlan {
   const { start, ...rest } = caughtUp(plan, moment);
   const isUnderway = start.aim && start.aim.fromMile !== start.mile;
   // A start on the summit that has not been left is, southbound, a climb still to come.
-  const isUnclimbed = plan.start.mile === TRAIL_LENGTH_MI && start.mile === KATAHDIN_FOOT_MI;
+  const isUnclimbed =
+    moment.direction === 'NOBO' &&
+    plan.start.mile === TRAIL_LENGTH_MI &&
+    start.mile === KATAHDIN_FOOT_MI;
   const mile = isUnclimbed ? TRAIL_LENGTH_MI : trailMileOf(start.mile);
   const aim =
     isUnderway || mile === TRAIL_LENGTH_MI
