@@ -25,7 +25,7 @@ export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...part
       // A tap must wait for the batch that is being drawn.
       maxToRenderPerBatch={5}
       // Leaving the screen takes down every row that has been drawn.
-      windowSize={Item === PlaceRow ? 5 : 3}
+      windowSize={Item === PlaceRow ? 7 : 3}
       // A row's note dialog takes its taps through this list too.
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
