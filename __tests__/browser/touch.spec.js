@@ -120,6 +120,28 @@ test.describe('a row stays in view', () => {
   });
 });
 
+test('typing goes on while arriving forecasts move the list, and a drag ends it', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  const field = page.getByRole('textbox', { name: 'Trail mile' });
+  standIn.behaviour.edit = weather([0, 14, 15, THUNDER]);
+  standIn.behaviour.delayMs = 1500;
+  await app.goToTab('Settings');
+  await app.choose('Southbound');
+  await app.open(MOUNTAINEER);
+  await app.goBack();
+  await field.fill('12');
+  await expect(app.rows('shelter-row').nth(8)).toContainText('Thunderstorms');
+  await page.waitForTimeout(500); // a scroll is reported again once it has ended
+  await page.keyboard.type('34');
+  await expect(field).toHaveValue('1234');
+
+  await app.touch(app.row(MOUNTAINEER), { dragX: -60 });
+  await expect(field).not.toBeFocused();
+});
+
 test("a list's sky glyphs stand in one column, and both distances on one line", async ({
   app,
   page,

@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 import { RevealList } from '../../components/RevealList';
+import { UNDER_KEYBOARD } from '../../components/underKeyboard';
 import { inOrderFrom } from '../../store/trail/miles';
 import type { Place } from '../../store/trail/places';
 import { Credits } from '../forecast/Credits';
@@ -26,9 +27,7 @@ export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...part
       maxToRenderPerBatch={5}
       // Leaving the screen takes down every row that has been drawn.
       windowSize={Item === PlaceRow ? 7 : 3}
-      // A row's note dialog takes its taps through this list too.
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...UNDER_KEYBOARD}
       keyExtractor={({ place }) => place.id}
       renderItem={({ item }) => <Item {...item} />}
       ListHeaderComponent={parts.header}

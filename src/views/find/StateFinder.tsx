@@ -4,6 +4,7 @@ import { Glyph } from '../../components/Glyph';
 import { Inset, Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Muted, Title } from '../../components/Text';
+import { UNDER_KEYBOARD } from '../../components/underKeyboard';
 import { inOrderFrom } from '../../store/trail/miles';
 import { LONGEST_NAME } from '../../store/trail/names';
 import { STATE_NAMES, STATES, type StateCode } from '../../store/trail/places';
@@ -53,7 +54,7 @@ export function StateFinder({ typed, onType, onOpen, onMile }: Props) {
       {typed.trim() ? (
         <NameMatches typed={typed} onMile={onMile} />
       ) : (
-        <ScrollView keyboardShouldPersistTaps="handled" keyboardDismissMode="on-drag">
+        <ScrollView {...UNDER_KEYBOARD}>
           {inOrderFrom(origin, STATES).map(state => (
             <StateRow key={state} state={state} onPress={() => onOpen(state)} />
           ))}
