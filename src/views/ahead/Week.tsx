@@ -1,6 +1,7 @@
-import { useDeferredValue, useEffect, useRef } from 'react';
-import { ScrollView, type ScrollViewInstance } from 'react-native';
+import { useEffect, useRef } from 'react';
+import type { ScrollViewInstance } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { ShortList } from '../../components/ShortList';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
 import { useAppSelector } from '../../store/hooks';
@@ -13,9 +14,6 @@ import { PlanStatus } from './PlanStatus';
 import { usesRain } from './fordWords';
 import { WeekFooter } from './WeekFooter';
 import { ColumnHeads, WeekRow } from './WeekRow';
-
-/** The days that are drawn first. The rest lie below them, and follow at once. */
-const SCREENFUL = 6;
 
 interface Props {
   isVisible: boolean;
@@ -44,14 +42,8 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
   const area = useAppSelector(selectPlanArea);
   const update = usePlanUpdates(isVisible);
   const list = useTopOnChange(`${toldAt} ${today} ${visit}`, isVisible);
-  const isWhole = useDeferredValue(true, false);
-  return (
-    <ScrollView
-      ref={list}
-      // The plan's dialog takes its taps through this list too.
-      keyboardShouldPersistTaps="handled"
-      refreshControl={usePullToUpdate(update)}
-    >
+  const header = (
+    <>
       {isVisible && <UpdateOnceShown range={range} update={updateIfDue} />}
       <PlanLine isVisible={isVisible} />
       <PlanStatus onUpdate={update} />
@@ -65,10 +57,20 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
           detail="Tap the line above for a new start, or change direction in Settings."
         />
       )}
-      {(isWhole ? days : days.slice(0, SCREENFUL)).map(day => (
+    </>
+  );
+  return (
+    <ShortList
+      ref={list}
+      // The plan's dialog takes its taps through this list too.
+      keyboardShouldPersistTaps="handled"
+      refreshControl={usePullToUpdate(update)}
+      header={header}
+      rows={days.map(day => (
         <WeekRow key={day.leg.date} day={day} today={today} onOpen={onOpenDay} />
       ))}
-      {isWhole && <WeekFooter range={range} hasRain={days.some(usesRain)} />}
-    </ScrollView>
+      screenful={6}
+      footer={<WeekFooter range={range} hasRain={days.some(usesRain)} />}
+    />
   );
 }

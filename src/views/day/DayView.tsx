@@ -1,5 +1,5 @@
-import { FlatList } from 'react-native';
 import { Divider } from '../../components/layout';
+import { ShortList } from '../../components/ShortList';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
@@ -59,13 +59,9 @@ export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }
   const update = usePlanUpdates(isVisible);
   const places = forecastsOf([day]).map(({ placeId }) => placeWithId(placeId));
   return (
-    <FlatList
-      data={waypoints}
-      initialNumToRender={4}
-      keyExtractor={keyOf}
+    <ShortList
       refreshControl={usePullToUpdate(update)}
-      renderItem={({ item }) => <WaypointRow waypoint={item} day={day} />}
-      ListHeaderComponent={
+      header={
         <>
           <DayPicture day={day} />
           <PlanStatus onUpdate={update} />
@@ -78,7 +74,11 @@ export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }
           <Divider />
         </>
       }
-      ListFooterComponent={
+      rows={waypoints.map(one => (
+        <WaypointRow key={keyOf(one)} waypoint={one} day={day} />
+      ))}
+      screenful={4}
+      footer={
         <Credits
           places={places}
           note={NOTE}

@@ -1,7 +1,8 @@
-import { FlatList } from 'react-native';
+import { Fragment } from 'react';
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
 import { Block, Inset } from '../../components/layout';
+import { ShortList } from '../../components/ShortList';
 import { Heading } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { selectIsAwaitedAt } from '../../store/downloads/selectors';
@@ -45,12 +46,9 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
   const firstUnsure = forecast && days.find(({ date }) => isLessCertain(forecast, date));
 
   return (
-    <FlatList
-      data={days}
-      initialNumToRender={6}
-      keyExtractor={({ date }) => date}
+    <ShortList
       refreshControl={usePullToUpdate(onUpdate)}
-      ListHeaderComponent={
+      header={
         <>
           <PlaceSign place={place} onStartHere={onStartHere} />
           <PlaceStatus range={range} onUpdate={onUpdate} />
@@ -60,10 +58,11 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
           <Inset>
             <HigherSummits places={[place]} />
           </Inset>
+          {days.length === 0 && <NoForecast placeId={place.id} onRetry={onUpdate} />}
         </>
       }
-      renderItem={({ item: day }) => (
-        <>
+      rows={days.map(day => (
+        <Fragment key={day.date}>
           {day === firstUnsure && (
             <Block>
               <Heading>Less certain</Heading>
@@ -78,10 +77,10 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
               {...scale}
             />
           )}
-        </>
-      )}
-      ListEmptyComponent={<NoForecast placeId={place.id} onRetry={onUpdate} />}
-      ListFooterComponent={days.length > 0 ? <Credits places={[place]} note={NOTE} /> : undefined}
+        </Fragment>
+      ))}
+      screenful={6}
+      footer={days.length > 0 && <Credits places={[place]} note={NOTE} />}
     />
   );
 }

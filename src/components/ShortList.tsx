@@ -1,0 +1,23 @@
+import { useDeferredValue, type ReactNode, type Ref } from 'react';
+import { ScrollView, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+
+interface Props extends Omit<ScrollViewProps, 'children'> {
+  ref?: Ref<ScrollViewInstance>;
+  header: ReactNode;
+  rows: ReactNode[];
+  /** How many rows are drawn first. The rest and the footer lie below them, and follow at once. */
+  screenful: number;
+  footer: ReactNode;
+}
+
+/** A list of a few screens, which would cost more to virtualize than to draw. */
+export function ShortList({ header, rows, screenful, footer, ...rest }: Props) {
+  const isWhole = useDeferredValue(true, false);
+  return (
+    <ScrollView {...rest}>
+      {header}
+      {isWhole ? rows : rows.slice(0, screenful)}
+      {isWhole && footer}
+    </ScrollView>
+  );
+}
