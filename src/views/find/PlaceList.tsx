@@ -26,7 +26,7 @@ export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...part
       // A tap must wait for the batch that is being drawn.
       maxToRenderPerBatch={5}
       // Leaving the screen takes down every row that has been drawn.
-      windowSize={Item === PlaceRow ? 7 : 3}
+      windowSize={Item === PlaceRow ? 5 : 3}
       {...UNDER_KEYBOARD}
       keyExtractor={({ place }) => place.id}
       renderItem={({ item }) => <Item {...item} />}
