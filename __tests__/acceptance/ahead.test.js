@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { selectDays } from '../../src/store/plan/selectors';
 import { dayPalette } from '../../src/styles/palettes';
 import { featureFor } from '../../tools/standIn/weatherService';
@@ -92,6 +92,22 @@ test.each([
     expectTimes(crossed, crossing);
   },
 );
+
+test("a day's picture has its climb, its ridge, and the storm where the hiker meets it", async () => {
+  everywhere([0, 14, 15, THUNDER]);
+  await begin('Lonesome Lake', { miles: 10 });
+  await openDay(0);
+  const hidden = { includeHiddenElements: true };
+  const picture = within(screen.getByTestId('day-picture', hidden));
+  const drawn = screen.getByTestId('day-picture', hidden).queryAll(({ props }) => props.content);
+  const words = drawn.map(({ props }) => props.content.replaceAll('\u00A0', ' '));
+  expect(words).toContain('Franconia Ridge');
+  // Mount Lafayette is 5,249 ft high.
+  expect(words.find(word => word.startsWith('top'))).toMatch(/^top 5,[123]00 ft$/);
+  const skies = picture.getAllByTestId(/^sky-/, hidden).map(({ props }) => props.testID);
+  expect(skies.filter(sky => sky === 'sky-thunder')).toHaveLength(1);
+  expect([skies[0], skies.at(-1)]).not.toContain('sky-thunder');
+});
 
 describe('every hour has a row', () => {
   test('the afternoon after an early arrival', async () => {

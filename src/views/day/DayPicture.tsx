@@ -1,18 +1,28 @@
 import { Fragment, memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
 import { selectNow } from '../../store/plan/selectors';
 import { Lanes, Note, useChartWidth } from '../forecast/chartParts';
-import { SkyGlyph } from '../forecast/SkyGlyph';
+import { SkyMark } from '../forecast/SkyGlyph';
 import { formatFeet, formatTemp } from '../format';
 import { formatHour } from '../formatTime';
 import { useUnits } from '../useUnits';
-import { GLYPH_SIZE, pictureGeometry } from './pictureGeometry';
+import { pictureGeometry } from './pictureGeometry';
 
 const TEMP_HEIGHT = 14;
+
+type ShowerProps = Record<'columns' | 'streaks' | 'ground' | 'ink', string>;
+
+const Shower = ({ columns, streaks, ground, ink }: ShowerProps) =>
+  columns !== '' && (
+    <>
+      <Path d={columns} fill={ground} />
+      <Path d={streaks} stroke={ink} opacity={0.25} />
+    </>
+  );
 
 /** The day's profile with its weather. Hidden from screen readers: the rows are its text alternative. */
 export const DayPicture = memo(({ day }: { day: PlanDay }) => {
@@ -20,20 +30,15 @@ export const DayPicture = memo(({ day }: { day: PlanDay }) => {
   const units = useUnits();
   const { width, onLayout } = useChartWidth();
   const now = useAppSelector(selectNow);
-  const { height, paths, heights, hiker, ridges, ticks, glyphs, lanes } = pictureGeometry(
-    day,
-    now,
-    width,
-  );
+  const { height, paths, wet, severe, heights, hiker, ridges, ticks, glyphs, lanes } =
+    pictureGeometry(day, now, width);
   const top = formatFeet(Math.round(heights.highestFt / 100) * 100);
   return (
     <View aria-hidden testID="day-picture" onLayout={onLayout}>
       <Svg width={width} height={height} fill="none" strokeLinejoin="round">
         <Path d={paths.night} fill={colors.nightShade} />
-        <Path d={paths.wet} fill={colors.rainGround} />
-        <Path d={paths.wetStreaks} stroke={colors.rain} opacity={0.25} />
-        <Path d={paths.severe} fill={colors.errorGround} />
-        <Path d={paths.severeStreaks} stroke={colors.error} opacity={0.25} />
+        <Shower {...wet} ground={colors.rainGround} ink={colors.rain} />
+        <Shower {...severe} ground={colors.errorGround} ink={colors.error} />
         <Path d={paths.ground} fill={colors.terrain} />
         <Path d={paths.trail} stroke={colors.mutedText} strokeWidth={1.5} />
         {ridges.map(({ name, path, at }) => (
@@ -54,34 +59,17 @@ export const DayPicture = memo(({ day }: { day: PlanDay }) => {
             strokeWidth={2.5}
           />
         )}
-        {glyphs.map(({ from, x, y, tempF }) => (
-          <Note
-            key={from}
-            x={x}
-            y={y}
-            heavy
-            tone="text"
-            fontSize={13}
-            text={formatTemp(tempF, units)}
-          />
+        {glyphs.map(({ from, x, y, sky, isNight, tempF }) => (
+          <Fragment key={from}>
+            <SkyMark x={x} y={y - TEMP_HEIGHT} sky={sky} isNight={isNight} />
+            <Note x={x} y={y} heavy tone="text" fontSize={13} text={formatTemp(tempF, units)} />
+          </Fragment>
         ))}
         {ticks.map(({ time, at }) => (
           <Note key={time} {...at} fontSize={11} text={formatHour(time)} />
         ))}
         <Lanes lanes={lanes} />
       </Svg>
-      {glyphs.map(({ from, x, y, sky, isNight }) => (
-        <View
-          key={from}
-          style={[styles.glyph, { left: x - GLYPH_SIZE / 2, top: y - TEMP_HEIGHT - GLYPH_SIZE }]}
-        >
-          <SkyGlyph sky={sky} isNight={isNight} size={GLYPH_SIZE} />
-        </View>
-      ))}
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  glyph: { position: 'absolute' },
 });

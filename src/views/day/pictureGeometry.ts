@@ -7,14 +7,13 @@ import { crossingsOf } from '../../store/plan/crossings';
 import type { PlanDay } from '../../store/plan/days';
 import { isWalk, type Leg } from '../../store/plan/legs';
 import { sunAt } from '../../store/plan/stops';
-import { mileAt } from '../../store/plan/walk';
+import { mileAt, passesAt } from '../../store/plan/walk';
 import { hoursIn, sumUp } from '../../store/plan/weatherMet';
 import { addDays, HOUR_MS, trailDate } from '../../store/trail/calendar';
 import { heightAt } from '../../store/trail/profile';
 import { space } from '../../styles/theme';
 import { LANE_HEIGHT, lanesOf } from '../forecast/lanes';
 
-export const GLYPH_SIZE = 28;
 const SUMMIT_Y = 64;
 const VALLEY_Y = 146;
 const FLOOR = 178;
@@ -25,6 +24,9 @@ const POINT_SPACING = 4;
 const LEAST_RANGE_FT = 1500;
 const NAME_CHARACTER_WIDTH = 6.6;
 
+/** Finer than a screen can show, and a path's text stays short. */
+const toTenth = (points: number) => Math.round(points * 10) / 10;
+
 /** The walk takes most of the width, and the stay until the next morning the rest. */
 function timeScale(leg: Leg, width: number) {
   const { departsAt, endsAt } = leg;
@@ -34,9 +36,11 @@ function timeScale(leg: Leg, width: number) {
   const share = (time: number, from: number, to: number) =>
     clamp((time - from) / (to - from), 0, 1);
   const x = (time: number) =>
-    time < arrivesAt && campX > 0
-      ? campX * share(time, departsAt, arrivesAt)
-      : campX + (width - campX) * share(time, arrivesAt, endsAt);
+    toTenth(
+      time < arrivesAt && campX > 0
+        ? campX * share(time, departsAt, arrivesAt)
+        : campX + (width - campX) * share(time, arrivesAt, endsAt),
+    );
   return { x, campX, arrivesAt };
 }
 
@@ -63,20 +67,36 @@ const streaks = (left: number, right: number) =>
     .flatMap(x => range(x % 18 ? 6 : 17, VALLEY_Y, 22).map(y => `M${x + 2} ${y}l-2 7`))
     .join('');
 
+const showerOf = (hours: { left: number; right: number }[]) => ({
+  columns: hours.map(({ left, right }) => column(left, right)).join(''),
+  streaks: hours.map(({ left, right }) => streaks(left, right)).join(''),
+});
+
+/** The hiker's height from leaving until `until`. By miles, since a time's mile has to be searched for. */
+function profileOf(leg: Leg, until: number, steps: number) {
+  const { from, to, departsAt } = leg;
+  const passed = range(steps + 1)
+    .map(step => from.mile + ((to.mile - from.mile) * step) / steps)
+    .map(mile => ({ time: passesAt(leg, mile), feet: heightAt(mile) }))
+    .filter(({ time }) => time < until);
+  return [
+    { time: departsAt, feet: heightAt(from.mile) },
+    ...passed,
+    { time: until, feet: heightAt(mileAt(leg, until)) },
+  ];
+}
+
 /** The picture's paths, and where its glyphs and words go, in points from its top left. */
 export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: number) {
   const { x, campX, arrivesAt } = timeScale(leg, width);
   const steps = Math.max(Math.round(campX / POINT_SPACING), 1);
-  const times = range(steps + 1).map(
-    step => leg.departsAt + ((arrivesAt - leg.departsAt) * step) / steps,
-  );
-  const heights = times.map(time => heightAt(mileAt(leg, time)));
+  const profile = profileOf(leg, arrivesAt, steps);
+  const heights = profile.map(({ feet }) => feet);
   const lowestFt = Math.min(...heights);
   const highestFt = Math.max(...heights);
-  const y = (feet: number) =>
-    VALLEY_Y -
-    ((VALLEY_Y - SUMMIT_Y) * (feet - lowestFt)) / Math.max(highestFt - lowestFt, LEAST_RANGE_FT);
-  const points = times.map((time, at) => ({ time, x: x(time), y: y(heights[at] ?? 0) }));
+  const pointsAFoot = (VALLEY_Y - SUMMIT_Y) / Math.max(highestFt - lowestFt, LEAST_RANGE_FT);
+  const y = (feet: number) => toTenth(VALLEY_Y - (feet - lowestFt) * pointsAFoot);
+  const points = profile.map(({ time, feet }) => ({ time, x: x(time), y: y(feet) }));
   const campY = y(heightAt(leg.to.mile));
   const lineOf = (some: { x: number; y: number }[]) =>
     `M${some.map(point => `${point.x} ${point.y}`).join('L')}`;
@@ -100,19 +120,18 @@ export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: n
   // The glyphs show what falls; the other hazards need lanes.
   const dry = weather.hazards.filter(({ kind }) => !FALL_DURING[kind]);
   const lanes = lanesOf(dry, time => Math.max(x(time), space.xs), LANES_TOP, width);
+  const trail = lineOf(points);
   return {
     height: LANES_TOP + lanes.length * LANE_HEIGHT + space.xs,
     paths: {
       night: column(0, x(sun.rise)) + column(x(sun.set), x(nextSun.rise)),
-      wet: wet.map(({ left, right }) => column(left, right)).join(''),
-      wetStreaks: wet.map(({ left, right }) => streaks(left, right)).join(''),
-      severe: severe.map(({ left, right }) => column(left, right)).join(''),
-      severeStreaks: severe.map(({ left, right }) => streaks(left, right)).join(''),
-      ground: `${lineOf(points)}H${width}V${FLOOR}H0z`,
-      trail: lineOf(points),
+      ground: `${trail}H${width}V${FLOOR}H0z`,
+      trail,
       tent: `M${campX + 8} ${campY}l8 -12l8 12z`,
     },
-    heights: { lowestFt, highestFt, at: { x: width - space.sm, y: FLOOR - 7 } },
+    wet: showerOf(wet),
+    severe: showerOf(severe),
+    heights: { highestFt, at: { x: width - space.sm, y: FLOOR - 7 } },
     hiker: now > leg.departsAt && now < leg.endsAt ? pointAt(now) : undefined,
     ridges: crossingsOf(leg).map(({ ridge, onAt, offAt }, at) => {
       const half = (ridge.name.length * NAME_CHARACTER_WIDTH) / 2 + space.xs;

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import type { Sky } from '../../store/forecasts/falls';
 import type { Tone } from '../../styles/theme';
@@ -15,7 +15,7 @@ const flake = (x: number, y: number) =>
 
 type Shape = [path: string, tone: Tone, strokeWidth?: number];
 
-const FRAME = { viewBox: '0 0 32 32', strokeLinecap: 'round' } as const;
+const SQUARE = 32;
 const HIGH_CLOUD: Shape = [cloud(8.5, 19), 'cloud'];
 const LOW_CLOUD: Shape = [cloud(11, 27), 'cloud'];
 const RAYS =
@@ -47,29 +47,51 @@ const BY_NIGHT: Partial<Record<Sky, keyof typeof SHAPES>> = {
   partlyCloudy: 'cloudedMoon',
 };
 
-type Props = { sky: Sky | null; isNight?: boolean; size?: number; style?: ViewStyle };
+type Look = keyof typeof SHAPES;
+type Props = { sky: Sky | null; isNight?: boolean; size?: number };
 
-/** Decorative: words beside it, or the row's sentence, carry its meaning. */
-export const SkyGlyph = memo(({ sky, isNight, size = 28, style }: Props) => {
+const lookOf = ({ sky, isNight }: Props) => (sky && isNight && BY_NIGHT[sky]) || sky || 'unknown';
+
+function usePaths(look: Look) {
   const { colors } = useTheme();
-  const look = (sky && isNight && BY_NIGHT[sky]) || sky || 'unknown';
   const paint = (color: string, strokeWidth?: number) =>
     strokeWidth ? { fill: 'none', stroke: color, strokeWidth } : { fill: color };
+  return SHAPES[look].map(([d, tone, strokeWidth]) => (
+    <Path key={d} d={d} {...paint(colors[tone], strokeWidth)} />
+  ));
+}
+
+/** Decorative: words beside it, or the row's sentence, carry its meaning. */
+export const SkyGlyph = memo(({ size = 28, style, ...weather }: Props & { style?: ViewStyle }) => {
+  const look = lookOf(weather);
   return (
     <Svg
       aria-hidden
       testID={`sky-${look}`}
       width={size}
       height={size}
+      viewBox={`0 0 ${SQUARE} ${SQUARE}`}
+      strokeLinecap="round"
       style={[styles.rigid, style]}
-      {...FRAME}
     >
-      {SHAPES[look].map(([d, tone, strokeWidth]) => (
-        <Path key={d} d={d} {...paint(colors[tone], strokeWidth)} />
-      ))}
+      {usePaths(look)}
     </Svg>
   );
 });
+
+/** The same within a larger picture, standing on a point. */
+export function SkyMark({ x, y, size = 28, ...weather }: Props & { x: number; y: number }) {
+  const look = lookOf(weather);
+  return (
+    <G
+      testID={`sky-${look}`}
+      transform={`translate(${x - size / 2} ${y - size}) scale(${size / SQUARE})`}
+      strokeLinecap="round"
+    >
+      {usePaths(look)}
+    </G>
+  );
+}
 
 const styles = StyleSheet.create({
   rigid: { flexShrink: 0 },
