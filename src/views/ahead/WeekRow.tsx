@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Line, Grow, Wrap } from '../../components/layout';
+import { Box, Line, Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Headline, Label, Muted, Text } from '../../components/Text';
 import type { PlanDay } from '../../store/plan/days';
@@ -89,29 +89,27 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
   return (
     <Row testID="plan-day" aria-label={label} style={styles.row} onPress={() => onOpen(date)}>
       <Phrases phrases={early} style={styles.early} />
-      <Wrap>
-        <Figure tone={date === today ? 'accent' : 'text'} style={styles.day}>
-          {nameDay(date, today)}
-        </Figure>
-        <Grow style={styles.stop}>
-          <Label>{shortName(stop)}</Label>
-          <Muted>
-            {walk}
-            <Text tone="warning">{day.arrivesAfterDark && ', after\u00A0dark'}</Text>
-          </Muted>
-        </Grow>
-        <Line style={styles.figures}>
-          <SkyGlyph sky={weather.sky} size={38} style={styles.glyph} />
-          <Headline style={styles.temp}>{high}</Headline>
-          {isColdest ? (
-            <ColdestLow low={low} />
-          ) : (
-            <Headline tone="mutedText" heavy={false} style={styles.temp}>
-              {low}
-            </Headline>
-          )}
-        </Line>
-      </Wrap>
+      <Figure tone={date === today ? 'accent' : 'text'} style={styles.day}>
+        {nameDay(date, today)}
+      </Figure>
+      <Grow style={styles.stop}>
+        <Label>{shortName(stop)}</Label>
+        <Muted>
+          {walk}
+          <Text tone="warning">{day.arrivesAfterDark && ', after\u00A0dark'}</Text>
+        </Muted>
+      </Grow>
+      <Line style={styles.figures}>
+        <SkyGlyph sky={weather.sky} size={38} style={styles.glyph} />
+        <Headline style={styles.temp}>{high}</Headline>
+        {isColdest ? (
+          <ColdestLow low={low} />
+        ) : (
+          <Headline tone="mutedText" heavy={false} style={styles.temp}>
+            {low}
+          </Headline>
+        )}
+      </Line>
       {isAtNoSite(day) && <Caption style={styles.under}>{NO_SITE}</Caption>}
       <Phrases phrases={phrases} style={styles.under} />
     </Row>
@@ -128,14 +126,14 @@ const useStyles = stylesForText(forText =>
       paddingTop: space.xs,
       paddingHorizontal: space.lg,
     },
-    row: { flexDirection: 'column', flexWrap: 'nowrap', alignItems: 'stretch', gap: 2 },
-    early: { paddingBottom: space.sm },
-    day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0 },
+    row: { alignItems: 'flex-start', rowGap: 2 },
+    early: { width: '100%', paddingBottom: space.sm },
+    day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0, paddingTop: forText(8) },
     stop: { flexBasis: forText(80) },
-    figures: { alignItems: 'flex-start', flexShrink: 0, gap: 0, marginLeft: 'auto' },
+    figures: { alignItems: 'flex-start', flexShrink: 0, gap: 0, marginLeft: 'auto', paddingTop: 6 },
     glyph: { marginVertical: -5 },
     temp: { minWidth: forText(46), textAlign: 'right' },
     // In large text the words need the whole width.
-    under: { marginLeft: forText(1) > 1.3 ? 0 : forText(DAY_WIDTH) + space.sm },
+    under: { width: '100%', paddingLeft: forText(1) > 1.3 ? 0 : forText(DAY_WIDTH) + space.sm },
   }),
 );
