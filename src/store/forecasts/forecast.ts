@@ -81,8 +81,10 @@ export function worstAgeOf(forecasts: Forecast[], clock: Clock) {
   return ages.find(age => age < 0) ?? Math.max(0, ...ages);
 }
 
+export type Freshness = 'fresh' | 'aging' | 'stale';
+
 /** An age that cannot be known is trusted no more than an old one. */
-export function freshnessOf(age: number) {
+export function freshnessOf(age: number): Freshness {
   if (age < 0 || age > STALE_AFTER_MS) return 'stale';
   return age > AGING_AFTER_MS ? 'aging' : 'fresh';
 }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { RootState } from '../state';
-import { ageOf, freshnessOf, type ForecastsById } from './forecast';
+import type { ForecastsById } from './forecast';
 
 /** The newest forecast for each place, even if the disk refused it. Every view reads these. */
 export const selectForecasts = createSelector(
@@ -13,10 +13,3 @@ export const selectForecastAt = (state: RootState, placeId: string) =>
 
 export const selectIsUnsavedAt = ({ forecasts }: RootState, placeId: string) =>
   placeId in forecasts.unsaved;
-
-/** The forecast's age, once it is old enough to mention. */
-export function selectOldAgeAt(state: RootState, placeId: string) {
-  const forecast = selectForecastAt(state, placeId);
-  const age = forecast ? ageOf(forecast, state.session) : 0;
-  return freshnessOf(age) === 'fresh' ? undefined : age;
-}

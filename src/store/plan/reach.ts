@@ -1,6 +1,6 @@
 import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
-import { ageOf, worstAgeOf, type Clock } from '../forecasts/forecast';
+import { ageOf, worstAgeOf, type Clock, type Freshness } from '../forecasts/forecast';
 import { DAY_MS, HOUR_MS } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
 import { placeWithId } from '../trail/places';
@@ -14,7 +14,7 @@ const STALE_AFTER_MS = 3 * DAY_MS;
 /** Forecasts closer in age than this are of one update. */
 const ONE_UPDATE_MS = HOUR_MS;
 
-export function planFreshnessOf(age: number) {
+export function planFreshnessOf(age: number): Freshness {
   if (age < 0 || age > STALE_AFTER_MS) return 'stale';
   return age > AGING_AFTER_MS ? 'aging' : 'fresh';
 }

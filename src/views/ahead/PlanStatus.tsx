@@ -1,3 +1,4 @@
+import intersection from 'lodash/intersection';
 import { Fragment, memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Label } from '../../components/Text';
@@ -22,6 +23,8 @@ function nameDate(date: string, today: string) {
   return date < addDays(today, 7) ? formatWeekday(date) : formatDay(date);
 }
 
+const nameAge = (age: number) => (age >= 0 && age < MINUTE_MS ? 'just now' : formatOldness(age));
+
 function selectPlanStatus(state: RootState) {
   const { today } = state.session;
   const range = selectPlanRange(state);
@@ -29,10 +32,11 @@ function selectPlanStatus(state: RootState) {
   const { isPending, awaitsAlerts, current, total } = selectCoverage(state, [range]);
   const { through, nearGapOn, age, updatedTo, placeIds } = selectReach(state);
   const isUnsaved = ids.some(id => selectIsUnsavedAt(state, id));
-  const isStale = age !== null && planFreshnessOf(age) === 'stale';
+  const freshness = planFreshnessOf(age ?? 0);
+  const isStale = freshness === 'stale';
   const isShort = !through || !!nearGapOn || isUnsaved;
   // The far end of the range may never have been asked for, and nothing is claimed of it.
-  const checkedIds = placeIds.length > 0 ? placeIds.filter(id => ids.includes(id)) : ids;
+  const checkedIds = placeIds.length > 0 ? intersection(placeIds, ids) : ids;
   const lacksAlerts = !selectHasAlertsFor(state, checkedIds, age ?? 0);
   const settled: Mark = isStale
     ? 'stale'
@@ -46,7 +50,8 @@ function selectPlanStatus(state: RootState) {
   return {
     mark: isPending || awaitsAlerts ? ('pending' as const) : settled,
     isUnsaved,
-    age,
+    freshness,
+    oldness: joined(isStale && 'Stale', age !== null && nameAge(age)),
     reach: reach ?? (age === null && !isPending ? 'Nothing saved' : undefined),
     gap:
       !isPending && age !== null && nearGapOn && `Forecast missing ${nameDate(nearGapOn, today)}`,
@@ -60,16 +65,14 @@ function selectPlanStatus(state: RootState) {
 
 /** How many of the days ahead the phone holds, and how old they are. */
 export const PlanStatus = memo(({ onUpdate }: { onUpdate(): void }) => {
-  const { age, reach, gap, ...status } = useAppSelector(selectPlanStatus, shallowEqual);
-  const freshness = planFreshnessOf(age ?? 0);
-  const oldness = age !== null && (age >= 0 && age < MINUTE_MS ? 'just now' : formatOldness(age));
+  const { reach, gap, oldness, freshness, ...status } = useAppSelector(
+    selectPlanStatus,
+    shallowEqual,
+  );
   const parts = [
     { text: reach, tone: 'text' },
     { text: gap, tone: 'warning' },
-    {
-      text: joined(freshness === 'stale' && 'Stale', oldness),
-      tone: freshness === 'fresh' ? 'mutedText' : AGE_TONES[freshness],
-    },
+    { text: oldness, tone: freshness === 'fresh' ? 'mutedText' : AGE_TONES[freshness] },
   ] as const;
   return (
     <StatusLine {...status} onUpdate={onUpdate}>

@@ -19,8 +19,8 @@ import { OpenSettings } from './NoFix';
 const METRES_PER_MILE = 1609.344;
 const CURRENT_FOR_MS = 10 * MINUTE_MS;
 
-function describePosition(fix: Fix, age: number, units: Units) {
-  const you = `You ${age > CURRENT_FOR_MS ? 'were' : 'are'}${isApproximate(fix) ? ' roughly' : ''}`;
+function describePosition(fix: Fix, isCurrent: boolean, units: Units) {
+  const you = `You ${isCurrent ? 'are' : 'were'}${isApproximate(fix) ? ' roughly' : ''}`;
   const mile = `mile\u00A0${formatMile(fix.mile, units)}`;
   if (isOnTrail(fix)) return `${you} at ${mile}`;
   return `${you} ${formatDistance(fix.offTrailMi)} off the trail${isNearTrail(fix) ? `, near ${mile}` : ''}`;
@@ -31,17 +31,16 @@ type Props = { fix: Fix; status: SearchStatus; onLocate(): void };
 /** How old and how good the position behind Nearby's list is. */
 export function FixLine({ fix, status, onLocate }: Props) {
   const units = useUnits();
-  const age = useAppSelector(state => state.session.now - fix.at);
+  const age = useAppSelector(({ session }) => formatAge(session.now - fix.at));
+  const isCurrent = useAppSelector(({ session }) => session.now - fix.at <= CURRENT_FOR_MS);
   const isRough = isApproximate(fix);
   const within = formatDistance(fix.accuracyM / METRES_PER_MILE);
   return (
     <Block>
       <Line>
         <Fill>
-          <Figure>{describePosition(fix, age, units)}</Figure>
-          <Label>
-            {joined(`Located ${formatAge(age)}`, status === 'seeking' && 'Locating again…')}
-          </Label>
+          <Figure>{describePosition(fix, isCurrent, units)}</Figure>
+          <Label>{joined(`Located ${age}`, status === 'seeking' && 'Locating again…')}</Label>
           {status === 'unavailable' && <Announced tone="warning">Location unavailable</Announced>}
           {!isNearTrail(fix) && (
             <Caption>Distances are straight-line. The trail is longer.</Caption>

@@ -6,11 +6,7 @@ import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
 import { selectWorstAlertAt } from '../../store/alerts/selectors';
 import { glanceAt } from '../../store/forecasts/glance';
-import {
-  selectForecastAt,
-  selectIsUnsavedAt,
-  selectOldAgeAt,
-} from '../../store/forecasts/selectors';
+import { selectForecastAt, selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/state';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
@@ -21,8 +17,8 @@ import { Tag, Tags } from '../forecast/HazardTags';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import { describeChance, HAZARDS, SKY_NAMES } from '../forecast/words';
 import { DASH, formatMile, formatTemp, joined, KIND_NAMES, sentence, spoken } from '../format';
-import { formatOldness } from '../formatTime';
 import { OpenPlace } from '../OpenPlace';
+import { selectOldnessAt } from '../status/selectors';
 import { useUnits } from '../useUnits';
 
 /** The remark says why the row is here, or is the user's note. */
@@ -32,7 +28,7 @@ export type Listing = { place: Place; remark?: string; distance?: string };
 const selectHeld = (state: RootState, place: Place) => ({
   glance: glanceAt(selectForecastAt(state, place.id), state.session),
   isUnsaved: selectIsUnsavedAt(state, place.id),
-  age: selectOldAgeAt(state, place.id),
+  oldness: selectOldnessAt(state, place.id),
   alert: selectWorstAlertAt(state, place),
 });
 
@@ -42,7 +38,7 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
   const units = useUnits();
   const styles = useStyles();
   const open = use(OpenPlace);
-  const { glance, isUnsaved, age, alert } = useAppSelector(
+  const { glance, isUnsaved, oldness, alert } = useAppSelector(
     state => selectHeld(state, place),
     shallowEqual,
   );
@@ -50,7 +46,7 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
   const hazard = glance?.worst && HAZARDS[glance.worst];
   const hazardName = hazard && `${hazard.name}${glance.isWorstTonight ? ' tonight' : ''}`;
   const sky = today?.sky ? SKY_NAMES[today.sky] : 'conditions unknown';
-  const aside = today && joined(describeChance(today), age !== undefined && formatOldness(age));
+  const aside = today && joined(describeChance(today), oldness);
   const high = formatTemp(today?.highF ?? null, units);
   const low = formatTemp(glance?.tonightF ?? today?.lowF ?? null, units);
   const lowName = glance?.tonightF === null ? 'low' : 'tonight';
@@ -98,7 +94,7 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
               {low}
             </Title>
             <Caption>{describeChance(today)}</Caption>
-            <Caption>{age !== undefined && formatOldness(age)}</Caption>
+            <Caption>{oldness}</Caption>
             <Caption tone="error">{isUnsaved && 'Not saved'}</Caption>
           </Box>
         </Line>

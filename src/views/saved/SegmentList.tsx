@@ -10,6 +10,7 @@ import { openedWithin } from '../../store/downloads/segment';
 import { selectCoverage } from '../../store/downloads/selectors';
 import { deleteSegments } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import type { RootState } from '../../store/state';
 import { inOrderFrom } from '../../store/trail/miles';
 import { countOf, DIRECTION_NAMES, formatMiles, joined, sentence } from '../format';
 import { formatAge } from '../formatTime';
@@ -36,20 +37,27 @@ function describeTotals({ onPhoneCount, placeCount, oldestOfAll }: Coverage) {
   return `${share}${places}, saved ${formatAge(oldestOfAll)}`;
 }
 
+function selectAccount(state: RootState, row: SavedRow) {
+  const coverage = selectCoverage(state, row.parts);
+  const [status, tone] = statusOf(coverage, row);
+  const { hasStale } = coverage;
+  return { status, tone, hasStale, mark: markOf(coverage), totals: describeTotals(coverage) };
+}
+
 function SegmentRow({ row }: { row: SavedRow }) {
   const { segments, parts, fromMile, toMile } = row;
   const dispatch = useAppDispatch();
-  const coverage = useAppSelector(state => selectCoverage(state, parts), shallowEqual);
-  const { hasStale } = coverage;
-  const [status, tone] = statusOf(coverage, row);
+  const { status, tone, hasStale, mark, totals } = useAppSelector(
+    state => selectAccount(state, row),
+    shallowEqual,
+  );
   const miles = formatMiles([fromMile, toMile], useUnits());
   const direction = uniq(parts.map(part => DIRECTION_NAMES[part.direction])).join(' and ');
-  const totals = describeTotals(coverage);
   const label = sentence(`${miles} ${direction}`, status, totals, hasStale && 'stale');
   const remove = () => dispatch(deleteSegments(segments));
   return (
     <Row testID="segment-row">
-      <Mark mark={markOf(coverage)} />
+      <Mark mark={mark} />
       <Fill accessible role="group" aria-label={label}>
         <Title>{miles}</Title>
         <Text tone={tone}>{joined(status, direction)}</Text>
@@ -61,9 +69,11 @@ function SegmentRow({ row }: { row: SavedRow }) {
 }
 
 export function SegmentList() {
-  const segments = useAppSelector(state => state.segments.items);
-  const now = useAppSelector(state => state.session.now);
-  const { latest, older } = savedRowsOf(openedWithin(segments, now));
+  const opened = useAppSelector(
+    ({ segments, session }) => openedWithin(segments.items, session.now),
+    shallowEqual,
+  );
+  const { latest, older } = savedRowsOf(opened);
   return (
     <>
       <Block>

@@ -1,19 +1,20 @@
 import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Label } from '../../components/Text';
-import { freshnessOf } from '../../store/forecasts/forecast';
 import { useAppSelector } from '../../store/hooks';
 import type { Range } from '../../store/trail/range';
 import { selectPlaceStatus } from './selectors';
 import { AGE_TONES, StatusLine } from './StatusLine';
-import { describeAge } from './words';
 
 /** Of one place's forecast, and of the 100 miles ahead of it. */
 export const PlaceStatus = memo(({ range, onUpdate }: { range: Range; onUpdate(): void }) => {
-  const { age, ...status } = useAppSelector(state => selectPlaceStatus(state, range), shallowEqual);
+  const { updated, freshness, ...status } = useAppSelector(
+    state => selectPlaceStatus(state, range),
+    shallowEqual,
+  );
   return (
     <StatusLine {...status} onUpdate={onUpdate}>
-      {age !== null && <Label tone={AGE_TONES[freshnessOf(age)]}>{describeAge(age)}</Label>}
+      <Label tone={AGE_TONES[freshness]}>{updated}</Label>
     </StatusLine>
   );
 });
