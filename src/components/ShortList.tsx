@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode, type Ref } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, type ScrollViewInstance, type ScrollViewProps } from 'react-native';
+import { useAfterDrawing } from './useAfterDrawing';
 
 interface Props extends Omit<ScrollViewProps, 'children'> {
   ref?: Ref<ScrollViewInstance>;
@@ -12,7 +13,7 @@ interface Props extends Omit<ScrollViewProps, 'children'> {
 
 /** A list of a few screens, which would cost more to virtualize than to draw. */
 export function ShortList({ header, rows, screenful, footer, ...rest }: Props) {
-  const isWhole = useDeferredValue(true, false);
+  const isWhole = useAfterDrawing(true);
   return (
     <ScrollView {...rest}>
       {header}

@@ -1,0 +1,11 @@
+import { startTransition, useEffect, useState } from 'react';
+
+/**
+ * A value once the screen has been drawn without it. Not `useDeferredValue`: its lane is too big
+ * for V8's small integers, which makes a browser slower at all that React does from then on.
+ */
+export function useAfterDrawing<Value>(value: Value) {
+  const [drawn, setDrawn] = useState<Value>();
+  useEffect(() => startTransition(() => setDrawn(value)), [value]);
+  return drawn;
+}
