@@ -17,7 +17,8 @@ export const Tabs = () => (
     tabBar={renderTabBar}
     screenOptions={{ headerShown: false }}
   >
-    <Tab.Screen name="Ahead" component={AheadScreen} />
+    {/* Ready from the start, since "I'm here" has other screens to close as it opens this one. */}
+    <Tab.Screen name="Ahead" component={AheadScreen} options={{ lazy: false }} />
     <Tab.Screen name="Find" component={FindScreen} />
     <Tab.Screen name="Saved" component={SavedScreen} />
     <Tab.Screen name="Settings" component={SettingsScreen} />
