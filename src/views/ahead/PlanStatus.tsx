@@ -1,4 +1,3 @@
-import intersection from 'lodash/intersection';
 import { Fragment, memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Label } from '../../components/Text';
@@ -36,7 +35,7 @@ function selectPlanStatus(state: RootState) {
   const isStale = freshness === 'stale';
   const isShort = !through || !!nearGapOn || isUnsaved;
   // The far end of the range may never have been asked for, and nothing is claimed of it.
-  const checkedIds = placeIds.length > 0 ? intersection(placeIds, ids) : ids;
+  const checkedIds = placeIds.length > 0 ? placeIds.filter(id => ids.includes(id)) : ids;
   const lacksAlerts = !selectHasAlertsFor(state, checkedIds, age ?? 0);
   const settled: Mark = isStale
     ? 'stale'
