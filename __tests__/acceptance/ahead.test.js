@@ -150,12 +150,12 @@ describe('every hour has a row', () => {
   test('the summit that a day crosses, but not the one above a hut', async () => {
     onlyAt(isSummit, [0, 0, 24, STORM], [1, 0, 8, STORM]);
     await begin('Lonesome Lake', { miles: 10 });
-    expect(dayText(0)).toMatch(/Garfield Ridge.+Thunderstorms 1–5 PM/);
+    expect(dayText(0)).toMatch(/Garfield Ridge.+Thunderstorms 1–5 PM/s);
     await openDay(0);
     expect(textOf(rows('plan-ridge')[0])).toContain('Thunderstorms');
     await press('Sleep here: Greenleaf Hut');
     await press('Back');
-    expect(dayText(0)).toMatch(/Greenleaf Hut10.5 mi.+Thunderstorms 1–4 PM/);
+    expect(dayText(0)).toMatch(/Greenleaf Hut\n10.5 mi.+Thunderstorms 1–4 PM/);
   });
 
   test.each([
@@ -167,7 +167,9 @@ describe('every hour has a row', () => {
     await launch();
     await setSetting(direction);
     await typeStart(start);
-    expect(dayText(0)).toMatch(/The BirchesKatahdin and back · 10.8 mi.+Thunderstorms 11 AM–2 PM/);
+    expect(dayText(0)).toMatch(
+      /The Birches\nKatahdin and back · 10.8 mi.+Thunderstorms 11 AM–2 PM/,
+    );
     expect(rows('plan-day').length > 1).toBe(direction === 'Southbound');
     await openDay(0);
     expect(textOf(rows('plan-ridge')[0])).toMatch(/Katahdin.+Thunderstorms/);

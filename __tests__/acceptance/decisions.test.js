@@ -122,7 +122,7 @@ describe('ridges', () => {
     expect(dayText(0)).toContain('Thunderstorms');
     expect(dayText(0)).not.toMatch(/Leave|No start/);
     await setPlan('First day', 'Mon, May 17');
-    expect(dayText(7)).toMatch(/Galehead.+Thunderstorms/);
+    expect(dayText(7)).toMatch(/Galehead.+Thunderstorms/s);
     expect(dayText(7)).not.toMatch(/Leave|No start/);
   });
 

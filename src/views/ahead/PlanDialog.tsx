@@ -18,7 +18,7 @@ import { laterDate } from '../../store/trail/calendar';
 import { milesAhead } from '../../store/trail/miles';
 import { DIRECTION_NAMES, withUnit } from '../format';
 import { useUnits } from '../useUnits';
-import { firstDayOptions, leavingOptions, MILE_OPTIONS, SPEED_OPTIONS } from './options';
+import { firstDayOptions, LEAVING_OPTIONS, MILE_OPTIONS, SPEED_OPTIONS } from './options';
 import { SitesAround } from './SitesAround';
 import { SpotField } from './SpotField';
 import { StartByLocation } from './StartByLocation';
@@ -145,7 +145,7 @@ export function PlanDialog({ here, onClose }: { here: Spot; onClose(): void }) {
       {page === 'leaving' && (
         <OptionGrid
           label={label}
-          options={leavingOptions()}
+          options={LEAVING_OPTIONS}
           value={plan.leavingHour}
           onPick={leavingHour => apply(changeUsualDay({ leavingHour }))}
         />

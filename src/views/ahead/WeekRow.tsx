@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Line, Grow } from '../../components/layout';
+import { Box, Line } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Headline, Label, Muted, Text } from '../../components/Text';
 import type { PlanDay } from '../../store/plan/days';
@@ -92,13 +92,13 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
       <Figure tone={date === today ? 'accent' : 'text'} style={styles.day}>
         {nameDay(date, today)}
       </Figure>
-      <Grow style={styles.stop}>
-        <Label>{shortName(stop)}</Label>
+      <Label style={styles.stop}>
+        {`${shortName(stop)}\n`}
         <Muted>
           {walk}
           <Text tone="warning">{day.arrivesAfterDark && ', after\u00A0dark'}</Text>
         </Muted>
-      </Grow>
+      </Label>
       <Line style={styles.figures}>
         <SkyGlyph sky={weather.sky} size={38} style={styles.glyph} />
         <Headline style={styles.temp}>{high}</Headline>
@@ -129,7 +129,7 @@ const useStyles = stylesForText(forText =>
     row: { alignItems: 'flex-start', rowGap: 2 },
     early: { width: '100%', paddingBottom: space.sm },
     day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0, paddingTop: forText(8) },
-    stop: { flexBasis: forText(80) },
+    stop: { flexGrow: 1, flexBasis: forText(80) },
     figures: { alignItems: 'flex-start', flexShrink: 0, gap: 0, marginLeft: 'auto', paddingTop: 6 },
     glyph: { marginVertical: -5 },
     temp: { minWidth: forText(46), textAlign: 'right' },

@@ -17,8 +17,10 @@ export const SPEED_OPTIONS = upTo(SPEEDS_MPH, SPEED_STEP_MPH).map(value => ({
   label: String(value),
 }));
 
-export const leavingOptions = () =>
-  upTo(LEAVING_HOURS, 0.5).map(value => ({ value, label: formatTimeOfDay(value) }));
+export const LEAVING_OPTIONS = upTo(LEAVING_HOURS, 0.5).map(value => ({
+  value,
+  label: formatTimeOfDay(value),
+}));
 
 export const firstDayOptions = (today: string) =>
   range(LONGEST_WAIT_DAYS + 1).map(wait => ({

@@ -13,7 +13,7 @@ import { chooseLeaving, takeZero } from '../../store/plan/thunks';
 import { instantOf, trailDate } from '../../store/trail/calendar';
 import { isTiming } from '../ahead/adviceWords';
 import { summarizeFords } from '../ahead/fordWords';
-import { leavingOptions } from '../ahead/options';
+import { LEAVING_OPTIONS } from '../ahead/options';
 import { Phrases } from '../ahead/Phrases';
 import { describeMet, describeWalk } from '../ahead/words';
 import { DOT, joined } from '../format';
@@ -23,9 +23,10 @@ import { useUnits } from '../useUnits';
 function Leaving({ leg, now }: { leg: Leg; now: number }) {
   const dispatch = useAppDispatch();
   const [isPicking, setPicking] = useState(false);
-  const options = leavingOptions()
-    .map(({ value, label }) => ({ value: instantOf(leg.date, value), label }))
-    .filter(({ value }) => value > now);
+  const options = LEAVING_OPTIONS.map(({ value, label }) => ({
+    value: instantOf(leg.date, value),
+    label,
+  })).filter(({ value }) => value > now);
   function pick(time: number) {
     dispatch(chooseLeaving(leg.date, time));
     setPicking(false);

@@ -40,11 +40,9 @@ export function WaypointFrame({
   const ground = isStop ? 'raised' : 'background';
   return (
     <Box testID={testID} ground={ground} style={styles.row}>
-      <Box style={styles.rail}>
-        <Box ground="rule" style={styles.trail} />
-        <Box ground={ground} style={styles.mark}>
-          <Glyph name={icon} size={20} tone={tone} />
-        </Box>
+      <Box ground="rule" style={styles.trail} />
+      <Box ground={ground} style={styles.mark}>
+        <Glyph name={icon} size={20} tone={tone} />
       </Box>
       <Fill>
         <Wrap style={styles.parts}>
@@ -59,23 +57,26 @@ export function WaypointFrame({
           )}
           {aside}
         </Wrap>
-        {phrases.length > 0 && (
-          <Box aria-hidden style={styles.phrases}>
-            <Phrases phrases={phrases} />
-          </Box>
-        )}
+        <Phrases aria-hidden phrases={phrases} style={styles.phrases} />
         {footer}
       </Fill>
     </Box>
   );
 }
 
+const MARK_WIDTH = 24;
+
 const useStyles = stylesForText(forText =>
   StyleSheet.create({
     row: { flexDirection: 'row', gap: space.sm, paddingLeft: space.lg, paddingRight: space.sm },
-    rail: { alignItems: 'center', width: 24 },
-    trail: { position: 'absolute', top: 0, bottom: 0, width: 2 },
-    mark: { marginTop: space.sm, paddingVertical: 2 },
+    trail: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      left: space.lg + MARK_WIDTH / 2 - 1,
+      width: 2,
+    },
+    mark: { alignSelf: 'flex-start', width: MARK_WIDTH, marginTop: space.sm, padding: 2 },
     phrases: { marginTop: -space.sm, paddingBottom: space.sm },
     parts: { alignItems: 'flex-start', columnGap: 0 },
     body: {
