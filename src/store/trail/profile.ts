@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import profile from './profile.json';
 import { onceEachValue } from './remember';
 import { trailMileOf } from './way';
@@ -15,6 +16,12 @@ function readBetween(values: number[], mile: number) {
 }
 
 export const heightAt = (wayMile: number) => readBetween(heights, trailMileOf(wayMile)) * unitFt;
+
+/** The miles between two others at which the height was measured, in walking order. */
+export function measuredMiles(from: number, to: number) {
+  const steps = range(Math.floor(Math.min(from, to) / stepMi) + 1, Math.max(from, to) / stepMi, 1);
+  return (from < to ? steps : steps.reverse()).map(step => step * stepMi);
+}
 
 const STEPS_A_BLOCK = 100;
 

@@ -10,7 +10,7 @@ import { sunAt } from '../../store/plan/stops';
 import { mileAt, passesAt } from '../../store/plan/walk';
 import { hoursIn, sumUp } from '../../store/plan/weatherMet';
 import { addDays, HOUR_MS, trailDate } from '../../store/trail/calendar';
-import { heightAt } from '../../store/trail/profile';
+import { heightAt, measuredMiles } from '../../store/trail/profile';
 import { space } from '../../styles/theme';
 import { LANE_HEIGHT, lanesOf } from '../forecast/lanes';
 
@@ -19,7 +19,6 @@ const VALLEY_Y = 146;
 const FLOOR = 178;
 const LANES_TOP = FLOOR + 20;
 const LEAST_SLOT_WIDTH = 40;
-const POINT_SPACING = 4;
 /** So that a level day looks level. */
 const LEAST_RANGE_FT = 1500;
 const NAME_CHARACTER_WIDTH = 6.6;
@@ -72,11 +71,10 @@ const showerOf = (hours: { left: number; right: number }[]) => ({
   streaks: hours.map(({ left, right }) => streaks(left, right)).join(''),
 });
 
-/** The hiker's height from leaving until `until`. By miles, since a time's mile has to be searched for. */
-function profileOf(leg: Leg, until: number, steps: number) {
+/** The hiker's height from leaving until `until`. It is level along a spur. */
+function profileOf(leg: Leg, until: number) {
   const { from, to, departsAt } = leg;
-  const passed = range(steps + 1)
-    .map(step => from.mile + ((to.mile - from.mile) * step) / steps)
+  const passed = [from.mile, ...measuredMiles(from.mile, to.mile), to.mile]
     .map(mile => ({ time: passesAt(leg, mile), feet: heightAt(mile) }))
     .filter(({ time }) => time < until);
   return [
@@ -89,8 +87,7 @@ function profileOf(leg: Leg, until: number, steps: number) {
 /** The picture's paths, and where its glyphs and words go, in points from its top left. */
 export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: number) {
   const { x, campX, arrivesAt } = timeScale(leg, width);
-  const steps = Math.max(Math.round(campX / POINT_SPACING), 1);
-  const profile = profileOf(leg, arrivesAt, steps);
+  const profile = profileOf(leg, arrivesAt);
   const heights = profile.map(({ feet }) => feet);
   const lowestFt = Math.min(...heights);
   const highestFt = Math.max(...heights);
