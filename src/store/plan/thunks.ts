@@ -3,10 +3,11 @@ import { settingsChanged } from '../settings/slice';
 import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
 import type { Direction } from '../trail/range';
+import { daysOf } from './days';
 import * as edits from './edits';
-import type { StartedPlan } from './legs';
+import { timelineOf, type StartedPlan } from './legs';
 import type { Plan, UsualDay } from './plan';
-import { selectReach } from './selectors';
+import { selectHeld } from './selectors';
 import { planEdited } from './slice';
 import type { Spot } from './spot';
 
@@ -36,8 +37,9 @@ export const startAt =
 export const readWeekFrom =
   (spot: Spot): Thunk =>
   (_, getState) => {
-    const state = getState();
-    selectReach({ ...state, plan: edits.startAt(state.plan, spot, momentOf(state)) });
+    const moment = momentOf(getState());
+    const plan = edits.startAt(getState().plan, spot, moment);
+    daysOf(timelineOf(plan, moment.direction, moment.today), selectHeld(getState()), moment);
   };
 
 export const changeDirection =
