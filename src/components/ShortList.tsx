@@ -13,12 +13,12 @@ interface Props extends Omit<ScrollViewProps, 'children'> {
 
 /** A list of a few screens, which would cost more to virtualize than to draw. */
 export function ShortList({ header, rows, screenful, footer, ...rest }: Props) {
-  const isWhole = useAfterDrawing(true);
+  const drawnCount = useAfterDrawing(rows.length);
   return (
     <ScrollView {...rest}>
       {header}
-      {isWhole ? rows : rows.slice(0, screenful)}
-      {isWhole && footer}
+      {rows.slice(0, Math.max(screenful, drawnCount ?? 0))}
+      {drawnCount !== undefined && footer}
     </ScrollView>
   );
 }
