@@ -25,7 +25,8 @@ export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...part
       reveal={reveal && places.indexOf(reveal)}
       // A tap must wait for the batch that is being drawn.
       maxToRenderPerBatch={5}
-      // Leaving the screen takes down every row that has been drawn. With three, a brisk scroll stalls.
+      // Leaving the screen takes down every row that has been drawn, and a starred row costs more.
+      // A state's long list needs five screens, or a brisk scroll stalls.
       windowSize={Item === PlaceRow ? 5 : 3}
       {...UNDER_KEYBOARD}
       keyExtractor={({ place }) => place.id}

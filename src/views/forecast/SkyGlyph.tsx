@@ -16,6 +16,7 @@ const flake = (x: number, y: number) =>
 type Shape = [path: string, tone: Tone, strokeWidth?: number];
 
 const SQUARE = 32;
+const USUAL_SIZE = 28;
 const HIGH_CLOUD: Shape = [cloud(8.5, 19), 'cloud'];
 const LOW_CLOUD: Shape = [cloud(11, 27), 'cloud'];
 const RAYS =
@@ -48,7 +49,8 @@ const BY_NIGHT: Partial<Record<Sky, keyof typeof SHAPES>> = {
 };
 
 type Look = keyof typeof SHAPES;
-type Props = { sky: Sky | null; isNight?: boolean; size?: number };
+type Props = { sky: Sky | null; isNight?: boolean };
+type GlyphProps = Props & { size?: number; style?: ViewStyle };
 
 const lookOf = ({ sky, isNight }: Props) => (sky && isNight && BY_NIGHT[sky]) || sky || 'unknown';
 
@@ -62,7 +64,7 @@ function usePaths(look: Look) {
 }
 
 /** Decorative: words beside it, or the row's sentence, carry its meaning. */
-export const SkyGlyph = memo(({ size = 28, style, ...weather }: Props & { style?: ViewStyle }) => {
+export const SkyGlyph = memo(({ size = USUAL_SIZE, style, ...weather }: GlyphProps) => {
   const look = lookOf(weather);
   return (
     <Svg
@@ -80,12 +82,12 @@ export const SkyGlyph = memo(({ size = 28, style, ...weather }: Props & { style?
 });
 
 /** The same within a larger picture, standing on a point. */
-export function SkyMark({ x, y, size = 28, ...weather }: Props & { x: number; y: number }) {
+export function SkyMark({ x, y, ...weather }: Props & { x: number; y: number }) {
   const look = lookOf(weather);
   return (
     <G
       testID={`sky-${look}`}
-      transform={`translate(${x - size / 2} ${y - size}) scale(${size / SQUARE})`}
+      transform={`translate(${x - USUAL_SIZE / 2} ${y - USUAL_SIZE}) scale(${USUAL_SIZE / SQUARE})`}
       strokeLinecap="round"
     >
       {usePaths(look)}
