@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector } from '../store/hooks';
+import { selectHasPlan } from '../store/plan/selectors';
 import { ShareButton } from '../views/ahead/ShareButton';
 import { StartChooser } from '../views/ahead/StartChooser';
 import { Week } from '../views/ahead/Week';
@@ -11,8 +12,9 @@ import { Screen } from './Screen';
 type Props = BottomTabScreenProps<TabRoutes, 'Ahead'>;
 
 // Apart, so that the top bar is not redrawn whenever the screen is covered.
-function Content({ navigation, hasPlan }: Pick<Props, 'navigation'> & { hasPlan: boolean }) {
+function Content({ navigation }: Pick<Props, 'navigation'>) {
   const { navigate } = useStack();
+  const hasPlan = useAppSelector(selectHasPlan);
   const isVisible = useIsFocused();
   const [visit, setVisit] = useState(0);
   useEffect(
@@ -25,10 +27,9 @@ function Content({ navigation, hasPlan }: Pick<Props, 'navigation'> & { hasPlan:
 }
 
 export function AheadScreen({ navigation }: Props) {
-  const hasPlan = useAppSelector(state => state.plan.start !== null);
   return (
-    <Screen title="Ahead" action={hasPlan && <ShareButton />}>
-      <Content navigation={navigation} hasPlan={hasPlan} />
+    <Screen title="Ahead" action={<ShareButton />}>
+      <Content navigation={navigation} />
     </Screen>
   );
 }

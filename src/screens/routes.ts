@@ -7,6 +7,7 @@ import {
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { use } from 'react';
 import { useAppSelector } from '../store/hooks';
+import { selectHasPlan } from '../store/plan/selectors';
 import type { StateCode } from '../store/trail/places';
 
 export type TabRoutes = Record<'Ahead' | 'Find' | 'Saved' | 'Settings', undefined>;
@@ -33,4 +34,4 @@ export function useReturnToTab() {
 }
 
 /** Once a start is set, the app opens on Ahead. */
-export const useFirstTab = () => useAppSelector(state => (state.plan.start ? 'Ahead' : 'Find'));
+export const useFirstTab = () => (useAppSelector(selectHasPlan) ? 'Ahead' : 'Find');

@@ -5,7 +5,7 @@ import type { RainfallByFord } from '../rainfall/rainfall';
 import { instantOf } from '../trail/calendar';
 import { milesBetween } from '../trail/miles';
 import { REACH_MI } from '../trail/range';
-import { onceEachKey, untilChanged } from '../trail/remember';
+import { onceEach, onceEachKey, untilChanged } from '../trail/remember';
 import { adviceFor, type Advice } from './advice';
 import { fordingsOf, type Fording } from './fordings';
 import { isWalk, latestWalk, spotAt, type Leg, type Timeline } from './legs';
@@ -20,6 +20,7 @@ export type Held = { forecasts: ForecastsById; rainfall: RainfallByFord };
 
 export interface PlanDay {
   leg: Leg;
+  isToday: boolean;
   /** Of the hours still to come, from this day's departure until the next day's. */
   weather: WeatherMet;
   /** What is left before today's departure. */
@@ -59,15 +60,16 @@ const termsOf = (leg: Leg, { legs, end }: Timeline, { now, today }: Clock): Term
 });
 
 function dayOf({ forecasts, rainfall }: Held, terms: Terms): PlanDay {
-  const { leg, earlier, now } = terms;
+  const { leg, earlier, now, isToday } = terms;
   const { date, departsAt, endsAt } = leg;
   const legs = earlier ? [earlier, leg] : [leg];
   const meet = (from: number, to: number) => meetAlong(legs, { from, to }, forecasts);
   const dayEndsAt = Math.max(nightAfter(date).from, leg.arrivesAt);
   return {
     leg,
+    isToday,
     weather: sumUp(meet(Math.max(departsAt, now), endsAt), dayEndsAt),
-    before: terms.isToday && now < departsAt ? sumUp(meet(now, departsAt)) : undefined,
+    before: isToday && now < departsAt ? sumUp(meet(now, departsAt)) : undefined,
     advice: adviceFor(leg, forecasts, Math.max(now, earlier?.arrivesAt ?? now)),
     fordings: now < leg.arrivesAt ? fordingsOf(leg, rainfall) : [],
     lowF: nightLowAt(leg.to, date, now, forecasts),
@@ -82,6 +84,8 @@ const dayOn = onceEachKey((held: Held, _date: string) =>
   untilChanged((terms: Terms) => dayOf(held, terms)),
 );
 
+const asColdest = onceEach((day: PlanDay): PlanDay => ({ ...day, isColdest: true }));
+
 /** From today, within 100 miles. The last night of a hike that has ended stays until its morning. */
 export function daysOf(timeline: Timeline, held: Held, clock: Clock): PlanDay[] {
   const here = lastStay(timeline, clock.now);
@@ -94,5 +98,5 @@ export function daysOf(timeline: Timeline, held: Held, clock: Clock): PlanDay[] 
     ({ leg, lowF }) => lowF !== null && lowF <= COLD_NIGHT_F && !roadOf(leg.to),
   );
   const coldest = minBy(cold, 'lowF');
-  return days.map(day => (day === coldest ? { ...day, isColdest: true } : day));
+  return days.map(day => (day === coldest ? asColdest(day) : day));
 }

@@ -5,6 +5,7 @@ import {
   earlierDate,
   laterDate,
   MINUTE_MS,
+  startOfMinute,
   trailDate,
   trailHour,
 } from '../trail/calendar';
@@ -71,7 +72,8 @@ function caughtUp(plan: StartedPlan, moment: Moment, mayTurnBack = false): Start
 /** "I'm here" means now, so the first day becomes today. A finish that has been reached is done with. */
 export function startAt(plan: Plan, spot: Spot, { now, today, direction }: Moment) {
   const isAhead = plan.finish && milesAhead(spot.mile, plan.finish.mile, direction) > 0;
-  const start = { ...spot, setAt: now, leaveOn: today, toldAt: now };
+  // On the minute, like the week that has been worked out in advance.
+  const start = { ...spot, setAt: startOfMinute(now), leaveOn: today, toldAt: now };
   return withStart({ ...plan, finish: isAhead ? plan.finish : null }, start, today);
 }
 

@@ -24,6 +24,8 @@ const selectLatest = createSelectorCreator({
 
 const selectDirection = ({ settings }: RootState) => settings.direction;
 
+export const selectHasPlan = ({ plan }: RootState) => plan.start !== null;
+
 /** A start that was set within this minute has already been left behind by it. */
 export const selectNow = (state: RootState) => {
   const setAt = state.plan.start?.setAt ?? 0;

@@ -1,9 +1,10 @@
+import { selectMinute } from '../session/selectors';
 import { tick } from '../session/thunks';
 import { settingsChanged } from '../settings/slice';
 import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
 import type { Direction } from '../trail/range';
-import { daysOf } from './days';
+import { daysOf, type PlanDay } from './days';
 import * as edits from './edits';
 import { timelineOf, type StartedPlan } from './legs';
 import type { Plan, UsualDay } from './plan';
@@ -33,13 +34,14 @@ export const startAt =
     dispatch(planEdited(edits.startAt(getState().plan, spot, momentOf(getState()))));
   };
 
-/** Changes nothing. The hours that it reads are remembered, so a start here has less left to do. */
+/** Changes nothing. The days are remembered, so a start here has less left to do. */
 export const readWeekFrom =
-  (spot: Spot): Thunk =>
+  (spot: Spot): Thunk<PlanDay[]> =>
   (_, getState) => {
-    const moment = momentOf(getState());
+    const moment = { ...momentOf(getState()), now: selectMinute(getState()) };
     const plan = edits.startAt(getState().plan, spot, moment);
-    daysOf(timelineOf(plan, moment.direction, moment.today), selectHeld(getState()), moment);
+    const timeline = timelineOf(plan, moment.direction, moment.today);
+    return daysOf(timeline, selectHeld(getState()), moment);
   };
 
 export const changeDirection =

@@ -39,6 +39,7 @@ export const trailDate = (time: number) => dateOfDay(Math.floor(wallHours(time) 
 
 export const trailHour = (time: number) => wallHours(time) % 24;
 
+export const startOfMinute = (time: number) => Math.floor(time / MINUTE_MS) * MINUTE_MS;
 export const startOfHour = (time: number) => Math.floor(time / HOUR_MS) * HOUR_MS;
 
 /** A YYYY-MM-DD date as a Date, to be read with the UTC getters alone. */

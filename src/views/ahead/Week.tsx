@@ -67,7 +67,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
       refreshControl={usePullToUpdate(update)}
       header={header}
       rows={days.map(day => (
-        <WeekRow key={day.leg.date} day={day} today={today} onOpen={onOpenDay} />
+        <WeekRow key={day.leg.date} day={day} onOpen={onOpenDay} />
       ))}
       screenful={6}
       footer={<WeekFooter range={range} hasRain={days.some(usesRain)} />}

@@ -4,27 +4,13 @@ import { Box, Line } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Headline, Label, Muted, Text } from '../../components/Text';
 import type { PlanDay } from '../../store/plan/days';
-import { nameSpot, shortName } from '../../store/plan/spotName';
-import { weekdayOf } from '../../store/trail/calendar';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { isWet, SKY_NAMES } from '../forecast/words';
-import { formatTemp, joined, sentence, spoken } from '../format';
-import { formatDate, formatShortClock } from '../formatTime';
+import { formatWeekday } from '../formatTime';
 import { useUnits } from '../useUnits';
-import { summarizeAdvice } from './adviceWords';
-import { summarizeFords } from './fordWords';
 import { Phrases } from './Phrases';
-import {
-  describeMet,
-  describeWalk,
-  isAtNoSite,
-  nameDay,
-  NO_SITE,
-  textsOf,
-  type TonedPhrase,
-} from './words';
+import { rowWordsOf } from './rowWords';
 
 export function ColumnHeads() {
   const styles = useStyles();
@@ -50,50 +36,20 @@ function ColdestLow({ low }: { low: string }) {
   );
 }
 
-type Props = { day: PlanDay; today: string; onOpen(date: string): void };
+type Props = { day: PlanDay; onOpen(date: string): void };
 
-export const WeekRow = memo(({ day, today, onOpen }: Props) => {
-  const units = useUnits();
+export const WeekRow = memo(({ day, onOpen }: Props) => {
   const styles = useStyles();
-  const { leg, weather, before, isColdest } = day;
-  const { date } = leg;
-  const stop = nameSpot(leg.to, units);
-  const walk = joined(describeWalk(day), day.endsHike && 'the end');
-  const high = formatTemp(weather.highF, units);
-  const low = formatTemp(day.lowF, units);
-  const advice: TonedPhrase[] = day.advice
-    ? [{ text: summarizeAdvice(day.advice), tone: 'accent', isHeavy: true }]
-    : [];
-  const phrases = [
-    ...describeMet(weather, date, units),
-    ...summarizeFords(day.fordings),
-    ...advice,
-  ];
-  const early: TonedPhrase[] = before
-    ? [
-        {
-          text: `Until ${formatShortClock(leg.departsAt)}: low\u00A0${formatTemp(before.lowestF, units)}`,
-          tone: 'mutedText',
-        },
-        ...describeMet(before, date, units),
-      ]
-    : [];
-  const label = sentence(
-    [date === today && 'Today', `${weekdayOf(date)} ${formatDate(date)}`],
-    [stop, walk, day.arrivesAfterDark && 'after dark', isAtNoSite(day) && NO_SITE],
-    textsOf(phrases),
-    !isWet(weather) && weather.sky && SKY_NAMES[weather.sky],
-    [`high ${spoken(high)}`, `low ${spoken(low)}`, isColdest && 'coldest night'],
-    textsOf(early),
-  );
+  const { stop, walk, caution, high, low, early, phrases, label } = rowWordsOf(day, useUnits());
+  const { leg, weather, isToday, isColdest } = day;
   return (
-    <Row testID="plan-day" aria-label={label} style={styles.row} onPress={() => onOpen(date)}>
+    <Row testID="plan-day" aria-label={label} style={styles.row} onPress={() => onOpen(leg.date)}>
       <Phrases phrases={early} style={styles.early} />
-      <Figure tone={date === today ? 'accent' : 'text'} style={styles.day}>
-        {nameDay(date, today)}
+      <Figure tone={isToday ? 'accent' : 'text'} style={styles.day}>
+        {isToday ? 'Today' : formatWeekday(leg.date)}
       </Figure>
       <Label style={styles.stop}>
-        {`${shortName(stop)}\n`}
+        {`${stop}\n`}
         <Muted>
           {walk}
           <Text tone="warning">{day.arrivesAfterDark && ', after\u00A0dark'}</Text>
@@ -110,7 +66,7 @@ export const WeekRow = memo(({ day, today, onOpen }: Props) => {
           </Headline>
         )}
       </Line>
-      {isAtNoSite(day) && <Caption style={styles.under}>{NO_SITE}</Caption>}
+      <Caption style={styles.under}>{caution}</Caption>
       <Phrases phrases={phrases} style={styles.under} />
     </Row>
   );

@@ -9,18 +9,9 @@ import { crossesSummit } from '../../store/trail/way';
 import type { Tone } from '../../styles/theme';
 import { describeHazard, HAZARDS, describeSpells } from '../forecast/words';
 import { formatDistance, joined } from '../format';
-import {
-  dayUnless,
-  formatClock,
-  formatShortClock,
-  formatSpans,
-  formatWeekday,
-} from '../formatTime';
+import { dayUnless, formatClock, formatShortClock, formatSpans } from '../formatTime';
 
 export const NO_SITE = 'No listed site; camping may not be allowed';
-
-export const nameDay = (date: string, today: string) =>
-  date === today ? 'Today' : formatWeekday(date);
 
 /** A clock time with no date, such as the usual time of leaving. Any day of 24 hours serves. */
 export const formatTimeOfDay = (hour: number) =>
