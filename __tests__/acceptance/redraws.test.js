@@ -10,8 +10,9 @@ import {
   textOf,
   world,
 } from '../support/app';
-import { offlineAt } from '../support/plan';
+import { everywhere, offlineAt } from '../support/plan';
 import { MOUNTAINEER } from '../support/sites';
+import { MINUTE } from '../support/world';
 
 // Each request that ends sets the clock, and so changes every age by a few seconds.
 describe('requests that change nothing on the screen do not redraw', () => {
@@ -36,6 +37,21 @@ describe('requests that change nothing on the screen do not redraw', () => {
     expect(textOf(element())).toContain('10 h');
     await world.live(20_000);
     const wasRedrawn = element().props !== props;
+    expect(wasRedrawn).toBe(false);
+  });
+});
+
+describe('a minute that passes', () => {
+  test("does not redraw the coldest night's row", async () => {
+    await launch();
+    everywhere([3, 2, 5, { temp: 20 }]);
+    await openAndSave(MOUNTAINEER);
+    await press("I'm here");
+    await world.quiet();
+    const { props } = rows('plan-day')[2];
+    expect(props.accessibilityLabel).toContain('coldest night');
+    await world.pass(MINUTE);
+    const wasRedrawn = rows('plan-day')[2].props !== props;
     expect(wasRedrawn).toBe(false);
   });
 });

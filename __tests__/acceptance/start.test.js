@@ -49,6 +49,13 @@ describe('the one field', () => {
   });
 });
 
+test('Share comes with the first start', async () => {
+  await goToTab('Ahead');
+  expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  await typeStart('Fontana Dam Shelter');
+  expect(screen.getByRole('button', { name: 'Share' })).toBeOnTheScreen();
+});
+
 describe("the phone's location", () => {
   async function locateAt(position) {
     Object.assign(world.device.gps, { permission: 'precise', position });

@@ -50,7 +50,7 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   return (
     <Screen title={place.name} onBack={navigation.goBack} action={star} footer={footer}>
       <UpdateOnceShown range={range} update={openRange} />
-      {isVisible && <WeekInAdvance place={place} />}
+      {isVisible && <WeekInAdvance {...spotOf(place)} />}
       <DayList key={placeId} {...shown} onOpen={openDay} onStartHere={startHere} />
     </Screen>
   );

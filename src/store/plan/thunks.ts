@@ -34,14 +34,14 @@ export const startAt =
     dispatch(planEdited(edits.startAt(getState().plan, spot, momentOf(getState()))));
   };
 
-/** Changes nothing. The days are remembered, so a start here has less left to do. */
-export const readWeekFrom =
-  (spot: Spot): Thunk<PlanDay[]> =>
+/** The first days that a start here would give. They are remembered, and nothing is changed. */
+export const readDaysFrom =
+  (spot: Spot, count: number): Thunk<PlanDay[]> =>
   (_, getState) => {
     const moment = { ...momentOf(getState()), now: selectMinute(getState()) };
     const plan = edits.startAt(getState().plan, spot, moment);
-    const timeline = timelineOf(plan, moment.direction, moment.today);
-    return daysOf(timeline, selectHeld(getState()), moment);
+    const { legs, ...course } = timelineOf(plan, moment.direction, moment.today);
+    return daysOf({ ...course, legs: legs.slice(0, count) }, selectHeld(getState()), moment);
   };
 
 export const changeDirection =

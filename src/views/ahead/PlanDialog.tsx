@@ -109,7 +109,7 @@ export function PlanDialog({ here, onClose }: { here: Spot; onClose(): void }) {
           ))}
         </Box>
       )}
-      {page === 'start' && <SpotField action="Start" onPick={start} />}
+      {page === 'start' && <SpotField action="Start" readsAhead onPick={start} />}
       {page === 'start' && nearby}
       {page === 'finish' && (
         <SpotField

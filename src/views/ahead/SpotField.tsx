@@ -11,17 +11,28 @@ import { COUNTING, MILE_PROBLEMS } from '../find/mileWords';
 import { describeMatch } from '../find/NameMatches';
 import { useUnits } from '../useUnits';
 import { SpotRow } from './SpotRow';
+import { WeekInAdvance } from './WeekInAdvance';
 
 const MOST_MATCHES = 6;
 
-type Props = { action: string; problemWith?(spot: Spot): string | false; onPick(spot: Spot): void };
+interface Props {
+  action: string;
+  /** Whether to get the week from the likeliest spot ready. */
+  readsAhead?: boolean;
+  problemWith?(spot: Spot): string | false;
+  onPick(spot: Spot): void;
+}
 
 /** One field for a name or a mile. */
-export function SpotField({ action, problemWith, onPick }: Props) {
+export function SpotField({ action, readsAhead, problemWith, onPick }: Props) {
   const units = useUnits();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState('');
   const matches = thingsNamed(typed).slice(0, MOST_MATCHES);
+  const [first, second] = matches;
+  const parsed = parseMile(typed);
+  const spotAtTyped = (mile: number) => spotAtMile(recount(mile, units.origin));
+  const likeliest = 'mile' in parsed ? spotAtTyped(parsed.mile) : first && spotOfNamed(first);
 
   function edit(text: string) {
     setTyped(text);
@@ -34,9 +45,7 @@ export function SpotField({ action, problemWith, onPick }: Props) {
     onPick(spot);
   }
   function submit() {
-    const parsed = parseMile(typed);
-    const [first, second] = matches;
-    if ('mile' in parsed) pick(spotAtMile(recount(parsed.mile, units.origin)));
+    if ('mile' in parsed) pick(spotAtTyped(parsed.mile));
     else if (parsed.problem === 'empty') setProblem('Enter a name, or a mile such as 1000.5.');
     else if (parsed.problem !== 'notANumber') setProblem(MILE_PROBLEMS[parsed.problem]);
     else if (!first) setProblem('No place has that name, and it is not a mile.');
@@ -57,6 +66,7 @@ export function SpotField({ action, problemWith, onPick }: Props) {
         onSubmit={submit}
       />
       <FieldNote problem={problem} hint={COUNTING[units.origin]} />
+      {readsAhead && likeliest && <WeekInAdvance {...likeliest} />}
       {matches.map(match => (
         <SpotRow
           key={`${match.name} ${match.mile}`}

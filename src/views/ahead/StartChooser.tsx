@@ -15,7 +15,7 @@ export function StartChooser({ isVisible }: { isVisible: boolean }) {
     <ScrollView keyboardShouldPersistTaps="handled">
       <Block>
         <Headline role="heading">Where do you start?</Headline>
-        <SpotField action="Start" onPick={start} />
+        <SpotField action="Start" readsAhead={isVisible} onPick={start} />
       </Block>
       <Block>
         {/* Otherwise a fix found later for Nearby would become the start. */}

@@ -1,27 +1,30 @@
 import { useEffect } from 'react';
-import { selectForecasts } from '../../store/forecasts/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { spotOf } from '../../store/plan/spot';
-import { readWeekFrom } from '../../store/plan/thunks';
+import { selectHeld } from '../../store/plan/selectors';
+import type { Spot } from '../../store/plan/spot';
+import { readDaysFrom } from '../../store/plan/thunks';
 import { selectMinute } from '../../store/session/selectors';
-import type { Place } from '../../store/trail/places';
 import { useUnits } from '../useUnits';
 import { rowWordsOf } from './rowWords';
 
-/** Long enough for the screen to be drawn, and for a burst of replies to end. */
+/** Long enough for the screen to be drawn, and for a burst of replies or letters to end. */
 const PAUSE_MS = 300;
 
-/** Works out a place's week, in words, while the hiker reads it, so that "I'm here" need not. */
-export function WeekInAdvance({ place }: { place: Place }) {
+/** Works out the week from a likely start while the hiker reads, so that their tap need not. */
+export function WeekInAdvance({ mile, siteId }: Spot) {
   const dispatch = useAppDispatch();
-  const forecasts = useAppSelector(selectForecasts);
+  const held = useAppSelector(selectHeld);
   const minute = useAppSelector(selectMinute);
   const units = useUnits();
   useEffect(() => {
-    const timer = setTimeout(() => {
-      for (const day of dispatch(readWeekFrom(spotOf(place)))) rowWordsOf(day, units);
-    }, PAUSE_MS);
+    // One more day each time, so that a tap in between waits for a day's work at most.
+    function workOut(count: number) {
+      const days = dispatch(readDaysFrom({ mile, siteId }, count));
+      for (const day of days) rowWordsOf(day, units);
+      if (days.length === count) timer = setTimeout(() => workOut(count + 1));
+    }
+    let timer = setTimeout(() => workOut(1), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [dispatch, place, forecasts, minute, units]);
+  }, [dispatch, mile, siteId, held, minute, units]);
   return null;
 }
