@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 import { PLACES } from '../trail/places';
 import { idsIn, type Range } from '../trail/range';
-import areas from './areas.json';
+import areas from './areasByPlace.json';
 
 const AREAS: Partial<Record<string, string[]>> = areas;
 

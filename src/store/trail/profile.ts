@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import profile from './profile.json';
+import profile from './heights.json';
 import { onceEachValue } from './remember';
 import { trailMileOf } from './way';
 

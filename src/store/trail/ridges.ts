@@ -1,5 +1,5 @@
 import { placeWithId, TRAIL_LENGTH_MI } from './places';
-import table from './ridges.json';
+import table from './ridgeMiles.json';
 import { acrossSummit, roundMile } from './way';
 
 /** An open or high part of the trail, in way miles. */
