@@ -12,7 +12,7 @@ const NATIVE_LIBRARIES = [
   'react-native-svg',
 ];
 
-const { dependencies } = JSON.parse(reactNative('config'));
+const { dependencies } = JSON.parse(reactNative(['config']));
 
 for (const platform of PLATFORMS) {
   for (const library of NATIVE_LIBRARIES) {
@@ -20,7 +20,7 @@ for (const platform of PLATFORMS) {
   }
 
   const generated = `build/codegen/${platform}`;
-  reactNative('codegen', '--platform', platform, '--outputPath', generated);
+  reactNative(['codegen', '--platform', platform, '--outputPath', generated]);
   const files = readdirSync(generated, { recursive: true }).join();
   assert.match(files, /RNCGeolocation/, `codegen made no geolocation spec for ${platform}`);
 
