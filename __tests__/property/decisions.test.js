@@ -10,7 +10,7 @@ import { messageOf } from '../../src/store/plan/message';
 import { NO_PLAN } from '../../src/store/plan/plan';
 import { spotOf } from '../../src/store/plan/spot';
 import { PLACES, SITES } from '../../src/store/trail/places';
-import ridges from '../../src/store/trail/ridges.json';
+import ridges from '../../src/store/trail/ridgeMiles.json';
 import { HOUR, MINUTE } from '../support/world';
 import { dateAt, minutesOf, trailMile } from './stepper';
 

@@ -9,7 +9,7 @@ import { timelineOf } from '../../src/store/plan/legs';
 import { NO_PLAN } from '../../src/store/plan/plan';
 import { spotAtMile, spotOf } from '../../src/store/plan/spot';
 import { PLACES } from '../../src/store/trail/places';
-import ridges from '../../src/store/trail/ridges.json';
+import ridges from '../../src/store/trail/ridgeMiles.json';
 import { dateAt, FOOT, stepThrough, SUMMIT, trailMile } from './stepper';
 import { DAY, HOUR, MINUTE } from '../support/world';
 

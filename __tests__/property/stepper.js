@@ -1,6 +1,6 @@
 // A hiker who is walked along the profile a minute at a time, without the app's arithmetic.
 import { PLACES } from '../../src/store/trail/places';
-import { heights } from '../../src/store/trail/profile.json';
+import { heights } from '../../src/store/trail/heights.json';
 import { MINUTE } from '../support/world';
 
 export const FOOT = 2192.5;

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { space } from '../styles/theme';
+import { growingFrom, space } from '../styles/theme';
 import { Label } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,7 +17,7 @@ interface Props<Value> {
 /** Many short options, each one tap away. */
 export function OptionGrid<Value>({ label, options, value, cellWidth = 72, onPick }: Props<Value>) {
   const { grounds, fontScale } = useTheme();
-  const width = { flexBasis: cellWidth * fontScale };
+  const width = growingFrom(cellWidth * fontScale);
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map(option => {
@@ -42,5 +42,5 @@ export function OptionGrid<Value>({ label, options, value, cellWidth = 72, onPic
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-  cell: { alignItems: 'center', flexGrow: 1, flexShrink: 1, borderRadius: 8 },
+  cell: { alignItems: 'center', borderRadius: 8 },
 });

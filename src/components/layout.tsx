@@ -1,7 +1,7 @@
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { stylesForText } from '../styles/forText';
-import { space, type Tone } from '../styles/theme';
+import { growingFrom, space, type Tone } from '../styles/theme';
 
 /** A view with a fixed layout, and a ground from the theme. */
 function boxOf(look: ViewStyle, usualGround?: Tone) {
@@ -25,9 +25,7 @@ export const Line = boxOf({ ...LINE, gap: space.sm });
 /** A line whose parts drop below each other when large text needs the room. */
 export const Wrap = boxOf({ ...LINE, flexWrap: 'wrap', columnGap: space.sm });
 
-const useStyles = stylesForText(forText =>
-  StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1, flexBasis: forText(150) } }),
-);
+const useStyles = stylesForText(forText => StyleSheet.create({ grow: growingFrom(forText(150)) }));
 
 /** The part of a `Wrap` that takes the spare width. */
 export const Grow = ({ style, ...rest }: ViewProps) => (

@@ -2,6 +2,7 @@ import { NavigationContainer, type LinkingOptions } from '@react-navigation/nati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
 import { DayScreen } from '../screens/DayScreen';
+import { withErrorBoundary } from '../screens/FailedScreen';
 import { HourlyScreen } from '../screens/HourlyScreen';
 import type { StackRoutes } from '../screens/routes';
 import { ShelterDetailScreen } from '../screens/ShelterDetailScreen';
@@ -15,7 +16,10 @@ export type NavigationProps = { linking?: LinkingOptions<StackRoutes> };
 
 export const Navigation = (props: NavigationProps) => (
   <NavigationContainer theme={useTheme().navigation} documentTitle={{ enabled: false }} {...props}>
-    <Stack.Navigator screenOptions={{ headerShown: false, statusBarStyle: 'light' }}>
+    <Stack.Navigator
+      screenLayout={withErrorBoundary}
+      screenOptions={{ headerShown: false, statusBarStyle: 'light' }}
+    >
       <Stack.Screen name="Tabs" component={Tabs} />
       <Stack.Screen name="Day" component={DayScreen} />
       <Stack.Screen name="State" component={StateScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { AheadScreen } from '../screens/AheadScreen';
 import { AppTabBar } from '../screens/AppTabBar';
+import { withErrorBoundary } from '../screens/FailedScreen';
 import { FindScreen } from '../screens/FindScreen';
 import { useFirstTab, type TabRoutes } from '../screens/routes';
 import { SavedScreen } from '../screens/SavedScreen';
@@ -10,17 +11,23 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <AppTabBar {...props} />;
 
-export const Tabs = () => (
-  <Tab.Navigator
-    initialRouteName={useFirstTab()}
-    backBehavior="initialRoute"
-    tabBar={renderTabBar}
-    screenOptions={{ headerShown: false }}
-  >
-    {/* Ready from the start, since "I'm here" has other screens to close as it opens this one. */}
-    <Tab.Screen name="Ahead" component={AheadScreen} options={{ lazy: false }} />
-    <Tab.Screen name="Find" component={FindScreen} />
-    <Tab.Screen name="Saved" component={SavedScreen} />
-    <Tab.Screen name="Settings" component={SettingsScreen} />
-  </Tab.Navigator>
-);
+// Ready from the start, since "I'm here" has other screens to close as it opens this one.
+const AHEAD = <Tab.Screen name="Ahead" component={AheadScreen} options={{ lazy: false }} />;
+
+/** The first route is where the app opens and where Back leads. `initialRouteName` is read only once. */
+export function Tabs() {
+  const firstTab = useFirstTab();
+  return (
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={withErrorBoundary}
+      screenOptions={{ headerShown: false }}
+    >
+      {firstTab === 'Ahead' && AHEAD}
+      <Tab.Screen name="Find" component={FindScreen} />
+      {firstTab === 'Find' && AHEAD}
+      <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

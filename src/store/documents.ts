@@ -38,5 +38,6 @@ export const DOCUMENTS = {
     schema: v.object({ byFord: v.record(v.string(), RainfallSchema) }),
   },
   plan: { key: 'plan', upgrades: [upgradePlanV1], schema: PlanSchema },
+  plansAside: { key: 'plansAside', upgrades: [], schema: itemsOf(PlanSchema) },
   limits: { key: 'limits', upgrades: [unchanged], schema: LimitsSchema },
 } satisfies Record<string, StoredDocument>;

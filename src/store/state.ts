@@ -5,6 +5,7 @@ import { segmentsSlice } from './downloads/segmentsSlice';
 import { runSlice } from './downloads/slice';
 import { forecastsSlice } from './forecasts/slice';
 import { locationSlice } from './location/slice';
+import { plansAsideSlice } from './plan/asideSlice';
 import { planSlice } from './plan/slice';
 import { rainfallSlice } from './rainfall/slice';
 import { sessionSlice } from './session/slice';
@@ -20,6 +21,7 @@ export const reducers = {
   alerts: alertsSlice.reducer,
   rainfall: rainfallSlice.reducer,
   plan: planSlice.reducer,
+  plansAside: plansAsideSlice.reducer,
   run: runSlice.reducer,
   location: locationSlice.reducer,
   session: sessionSlice.reducer,

@@ -8,6 +8,13 @@ export const TOUCH_TARGET = 48;
 /** Bars that do not scroll limit their text's growth, to leave room for the page. */
 export const BAR_TEXT = { maxFontSizeMultiplier: 1.2 };
 
+/**
+ * For a part of a wrapping row that takes the spare width, and needs at least this much. It must
+ * not shrink: Yoga drops the basis of a row's only flexible child if that both grows and shrinks.
+ */
+export const growingFrom = (flexBasis: number) =>
+  ({ flexGrow: 1, flexShrink: 0, flexBasis, maxWidth: '100%' }) as const;
+
 function createTheme(navigation: typeof LightTheme, colors: Palette) {
   return {
     colors,

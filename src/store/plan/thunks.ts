@@ -4,6 +4,7 @@ import { settingsChanged } from '../settings/slice';
 import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
 import type { Direction } from '../trail/range';
+import { planBroughtBack, planSetAside } from './asideSlice';
 import { daysOf, type PlanDay } from './days';
 import * as edits from './edits';
 import { timelineOf, type StartedPlan } from './legs';
@@ -77,3 +78,18 @@ export const changeFinish = (finish: Spot | null) =>
 
 export const followAdvice = (date: string, leaveAt: number) =>
   edit((plan, moment) => edits.followAdvice(plan, date, leaveAt, moment));
+
+/** The usual day stays. Neither of these works anything out, since that may be what threw. */
+export const setPlanAside = (): Thunk => (dispatch, getState) => {
+  const { plan } = getState();
+  dispatch(planSetAside(plan));
+  dispatch(planEdited({ ...plan, start: null, finish: null, choices: {} }));
+};
+
+export const bringPlanBack = (): Thunk => (dispatch, getState) => {
+  const { plan, plansAside } = getState();
+  const [latest] = plansAside.items;
+  if (!latest) return;
+  dispatch(planEdited(latest));
+  dispatch(planBroughtBack(plan));
+};

@@ -18,6 +18,7 @@ import { laterDate } from '../../store/trail/calendar';
 import { milesAhead } from '../../store/trail/miles';
 import { DIRECTION_NAMES, withUnit } from '../format';
 import { useUnits } from '../useUnits';
+import { BringBackPlan } from './BringBackPlan';
 import { firstDayOptions, LEAVING_OPTIONS, MILE_OPTIONS, SPEED_OPTIONS } from './options';
 import { SitesAround } from './SitesAround';
 import { SpotField } from './SpotField';
@@ -109,6 +110,7 @@ export function PlanDialog({ here, onClose }: { here: Spot; onClose(): void }) {
           ))}
         </Box>
       )}
+      {isMenu && <BringBackPlan />}
       {page === 'start' && <SpotField action="Start" readsAhead onPick={start} />}
       {page === 'start' && nearby}
       {page === 'finish' && (

@@ -4,6 +4,7 @@ import { Headline, Muted } from '../../components/Text';
 import { useAppDispatch } from '../../store/hooks';
 import type { Spot } from '../../store/plan/spot';
 import { startAt } from '../../store/plan/thunks';
+import { BringBackPlan } from './BringBackPlan';
 import { SpotField } from './SpotField';
 import { StartByLocation } from './StartByLocation';
 
@@ -20,6 +21,7 @@ export function StartChooser({ isVisible }: { isVisible: boolean }) {
       <Block>
         {/* Otherwise a fix found later for Nearby would become the start. */}
         {isVisible && <StartByLocation onStart={start} />}
+        <BringBackPlan />
       </Block>
       <Block>
         <Muted>

@@ -1,3 +1,4 @@
+import attempt from 'lodash/attempt';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectHeld } from '../../store/plan/selectors';
@@ -21,9 +22,11 @@ export function WeekInAdvance({ mile, siteId }: Spot) {
     function workOut(count: number) {
       const days = dispatch(readDaysFrom({ mile, siteId }, count));
       for (const day of days) rowWordsOf(day, units);
-      if (days.length === count) timer = setTimeout(() => workOut(count + 1));
+      if (days.length === count) timer = later(count + 1);
     }
-    let timer = setTimeout(() => workOut(1), PAUSE_MS);
+    // No boundary catches a throw in a timer. Ahead's own will, if the hiker starts here.
+    const later = (count: number, ms = 0) => setTimeout(() => attempt(workOut, count), ms);
+    let timer = later(1, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [dispatch, mile, siteId, held, minute, units]);
   return null;

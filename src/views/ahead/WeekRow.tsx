@@ -5,7 +5,7 @@ import { Row } from '../../components/Row';
 import { Caption, Figure, Headline, Label, Muted, Text } from '../../components/Text';
 import type { PlanDay } from '../../store/plan/days';
 import { stylesForText } from '../../styles/forText';
-import { space } from '../../styles/theme';
+import { growingFrom, space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import { formatWeekday } from '../formatTime';
 import { useUnits } from '../useUnits';
@@ -85,7 +85,7 @@ const useStyles = stylesForText(forText =>
     row: { alignItems: 'flex-start', rowGap: 2 },
     early: { width: '100%', paddingBottom: space.sm },
     day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0, paddingTop: forText(8) },
-    stop: { flexGrow: 1, flexBasis: forText(80) },
+    stop: growingFrom(forText(80)),
     figures: { alignItems: 'flex-start', flexShrink: 0, gap: 0, marginLeft: 'auto', paddingTop: 6 },
     glyph: { marginVertical: -5 },
     temp: { minWidth: forText(46), textAlign: 'right' },

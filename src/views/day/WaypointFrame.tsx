@@ -4,7 +4,7 @@ import { Glyph, type GlyphName } from '../../components/Glyph';
 import { Box, Fill, Wrap } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { stylesForText } from '../../styles/forText';
-import { space, TOUCH_TARGET, type Tone } from '../../styles/theme';
+import { growingFrom, space, TOUCH_TARGET, type Tone } from '../../styles/theme';
 import { Phrases } from '../ahead/Phrases';
 import type { TonedPhrase } from '../ahead/words';
 
@@ -80,9 +80,7 @@ const useStyles = stylesForText(forText =>
     phrases: { marginTop: -space.sm, paddingBottom: space.sm },
     parts: { alignItems: 'flex-start', columnGap: 0 },
     body: {
-      flexGrow: 1,
-      flexShrink: 1,
-      flexBasis: forText(150),
+      ...growingFrom(forText(150)),
       minHeight: TOUCH_TARGET,
       paddingVertical: space.sm,
     },

@@ -8,7 +8,7 @@ import type { Forecast } from '../../store/forecasts/forecast';
 import { useAppSelector } from '../../store/hooks';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { stylesForText } from '../../styles/forText';
-import { space } from '../../styles/theme';
+import { growingFrom, space } from '../../styles/theme';
 import { DASH, formatTemp, formatWind, joined, sentence, speakWind } from '../format';
 import { formatDate, formatWeekday } from '../formatTime';
 import { useUnits } from '../useUnits';
@@ -86,7 +86,7 @@ const useStyles = stylesForText(forText =>
     body: { gap: 2 },
     day: { flexBasis: forText(98) },
     words: { flexGrow: 1 },
-    temps: { flexGrow: 1, flexBasis: forText(134), gap: 6 },
+    temps: { ...growingFrom(forText(134)), gap: 6 },
     low: { minWidth: forText(66), textAlign: 'right' },
     high: { minWidth: forText(34), flexShrink: 0, textAlign: 'right' },
   }),

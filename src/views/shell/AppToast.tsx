@@ -8,7 +8,7 @@ const MESSAGES: Record<ToastKind, string> = {
   brokenLink: "That link doesn't lead to a page of this app.",
   updateFailed: "Couldn't update forecast",
   nothingToUpdate: 'No forecast is over 15 minutes old',
-  shareFailed: "Couldn't share the week",
+  shareFailed: "Couldn't share",
   copied: 'Copied. Paste it into a message.',
   clearFailed: "Couldn't clear offline data. Try again.",
   unreadable: "Couldn't read this phone's storage, so changes won't be kept. Restart the app.",
