@@ -51,11 +51,12 @@ async function checkSource(source: Source) {
   async function ask(batch: typeof places) {
     // Pressing on after a refusal is against the terms.
     if (isStopped) return;
-    const reply = await source.fetch(batch, never);
+    const reply = await source.fetch(batch, Date.now(), never);
     isStopped ||= ['limited', 'unauthorized', 'dropped', 'timeout'].includes(reply.kind);
     if (reply.kind !== 'ok') return verdicts.push(...batch.map(() => reply.kind));
-    for (const weather of reply.weather) {
-      const { kind } = checkReplacement(Date.now(), weather);
+    for (const [at, weather] of reply.weather.entries()) {
+      const asked = { placeId: batch[at]!.id, sourceId: source.id, fetchedAt: Date.now() };
+      const { kind } = checkReplacement(asked, weather);
       verdicts.push(kind === 'ok' ? `accepted with ${weather?.days.length} days` : kind);
       falls.push(...(weather?.hours.flatMap(fallsOf) ?? []));
     }
@@ -83,7 +84,9 @@ async function main() {
     const isGood = rain.kind === 'ok';
     report(
       'Rain at fords',
-      isGood ? `${rain.rainfall.length} of ${FORDS.length} fords accepted` : rain.kind,
+      isGood
+        ? `${rain.rainfall.filter(Boolean).length} of ${FORDS.length} fords accepted`
+        : rain.kind,
       isGood,
     );
   }

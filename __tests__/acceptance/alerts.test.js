@@ -446,3 +446,41 @@ test('Clear removes alerts, and a late reply brings none back', async () => {
     checkedAt: {},
   });
 });
+
+test('a list row gives a warning before a watch that began earlier', async () => {
+  await check(
+    alertOf({ id: 'a', event: 'Flood Watch', severity: 'Severe', onset: hoursOn(-2) }),
+    alertOf({ id: 'b', event: 'Flash Flood Warning', severity: 'Severe', onset: hoursOn(4) }),
+  );
+  expect(titles()[0]).toMatch(/^Flash Flood Warning/);
+  await press('Back');
+  expect(textOf(rowOf(COLLINS))).toContain('Alert: Flash Flood Warning');
+});
+
+test("the valley's warning stands apart from the ridge's own", async () => {
+  const warning = { event: 'Winter Storm Warning', severity: 'Severe' };
+  await check(
+    alertOf({
+      ...warning,
+      id: 'valley',
+      ends: hoursOn(30),
+      geocode: { UGC: ['TNZ073'], SAME: ['047155'] },
+    }),
+    alertOf({ ...warning, id: 'ridge', ends: hoursOn(8) }),
+  );
+  await restart(build());
+  await open(COLLINS);
+  expect(titles()).toEqual([
+    'Winter Storm Warning until Mon 6 PM.',
+    'Winter Storm Warning in this county until Tue 4 PM.',
+  ]);
+});
+
+test("a day's screen has the alerts of its own miles and hours", async () => {
+  serve(alertOf({ ends: hoursOn(8) }));
+  await typeStart(COLLINS.name);
+  await fireEvent.press(rows('plan-day')[0]);
+  expect(titles()).toEqual([expect.stringMatching(/^Wind Advisory until Mon 6 PM/)]);
+  await press('Next: Tue, May 11');
+  expect(titles()).toEqual([]);
+});

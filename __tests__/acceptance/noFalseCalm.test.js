@@ -235,12 +235,13 @@ describe('a reply that would blank the week is refused, and the backup asked', (
       'three blank days',
       ({ days }) => blank(days.slice(0, 3), ['temp', 'tempmax', 'tempmin', 'windspeed', ...SKY]),
     ],
+    ['a blank seventh day', ({ days }) => blank([days[6]], ['temp', 'windspeed', ...SKY])],
     ['no winds', ({ days }) => blank(days, ['windspeed'])],
     ['no skies', ({ days }) => blank(days, SKY)],
     ['a start tomorrow', ({ days }) => days.shift()],
     [
       "no sky in the storm's one hour",
-      ({ days }) => SKY.forEach(field => (days[1].hours[14][field] = null)),
+      ({ days }) => SKY.forEach(field => (days[1].hours[15][field] = null)),
     ],
   ])('%s', async (_, edit) => {
     await launchBoth();
@@ -248,7 +249,10 @@ describe('a reply that would blank the week is refused, and the backup asked', (
     await openAndSave(MOUNTAINEER);
     await world.skip(4 * HOUR);
     world.standIn.reset();
-    world.standIn.behaviour.edit = edit;
+    world.standIn.behaviour.edit = reply => {
+      weather([1, 14, 15, THUNDER])(reply);
+      edit(reply);
+    };
     world.standIn.noaa.behaviour.fault = 'serverError';
     await press('Update');
     await see("Couldn't update forecast");
@@ -321,7 +325,7 @@ describe('words', () => {
     await launch();
     world.standIn.behaviour.edit = reply => {
       weather()(reply);
-      Object.assign(reply.days[1].hours[1], RAIN);
+      Object.assign(reply.days[1].hours[2], RAIN);
     };
     await openAndSave(MOUNTAINEER);
     expect(dayText(1)).toContain('Rain 1 AM EDT–1 AM EST');

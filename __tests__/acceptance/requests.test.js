@@ -57,7 +57,7 @@ test('with no key, sites are asked for nearest first, for the needed fields', as
     include: 'days,hours',
     iconSet: 'icons2',
     elements:
-      'datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust,precipprob,precip,preciptype,snow,severerisk,source',
+      'datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust,precipprob,precip,preciptype,snow,severerisk,dew,source',
   });
 });
 

@@ -77,7 +77,7 @@ describe('with NOAA chosen', () => {
       precipitation_probability: { 15: 30, 4: 20, 6: 30, 8: 29 },
       precipitation: { 15: 0.2 },
       wind_gusts_10m: { 15: 33 },
-      thunderstorm_probability: { 2: 15, 3: 14 },
+      thunderstorm_probability: { 2: 6, 3: 5 },
       freezing_rain_probability: { 4: 20, 9: 90 },
       weather_code: { 9: 45, 10: 61 },
       cloud_cover: { 11: 20, 12: 80 },

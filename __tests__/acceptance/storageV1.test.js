@@ -44,11 +44,11 @@ test('storage written by version 0.1.0 opens whole', async () => {
   expect(screen.getByText('Updated 1 h ago')).toBeOnTheScreen();
   expect(rows('day-row')).toHaveLength(15);
   expect(labelsOf('day-row')[2]).toBe(
-    "Sunday Mar 14, Partly cloudy, high 15°, night's low 3°, wind 8 mph from the west-south-west, gusts 14 mph.",
+    "Sunday Mar 14, Partly cloudy, high 15°, night's low 3°, wind 8 mph from the west-south-west, gusts 14 mph, Thunder, rain chance, amounts and gusts unknown.",
   );
   await fireEvent.press(rows('day-row')[2]);
   expect(rows('hour-row')).toHaveLength(23);
   expect(labelsOf('hour-row')[2]).toBe(
-    '3 AM, 8°, Partly cloudy, wind 7 mph from the south-south-west.',
+    '3 AM, 8°, Partly cloudy, Thunder, rain chance, amounts and gusts unknown, wind 7 mph from the south-south-west.',
   );
 });

@@ -12,6 +12,7 @@ import { spotOf } from '../../src/store/plan/spot';
 import { PLACES, SITES } from '../../src/store/trail/places';
 import ridges from '../../src/store/trail/ridgeMiles.json';
 import { HOUR, MINUTE } from '../support/world';
+import { FAIR_HOUR } from './held';
 import { dateAt, minutesOf, trailMile } from './stepper';
 
 const options = {
@@ -30,8 +31,7 @@ function heldFor(start, midnight, dayCount, spellsAt) {
     const spells = spellsAt(place);
     const fieldsAt = hour =>
       spells.filter(([from, to]) => hour >= from && hour < to).map(spell => spell[2]);
-    const hourAt = (time, hour) =>
-      toHour(time, Object.assign({ tempF: 60, cover: 'clear' }, ...fieldsAt(hour)));
+    const hourAt = (time, hour) => toHour(time, Object.assign({ ...FAIR_HOUR }, ...fieldsAt(hour)));
     if (!packed.has(spells)) packed.set(spells, packHours(times.map(hourAt)));
     return [
       place.id,
@@ -47,7 +47,11 @@ const spellOf = (lastHour, fields) =>
     .map(([from, length, air]) => [from, from + length, air]);
 
 describe('ridge advice', () => {
-  const FIELDS = { thunder: { saysThunder: true }, ice: { saysIce: true }, gusts: { gustMph: 45 } };
+  const FIELDS = {
+    thunder: { saysThunder: true },
+    ice: { saysIce: true, chance: 25 },
+    gusts: { gustMph: 45 },
+  };
   const NONE = [];
   const nearRidges = SITES.filter(({ mile }) =>
     ridges.some(({ fromMile, toMile }) => mile > fromMile - 8 && mile < toMile + 8),
@@ -139,7 +143,7 @@ test('any week fits one message of the GSM basic set, with every hazard of each 
   const GSM = /^[@£$¥èéùìòÇØøÅåΔ_ΦΓΛΩΠΨΣΘΞÆæßÉ !"#¤%&'()*+,\-./0-9:;<=>?¡A-ZÄÖÑÜ§¿a-zäöñüà]*$/;
   const WORDS = new Map([
     [{ saysThunder: true }, /thunder/],
-    [{ saysIce: true }, /ice /],
+    [{ saysIce: true, chance: 25 }, /ice /],
     [{ snowIn: 1.25, saysSnow: true, chance: 90 }, /snow [\d.]+(in|cm)/],
     [{ amountIn: 1.5, chance: 40, tempF: 50, snowIn: 0 }, /rain [\d.]+(in|mm)/],
     [{ saysRain: true, chance: 90, tempF: 40 }, /cold rain/],

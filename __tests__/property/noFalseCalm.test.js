@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import fc from 'fast-check';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
@@ -51,14 +51,14 @@ const hoursOf = spells =>
   );
 
 // The oracle: docs/weather.md's tables, written out apart from the app.
-function factsOf({ temp, chance, water, snow, wind, gust, ...says }, source) {
+function factsOf({ temp, chance, water, snow, wind, gust, ...says }, source, hoursAhead) {
   const wet = chance >= 30;
   const ice = says.ice && chance >= 20;
   const chill =
     temp <= 50 && wind > 3 ? 35.74 + 0.6215 * temp + (0.4275 * temp - 35.75) * wind ** 0.16 : temp;
   const rain = wet && temp > 32 && !(snow > 0 && snow / 10 >= 0.75 * water);
   return {
-    Thunder: says.thunder && (source === 'NOAA' || wet),
+    Thunder: says.thunder && (source === 'NOAA' || chance >= (hoursAhead <= 36 ? 15 : 30)),
     Ice: ice,
     Snow: wet && ((temp <= 32 && !ice) || (snow > 0 && snow / 10 >= water / 4)),
     '(Rain|rain)': rain,
@@ -70,7 +70,7 @@ function factsOf({ temp, chance, water, snow, wind, gust, ...says }, source) {
 }
 
 const SUMS = {
-  'Snow [\\d.]+ in ·': hour => hour.snow,
+  '^Snow': hour => hour.snow,
   'Heavy rain': ({ temp, water, snow }) => (temp > 32 ? Math.max(water - snow / 10, 0) : 0),
 };
 
@@ -88,7 +88,7 @@ const EDITS = {
           snow: hour.snow,
           windspeed: hour.wind,
           windgust: hour.gust,
-          preciptype: hour.ice ? ['ice'] : null,
+          preciptype: hour.ice ? ['ice'] : [],
           severerisk: hour.thunder ? 60 : 10,
         },
       ]),
@@ -155,7 +155,13 @@ test.each(Object.keys(EDITS))(
           met.add(words);
           expect(textOf(rows('day-row')[day])).toMatch(new RegExp(words));
         };
-        const facts = hours.map(hour => factsOf(hour, source));
+        // A sum must have a pill. It need not have a depth, which frozen water alone does not give.
+        const hasPill = (day, words) => {
+          met.add(words);
+          const pills = within(rows('day-row')[day]).queryAllByTestId('pill').map(textOf);
+          expect(pills).toContainEqual(expect.stringMatching(words));
+        };
+        const facts = hours.map((hour, at) => factsOf(hour, source, at + 1 - now));
         facts.forEach((fact, at) =>
           Object.keys(fact)
             .filter(words => fact[words])
@@ -168,7 +174,7 @@ test.each(Object.keys(EDITS))(
         for (const [words, inchesOf] of Object.entries(SUMS)) {
           const heavy = windows.filter(window => sumBy(window, at => inchesOf(hours[at])) > 1.01);
           const during = heavy.flat().filter(at => inchesOf(hours[at]) > 0);
-          new Set(during.map(at => Math.floor(at / 24))).forEach(day => named(day, words));
+          new Set(during.map(at => Math.floor(at / 24))).forEach(day => hasPill(day, words));
         }
 
         const isWet = at => Object.values(facts[at]).slice(0, 4).some(Boolean);

@@ -66,11 +66,11 @@ const pathsIn = (value, path = []) =>
     : [];
 
 describe.each([
-  ['Visual Crossing', timeline, text => [parseTimeline(text)], expectSound],
+  ['Visual Crossing', timeline, text => [parseTimeline(text, START)], expectSound],
   [
     'Open-Meteo',
     openMeteo.reply(ask(`hourly=${VARIABLES}`), START, 2),
-    parseForecasts,
+    text => parseForecasts(text, START),
     expectSound,
   ],
   [
@@ -121,7 +121,7 @@ describe.each([
 });
 
 test('every hour is stored exactly', () => {
-  const hours = hoursBetween(stored(parseTimeline(JSON.stringify(timeline))), 0);
+  const hours = hoursBetween(stored(parseTimeline(JSON.stringify(timeline), START)), 0);
   expect(
     hours.map(hour => [
       hour.time / 1000,
@@ -134,11 +134,12 @@ test('every hour is stored exactly', () => {
   ).toEqual(
     timeline.days
       .flatMap(day => day.hours)
-      .map(hour => [
+      // Chance and amount are stamped at the end of their hour.
+      .map((hour, at, all) => [
         hour.datetimeEpoch,
         hour.temp,
-        hour.precipprob,
-        hour.precip,
+        all[at + 1]?.precipprob ?? null,
+        all[at + 1]?.precip ?? null,
         hour.windspeed,
         hour.windgust,
       ]),

@@ -45,6 +45,12 @@ export const exactTextOf = element =>
 /** As it reads: a space that cannot break is a space. */
 export const textOf = element => exactTextOf(element).replaceAll('\u00A0', ' ');
 
+/** The same with a bar between one text and the next. */
+export const textsOf = element =>
+  element.type === 'Text'
+    ? textOf(element)
+    : element.children.map(textsOf).filter(Boolean).join('|');
+
 export const rows = testID => screen.queryAllByTestId(testID);
 
 const labelOf = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;

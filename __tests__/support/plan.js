@@ -55,3 +55,9 @@ export async function offlineAt(hour) {
   await world.pass(60_000);
   await world.quiet();
 }
+
+/** A build that has NOAA too. */
+export const withNoaa = () => ({ openMeteoUrl: world.standIn.noaa.url });
+
+export const expectNoAllClear = () =>
+  expect(textOf(screen.root)).not.toMatch(/\bsafe|passable|clear to cross/i);

@@ -1,4 +1,5 @@
-// Exact weather for the stand-in's Visual Crossing replies.
+// Exact weather for the stand-in's replies.
+import pick from 'lodash/pick';
 
 const FAIR = {
   temp: 60,
@@ -12,6 +13,7 @@ const FAIR = {
   preciptype: null,
   snow: 0,
   severerisk: 10,
+  dew: 40,
   source: 'fcst',
 };
 
@@ -33,18 +35,24 @@ export const SNOW = {
   temp: 25,
 };
 
+/** The provider gives these for the hour that ends at their stamp. */
+const FALLING = ['conditions', 'icon', 'precipprob', 'precip', 'preciptype', 'snow', 'severerisk'];
+
 /**
  * Fair weather, but for spells of [day, first hour, hour after the last, fields].
  * The daily figures follow from the hours, as the provider's do.
  */
 export const weather =
   (...spells) =>
-  ({ days }) =>
+  ({ days }) => {
+    let before = FAIR;
     days.forEach((day, at) => {
       for (const hour of day.hours) {
         const clock = parseInt(hour.datetime, 10);
         const during = spells.filter(([on, from, to]) => on === at && clock >= from && clock < to);
-        Object.assign(hour, FAIR, ...during.map(spell => spell[3]));
+        const air = Object.assign({}, FAIR, ...during.map(spell => spell[3]));
+        Object.assign(hour, air, pick(before, FALLING));
+        before = air;
       }
       const all = field => day.hours.map(hour => hour[field]);
       Object.assign(day, FAIR, {
@@ -54,6 +62,7 @@ export const weather =
         windgust: Math.max(...all('windgust')),
       });
     });
+  };
 
 /** The same for Open-Meteo: calm and clear, but for spells of [first entry, entry after the last, variables]. */
 export const noaaWeather =

@@ -11,7 +11,7 @@ test.each([undefined, ''])(
       forecastUrl: unset,
       apiKey: unset,
     });
-    await sources[0].fetch([MOUNTAINEER], { cancel: new AbortController().signal });
+    await sources[0].fetch([MOUNTAINEER], Date.now(), { cancel: new AbortController().signal });
 
     const [address, query] = device.network.urls[0].split('?');
     expect(address).toBe(

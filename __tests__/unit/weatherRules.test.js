@@ -1,4 +1,4 @@
-import { feelsLikeF } from '../../src/store/forecasts/hazards';
+import { heatIndexF, windChillF } from '../../src/store/forecasts/feelsLike';
 import { formatRain, formatSnow } from '../../src/views/format';
 
 // From the National Weather Service's wind chill chart: [°F, mph, feels like].
@@ -13,7 +13,7 @@ test.each([
   [-10, 40, -43],
   [-45, 60, -98],
 ])('%i °F in %i mph feels like %i', (tempF, windMph, chill) => {
-  expect(Math.round(feelsLikeF({ tempF, windMph }))).toBe(chill);
+  expect(Math.round(windChillF({ tempF, windMph }))).toBe(chill);
 });
 
 test.each([
@@ -21,7 +21,20 @@ test.each([
   [20, 3],
   [20, null],
 ])('%i °F in %p mph has no wind chill', (tempF, windMph) => {
-  expect(feelsLikeF({ tempF, windMph })).toBe(tempF);
+  expect(windChillF({ tempF, windMph })).toBe(tempF);
+});
+
+// From its heat index chart: [°F, percent, feels like]. The last two have its adjustments.
+test.each([
+  [80, 40, 80],
+  [88, 75, 103],
+  [90, 50, 95],
+  [100, 40, 109],
+  [96, 65, 121],
+  [84, 100, 104],
+  [100, 10, 94],
+])('%i °F at %i percent feels like %i', (tempF, humidity, index) => {
+  expect(Math.abs(heatIndexF({ tempF, humidity }) - index)).toBeLessThan(0.6);
 });
 
 test('the least amounts that are shown never read as 0', () => {

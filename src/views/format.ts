@@ -22,6 +22,9 @@ export const DOT = '\u00A0· ';
 
 export const joined = (...phrases: Phrase[]) => phrases.filter(Boolean).join(DOT);
 
+export const listOf = (names: string[]) =>
+  names.length > 2 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join(' and ');
+
 /** Joins phrases into what a screen reader says for a row. */
 export const sentence = (...phrases: (Phrase | Phrase[])[]) =>
   `${phrases.flat().filter(Boolean).join(', ')}.`

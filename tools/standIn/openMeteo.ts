@@ -6,7 +6,8 @@ import { airAt, HOUR_MS, localTime, noise, tenth, type Air } from './weather';
 
 const MODEL_HOURS = 264;
 const THUNDER_HOURS = 186;
-const CALLS_PER_PLACE = 1.2;
+const HOURLY_THUNDER_HOURS = 35;
+const CALLS_PER_PLACE = 1.3;
 const LIMITS = [
   {
     calls: 600,
@@ -47,8 +48,9 @@ const VARIABLES: Record<string, [unit: string, (air: Air, before: Air, jitter: n
     wind_gusts_10m: ['mp/h', air => air.windgust],
     thunderstorm_probability: [
       '%',
-      (_, before, jitter) => Math.round(jitter * 9) + (before.hasThunder ? 30 : 0),
+      (_, before, jitter) => Math.round(jitter * 4) + (before.hasThunder ? 8 : 0),
     ],
+    relative_humidity_2m: ['%', air => Math.round(air.humidity)],
     freezing_rain_probability: [
       '%',
       air => (air.kind === 'freezingrain' && air.temp > 31 ? 60 : 0),
@@ -61,6 +63,16 @@ const error = (status: number, reason: string) => () => ({
   body: JSON.stringify({ error: true, reason }),
 });
 const listIn = (query: URLSearchParams, name: string) => query.get(name)?.split(',') ?? [];
+
+/** After hour 35, a chance of thunder is for the six hours that end at 0, 6, 12 or 18 UTC. */
+const onBothScales = (hourly: (number | null)[], times: number[], now: number) =>
+  times.map((time, at) => {
+    const percent = hourly[at] ?? null;
+    if (percent === null || time - now <= HOURLY_THUNDER_HOURS * HOUR_MS) return percent;
+    const first = at - ((time / HOUR_MS - 1) % 6);
+    const peak = Math.max(...hourly.slice(first, first + 6).map(Number));
+    return Math.round(peak * (peak > 4 ? 3.7 : 2));
+  });
 
 function forecastFor(
   { lat, lon }: SeenRequest['places'][number],
@@ -85,6 +97,8 @@ function forecastFor(
   const columns: Record<string, (number | null)[]> = Object.fromEntries(
     variables.map(name => [name, column(name)]),
   );
+  const hourly = columns.thunderstorm_probability;
+  if (hourly) columns.thunderstorm_probability = onBothScales(hourly, times, now);
   return {
     // The grid cell's, not the place's.
     latitude: tenth(lat * 5) / 5,

@@ -9,6 +9,7 @@ import { airAt, HOUR_MS, localTime, noise, tenth, TIME_ZONE, type Air } from './
 /** Observations come from a station in the valley. */
 const VALLEY_WARMTH_F = 9;
 const HOURLY_DAYS = 3;
+const DAYS_WITH_EVERY_CHANCE = 8;
 const FALLING_NAMES: Record<string, string> = {
   rain: 'Rain',
   snow: 'Snow',
@@ -27,21 +28,33 @@ function localDays(now: number, count: number) {
     .slice(0, count);
 }
 
-/** Later days give a chance for six hours, and their total at the last of them: 1 or 7 o'clock. */
-function inLumps(lat: number, lon: number, { time, hour }: { time: number; hour: number }): Air {
-  const hoursToLump = (25 - hour) % 6;
-  const block = range(6).map(back => airAt(lat, lon, time + (hoursToLump - back) * HOUR_MS));
-  const { chance, falling, hasThunder } = maxBy(block, 'chance')!;
-  const lump = (field: 'amount' | 'snow') =>
-    hoursToLump === 0 ? Math.round(sumBy(block, field) * 1000) / 1000 : 0;
-  const air = block[hoursToLump]!;
+/**
+ * What falls is for the hour that ends at the stamp. Later days give a chance for six hours, and
+ * their total at the last of them, 1 or 7 o'clock. Later still, the chance stands only there too.
+ */
+function stampedAir(
+  lat: number,
+  lon: number,
+  at: { time: number; hour: number },
+  day: number,
+): Air {
+  const length = day < HOURLY_DAYS ? 1 : 6;
+  const hoursToEnd = (25 - at.hour) % length;
+  const block = range(length).map(back =>
+    airAt(lat, lon, at.time + (hoursToEnd - back - 1) * HOUR_MS),
+  );
+  const { chance, falling, kind, hasThunder } = maxBy(block, 'chance')!;
+  const total = (field: 'amount' | 'snow') =>
+    hoursToEnd === 0 ? Math.round(sumBy(block, field) * 1000) / 1000 : 0;
+  const hasChance = day < DAYS_WITH_EVERY_CHANCE || hoursToEnd === 0;
   return {
-    ...air,
-    chance,
+    ...airAt(lat, lon, at.time),
+    chance: hasChance ? chance : 0,
+    falling: hasChance ? falling : undefined,
+    kind,
     hasThunder,
-    falling: falling && air.kind,
-    amount: lump('amount'),
-    snow: lump('snow'),
+    amount: total('amount'),
+    snow: total('snow'),
   };
 }
 
@@ -61,8 +74,7 @@ function otherFields(air: Air, time: number, hour: number) {
   return {
     datetimeEpoch: time / 1000,
     feelslike: tenth(air.temp - air.windspeed / 3),
-    humidity: Math.round(4000 + 5800 * air.cloud) / 100,
-    dew: tenth(air.temp - 18 * (1 - air.cloud)),
+    humidity: Math.round(100 * air.humidity) / 100,
     snowdepth: 0,
     pressure: Math.round(1000 + 30 * noise(time / HOUR_MS / 30, 11)),
     visibility: air.falling ? tenth(10 - air.chance / 12) : 10.1,
@@ -81,6 +93,7 @@ function describe(air: Air, time: number, hour: number, icons2: boolean) {
     // In steps, so that a reply weighs what a real one does.
     winddir: Math.round(air.winddir / 5) * 5,
     ...otherFields(air, time, hour),
+    dew: tenth(air.temp - 18 * (1 - air.cloud)),
     precip: air.amount,
     precipprob: air.chance,
     preciptype: air.falling || air.amount > 0 ? [air.kind] : null,
@@ -110,7 +123,7 @@ export function timelineFor(
 
   const days = localDays(now, dayCount).map(([date, times], dayIndex) => {
     const hours = times.map(at => {
-      const air = dayIndex < HOURLY_DAYS ? airAt(lat, lon, at.time) : inLumps(lat, lon, at);
+      const air = stampedAir(lat, lon, at, dayIndex);
       const isObserved = at.time + HOUR_MS <= now;
       return {
         ...at,

@@ -9,7 +9,7 @@ const badLocation = error(
   'Bad API Request:No valid locations could be determined from the input',
 );
 
-const NEWER_FIELDS = ['precipprob', 'precip', 'preciptype', 'snow', 'severerisk', 'source'];
+const NEWER_FIELDS = ['precipprob', 'precip', 'preciptype', 'snow', 'severerisk', 'dew', 'source'];
 const BLANK = {
   windspeed: null,
   winddir: null,

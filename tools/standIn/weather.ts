@@ -55,6 +55,7 @@ export function airAt(lat: number, lon: number, time: number) {
     winddir: Math.round((140 + 260 * noise(hours / 26, 8) + 14 * own(9)) % 360),
     /** From 0 to 1. */
     cloud,
+    humidity: 40 + 58 * cloud,
     chance,
     amount,
     snow: kind === 'snow' ? Math.round(amount * 1000) / 100 : 0,

@@ -30,6 +30,8 @@ export const AlertSchema = v.object({
   paragraphs: v.array(v.string()),
   /** The trail's zones and counties that it names. */
   codes: v.array(v.string()),
+  /** It names none of the trail's zones, only a county that the trail passes through. */
+  isByCounty: v.optional(v.boolean(), false),
   /** What lies in or near its polygon, if it has one. */
   polygon: v.nullable(FootprintSchema),
 });

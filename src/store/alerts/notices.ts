@@ -18,7 +18,7 @@ import { footprintOf, isEmpty, shared } from './footprint';
 const MOST_ROWS = 3;
 
 /** The alerts of one event whose times overlap, which read as one row. */
-export interface Notice extends Pick<Alert, 'id' | 'event' | 'severity'> {
+export interface Notice extends Pick<Alert, 'id' | 'event' | 'severity' | 'isByCounty'> {
   onset: number;
   /** Null is until further notice. */
   ends: number | null;
@@ -29,6 +29,12 @@ export interface Notice extends Pick<Alert, 'id' | 'event' | 'severity'> {
 }
 
 const rankOf = ({ severity }: Pick<Alert, 'severity'>) => SEVERITIES.indexOf(severity);
+
+/** Real feeds call a Flood Watch and a Flash Flood Warning both Severe. */
+export const LEVELS = ['Warning', 'Watch', 'Advisory', 'Alert'] as const;
+
+export const levelOf = ({ event }: Pick<Alert, 'event'>) =>
+  LEVELS.find(level => event.toLowerCase().includes(level.toLowerCase())) ?? 'Alert';
 
 function splitByTime(alerts: Alert[]) {
   const groups: { alerts: Alert[]; until: number }[] = [];
@@ -45,7 +51,9 @@ function splitByTime(alerts: Alert[]) {
 }
 
 function noticeOf(alerts: Alert[], area: Footprint, now: number): Notice {
-  const { id, event, severity } = alerts.reduce((a, b) => (rankOf(b) < rankOf(a) ? b : a));
+  const { id, event, severity, isByCounty } = alerts.reduce((a, b) =>
+    rankOf(b) < rankOf(a) ? b : a,
+  );
   const sure = alerts.filter(alert => !mayHaveEnded(alert, now));
   const ends = sure.map(endOf).filter(end => end !== null);
   const covered = alerts.map(alert => shared(footprintOf(alert), area));
@@ -56,6 +64,7 @@ function noticeOf(alerts: Alert[], area: Footprint, now: number): Notice {
     id,
     event,
     severity,
+    isByCounty,
     onset: Math.min(...alerts.map(({ onset }) => onset ?? 0)),
     ends: ends.length > 0 && ends.length === sure.length ? Math.max(...ends) : null,
     mayHaveEnded: sure.length === 0,
@@ -69,10 +78,17 @@ export function noticesOver(alerts: Alert[], area: Footprint, now: number) {
   const standing = alerts.filter(
     alert => now < shownUntil(alert) && !isEmpty(shared(area, footprintOf(alert))),
   );
-  const notices = Object.values(groupBy(standing, ({ event }) => `event ${event}`))
+  const notices = Object.values(
+    groupBy(standing, ({ event, isByCounty }) => `${isByCounty} ${event}`),
+  )
     .flatMap(splitByTime)
     .map(group => noticeOf(group, area, now));
-  return sortBy(notices, [rankOf, ({ onset }) => onset]);
+  return sortBy(notices, [
+    rankOf,
+    notice => LEVELS.indexOf(levelOf(notice)),
+    'isByCounty',
+    'onset',
+  ]);
 }
 
 /** Past three rows the rest are folded, but never the first of a severe kind. */

@@ -2,7 +2,6 @@ import zipObject from 'lodash/zipObject';
 import { alertsChecked } from '../alerts/slice';
 import type { ForecastCache } from './cache/cache';
 import type { Forecast } from '../forecasts/forecast';
-import { packHours } from '../forecasts/hours';
 import { checkReplacement } from '../forecasts/replacement';
 import { selectForecasts } from '../forecasts/selectors';
 import { rainfallFetched } from '../rainfall/slice';
@@ -36,24 +35,20 @@ export function createCouriers(
   const forForecasts =
     (source: Source): Courier =>
     async ({ subjects: placeIds, sentAt }, watch) => {
-      const reply = await source.fetch(placeIds.map(placeWithId), watch);
+      const reply = await source.fetch(placeIds.map(placeWithId), sentAt, watch);
       if (reply.kind !== 'ok') return { outcomes: placeIds.map(() => reply) };
       const held = selectForecasts(getState());
-      const outcomes = placeIds.map((id, at) =>
-        checkReplacement(sentAt, reply.weather[at], held[id]),
+      const verdicts = placeIds.map((placeId, at) => {
+        const asked = { placeId, sourceId: source.id, fetchedAt: sentAt };
+        return checkReplacement(asked, reply.weather[at], held[placeId]);
+      });
+      const accepted = verdicts.flatMap(verdict => (verdict.kind === 'ok' ? verdict.forecast : []));
+      const outcomes = verdicts.map(verdict =>
+        verdict.kind === 'ok' ? { kind: verdict.kind } : verdict,
       );
-      const accepted = () =>
-        placeIds.flatMap((placeId, at): Forecast[] => {
-          const weather = outcomes[at]?.kind === 'ok' && reply.weather[at];
-          if (!weather) return [];
-          const packedHours = packHours(weather.hours);
-          return [
-            { placeId, fetchedAt: sentAt, sourceId: source.id, days: weather.days, packedHours },
-          ];
-        });
       // A forecast that outranks the reply must not be left off the disk because of it.
       const refusedIds = placeIds.filter((_, at) => outcomes[at]?.kind !== 'ok');
-      const keep = () => Promise.all([...accepted().map(save), ...refusedIds.map(cache.retry)]);
+      const keep = () => Promise.all([...accepted.map(save), ...refusedIds.map(cache.retry)]);
       return { outcomes, keep };
     };
 

@@ -1,15 +1,17 @@
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
+import { instantOf } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
 import { evidenceOf } from './dayEvidence';
 import { fallsOf, hasSky } from './falls';
 import { highest, lowest, total } from './figures';
-import type { Day, Figures, Forecast } from './forecast';
+import type { Day, Figures, Forecast, Hour } from './forecast';
 import { asOneHour } from './hazards';
 import { leftOf, lowDuring, nightAfter } from './night';
-import { outlookOf, usualCover, withFalls, type Outlook } from './outlook';
+import { outlookOf, usualCover, type Outlook } from './outlook';
 import { onceEachKey } from '../trail/remember';
 import { isDaylight, sunOn } from './sun';
+import { factsAt } from './unknowns';
 
 export interface DaySummary extends Outlook, Figures {
   date: string;
@@ -21,17 +23,28 @@ export interface DaySummary extends Outlook, Figures {
   hasGaps: boolean;
 }
 
+/** Of the hours that have a sky, or if none has, of the whole day. */
+function factsOf(forecast: Forecast, hours: Hour[], daily?: Day) {
+  const facts = hours.filter(hasSky).map(hour => factsAt(forecast, hour));
+  const whole = daily ? asOneHour(daily) : hours[0];
+  if (facts.length === 0) return whole ? [{ ...factsAt(forecast, whole), falls: [] }] : [];
+  // What falls in a forecast's very last hour is always unknown: the next stamp would tell.
+  const lastTime = instantOf(forecast.days.at(-1)?.date ?? '', 23);
+  return facts.map(one => (one.time === lastTime ? { ...one, unknown: [] } : one));
+}
+
 function summarize(forecast: Forecast, day: Day): DaySummary {
   const { date } = day;
   const { hours, daily, isWhole, hazards } = evidenceOf(forecast, day);
   const sun = sunOn(placeWithId(forecast.placeId), date);
-  const byDaylight = hours.filter(({ time }) => isDaylight(time, sun));
-  const cover = usualCover(byDaylight) ?? usualCover(hours) ?? daily?.cover ?? null;
+  const facts = factsOf(forecast, hours, daily);
+  const byDaylight = facts.filter(({ time }) => isDaylight(time, sun));
+  const cover = usualCover(byDaylight) ?? usualCover(facts);
   const untimed = daily && !isWhole ? fallsOf(asOneHour(daily)) : [];
   const windiest = maxBy([...(daily ? [daily] : []), ...hours], ({ windMph }) => windMph);
   const nightLowF = lowDuring(forecast, leftOf(nightAfter(date), forecast.fetchedAt));
   return {
-    ...outlookOf(hours.map(withFalls), hazards, cover, untimed),
+    ...outlookOf(facts, hazards, cover, untimed),
     date,
     highF: max([daily?.highF, highest(hours, 'tempF')]) ?? null,
     lowF: nightLowF ?? daily?.lowF ?? lowest(hours, 'tempF'),

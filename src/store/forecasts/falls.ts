@@ -2,7 +2,7 @@ import { FREEZING_F, type Cover, type Hour, type Report } from './forecast';
 
 // One rule for every source. Its thresholds are the app's own.
 const WET_CHANCE = 30;
-const ICE_CHANCE = 20;
+export const ICE_CHANCE = 20;
 const SNOW_PER_WATER = 10;
 /** Of the amount, as snow's water: from the first it snows, and from the second it only snows. */
 const SOME_SNOW = 0.25;
@@ -31,7 +31,7 @@ function isWet({ chance, saysWet, amountIn, snowIn }: Period) {
 }
 
 const isIcy = (period: Period) =>
-  period.saysIce && (period.saysWet || (period.chance ?? 100) >= ICE_CHANCE);
+  !!period.saysIce && (period.saysWet || (period.chance ?? 100) >= ICE_CHANCE);
 
 function hasSnow(period: Period) {
   const isTooColdToRain = isFreezing(period) && !isIcy(period);

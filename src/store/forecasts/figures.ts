@@ -2,6 +2,8 @@ import { COVERS, type Cover, type Day, type Figures, type Hour, type Report } fr
 
 // Everything from a source or from the disk passes through here. An impossible value is missing.
 
+const HUMIDITY_MATTERS_FROM_F = 75;
+
 type Raw<Shape> = Partial<Record<keyof Shape, unknown>>;
 
 export const within = (value: unknown, least: number, most: number) =>
@@ -9,13 +11,15 @@ export const within = (value: unknown, least: number, most: number) =>
 
 const temperature = (value: unknown) => within(value, -80, 130);
 
+const yesOrNo = (value: unknown) => (typeof value === 'boolean' ? value : null);
+
 const reportOf = (raw: Raw<Report>): Report => ({
   cover: COVERS.includes(raw.cover as Cover) ? (raw.cover as Cover) : null,
   saysWet: raw.saysWet === true,
   saysRain: raw.saysRain === true,
   saysSnow: raw.saysSnow === true,
-  saysIce: raw.saysIce === true,
-  saysThunder: raw.saysThunder === true,
+  saysIce: yesOrNo(raw.saysIce),
+  saysThunder: yesOrNo(raw.saysThunder),
   chance: within(raw.chance, 0, 100),
   amountIn: within(raw.amountIn, 0, 60),
   snowIn: within(raw.snowIn, 0, 60),
@@ -28,6 +32,11 @@ export const toHour = (time: number, raw: Raw<Hour>): Hour =>
   Object.assign(reportOf(raw), {
     time,
     tempF: temperature(raw.tempF),
+    humidity:
+      (temperature(raw.tempF) ?? 0) >= HUMIDITY_MATTERS_FROM_F
+        ? within(raw.humidity, 0, 100)
+        : null,
+    thunderChance: within(raw.thunderChance, 0, 100),
     isObserved: raw.isObserved === true,
   });
 

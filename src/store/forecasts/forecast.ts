@@ -21,9 +21,9 @@ export interface Sayings {
   saysWet: boolean;
   saysRain: boolean;
   saysSnow: boolean;
-  /** Freezing rain or sleet. */
-  saysIce: boolean;
-  saysThunder: boolean;
+  /** Freezing rain or sleet. For this and thunder, null is unknown. */
+  saysIce: boolean | null;
+  saysThunder: boolean | null;
 }
 
 /** Null is a value that the source did not give. */
@@ -53,6 +53,10 @@ export interface Hour extends Report {
   /** When it begins. */
   time: number;
   tempF: number | null;
+  /** Relative, in percent. It is kept only where it is warm enough to matter. */
+  humidity: number | null;
+  /** In percent, of the whole spell of thunder that the hour is part of. */
+  thunderChance: number | null;
   isObserved: boolean;
 }
 

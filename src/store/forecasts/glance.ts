@@ -2,22 +2,23 @@ import memoize from 'lodash/memoize';
 import { summaryOn } from './daySummary';
 import type { Clock, Forecast } from './forecast';
 import { mergeHazards } from './hazards';
-import { hoursBetween } from './hours';
+import { hoursBetween, withoutObserved } from './hours';
 import { lowDuring, tonightAt } from './night';
 import { onceEach } from '../trail/remember';
 import type { Span } from '../trail/spans';
 import { hazardsAt } from './sums';
+import { factsAt, unknownsAmong } from './unknowns';
 
 function sumUp(forecast: Forecast, date: string, night: Span) {
   const today = summaryOn(forecast, date);
   if (!today) return undefined;
-  const overnight = hoursBetween(forecast, night.from, night.to).flatMap(hour =>
-    hazardsAt(forecast, hour),
-  );
+  const nightHours = withoutObserved(hoursBetween(forecast, night.from, night.to));
+  const overnight = nightHours.flatMap(hour => hazardsAt(forecast, hour));
   const worst = mergeHazards([...today.hazards, ...overnight])[0]?.kind;
   return {
     today,
     tonightF: lowDuring(forecast, night),
+    unknown: unknownsAmong([today, ...nightHours.map(hour => factsAt(forecast, hour))]),
     worst,
     isWorstTonight: !!worst && !today.hazards.some(({ kind }) => kind === worst),
   };

@@ -1,6 +1,10 @@
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
 import { fallsOf, likelySnowInchesOf, rainInchesOf, type Fall } from './falls';
+import { heatIndexF, windChillF } from './feelsLike';
 import { total } from './figures';
 import type { Day, Hour } from './forecast';
+import { instantOf } from '../trail/calendar';
 import { joinSpans, spanOfHour, spansOf, type Span } from '../trail/spans';
 
 // These thresholds are the app's own.
@@ -10,7 +14,7 @@ const COLD_RAIN_CHANCE = 50;
 const STRONG_GUST_MPH = 40;
 const BITTER_F = 10;
 const HEAT_F = 90;
-const NOTABLE_CHILL_F = 5;
+const HEAT_INDEX_F = 95;
 
 /** Worst first. */
 export const HAZARD_KINDS = [
@@ -39,21 +43,10 @@ export interface Hazard {
   kind: HazardKind;
   /** Empty if only a daily figure shows it. */
   spans: Span[];
-  /** Inches, mph or °F, as the kind has it. */
+  /** Inches, mph or °F, as the kind has it; for thunder, its chance. */
   figure: number | null;
-}
-
-/** The National Weather Service's wind chill, where it applies; otherwise the temperature. */
-export function feelsLikeF({ tempF, windMph }: Pick<Hour, 'tempF' | 'windMph'>) {
-  if (tempF === null || windMph === null || tempF > 50 || windMph <= 3) return tempF;
-  const wind = windMph ** 0.16;
-  return 35.74 + 0.6215 * tempF - 35.75 * wind + 0.4275 * tempF * wind;
-}
-
-/** The wind chill, when it is far enough below the temperature to show. */
-export function notableChillF(hour: Hour) {
-  const feels = feelsLikeF(hour);
-  return feels !== null && feels <= (hour.tempF ?? 0) - NOTABLE_CHILL_F ? feels : null;
+  /** Its heat is the index, not the temperature. */
+  isFelt?: boolean;
 }
 
 /** Those that one hour shows by itself. */
@@ -61,20 +54,23 @@ export function hazardsOfHour(hour: Hour) {
   const { tempF, chance } = hour;
   const falls = fallsOf(hour);
   const gustMph = Math.max(hour.gustMph ?? 0, hour.windMph ?? 0);
-  const feelsF = feelsLikeF(hour);
+  const feelsF = windChillF(hour);
+  const indexF = heatIndexF(hour) ?? -Infinity;
   const isCold = tempF !== null && tempF <= COLD_RAIN_F;
   // A source that gives no chance calls an hour wet only when rain is likely.
   const isLikely = (chance ?? 100) >= COLD_RAIN_CHANCE;
 
   const hazards: Hazard[] = [];
-  const add = (kind: HazardKind, figure: number | null = null) =>
-    hazards.push({ kind, figure, spans: [spanOfHour(hour)] });
-  if (falls.includes('thunder')) add('thunder');
+  const add = (kind: HazardKind, figure: number | null = null, isFelt?: boolean) =>
+    hazards.push({ kind, figure, isFelt, spans: [spanOfHour(hour)] });
+  if (falls.includes('thunder')) add('thunder', hour.thunderChance);
   if (falls.includes('ice')) add('ice');
   if (falls.includes('rain') && isCold && isLikely) add('coldRain');
   if (gustMph >= STRONG_GUST_MPH) add('gusts', gustMph);
   if (feelsF !== null && feelsF <= BITTER_F) add('bitterCold', feelsF);
-  if (tempF !== null && tempF >= HEAT_F) add('heat', tempF);
+  if (tempF !== null && (tempF >= HEAT_F || indexF >= HEAT_INDEX_F)) {
+    add('heat', Math.max(tempF, indexF), indexF > tempF);
+  }
   return hazards;
 }
 
@@ -107,8 +103,10 @@ export const isOfSum = ({ kind }: Hazard) => kind === 'snow' || kind === 'heavyR
 /** A day's figures as one hour, at its high. */
 export const asOneHour = (day: Day): Hour => ({
   ...day,
-  time: 0,
+  time: instantOf(day.date, 12),
   tempF: day.highF,
+  humidity: null,
+  thunderChance: null,
   isObserved: false,
 });
 
@@ -130,9 +128,8 @@ export function mergeHazards(hazards: Hazard[]) {
   return HAZARD_KINDS.flatMap((kind): Hazard[] => {
     const alike = hazards.filter(hazard => hazard.kind === kind);
     if (alike.length === 0) return [];
-    const figures = alike.flatMap(({ figure }) => figure ?? []);
-    const worst = kind === 'bitterCold' ? Math.min(...figures) : Math.max(...figures);
+    const worst = (kind === 'bitterCold' ? minBy : maxBy)(alike, ({ figure }) => figure);
     const spans = joinSpans(alike.flatMap(hazard => hazard.spans));
-    return [{ kind, spans, figure: figures.length > 0 ? worst : null }];
+    return [{ kind, figure: null, ...worst, spans }];
   });
 }

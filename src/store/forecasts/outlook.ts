@@ -1,7 +1,8 @@
 import maxBy from 'lodash/maxBy';
-import { FALLS, fallsOf, skyOf, type Fall, type Sky } from './falls';
-import { COVERS, type Cover, type Hour } from './forecast';
+import { FALLS, skyOf, type Fall, type Sky } from './falls';
+import { COVERS, type Cover } from './forecast';
 import { FALL_DURING, type Hazard } from './hazards';
+import { unknownsAmong, type HourFacts, type Unknown } from './unknowns';
 import { spansOf, type Span } from '../trail/spans';
 
 /** One kind that falls. It has no spans if only a daily figure shows it. */
@@ -13,6 +14,7 @@ export interface Outlook {
   /** Worst first. */
   spells: Spell[];
   hazards: Hazard[];
+  unknown: Unknown[];
 }
 
 export function usualCover(hours: { cover: Cover | null }[]) {
@@ -20,11 +22,9 @@ export function usualCover(hours: { cover: Cover | null }[]) {
   return maxBy(COVERS, count) ?? null;
 }
 
-export const withFalls = (hour: Hour) => ({ time: hour.time, falls: fallsOf(hour) });
-
 /** `untimed` is what falls by daily figures. The cover shows only if nothing falls. */
 export function outlookOf(
-  hours: { time: number; falls: Fall[] }[],
+  hours: HourFacts[],
   hazards: Hazard[],
   cover: Cover | null,
   untimed: Fall[] = [],
@@ -38,5 +38,5 @@ export function outlookOf(
     ...spells.map(({ kind }) => kind),
     ...hazards.flatMap(({ kind }) => FALL_DURING[kind] ?? []),
   ];
-  return { sky: skyOf(falling, cover), spells, hazards };
+  return { sky: skyOf(falling, cover), spells, hazards, unknown: unknownsAmong(hours) };
 }

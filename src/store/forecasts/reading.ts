@@ -1,24 +1,22 @@
 import { HOUR_MS, trailDate, trailHour } from '../trail/calendar';
 import { evidenceOf } from './dayEvidence';
 import { summaryOn } from './daySummary';
-import { fallsOf, hasSky, type Fall } from './falls';
-import type { Cover, Forecast } from './forecast';
-import { hazardsOfDay, mergeHazards, type Hazard } from './hazards';
+import { hasSky, type Fall } from './falls';
+import type { Forecast } from './forecast';
+import { asOneHour, hazardsOfDay, mergeHazards, type Hazard } from './hazards';
 import { hoursBetween } from './hours';
 import { outlookOf, usualCover } from './outlook';
 import { onceEachKey } from '../trail/remember';
 import { hazardsAt } from './sums';
+import { factsAt, type HourFacts } from './unknowns';
 
 /** A daily high stands for these hours, and the low for the others. */
 const WARM_HOURS = { from: 9, to: 18 };
 
 /** All that a forecast says of one hour. Daily figures stand for the hours that it lacks. */
-export interface Reading {
+export interface Reading extends HourFacts {
   forecast: Forecast;
-  time: number;
   tempF: number | null;
-  cover: Cover | null;
-  falls: Fall[];
   /** What falls at some time of that day. */
   untimedFalls: Fall[];
   hazards: Hazard[];
@@ -42,11 +40,9 @@ function read(forecast: Forecast, time: number): Reading | undefined {
   if (hour?.isObserved) return readingAt(forecast, time + HOUR_MS);
   const untimed = untimedHazardsOn(forecast, date);
   const timed = hour && {
+    ...factsAt(forecast, hour),
     forecast,
-    time,
     tempF: hour.tempF,
-    cover: hour.cover,
-    falls: fallsOf(hour),
     untimedFalls: [],
     hazards: hazardsAt(forecast, hour).concat(untimed),
     isKnown: true,
@@ -62,11 +58,12 @@ function read(forecast: Forecast, time: number): Reading | undefined {
     forecast,
     time,
     tempF: timed?.tempF ?? (isWarm ? day.highF : day.lowF),
-    cover: day.cover,
+    cover: factsAt(forecast, asOneHour(day)).cover,
+    unknown: summary.unknown,
     falls: [],
     untimedFalls: summary.spells.filter(({ spans }) => spans.length === 0).map(({ kind }) => kind),
     hazards: timed?.hazards ?? untimed,
-    isKnown: summary.sky !== null && !summary.hasGaps,
+    isKnown: hasSky(asOneHour(day)) && !summary.hasGaps,
     isHourly: false,
   };
 }

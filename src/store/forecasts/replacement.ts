@@ -3,14 +3,21 @@ import { addDays, instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { fallsOf, hasSky } from './falls';
 import type { Day, Forecast, Hour, Weather } from './forecast';
 import { asOneHour } from './hazards';
-import { hoursBetween, withoutObserved } from './hours';
+import { hoursBetween, packHours, withoutObserved } from './hours';
+import { unlessSilent } from './silence';
 import { hazardsAt } from './sums';
 
 const GUARDED_DAYS = 7;
 /** A stray gap in a day's fine weather is no reason to keep an old forecast. */
 const HARMLESS_BLANK_HOURS = 2;
 
-type Verdict = { kind: 'ok' | 'unusable' } | { kind: 'wrongDate'; firstDay: string };
+type Verdict =
+  | { kind: 'ok'; forecast: Forecast }
+  | { kind: 'unusable' }
+  | { kind: 'wrongDate'; firstDay: string };
+
+/** Which place was asked of which source, and when. */
+type Asked = Pick<Forecast, 'placeId' | 'sourceId' | 'fetchedAt'>;
 
 const daysAhead = (days: Day[], today: string) =>
   days.filter(day => day.date >= today && day.highF !== null && day.lowF !== null).length;
@@ -47,8 +54,9 @@ function blanksTheWeek(reply: Weather, held: Forecast, now: number) {
   });
 }
 
-/** Whether a reply may replace the held forecast, by the time when it was asked for. */
-export function checkReplacement(askedAt: number, reply?: Weather, held?: Forecast): Verdict {
+/** The forecast that a reply makes, if it may replace the held one. */
+export function checkReplacement(asked: Asked, reply?: Weather, held?: Forecast): Verdict {
+  const askedAt = asked.fetchedAt;
   const today = trailDate(askedAt);
   const firstDay = reply?.days[0]?.date;
   if (!reply || !firstDay) return { kind: 'unusable' };
@@ -60,6 +68,8 @@ export function checkReplacement(askedAt: number, reply?: Weather, held?: Foreca
   const isEnough =
     daysAhead(reply.days, today) >= Math.max(daysAhead(held?.days ?? [], today) / 2, 1) &&
     hoursAhead(reply.hours, midnight) >= hoursAhead(heldHours, midnight) / 2;
-  const isWhole = isEnough && !(held && blanksTheWeek(reply, held, askedAt));
-  return { kind: isWhole ? 'ok' : 'unusable' };
+  if (!isEnough || (held && blanksTheWeek(reply, held, askedAt))) return { kind: 'unusable' };
+  const offered = { ...asked, days: reply.days, packedHours: packHours(reply.hours) };
+  const forecast = held ? unlessSilent(offered, held) : offered;
+  return forecast ? { kind: 'ok', forecast } : { kind: 'unusable' };
 }

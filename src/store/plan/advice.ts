@@ -56,7 +56,10 @@ function isSure({ readings, hasGap }: HourMet, date: string) {
   return (
     !hasGap &&
     !isUntimed &&
-    readings.every(({ isHourly, forecast }) => isHourly && !isLessCertain(forecast, date))
+    readings.every(
+      ({ isHourly, unknown, forecast }) =>
+        isHourly && unknown.length === 0 && !isLessCertain(forecast, date),
+    )
   );
 }
 

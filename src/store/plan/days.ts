@@ -1,8 +1,9 @@
 import minBy from 'lodash/minBy';
-import type { Clock, ForecastsById } from '../forecasts/forecast';
+import { isLessCertain, type Clock, type ForecastsById } from '../forecasts/forecast';
 import { nightAfter } from '../forecasts/night';
 import type { RainfallByFord } from '../rainfall/rainfall';
-import { instantOf } from '../trail/calendar';
+import { instantOf, startOfHour } from '../trail/calendar';
+import { fordsBetween } from '../trail/landmarks';
 import { milesBetween } from '../trail/miles';
 import { REACH_MI } from '../trail/range';
 import { onceEach, onceEachKey, untilChanged } from '../trail/remember';
@@ -30,6 +31,7 @@ export interface PlanDay {
   fordings: Fording[];
   lowF: number | null;
   isColdest: boolean;
+  isLessCertain: boolean;
   arrivesAfterDark: boolean;
   endsHike: boolean;
 }
@@ -47,6 +49,8 @@ interface Terms {
   earlier?: Leg;
   /** Until the day has begun, its beginning. */
   now: number;
+  /** For a day with a ford, the hour that it really is. */
+  thisHour?: number;
   isToday: boolean;
   endMile: number;
 }
@@ -55,6 +59,7 @@ const termsOf = (leg: Leg, { legs, end }: Timeline, { now, today }: Clock): Term
   leg,
   earlier: legs.filter(one => one.date < leg.date && isWalk(one)).at(-1),
   now: Math.max(now, Math.min(instantOf(leg.date, 0), leg.departsAt)),
+  thisHour: fordsBetween(leg.from.mile, leg.to.mile).length > 0 ? startOfHour(now) : undefined,
   isToday: leg.date === today,
   endMile: end.mile,
 });
@@ -65,13 +70,15 @@ function dayOf({ forecasts, rainfall }: Held, terms: Terms): PlanDay {
   const legs = earlier ? [earlier, leg] : [leg];
   const meet = (from: number, to: number) => meetAlong(legs, { from, to }, forecasts);
   const dayEndsAt = Math.max(nightAfter(date).from, leg.arrivesAt);
+  const weather = sumUp(meet(Math.max(departsAt, now), endsAt), dayEndsAt);
   return {
     leg,
     isToday,
-    weather: sumUp(meet(Math.max(departsAt, now), endsAt), dayEndsAt),
+    weather,
+    isLessCertain: weather.forecasts.some(forecast => isLessCertain(forecast, date)),
     before: isToday && now < departsAt ? sumUp(meet(now, departsAt)) : undefined,
     advice: adviceFor(leg, forecasts, Math.max(now, earlier?.arrivesAt ?? now)),
-    fordings: now < leg.arrivesAt ? fordingsOf(leg, rainfall) : [],
+    fordings: now < leg.arrivesAt ? fordingsOf(leg, rainfall, terms.thisHour ?? now) : [],
     lowF: nightLowAt(leg.to, date, now, forecasts),
     isColdest: false,
     arrivesAfterDark: isWalk(leg) && leg.arrivesAt > sunAt(leg.to, date).dark,

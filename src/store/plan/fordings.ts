@@ -1,16 +1,21 @@
 import sortBy from 'lodash/sortBy';
-import { rainBefore, type RainBefore, type RainfallByFord } from '../rainfall/rainfall';
+import { rainBefore, type RainBefore } from '../rainfall/rainBefore';
+import type { RainfallByFord } from '../rainfall/rainfall';
 import { fordsBetween, type Ford } from '../trail/landmarks';
 import { passesAt, type Walk } from './walk';
 
 /** A ford on a day's walk, with the rain before it if that is known. Rain does not decide a ferry's river. */
 export type Fording = { ford: Ford; at: number; rain?: RainBefore };
 
-export function fordingsOf(walk: Walk, rainfall: RainfallByFord): Fording[] {
+export function fordingsOf(walk: Walk, rainfall: RainfallByFord, now: number): Fording[] {
   if (walk.miles === 0) return [];
   const fordings = fordsBetween(walk.from.mile, walk.to.mile).map(ford => {
     const at = passesAt(walk, ford.mile);
-    return { ford, at, rain: ford.ferry ? undefined : rainBefore(rainfall[ford.name], at) };
+    return { ford, at, rain: ford.ferry ? undefined : rainBefore(rainfall[ford.name], at, now) };
   });
   return sortBy(fordings, 'at');
 }
+
+/** It is waded, and nothing says that it may be high, but nothing says what fell either. */
+export const isRainUnknown = ({ ford, rain }: Fording) =>
+  !ford.ferry && (!rain || (rain.isOutdated && !rain.mayBeHigh));

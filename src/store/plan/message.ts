@@ -69,6 +69,7 @@ function describeDay(day: PlanDay, units: Units) {
     ...hazards.map(hazard => nameHazard(hazard, date, units)),
     ...falls.filter(fall => !hazards.some(({ kind }) => FALL_DURING[kind] === fall)),
     ...(day.fordings.some(({ rain }) => rain?.mayBeHigh) ? ['ford may be high'] : []),
+    ...(parts.some(({ unknown }) => unknown.length > 0) ? ['part unknown'] : []),
     ...(parts.some(({ gaps }) => gaps.length > 0) ? [isBlank ? 'no fcst' : 'part no fcst'] : []),
   ];
   const low = day.lowF === null ? '' : ` lo${degrees(day.lowF, units)}`;

@@ -38,6 +38,7 @@ export function reachOf(days: PlanDay[], direction: Direction, clock: Clock) {
     /** The places of the days that are whole. */
     placeIds: forecastsOf(whole).map(({ placeId }) => placeId),
     nearGapOn: whole.length < NEAR_DAYS ? days[whole.length]?.leg.date : undefined,
+    hasUnknowns: whole.some(({ weather }) => weather.unknown.some(kind => kind !== 'farThunder')),
     /** Of the oldest forecast that a day uses. */
     age: forecasts.length > 0 ? worstAgeOf(forecasts, clock) : null,
     /** Only if the last update stopped short. */

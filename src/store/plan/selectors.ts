@@ -67,9 +67,8 @@ export const selectLastStay = selectLatest(
 export const selectPlanRange = selectLatest(
   [state => selectLastStay(state)?.mile ?? 0, selectDirection],
   (wayMile, direction) => {
-    const isBeyondSummit = wayMile > TRAIL_LENGTH_MI;
-    const furthest = direction === 'SOBO' ? TRAIL_LENGTH_MI : KATAHDIN_FOOT_MI;
-    const mile = isBeyondSummit ? furthest : wayMile;
+    // From anywhere on Katahdin, a northbound plan ends back at its foot.
+    const mile = Math.min(wayMile, direction === 'SOBO' ? TRAIL_LENGTH_MI : KATAHDIN_FOOT_MI);
     return rangeAhead(placeNearestMile(mile), direction, mile);
   },
 );

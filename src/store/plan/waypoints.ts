@@ -117,7 +117,7 @@ export function waypointsOf(
   const beyond = sites.filter(spot => beyondStop(spot) > 0);
   const onTheWay: Waypoint[] = [
     ...crossingsOf(leg).map(ridge),
-    ...fordingsOf(leg, rainfall).map(ford),
+    ...fordingsOf(leg, rainfall, now).map(ford),
     ...ROADS.filter(isRoadOnTheWay).map(road),
     ...passed.map(spot => site(spot, 'passed')),
   ];

@@ -45,11 +45,15 @@ export function meetBetween(
   return { time, readings, hasGap };
 }
 
+/** Only its hazards and what falls count for a site that has no forecast of its own. */
+const asNeighbour = (reading: Reading): Reading => ({ ...reading, tempF: null, cover: null });
+
 /** A site has its own weather, even where its mile is on a ridge. */
 export function meetAt({ mile, siteId }: Spot, time: number, forecasts: ForecastsById): HourMet {
   const own = siteId && readingAt(forecasts[siteId], time);
   if (own) return { time, readings: [own], hasGap: !own.isKnown };
-  return meetBetween(mile, mile, time, forecasts, !siteId);
+  const around = meetBetween(mile, mile, time, forecasts, !siteId);
+  return siteId ? { time, readings: around.readings.map(asNeighbour), hasGap: true } : around;
 }
 
 export function meetAlong(legs: Leg[], span: Span, forecasts: ForecastsById): HourMet[] {
@@ -83,7 +87,8 @@ export function sumUp(hours: HourMet[], dayEndsAt = Infinity) {
 /** The low of what is left of the night at a spot: the same figure as on its place's Detail. */
 export function nightLowAt(spot: Spot, date: string, now: number, forecasts: ForecastsById) {
   const night = leftOf(nightAfter(date), now);
-  const lows = meetAt(spot, night.from, forecasts).readings.map(({ forecast }) => {
+  const nearest = () => meetAt(spot, night.from, forecasts).readings.map(one => one.forecast);
+  const lows = (spot.siteId ? compact([forecasts[spot.siteId]]) : nearest()).map(forecast => {
     const temps = () => hoursIn(night).map(time => readingAt(forecast, time)?.tempF ?? null);
     // With only daily figures, the next day's low is that of this night.
     return lowDuring(forecast, night) ?? (temps().includes(null) ? null : min(temps()));

@@ -1,17 +1,10 @@
-import sumBy from 'lodash/sumBy';
 import * as v from 'valibot';
-import { HOUR_MS, startOfHour } from '../trail/calendar';
+import { HOUR_MS } from '../trail/calendar';
 
-// These thresholds are the app's own.
-const HIGH_WATER = [
-  { hours: 24, inches: 1 },
-  { hours: 72, inches: 2 },
-];
 export const RAIN_HOURS = 72;
-const WET_HOUR_IN = 0.01;
 
-/** A model's estimate of the rain at one ford, from three days before it was asked for. */
-export const RainfallSchema = v.object({
+/** One reply's estimate of the rain at a ford, from three days before it was asked for. */
+const SeriesSchema = v.object({
   fetchedAt: v.number(),
   /** When the first hour begins. */
   from: v.number(),
@@ -19,35 +12,37 @@ export const RainfallSchema = v.object({
   inches: v.array(v.nullable(v.number())),
 });
 
+export const RainfallSchema = v.object({
+  ...SeriesSchema.entries,
+  /** Earlier replies that have hours which this one lacks, latest first. */
+  earlier: v.optional(v.array(SeriesSchema)),
+});
+
+export type Series = v.InferOutput<typeof SeriesSchema>;
 export type Rainfall = v.InferOutput<typeof RainfallSchema>;
 export type RainfallByFord = Partial<Record<string, Rainfall>>;
 
-export interface RainBefore {
-  inches: number;
-  /** Null if it is still raining then. */
-  endedAt: number | null;
-  mayBeHigh: boolean;
-  fetchedAt: number;
+const inchesAt = ({ from, inches }: Series, time: number) =>
+  inches[(time - from) / HOUR_MS] ?? null;
+
+/** The latest word on the hour that begins at `time`. */
+export function rainAt(rainfall: Rainfall, time: number) {
+  const series = [rainfall, ...(rainfall.earlier ?? [])].find(one => inchesAt(one, time) !== null);
+  return series && { time, inches: inchesAt(series, time) ?? 0, fetchedAt: series.fetchedAt };
 }
 
-/** The three days before a crossing. With hours missing it is unknown, unless the rest are enough. */
-export function rainBefore(
-  rainfall: Rainfall | undefined,
-  crossingAt: number,
-): RainBefore | undefined {
-  if (!rainfall) return undefined;
-  const lastHour = startOfHour(crossingAt);
-  const last = (lastHour - rainfall.from) / HOUR_MS;
-  // Latest first. The hour of the crossing has only begun, so it is one over the count.
-  const amounts = Array.from(
-    { length: RAIN_HOURS + 1 },
-    (_, back) => rainfall.inches[last - back] ?? null,
-  );
-  const sumOf = (hours: number) =>
-    sumBy(amounts.slice(0, hours + 1), amount => Math.round((amount ?? 0) * 1000)) / 1000;
-  const mayBeHigh = HIGH_WATER.some(({ hours, inches }) => sumOf(hours) >= inches);
-  if (amounts.includes(null) && !mayBeHigh) return undefined;
-  const dryHours = amounts.findIndex(amount => (amount ?? 0) >= WET_HOUR_IN);
-  const endedAt = dryHours === 0 ? null : lastHour - (dryHours - 1) * HOUR_MS;
-  return { inches: sumOf(RAIN_HOURS), endedAt, mayBeHigh, fetchedAt: rainfall.fetchedAt };
+/** A reply never blanks an hour that is held, and that a crossing still to come could need. */
+export function withReply(held: Rainfall | undefined, reply: Series): Rainfall {
+  if (!held) return reply;
+  const { earlier: before = [], ...last } = held;
+  const neededFrom = reply.fetchedAt - (RAIN_HOURS + 1) * HOUR_MS;
+  const earlier: Series[] = [];
+  for (const series of [last, ...before]) {
+    const fillsAGap = series.inches.some((inches, at) => {
+      const time = series.from + at * HOUR_MS;
+      return inches !== null && time >= neededFrom && !rainAt({ ...reply, earlier }, time);
+    });
+    if (fillsAGap) earlier.push(series);
+  }
+  return earlier.length > 0 ? { ...reply, earlier } : reply;
 }

@@ -25,7 +25,7 @@ type Reply = { kind: 'ok'; weather: (Weather | undefined)[] } | Failure;
 export interface Source extends SourceInfo {
   id: SourceId;
   /** Never rejects. */
-  fetch(places: Position[], watch: Watch): Promise<Reply>;
+  fetch(places: Position[], askedAt: number, watch: Watch): Promise<Reply>;
 }
 
 /** For any status but 200. A 429 that is not for the quota is for too many requests at once. */

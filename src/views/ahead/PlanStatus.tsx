@@ -29,11 +29,11 @@ function selectPlanStatus(state: RootState) {
   const range = selectPlanRange(state);
   const ids = idsIn(range);
   const { isPending, awaitsAlerts, current, total } = selectCoverage(state, [range]);
-  const { through, nearGapOn, age, updatedTo, placeIds } = selectReach(state);
+  const { through, nearGapOn, age, updatedTo, placeIds, hasUnknowns } = selectReach(state);
   const isUnsaved = ids.some(id => selectIsUnsavedAt(state, id));
   const freshness = planFreshnessOf(age ?? 0);
   const isStale = freshness === 'stale';
-  const isShort = !through || !!nearGapOn || isUnsaved;
+  const isShort = !through || !!nearGapOn || isUnsaved || hasUnknowns;
   // The far end of the range may never have been asked for, and nothing is claimed of it.
   const checkedIds = placeIds.length > 0 ? placeIds.filter(id => ids.includes(id)) : ids;
   const lacksAlerts = !selectHasAlertsFor(state, checkedIds, age ?? 0);

@@ -1,8 +1,6 @@
 import type { Advice, Timing } from '../../store/plan/advice';
+import { listOf } from '../format';
 import { formatShortClock } from '../formatTime';
-
-const listOf = (names: string[]) =>
-  names.length > 2 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join(' and ');
 
 const hazardsOf = ({ kinds }: Advice) => `the ${listOf(kinds)}`;
 

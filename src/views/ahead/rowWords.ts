@@ -27,7 +27,7 @@ export const rowWordsOf = onceEachKey((day: PlanDay, units: Units) => {
   const { leg, weather } = day;
   const stop = nameSpot(leg.to, units);
   const walk = joined(describeWalk(day), day.endsHike && 'the end');
-  const caution = isAtNoSite(day) && NO_SITE;
+  const caution = joined(day.isLessCertain && 'Less certain', isAtNoSite(day) && NO_SITE);
   const high = formatTemp(weather.highF, units);
   const low = formatTemp(day.lowF, units);
   const early = describeEarly(day, units);

@@ -7,7 +7,7 @@ import type { Units } from '../../store/settings/settings';
 import { HOUR_MS, instantOf } from '../../store/trail/calendar';
 import { crossesSummit } from '../../store/trail/way';
 import type { Tone } from '../../styles/theme';
-import { describeHazard, HAZARDS, describeSpells } from '../forecast/words';
+import { describeHazard, HAZARDS, describeSpells, describeUnknown } from '../forecast/words';
 import { formatDistance, joined } from '../format';
 import { dayUnless, formatClock, formatShortClock, formatSpans } from '../formatTime';
 
@@ -50,6 +50,8 @@ export function describeMet(met: WeatherMet, date: string, units: Units): TonedP
   const isBlank = met.forecasts.length === 0;
   const text = isBlank ? 'No forecast' : `No forecast ${formatSpans(met.gaps, date)}`;
   const gaps: TonedPhrase[] = met.gaps.length > 0 ? [{ text, tone: 'warning' }] : [];
+  const unknown = describeUnknown(met);
+  if (unknown) gaps.push({ text: unknown, tone: 'warning' });
   return [...describeOutlook(met, date, units), ...gaps];
 }
 

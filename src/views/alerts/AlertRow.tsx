@@ -14,7 +14,12 @@ import { useUnits } from '../useUnits';
 
 export const alertTone = (notice: Notice) => (isSevere(notice) ? 'error' : 'warning');
 
-function describeNotice({ event, onset, ends, mayHaveEnded }: Notice, now: number) {
+export const nameNotice = ({ event, isByCounty }: Notice) =>
+  isByCounty ? `${event} in this county` : event;
+
+function describeNotice(notice: Notice, now: number) {
+  const { onset, ends, mayHaveEnded } = notice;
+  const event = nameNotice(notice);
   if (mayHaveEnded) return `${event} may have ended`;
   const from = onset > now ? ` from ${formatMoment(onset, now)}` : '';
   return `${event}${from} until ${ends === null ? 'further notice' : formatMoment(ends, now)}`;

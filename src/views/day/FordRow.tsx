@@ -1,6 +1,7 @@
 import { Caption, Muted, Title } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import type { FordWaypoint } from '../../store/plan/waypoints';
+import { selectMinute } from '../../store/session/selectors';
 import { HOUR_MS, startOfHour } from '../../store/trail/calendar';
 import { describeRain } from '../ahead/fordWords';
 import { textsOf, type TonedPhrase } from '../ahead/words';
@@ -23,11 +24,12 @@ export function FordRow({ waypoint, date }: { waypoint: FordWaypoint; date: stri
   const units = useUnits();
   const { ford, at, miles, rain } = waypoint;
   const age = useAppSelector(({ session }) => rain && formatAge(session.now - rain.fetchedAt));
+  const now = useAppSelector(selectMinute);
   const when = joined(
     formatDistance(miles),
     `about ${formatHourOn(date, startOfHour(at + HOUR_MS / 2))}`,
   );
-  const fallen = rain && describeRain(rain, date, units);
+  const fallen = rain && describeRain(rain, date, now, units);
   const basis = rain && `A model's estimate, without snowmelt, updated ${age}`;
   const phrases = warningsOf(waypoint);
   return (

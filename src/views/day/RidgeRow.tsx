@@ -25,7 +25,12 @@ export function RidgeRow({ waypoint, date }: { waypoint: RidgeWaypoint; date: st
     !isWet(weather) && weather.sky && SKY_NAMES[weather.sky],
     length,
   );
-  const phrases = describeMet(allDay, date, units);
+  const thunderChance = allDay.hazards.find(({ kind }) => kind === 'thunder')?.figure;
+  const phrases = describeMet(allDay, date, units).map((phrase, at) =>
+    at === 0 && thunderChance
+      ? { ...phrase, text: `${phrase.text}, about ${thunderChance}%` }
+      : phrase,
+  );
   const highPoint = highPointNear(ridge, (onMile + offMile) / 2);
   return (
     <WaypointFrame

@@ -12,10 +12,10 @@ import type { RootState } from '../../store/state';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
-import { alertTone } from '../alerts/AlertRow';
+import { alertTone, nameNotice } from '../alerts/AlertRow';
 import { Tag, Tags } from '../forecast/HazardTags';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeChance, HAZARDS, SKY_NAMES } from '../forecast/words';
+import { describeChance, describeUnknown, HAZARDS, SKY_NAMES } from '../forecast/words';
 import { DASH, formatMile, formatTemp, joined, KIND_NAMES, sentence, spoken } from '../format';
 import { OpenPlace } from '../OpenPlace';
 import { selectOldnessAt } from '../status/selectors';
@@ -45,6 +45,7 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
   const today = glance?.today;
   const hazard = glance?.worst && HAZARDS[glance.worst];
   const hazardName = hazard && `${hazard.name}${glance.isWorstTonight ? ' tonight' : ''}`;
+  const unknown = glance && describeUnknown(glance);
   const sky = today?.sky ? SKY_NAMES[today.sky] : 'conditions unknown';
   const aside = today && joined(describeChance(today), oldness);
   const high = formatTemp(today?.highF ?? null, units);
@@ -56,13 +57,14 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
     place.name,
     `${kind.toLowerCase()} at mile ${mile} in ${STATE_NAMES[place.state]}`,
     [remark, distance],
-    alert && `official alert: ${alert.event}`,
+    alert && `official alert: ${nameNotice(alert)}`,
     today
       ? [
           `today ${sky}`,
           hazardName !== sky && hazardName,
           `high ${spoken(high)}, ${lowName} ${spoken(low)}`,
           aside,
+          unknown,
         ]
       : 'no forecast saved for today',
     isUnsaved && 'not saved',
@@ -76,10 +78,11 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
         <Text tone="accent">{remark}</Text>
         {(alert || hazard) && (
           <Tags>
-            {alert && <Tag tone={alertTone(alert)} text={`Alert: ${alert.event}`} />}
+            {alert && <Tag tone={alertTone(alert)} text={`Alert: ${nameNotice(alert)}`} />}
             {hazard && hazardName && <Tag tone={hazard.tone} text={hazardName} />}
           </Tags>
         )}
+        <Text tone="warning">{unknown}</Text>
       </Grow>
       {today ? (
         <Line style={styles.weather}>

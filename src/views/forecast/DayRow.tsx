@@ -19,6 +19,7 @@ import {
   describeGusts,
   describeHazards,
   describeSky,
+  describeUnknown,
   describeWet,
   isTagged,
   isWet,
@@ -44,11 +45,12 @@ export const DayRow = memo(({ forecast, date, isToday, onOpen, ...scale }: Props
     describeWet(day, day, units),
     day.hasGaps && 'Some hours have no forecast',
   );
+  const unknown = describeUnknown(day);
   const gusts = isTagged(day, 'gusts') ? '' : describeGusts(day, units);
   const label = sentence(
     [isToday && 'Today', `${weekdayOf(date)} ${formatDate(date)}`],
     describeHazards(hazards, date, units),
-    [words, speakHighLow(day, units), speakWind(day, units), gusts.toLowerCase()],
+    [words, speakHighLow(day, units), speakWind(day, units), gusts.toLowerCase(), unknown],
   );
   return (
     <Row testID="day-row" aria-label={label} style={styles.row} onPress={() => onOpen(date)}>
@@ -75,6 +77,7 @@ export const DayRow = memo(({ forecast, date, isToday, onOpen, ...scale }: Props
           </Text>
           <Caption>{joined(formatWind(day, units), gusts)}</Caption>
         </Wrap>
+        <Text tone="warning">{unknown}</Text>
       </Fill>
     </Row>
   );

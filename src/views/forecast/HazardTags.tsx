@@ -8,7 +8,7 @@ import { useUnits } from '../useUnits';
 import { describeHazard, HAZARDS, type HazardTone } from './words';
 
 export const Tag = ({ tone, text }: { tone: HazardTone; text: string }) => (
-  <Strong tone={tone} style={[styles.tag, useTheme().grounds[`${tone}Ground`]]}>
+  <Strong testID="pill" tone={tone} style={[styles.tag, useTheme().grounds[`${tone}Ground`]]}>
     {text}
   </Strong>
 );

@@ -6,8 +6,9 @@ import type { Figures } from '../../store/forecasts/forecast';
 import { FALL_DURING, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
 import type { Headline } from '../../store/forecasts/headline';
 import type { Outlook, Spell } from '../../store/forecasts/outlook';
+import type { Unknown } from '../../store/forecasts/unknowns';
 import type { Units } from '../../store/settings/settings';
-import { formatRain, formatSnow, formatSpeed, formatTemp, joined, spoken } from '../format';
+import { formatRain, formatSnow, formatSpeed, formatTemp, joined, listOf, spoken } from '../format';
 import { formatHourOn, formatSpans } from '../formatTime';
 
 const LEAST_CHANCE = 15;
@@ -45,11 +46,15 @@ export const isTagged = ({ hazards }: Outlook, kind: HazardKind) =>
   hazards.some(one => one.kind === kind);
 
 /** Its hours are as read on `date`. */
-export function describeHazard({ kind, spans, figure }: Hazard, date: string, units: Units) {
+export function describeHazard(
+  { kind, spans, figure, isFelt }: Hazard,
+  date: string,
+  units: Units,
+) {
   const { name, format } = HAZARDS[kind];
   const when = formatSpans(spans, date);
   if (figure === null || !format) return `${name} ${when}`.trim();
-  const lead = kind === 'bitterCold' ? `${name}, feels` : name;
+  const lead = kind === 'bitterCold' || isFelt ? `${name}, feels` : name;
   return joined(`${lead} ${format(figure, units)}`, when);
 }
 
@@ -98,6 +103,26 @@ export const isWet = ({ spells, hazards }: Outlook) =>
 export function describeSky(outlook: Outlook, date: string) {
   if (!isWet(outlook)) return outlook.sky ? SKY_NAMES[outlook.sky] : '';
   return joined(...describeSpells(outlook, date));
+}
+
+const UNKNOWN_NAMES: Record<Exclude<Unknown, 'farThunder'>, string> = {
+  thunder: 'thunder',
+  ice: 'ice',
+  chance: 'rain chance',
+  amount: 'amounts',
+  temperature: 'temperature',
+  wind: 'wind',
+  gusts: 'gusts',
+  humidity: 'heat index',
+};
+
+export function describeUnknown({ unknown }: Pick<Outlook, 'unknown'>) {
+  const names = unknown.flatMap(kind => (kind === 'farThunder' ? [] : UNKNOWN_NAMES[kind]));
+  const isFar = unknown.includes('farThunder') && !unknown.includes('thunder');
+  return joined(
+    names.length > 0 && `${upperFirst(listOf(names))} unknown`,
+    isFar && 'Thunder not forecast this far ahead',
+  );
 }
 
 export const describeGusts = ({ gustMph }: Figures, units: Units) =>

@@ -5,15 +5,18 @@ import { Row } from '../../components/Row';
 import { Caption, Label, Text, Title } from '../../components/Text';
 import { hazardsAt } from '../../store/forecasts/sums';
 import type { Forecast, Hour } from '../../store/forecasts/forecast';
-import { mergeHazards, notableChillF } from '../../store/forecasts/hazards';
-import { outlookOf, withFalls, type Outlook } from '../../store/forecasts/outlook';
+import { notableFeelF } from '../../store/forecasts/feelsLike';
+import { mergeHazards } from '../../store/forecasts/hazards';
+import { outlookOf, type Outlook } from '../../store/forecasts/outlook';
 import { isDaylight, type Sun } from '../../store/forecasts/sun';
+import { factsAt } from '../../store/forecasts/unknowns';
 import { MINUTE_MS, startOfHour } from '../../store/trail/calendar';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import {
   describeGusts,
+  describeUnknown,
   describeWet,
   HAZARDS,
   isTagged,
@@ -49,22 +52,24 @@ type Props = { forecast: Forecast; hour: Hour; isNow: boolean; sun: Sun };
 export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
   const units = useUnits();
   const styles = useStyles();
-  const outlook = outlookOf([withFalls(hour)], mergeHazards(hazardsAt(forecast, hour)), hour.cover);
+  const facts = factsAt(forecast, hour);
+  const outlook = outlookOf([facts], mergeHazards(hazardsAt(forecast, hour)), facts.cover);
+  const unknown = !hour.isObserved && describeUnknown(outlook);
   const isGale = isTagged(outlook, 'gusts');
   const { sky, worst } = nameWeather(outlook, hour);
   const tone = hour.isObserved ? 'mutedText' : 'text';
 
   const time = formatRowHour(hour.time);
   const temp = formatTemp(hour.tempF, units);
-  const chillF = notableChillF(hour);
-  const chill = chillF !== null && `Feels ${formatTemp(chillF, units)}`;
+  const feelF = notableFeelF(hour);
+  const feel = feelF !== null && `Feels ${formatTemp(feelF, units)}`;
   const detail = joined(
     hour.isObserved && 'Observed nearby',
     describeWet(hour, { ...outlook, hazards: [] }, units),
   );
   const gusts = describeGusts(hour, units);
   const label = sentence(
-    [isNow && 'Now', time, spoken(temp), sky || 'conditions unknown', detail, chill],
+    [isNow && 'Now', time, spoken(temp), sky || 'conditions unknown', detail, feel, unknown],
     [speakWind(hour, units), gusts && `${isGale ? 'strong ' : ''}${gusts.toLowerCase()}`],
   );
   const sunEvent = sunEventIn(hour, sun);
@@ -88,11 +93,12 @@ export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
           </Wrap>
           <Wrap>
             <Caption>{detail}</Caption>
-            <Caption>{chill}</Caption>
+            <Caption>{feel}</Caption>
             <Caption tone={isGale ? 'warning' : 'mutedText'} heavy={isGale} style={styles.wind}>
               {gusts}
             </Caption>
           </Wrap>
+          <Caption tone="warning">{unknown}</Caption>
         </Grow>
       </Row>
       {sunEvent && (

@@ -6,9 +6,10 @@ import { toDay } from '../../forecasts/figures';
 import type { Forecast } from '../../forecasts/forecast';
 import { upgradeForecastV1 } from './upgradeV1';
 import { upgradeForecastV2 } from './upgradeV2';
+import { upgradeForecastV3 } from './upgradeV3';
 
 const FORMAT: Format<Forecast> = {
-  upgrades: [upgradeForecastV1, upgradeForecastV2],
+  upgrades: [upgradeForecastV1, upgradeForecastV2, upgradeForecastV3],
   schema: v.object({
     placeId: v.string(),
     fetchedAt: v.number(),

@@ -44,6 +44,7 @@ export function upgradeForecastV1(older: unknown) {
         })),
       };
     }),
+    Date.parse(stored.fetchedAt),
   );
   return {
     placeId: stored.shelterId,

@@ -33,6 +33,9 @@ export function upgradeForecastV2(older: unknown) {
   const sayings = isNoaa ? FROM_NOAA : FROM_VISUAL_CROSSING;
   const withoutSky = (row: Record<string, unknown>) => ({
     cover: row.sky,
+    saysIce: false,
+    // Visual Crossing was not asked for its risk of thunder.
+    saysThunder: isNoaa ? false : null,
     ...row,
     ...sayings[String(row.sky)],
   });

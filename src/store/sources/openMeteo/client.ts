@@ -1,4 +1,4 @@
-import type { Rainfall } from '../../rainfall/rainfall';
+import type { Series } from '../../rainfall/rainfall';
 import type { Position } from '../../trail/places';
 import { SOURCES } from '../catalogue';
 import type { Http } from '../http';
@@ -22,18 +22,18 @@ const queryOf = (places: Position[]) =>
 export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
   id: 'noaa',
   ...SOURCES.noaa,
-  async fetch(places, watch) {
+  async fetch(places, askedAt, watch) {
     const response = await http(`${baseUrl}?${queryOf(places)}&${QUERY}`, watch);
     if (response.kind !== 'answered') return response;
     const { status, body } = response;
     if (status !== 200) return refusalOf(status, !/concurrent/i.test(body));
-    const weather = parseForecasts(body);
+    const weather = parseForecasts(body, askedAt);
     // Places are matched by position, so a reply of the wrong length matches none.
     return weather.length === places.length ? { kind: 'ok', weather } : { kind: 'unusable' };
   },
 });
 
-type RainReply = { kind: 'ok'; rainfall: Rainfall[] } | Failure;
+type RainReply = { kind: 'ok'; rainfall: (Series | undefined)[] } | Failure;
 
 /** The rain of the last three days and the next ten, at each ford. Never rejects. */
 export const createRainService =

@@ -1,10 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import max from 'lodash/max';
+import sum from 'lodash/sum';
 import * as v from 'valibot';
 import { highest, lowest, toDay, toHour, within } from '../../forecasts/figures';
 import { MAX_DAYS, type Cover, type Hour, type Weather } from '../../forecasts/forecast';
 import { readJson } from '../../storage/schema';
 import { HOUR_MS, instantOf, trailDate } from '../../trail/calendar';
+import { readThunder } from './thunder';
 
 export const VARIABLES = [
   'temperature_2m',
@@ -19,9 +21,9 @@ export const VARIABLES = [
   'thunderstorm_probability',
   'freezing_rain_probability',
   'ice_pellets_probability',
+  'relative_humidity_2m',
 ] as const;
 
-const THUNDER_CHANCE = 15;
 const ICE_SHARE = 20;
 const FOG_CODES: unknown[] = [45, 48];
 const YEAR_2000 = 946_684_800;
@@ -36,10 +38,16 @@ const Place = v.object({ hourly: v.looseObject({ time: Times }) });
 
 type Reading = (variable: (typeof VARIABLES)[number]) => unknown;
 
-const percent = (value: unknown) => within(value, 0, 100) ?? 0;
+const percent = (value: unknown) => within(value, 0, 100);
 
-const iceShare = (entry: Reading) =>
-  percent(entry('freezing_rain_probability')) + percent(entry('ice_pellets_probability'));
+/** Null if a missing share could have made it ice. */
+function saysIce(ends: Reading[]) {
+  const shares = ends.map(entry =>
+    [entry('freezing_rain_probability'), entry('ice_pellets_probability')].map(percent),
+  );
+  if (shares.some(both => sum(both) >= ICE_SHARE)) return true;
+  return shares.flat().includes(null) ? null : false;
+}
 
 /** `weather_code` gives only fog: for this model it misses thunder and ice, and is often wet when dry. */
 function coverOf(atStart: Reading): Cover | null {
@@ -49,8 +57,13 @@ function coverOf(atStart: Reading): Cover | null {
   return cloud < 20 ? 'clear' : cloud < 80 ? 'partlyCloudy' : 'cloudy';
 }
 
-function readHours({ hourly }: v.InferOutput<typeof Place>) {
+function readHours({ hourly }: v.InferOutput<typeof Place>, askedAt: number) {
   const cell = (column: unknown, at: number) => (Array.isArray(column) ? column[at] : null);
+  const entries = hourly.time.map((time, at) => ({
+    time: time * 1000,
+    percent: percent(cell(hourly.thunderstorm_probability, at)),
+  }));
+  const thunder = readThunder(entries, askedAt);
   return hourly.time.map((time, at) => {
     const next = hourly.time[at + 1] === time + 3600 ? at + 1 : -1;
     const atStart: Reading = variable => cell(hourly[variable], at);
@@ -59,16 +72,17 @@ function readHours({ hourly }: v.InferOutput<typeof Place>) {
     return toHour(time * 1000, {
       cover: coverOf(atStart),
       tempF: atStart('temperature_2m'),
+      humidity: atStart('relative_humidity_2m'),
       windMph: atStart('wind_speed_10m'),
       windDirDeg: atStart('wind_direction_10m'),
       // These are given for the hour before, so the next entry has this hour's.
       chance: atEnd('precipitation_probability'),
       amountIn: atEnd('precipitation'),
       snowIn: atEnd('snowfall'),
-      saysThunder: percent(atEnd('thunderstorm_probability')) >= THUNDER_CHANCE,
+      ...thunder[next],
       // These are given for an instant.
       gustMph: max(bothEnds.map(entry => within(entry('wind_gusts_10m'), 0, 250))),
-      saysIce: bothEnds.some(entry => iceShare(entry) >= ICE_SHARE),
+      saysIce: saysIce(bothEnds),
     });
   });
 }
@@ -84,10 +98,10 @@ function isWhole(date: string, hours: Hour[]) {
   return known.at(-1)?.time === end - HOUR_MS && known.length >= length - 1;
 }
 
-function readPlace(place: unknown): Weather | undefined {
+function readPlace(place: unknown, askedAt: number): Weather | undefined {
   const parsed = v.safeParse(Place, place);
   if (!parsed.success) return undefined;
-  const byDate = groupBy(readHours(parsed.output), ({ time }) => trailDate(time));
+  const byDate = groupBy(readHours(parsed.output, askedAt), ({ time }) => trailDate(time));
   const whole = Object.entries(byDate)
     .filter(day => isWhole(...day))
     .slice(0, MAX_DAYS);
@@ -98,7 +112,7 @@ function readPlace(place: unknown): Weather | undefined {
 }
 
 /** One entry for each place in the reply. An error part-way keeps status 200, but is not JSON. */
-export function parseForecasts(body: string) {
+export function parseForecasts(body: string, askedAt: number) {
   const reply = readJson(v.unknown(), body) ?? [];
-  return (Array.isArray(reply) ? reply : [reply]).map(readPlace);
+  return (Array.isArray(reply) ? reply : [reply]).map(place => readPlace(place, askedAt));
 }

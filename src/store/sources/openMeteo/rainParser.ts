@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import { within } from '../../forecasts/figures';
-import { RAIN_HOURS, type Rainfall } from '../../rainfall/rainfall';
+import type { Series } from '../../rainfall/rainfall';
 import { readJson } from '../../storage/schema';
-import { HOUR_MS, startOfHour } from '../../trail/calendar';
+import { HOUR_MS } from '../../trail/calendar';
 
 const MOST_HOURS = 15 * 24;
 
@@ -13,19 +13,20 @@ const Times = v.pipe(
 );
 const Place = v.object({ hourly: v.object({ time: Times, precipitation: v.array(v.unknown()) }) });
 
-function readPlace({ hourly }: v.InferOutput<typeof Place>, askedAt: number): Rainfall | undefined {
+function readPlace(place: unknown, askedAt: number): Series | undefined {
+  if (!v.is(Place, place)) return undefined;
+  const { time, precipitation } = place.hourly;
   // An entry is the amount of the hour before it.
-  const from = (hourly.time[0] ?? 0) * 1000 - HOUR_MS;
-  const inches = hourly.time.map((_, at) => within(hourly.precipitation[at], 0, 60));
-  const present = (startOfHour(askedAt) - from) / HOUR_MS;
-  const recent = inches.slice(Math.max(present - RAIN_HOURS, 0), present + 1);
-  const isWhole = recent.length > RAIN_HOURS && !recent.includes(null);
-  return isWhole ? { fetchedAt: askedAt, from, inches } : undefined;
+  const from = (time[0] ?? 0) * 1000 - HOUR_MS;
+  const inches = time.map((_, at) => within(precipitation[at], 0, 60));
+  const isOfNow = from < askedAt && askedAt < from + inches.length * HOUR_MS;
+  return isOfNow && inches.some(amount => amount !== null)
+    ? { fetchedAt: askedAt, from, inches }
+    : undefined;
 }
 
-/** One entry for each ford; undefined unless every one has the three days up to now. */
+/** One entry for each ford, undefined where it has nothing. Undefined unless some ford has. */
 export function parseRainfall(body: string, fordCount: number, askedAt: number) {
-  const places = [readJson(v.union([Place, v.array(Place)]), body) ?? []].flat();
-  const rainfall = places.flatMap(place => readPlace(place, askedAt) ?? []);
-  return places.length === fordCount && rainfall.length === fordCount ? rainfall : undefined;
+  const rainfall = [readJson(v.unknown(), body) ?? []].flat().map(one => readPlace(one, askedAt));
+  return rainfall.length === fordCount && rainfall.some(Boolean) ? rainfall : undefined;
 }

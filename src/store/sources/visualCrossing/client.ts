@@ -10,18 +10,18 @@ export const VISUAL_CROSSING_URL =
 const QUERY =
   'unitGroup=us&include=days,hours&iconSet=icons2' +
   '&elements=datetime,tempmax,tempmin,temp,conditions,icon,windspeed,winddir,windgust' +
-  ',precipprob,precip,preciptype,snow,severerisk,source';
+  ',precipprob,precip,preciptype,snow,severerisk,dew,source';
 
 export const createVisualCrossing = (http: Http, baseUrl: string, apiKey?: string): Source => ({
   id: 'visualcrossing',
   ...SOURCES.visualcrossing,
-  async fetch([place], watch) {
+  async fetch([place], askedAt, watch) {
     const key = apiKey ? `&key=${encodeURIComponent(apiKey)}` : '';
     const response = await http(`${baseUrl}/${place?.lat},${place?.lon}?${QUERY}${key}`, watch);
     if (response.kind !== 'answered') return response;
     // An error's body can repeat the key, so none of it leaves this file.
     const { status, body } = response;
     if (status !== 200) return refusalOf(status, /daily result records/i.test(body));
-    return { kind: 'ok', weather: [parseTimeline(body)] };
+    return { kind: 'ok', weather: [parseTimeline(body, askedAt)] };
   },
 });

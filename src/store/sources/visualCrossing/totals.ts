@@ -1,10 +1,44 @@
-import type { Hour, Weather } from '../../forecasts/forecast';
+import range from 'lodash/range';
+import type { Day, Hour, Weather } from '../../forecasts/forecast';
 import { HOUR_MS, instantOf } from '../../trail/calendar';
 
 const HOURLY_DAYS = 3;
-const LONGEST_TOTAL_HOURS = 6;
+const LONGEST_BLOCK_HOURS = 6;
 
-const isEmpty = ({ amountIn, snowIn }: Hour) => !amountIn && !snowIn;
+/**
+ * From the fourth day, a value that stands alone is for the empty hours before it too, six at most.
+ * Gives each such block's positions, with the value's own last.
+ */
+function blocksOf<Row extends { time: number }>(
+  days: Day[],
+  rows: Row[],
+  isEmpty: (row: Row) => boolean,
+) {
+  const blocksFrom = days[0] ? instantOf(days[0].date, 24 * HOURLY_DAYS) : Infinity;
+  return rows.flatMap((row, last) => {
+    const next = rows[last + 1];
+    if (row.time < blocksFrom || isEmpty(row) || (next && !isEmpty(next))) return [];
+    const isPart = (other?: Row) =>
+      other && isEmpty(other) && row.time - other.time < LONGEST_BLOCK_HOURS * HOUR_MS;
+    let first = last;
+    while (isPart(rows[first - 1])) first -= 1;
+    return [{ lone: row, positions: range(first, last + 1) }];
+  });
+}
+
+export function spreadChances<Row extends { time: number; chance: number | null }>(
+  days: Day[],
+  rows: Row[],
+) {
+  const chances = new Map(
+    blocksOf(days, rows, ({ chance }) => !chance).flatMap(({ lone, positions }) =>
+      positions.map(at => [at, lone.chance]),
+    ),
+  );
+  return rows.map((row, at) =>
+    chances.has(at) ? { ...row, chance: chances.get(at) ?? null } : row,
+  );
+}
 
 /** In thousandths, with what is left over in the last hour, so that the parts add up. */
 function partOf(inches: number | null, parts: number, isLast: boolean) {
@@ -13,30 +47,23 @@ function partOf(inches: number | null, parts: number, isLast: boolean) {
   return (Math.floor(thousandths / parts) + (isLast ? thousandths % parts : 0)) / 1000;
 }
 
-/**
- * From the fourth day, an hour's amount is the total of up to six hours that end with it.
- * This shares it, and its kinds, with the empty hours before it.
- */
+const hasNoAmount = ({ amountIn, snowIn }: Hour) => !amountIn && !snowIn;
+
+/** Shares each total, and its kinds, among its hours. */
 export function spreadTotals({ days, hours }: Weather) {
-  const totalsFrom = days[0] ? instantOf(days[0].date, 24 * HOURLY_DAYS) : Infinity;
   const spread = [...hours];
-  hours.forEach((lump, last) => {
-    if (lump.time < totalsFrom || isEmpty(lump)) return;
-    const isPart = (hour?: Hour) =>
-      hour && isEmpty(hour) && lump.time - hour.time < LONGEST_TOTAL_HOURS * HOUR_MS;
-    let first = last;
-    while (isPart(hours[first - 1])) first -= 1;
-    const parts = hours.slice(first, last + 1);
-    parts.forEach((hour, at) => {
-      spread[first + at] = {
+  for (const { lone, positions } of blocksOf(days, hours, hasNoAmount)) {
+    for (const at of positions) {
+      const hour = hours[at] ?? lone;
+      spread[at] = {
         ...hour,
-        amountIn: partOf(lump.amountIn, parts.length, hour === lump),
-        snowIn: partOf(lump.snowIn, parts.length, hour === lump),
-        saysRain: hour.saysRain || lump.saysRain,
-        saysSnow: hour.saysSnow || lump.saysSnow,
-        saysIce: hour.saysIce || lump.saysIce,
+        amountIn: partOf(lone.amountIn, positions.length, hour === lone),
+        snowIn: partOf(lone.snowIn, positions.length, hour === lone),
+        saysRain: hour.saysRain || lone.saysRain,
+        saysSnow: hour.saysSnow || lone.saysSnow,
+        saysIce: lone.saysIce || hour.saysIce,
       };
-    });
-  });
+    }
+  }
   return spread;
 }

@@ -21,13 +21,15 @@ export function readWords(period: Record<string, unknown>): Sayings & Pick<Repor
   const saysIce = hasIcePhrase || types.includes('freezingrain') || types.includes('ice');
   // Freezing rain has the icon of rain.
   const hasRainIcon = /rain|^(thunder-)?showers/.test(icon) && !saysIce;
+  // With an amount, real replies always list its kinds.
+  const isKindUnknown = !Array.isArray(period.preciptype) && (!phrase || Number(period.precip) > 0);
   const said = `${icon} ${phrase}`;
   return {
     cover: coverIn(icon) ?? coverIn(phrase) ?? null,
     saysWet: hasIcePhrase || /rain|drizzle|showers|snow|precipitation/.test(said),
     saysRain: hasRainIcon || /rain|drizzle/.test(phraseButIce) || types.includes('rain'),
     saysSnow: said.includes('snow') || types.includes('snow'),
-    saysIce,
-    saysThunder: said.includes('thunder'),
+    saysIce: saysIce || (isKindUnknown ? null : false),
+    saysThunder: said.includes('thunder') || (icon ? false : null),
   };
 }

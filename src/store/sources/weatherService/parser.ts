@@ -73,10 +73,13 @@ const paragraphsOf = (wrapped: string) =>
 const isByFireZone = ({ affectedZones }: Properties) =>
   affectedZones.some(zone => zone.includes('/zones/fire/'));
 
+const ownCodes = (properties: Properties, codes: string[]) =>
+  isByFireZone(properties) ? [] : codes.filter(code => properties.geocode.UGC.includes(code));
+
 /** Fire-weather zones have other outlines, and zones get renumbered: both then go by county. */
 function codesNamed(properties: Properties, codes: string[]) {
-  const { UGC, SAME } = properties.geocode;
-  const named = isByFireZone(properties) ? [] : codes.filter(code => UGC.includes(code));
+  const named = ownCodes(properties, codes);
+  const { SAME } = properties.geocode;
   return named.length > 0 ? named : codes.filter(code => SAME.includes(SAME_CODES[code] ?? 'none'));
 }
 
@@ -88,8 +91,11 @@ function isInForce({ messageType, response, parameters: { VTEC } }: Properties) 
 function toAlert({ geometry, properties }: Feature, codes: string[], askedAt: number): Alert {
   const { id, event, severity, onset, ends, expires, headline, description, instruction } =
     properties;
+  const isByCounty = ownCodes(properties, codes).length === 0;
   return {
-    id,
+    // For another stretch it may be a place's own alert, and the two must not be held as one.
+    id: isByCounty ? `${id} by county` : id,
+    isByCounty,
     event,
     severity,
     onset,
