@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import once from 'lodash/once';
 import {
   Errata,
@@ -14,6 +15,8 @@ import { setText } from './text';
 const sharedYoga = once(loadYoga);
 
 const toPixel = (dp: number) => Math.ceil(dp * PIXELS_PER_DP - 1e-4) / PIXELS_PER_DP;
+
+const toNearestPixel = (dp: number) => Math.round((dp || 0) * PIXELS_PER_DP) / PIXELS_PER_DP;
 
 function within(wanted: number, room: number, mode: MeasureMode) {
   if (mode === MeasureMode.Undefined) return wanted;
@@ -37,7 +40,8 @@ export async function createLayout(handset: Handset) {
   const yoga = await sharedYoga();
   const config = yoga.Config.create();
   config.setErrata(Errata.All);
-  config.setPointScaleFactor(PIXELS_PER_DP);
+  // This release of Yoga, unlike React Native's, rounds a text further up at every layout.
+  config.setPointScaleFactor(0);
   const wholeScreen = { width: handset.width, height: handset.height };
   const built = new Map<View, { node: Node; box: Box }>();
 
@@ -58,7 +62,7 @@ export async function createLayout(handset: Handset) {
 
   function readFrames(node: Node, box: Box) {
     const { left, top, width, height } = box.getComputedLayout();
-    node.view.frame = { x: left || 0, y: top || 0, width: width || 0, height: height || 0 };
+    node.view.frame = mapValues({ x: left, y: top, width, height }, toNearestPixel);
     if (isLeaf(node)) return;
     node.children.forEach(child => readFrames(child, built.get(child.view)!.box));
     const inner = node.children[0]?.view;
