@@ -52,9 +52,7 @@ describe.each(['healthy', 'specFields'])('with %s replies', fault => {
 
     const days = rows('day-row');
     expect(days).toHaveLength(15);
-    expect(textOf(days[0])).toMatch(
-      /May 10night 45°61°.*[Rr]ain.+all day.*W 14 mph · Gusts 27 mph/,
-    );
+    expect(textOf(days[0])).toMatch(/May 1061°night 45°.*[Rr]ain.+(all day|midnight).*W 14 mph/);
     expect(screen.getByText('Tennessee · 3,180 ft')).toBeOnTheScreen();
     expect(await segmentTexts()).toEqual([
       expect.stringContaining(
@@ -180,7 +178,7 @@ describe.each(['healthy', 'specFields'])('with %s replies', fault => {
 
   test('12. a 429 leaves the segment partial, and a later open resumes it', async () => {
     world.standIn.behaviour.fault = after(4, 'quota', fault);
-    await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD}`);
+    await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD} places`);
     expect(screen.getByText(/^Visual Crossing has reached its request limit/)).toBeOnTheScreen();
     expect((await segmentTexts())[0]).toContain(`Partial · northbound4 of ${AHEAD + 1} places`);
 

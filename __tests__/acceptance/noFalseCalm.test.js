@@ -49,21 +49,21 @@ async function listRow() {
 describe('a worse thing hides no lesser one', () => {
   test('rain from 4 PM with thunder at 10 PM', async () => {
     await saveAt(10, [0, 16, 24, RAIN], [0, 22, 23, THUNDER]);
-    expect(headline()).toContain('Rain from 4 PM · Thunder 10 PM');
+    expect(headline()).toContain('Rain from 4 PM · Thunder from 10 PM');
     expect(dayText(0)).toMatch(/Thunderstorms 10–11 PMRain 4 PM–midnight/);
     await fireEvent.press(rows('day-row')[0]);
-    expect(labelsOf('hour-row')[22]).toContain('Thunderstorms, Rain');
+    expect(labelsOf('hour-row')[22]).toContain('Thunderstorms');
   });
 
   test('at 2 AM, rain until 10 comes before thunder at 1 PM', async () => {
     await saveAt(2, [0, 0, 10, RAIN], [0, 13, 14, THUNDER]);
-    expect(headline()).toContain('Rain until 10 AM · Thunder 1 PM');
+    expect(headline()).toContain('Rain until 10 AM, again from 1 PM · Thunder from 1 PM');
   });
 
   test('a night of snow before one hour of ice', async () => {
     const heavy = { ...SNOW, snow: 0.5 };
     await saveAt(10, [0, 17, 24, heavy], [1, 0, 8, heavy], [1, 8, 9, ICE]);
-    expect(headline()).toContain('Snow from 5 PM · Ice Tue 8 AM');
+    expect(headline()).toContain('Snow from 5 PM · Ice from Tue 8 AM');
     expect(dayText(1)).toContain('Ice 8–9 AMSnow 4 in · 12–8 AM');
   });
 
@@ -121,18 +121,75 @@ describe('the headline', () => {
     expect(headline()).toContain('Tonight 5°');
   });
 
-  test('on a warming night, tonight is the lowest hour left, in the list too', async () => {
+  test.each([
+    [
+      'Snow until 5 PM · Rain from 5 PM',
+      [
+        [0, 9, 17, SNOW],
+        [0, 17, 23, RAIN],
+      ],
+    ],
+    [
+      'Ice until 11 AM · Rain from 11 AM',
+      [
+        [0, 10, 11, ICE],
+        [0, 11, 24, RAIN],
+        [1, 0, 9, RAIN],
+      ],
+    ],
+    [
+      'Rain until 4 PM, again from 7 PM',
+      [
+        [0, 9, 16, RAIN],
+        [0, 19, 24, { ...RAIN, precip: 0.44 }],
+      ],
+    ],
+    [
+      'Rain from 12 PM · Snow from 4 PM · Ice from 9 PM',
+      [
+        [0, 12, 16, RAIN],
+        [0, 16, 21, { ...SNOW, snow: 1 }],
+        [0, 21, 22, ICE],
+      ],
+    ],
+  ])('gives each kind its own hours: %s', async (words, spells) => {
+    await saveAt(10, ...spells);
+    expect(headline()).toContain(words);
+  });
+
+  test('at 7 AM in winter, tonight is the coming night, in the list too', async () => {
+    await saveAt(7, [0, 0, 24, { temp: 47 }], [1, 0, 8, { temp: 12, windspeed: 10 }]);
+    expect(headline()).toContain('Tonight 12°');
+    expect(await listRow()).toMatch(/Bitter cold tonight.*tonight 12°/);
+  });
+
+  test("at 4 PM, the morning's thunder is gone from today and hides no ice tonight", async () => {
+    await saveAt(1, [0, 2, 3, THUNDER], [0, 22, 23, ICE]);
+    await world.standIn.stop();
+    await leaveAndReturn(15 * HOUR);
+    expect(dayText(0)).not.toContain('Thunder');
+    expect(await listRow()).toMatch(/404\.3Ice tonight/);
+  });
+
+  test('"heavy" is said of a total, and not of its light hours', async () => {
+    await saveAt(10, [1, 0, 24, { ...RAIN, precip: 0.045 }]);
+    expect(dayText(1)).toMatch(/Heavy rain 1.0[48] in/);
+    await fireEvent.press(rows('day-row')[1]);
+    expect(labelsOf('hour-row').join()).not.toMatch(/heavy/i);
+  });
+
+  test('on a warming night, its end is the lowest hour left, in the list too', async () => {
     await saveAt(15, [0, 22, 24, { temp: 16 }], [1, 0, 2, { temp: 20 }], [1, 2, 9, { temp: 31 }]);
     await world.standIn.stop();
     await leaveAndReturn(11 * HOUR);
-    expect(headline()).toContain('Tonight 31°');
-    expect(await listRow()).toContain('high 60°tonight 31°');
+    expect(headline()).toContain('By morning 31°');
+    expect(await listRow()).toContain('high 60°by morning 31°');
   });
 
   test('at 12:30 AM, a row and its Detail give one figure', async () => {
     await saveAt(0.5, [0, 5, 6, { temp: 53 }]);
-    expect(headline()).toContain('Tonight 53°');
-    expect(await listRow()).toContain('tonight 53°');
+    expect(headline()).toContain('By morning 53°');
+    expect(await listRow()).toContain('by morning 53°');
   });
 });
 
@@ -180,11 +237,11 @@ describe("Visual Crossing's hours", () => {
     expect(dayText(2)).not.toContain('Thunder');
   });
 
-  test('sum a night of snow across midnight, on both its days', async () => {
+  test("sum a night of snow across midnight, and label it as the night's on both its days", async () => {
     const light = { ...SNOW, snow: 0.2, precip: 0.02 };
     await saveAt(10, [0, 20, 24, light], [1, 0, 4, light]);
-    expect(dayText(0)).toContain('Snow 1.6 in · 8 PM–4 AM');
-    expect(dayText(1)).toContain('Snow 1.6 in · Mon 8 PM–4 AM');
+    expect(dayText(0)).toContain('Snow 1.6 in overnight · 8 PM–4 AM90% chance · 0.8 in snow');
+    expect(dayText(1)).toContain('Snow 1.6 in overnight · Mon 8 PM–4 AM90% chance · 0.8 in snow');
   });
 
   test('spread a later total over its six hours, and at 25° it is not rain', async () => {
@@ -205,8 +262,8 @@ describe("Visual Crossing's hours", () => {
 
   test('an inch of water at 25° with no depth is the hazard Snow', async () => {
     await saveAt(10, [1, 2, 12, { ...SNOW, snow: null, precip: 0.1 }]);
-    expect(screen.getByText('Snow 2 AM–12 PM')).toBeOnTheScreen();
-    expect(dayText(1)).toContain('1 in as water');
+    expect(rows('pill').map(textOf)).toEqual(['Snow 2 AM–12 PM']);
+    expect(dayText(1)).toContain('1 in melted');
     expect(dayText(1)).not.toMatch(/rain/i);
   });
 });
@@ -304,7 +361,7 @@ test('one that the disk refused is written after all, when the next reply is wor
 describe('words', () => {
   test('at 11:30 PM, a day whose hours were all observed is not missing', async () => {
     await saveAt(23.5, [0, 0, 24, { source: 'obs', temp: 80 }]);
-    expect(dayText(0)).toMatch(/night 60°60°ClearW 2 mph/);
+    expect(dayText(0)).toMatch(/60°night 60°ClearW 2 mph/);
     expect(await listRow()).not.toContain('—');
   });
 

@@ -146,7 +146,7 @@ test('a failed write fails that site and keeps its earlier forecast', async () =
   world.device.beforeWrite = key => key.endsWith(SAUNDERS.id) && diskFailure();
   await openAndSave(
     MOUNTAINEER,
-    new RegExp(`^Updated ${AHEAD - 1} of ${AHEAD}; the rest are 4 h old`),
+    new RegExp(`^Updated ${AHEAD - 1} of ${AHEAD} places; the rest are 4 h old`),
   );
   await world.standIn.stop();
   await restart();

@@ -63,12 +63,12 @@ test('with no key, sites are asked for nearest first, for the needed fields', as
 
 test.each([{}, KEY])('with %j, four run at once and a free place is filled at once', async key => {
   const provider = await openAndHold(key);
-  await see(`Saving next 100 mi northbound… 0 of ${AHEAD}`);
+  await see(`Saving next 100 mi northbound… 0 of ${AHEAD} places`);
   expect(screen.getByText('Keep the app open')).toBeOnTheScreen();
 
   provider.held.shift()();
   await requestsReach(6);
-  await see(`Saving next 100 mi northbound… 1 of ${AHEAD}`);
+  await see(`Saving next 100 mi northbound… 1 of ${AHEAD} places`);
   expect(world.device.network.open.size).toBe(4);
   expect(world.standIn.requests[0].query.get('key')).toBe(key.apiKey ?? null);
 });
@@ -172,7 +172,7 @@ test.each([
     provider.held.shift()(fault);
     await world.until(() => expect(world.device.network.open.size).toBe(3));
     provider.answerAll();
-    await see(`Partly saved next 100 mi northbound · 3 of ${AHEAD}`);
+    await see(`Partly saved next 100 mi northbound · 3 of ${AHEAD} places`);
     await world.live(5000);
     expect(world.standIn.requests).toHaveLength(5 + more);
   },
@@ -181,7 +181,10 @@ test.each([
 test.each(['serverError', 'badLocation', 'cutOff'])('%s fails only its own site', async fault => {
   world.standIn.behaviour.fault = script(undefined, fault);
   await launch();
-  await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · ${AHEAD - 1} of ${AHEAD}`);
+  await openAndSave(
+    MOUNTAINEER,
+    `Partly saved next 100 mi northbound · ${AHEAD - 1} of ${AHEAD} places`,
+  );
   expect(world.standIn.requests).toHaveLength(AHEAD + 1);
 });
 
@@ -217,10 +220,10 @@ describe('a bad reply shows the toast and leaves the stored forecast as it was',
   ])('%s', async (_, behaviour) => {
     await launch();
     await openAndSave(MOUNTAINEER);
-    const days = labelsOf('day-row');
     const stored = new Map(world.device.disk);
 
     await world.skip(4 * HOUR);
+    const days = labelsOf('day-row');
     world.standIn.behaviour = behaviour;
     await press('Update');
     await see("Couldn't update forecast");

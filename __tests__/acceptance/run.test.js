@@ -124,7 +124,9 @@ describe('with every service', () => {
       words.add(statusText().replace(/Updated (just now|\d min ago)|\d h old/g, ''));
       expect(hasTick()).toBe(false);
     }
-    expect([...words]).toEqual([expect.stringMatching(/Offline.*Updated 8 of 29; the rest are/)]);
+    expect([...words]).toEqual([
+      expect.stringMatching(/Offline.*Updated 8 of 29 places; the rest are/),
+    ]);
     expect(longestWait).toBeLessThanOrEqual(8);
     await world.endure(40_000);
     expect(world.device.network.open.size).toBe(0);
@@ -142,8 +144,8 @@ describe('with one source', () => {
     expect(sent()).toBe(30);
     await world.skip(2.5 * HOUR);
     await press('Update');
-    await see('Updating 0 of 29 · next 100 mi northbound');
-    await see('Saved next 100 mi northbound · 29 of 29');
+    await see('Updating 0 of 29 places · next 100 mi northbound');
+    await see('Saved next 100 mi northbound · 29 of 29 places');
     expect(sent()).toBe(60);
   });
 
@@ -152,7 +154,7 @@ describe('with one source', () => {
     await world.skip(HOUR);
     world.standIn.behaviour.fault = after(8, 'drop');
     await press('Update');
-    await see(/^Updated 7 of 29/);
+    await see(/^Updated 7 of 29 places/);
     expect(hasTick()).toBe(false);
     world.quit();
     world.standIn.reset();

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { dayPalette } from '../../src/styles/palettes';
 import { PLACES, SITES } from '../../src/store/trail/places';
 import {
   goToTab,
@@ -51,7 +52,7 @@ test('southbound reaches back 100 miles, nearest first, and says so', async () =
 
 test('the range is clipped at the end of the trail', async () => {
   await setSetting('Southbound');
-  await openAndSave(SITES[2], 'Saved next 8 mi southbound · 2 of 2');
+  await openAndSave(SITES[2], 'Saved next 8 mi southbound · 2 of 2 places');
   expect((await segmentTexts())[0]).toContain('Mile 0.0–7.8');
 });
 
@@ -87,7 +88,7 @@ test('a segment is not complete without its opened shelter', async () => {
 test('a run cut short by quitting is partial at the next launch, and resumes with signal', async () => {
   world.standIn.behaviour.fault = after(3, 'hang');
   await open(MOUNTAINEER);
-  await see(`Saving next 100 mi northbound… 2 of ${AHEAD}`);
+  await see(`Saving next 100 mi northbound… 2 of ${AHEAD} places`);
   await world.standIn.stop();
   await restart();
   await world.quiet();
@@ -210,13 +211,15 @@ test('two deleted segments are both brought back', async () => {
   expect(await segmentTexts()).toEqual(before);
 });
 
-test('a segment row gives the age of its oldest forecast, and marks it when stale', async () => {
+test('a segment row gives the age of its oldest forecast, in amber after a day, and Stale after three', async () => {
   await openAndSave(MOUNTAINEER);
   await world.skip(2 * HOUR);
   await openAndSave(SAUNDERS);
   expect((await segmentTexts())[0]).toContain('saved 2 h ago');
   await world.skip(23 * HOUR);
-  expect((await segmentTexts())[0]).toContain('saved 25 h ago · Stale');
+  expect(screen.getAllByText(/saved 25 h ago$/)[0]).toHaveStyle({ color: dayPalette.warning });
+  await world.skip(48 * HOUR);
+  expect(screen.getAllByText(/Stale$/)[0]).toHaveStyle({ color: dayPalette.error });
 });
 
 test('deleting a segment stops its run and keeps its forecasts', async () => {

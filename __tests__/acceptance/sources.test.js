@@ -172,7 +172,7 @@ describe('with Visual Crossing, the default', () => {
   test('with both refusing, the segment is partial, and Update resumes it', async () => {
     world.standIn.behaviour.fault = after(4, 'quota');
     noaa().behaviour.fault = 'quota';
-    await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD}`);
+    await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD} places`);
     world.standIn.reset();
     await press('Update');
     await see(SAVED);

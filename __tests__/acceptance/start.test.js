@@ -28,6 +28,7 @@ beforeEach(async () => {
 describe('the one field', () => {
   test.each([
     ['hawk mountain campsite', 'From Hawk Mountain Campsite'],
+    ['mile marker 500', 'From mile 500.0'],
     ['2,185', 'From mile 2185.0'],
     ['166.4', 'From Fontana Dam Shelter'],
     ['166.5', 'From mile 166.5'],
@@ -139,9 +140,13 @@ test("the page makes room for the keyboard, and widths follow the text's size", 
   const setTextSize = fontScale =>
     act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
   await setTextSize(1);
-  expect(screen.getByText('High', { includeHiddenElements: true })).toHaveStyle({ minWidth: 46 });
+  expect(screen.getByText('Walk', { includeHiddenElements: true }).parent).toHaveStyle({
+    width: 78,
+  });
   await setTextSize(2);
-  expect(screen.getByText('High', { includeHiddenElements: true })).toHaveStyle({ minWidth: 92 });
+  expect(screen.getByText('Walk', { includeHiddenElements: true }).parent).toHaveStyle({
+    width: 156,
+  });
 });
 
 describe('search by name', () => {
@@ -168,6 +173,40 @@ describe('search by name', () => {
     ['Moosilaukee', 'Mount Moosilauke'],
   ])('"%s" finds %s', async (typed, name) => expect((await search(typed))[0]).toBe(name));
 
+  test.each([
+    ['Damascus VA', /^Damascus/],
+    ['Monson, Maine', /Monson/],
+    ['Route 302', /US 302/],
+    ['Rt 4', /^CT 4,/],
+    ['Hwy 19E', /US 19E/],
+    ['Interstate 93', /I-93/],
+    ['Caribou Valley Rd', /^Caribou Valley Road/],
+    ['Kennebec ferry', /^Kennebec River/],
+    ["Molly's Ridge", /^Mollies Ridge Shelter/],
+    ['Maine', /^Maine/],
+    ['Imp', /^Imp /],
+  ])('"%s" leads with %s', async (typed, name) => {
+    await search(typed);
+    const [, first] = screen.getAllByRole('button');
+    expect(first.props.accessibilityLabel).toMatch(name);
+  });
+
+  test("a state tells Maine's Stratton from Vermont's", async () => {
+    await search('Stratton');
+    expect(
+      screen.getByRole('button', { name: /Road to Stratton, Mile 20\d\d\.\d, ME/ }),
+    ).toBeOnTheScreen();
+    expect(labelsOf('shelter-row').join()).toContain('in Vermont');
+  });
+
+  test('counting from Katahdin, matches run from there', async () => {
+    await setSetting('Katahdin');
+    await goToTab('Find');
+    await search('pond');
+    const miles = labelsOf('shelter-row').map(label => Number(/mile ([\d.]+)/.exec(label)[1]));
+    expect(miles.slice(0, 6)).toEqual([...miles].sort((a, b) => a - b).slice(0, 6));
+  });
+
   test('an exact match comes first', async () => {
     expect((await search('Silers Bald Shelter')).slice(0, 2)).toEqual([
       'Silers Bald Shelter',
@@ -185,7 +224,7 @@ describe('search by name', () => {
   });
 
   test.each([
-    ['Newfound Gap', /^Newfound Gap.+Road, Mile 207/, 'Icewater Spring Shelter'],
+    ['Newfound Gap', /^Newfound Gap.+Road to Gatlinburg, Mile 207/, 'Icewater Spring Shelter'],
     ['Damascus', /^Damascus.+Mile 47\d/, 'Saunders Shelter'],
     ['Monson', /Monson.+Mile 208\d/, 'Leeman Brook Lean-to'],
     ['big wilson', /^Big Wilson Stream, Ford, Mile 2093.0/, 'Wilson Valley Lean-to'],

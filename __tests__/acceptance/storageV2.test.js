@@ -13,9 +13,11 @@ test('storage written by version 0.2.0 opens whole', async () => {
   await see('Offline');
   expect(screen.queryByText(/damaged|newer version|Sample weather/)).toBeNull();
 
-  expect(planLine()).toBe('From Hawk Mountain Shelter11 mi a day southbound, from 8 AM');
+  expect(planLine()).toBe(
+    'From Hawk Mountain Shelter on Tue, May 1111 mi a day southbound, from 8 AM',
+  );
   expect(stops()).toEqual([
-    'Hawk Mountain Shelter, Staying',
+    'Hawk Mountain, Staying',
     expect.stringMatching(/^Springer Mountain, 8.2 mi/),
   ]);
   expect(labelsOf('alert-row')).toEqual([expect.stringContaining('Wind Advisory until Tue 6 AM')]);
@@ -36,8 +38,6 @@ test('storage written by version 0.2.0 opens whole', async () => {
 
   await fireEvent.press(rows('shelter-row')[0]);
   expect(rows('day-row')).toHaveLength(15);
-  expect(textOf(rows('day-row')[1])).toMatch(
-    /night 25°.+Thunderstorms 1–5 PMStrong gusts 84 km\/h/,
-  );
+  expect(textOf(rows('day-row')[1])).toMatch(/night 25°Thunderstorms 1–5 PMStrong gusts 84 km\/h/);
   expect(textOf(rows('day-row')[2])).toContain('Snow 1.2 in · 4–8 AM');
 });

@@ -14,11 +14,11 @@ test('storage written by version 0.3.0 opens whole', async () => {
   expect(planLine()).toMatch(/^From Carl A. Newhall Lean-to to Abol Bridge12 mi a day northbound/);
   // Tuesday was to begin at 6:30, and Wednesday to be a zero.
   expect(stops().slice(1, 3)).toEqual([
-    'Cooper Brook Falls Lean-to, 8.1 mi, 11:15 AM',
-    'Cooper Brook Falls Lean-to, Zero',
+    'Cooper Brook Falls, 8.1 mi, 11:15 AM',
+    'Cooper Brook Falls, Zero',
   ]);
   expect(dayText(1)).toMatch(
-    /−4°.+Thunderstorms 1–5 PMSnow 3 cm.+East Branch Pleasant River may be high/,
+    /−4°.+3 cm.+Thunder 1–5 PM in campSnow in campEast Branch Pleasant River may be high/,
   );
   expect(labelsOf('alert-row')).toEqual([expect.stringContaining('Wind Advisory until Tue 2 AM')]);
 
@@ -28,4 +28,32 @@ test('storage written by version 0.3.0 opens whole', async () => {
   expect(labelsOf('shelter-row')).toEqual([expect.stringContaining('Resupply 🥾')]);
   await goToTab('Settings');
   await see('15 forecasts on this phone.');
+});
+
+test('a plan that 0.3.0 stored in mid-walk keeps its stops, zeros and times', async () => {
+  // From Fontana at 6 AM, with a zero on Wednesday; the speed was changed at 1 PM.
+  const data = {
+    start: {
+      mile: 172.9,
+      setAt: at(13),
+      toldAt: at(6),
+      leaveOn: '2027-05-10',
+      aim: { date: '2027-05-10', fromMile: 166.1, share: 1 },
+    },
+    finish: null,
+    pace: 15,
+    mph: 1.5,
+    leavingHour: 8,
+    choices: { '2027-05-10': { leaveAt: at(13) }, '2027-05-12': { isZero: true } },
+  };
+  world.device.disk.set('sample:plan', JSON.stringify({ version: 2, data }));
+  jest.setSystemTime(at(14));
+  await launch();
+  // As 0.3.0 gives them.
+  expect(stops().slice(0, 4)).toEqual([
+    'Russell Field, 8.2 mi, 8:00 PM',
+    'Silers Bald, 14.7 mi, 8:49 PM',
+    'Silers Bald, Zero',
+    'Icewater Spring, 15.3 mi, 9:17 PM',
+  ]);
 });

@@ -77,7 +77,7 @@ describe("Visual Crossing's stamps", () => {
   test('are the end of the hour in which it falls, and the instant of its gusts', async () => {
     await stamping([1, 15, { ...RAIN, windgust: 50 }], [2, 0, RAIN]);
     expect(detailDay(1)).toContain('Strong gusts 50 mph · 3–4 PM');
-    expect(detailDay(1)).toContain('Rain 2–3 PM, 11 PM–midnight');
+    expect(detailDay(1)).toContain('Rain on and off 2 PM–midnight');
     expect(detailDay(2)).not.toContain('Rain');
   });
 

@@ -100,7 +100,7 @@ describe('ages', () => {
     jest.setSystemTime(START + 400 * DAY);
     await restart();
     await open(MOUNTAINEER);
-    await see(/^No saved forecast/);
+    await see(/^The saved forecast ended on May/);
     await leaveAndReturn(-400 * DAY);
     expect(rows('day-row')).toHaveLength(15);
   });

@@ -30,7 +30,7 @@ test('missing and impossible values show as dashes, never as 0 or N', async () =
   };
   await openAndSave(MOUNTAINEER);
   const day = rows('day-row')[14];
-  expect(textOf(day)).toMatch(/May 24low 0°—.*—Thunder, .+ unknown$/);
+  expect(textOf(day)).toMatch(/May 24—low 0°.*—Thunder, .+ unknown$/);
   await fireEvent.press(day);
   expect(labelsOf('hour-row')[0]).toMatch(/^12 AM, unknown, conditions unknown, .*wind unknown\.$/);
 });

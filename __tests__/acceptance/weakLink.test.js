@@ -30,7 +30,7 @@ test.each([
   world.standIn.behaviour.fault = script(...faults);
   let wasOffline = false;
   world.store.subscribe(() => (wasOffline ||= world.store.getState().run.offline));
-  await openAndSave(SPRINGER, /^Saved next 100 mi northbound · (\d+) of \1$/);
+  await openAndSave(SPRINGER, /^Saved next 100 mi northbound · (\d+) of \1 places$/);
   expect(wasOffline).toBe(false);
   expect(screen.queryByText("Couldn't update forecast")).toBeNull();
   expect(hasTick()).toBe(true);
@@ -51,7 +51,7 @@ test('a dead link is tried with pauses that grow to under 8 seconds, for five mi
 
 test('signal that comes back within five minutes finishes the save with no tap', async () => {
   world.standIn.behaviour.fault = after(4, 'drop');
-  await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD}`);
+  await openAndSave(MOUNTAINEER, `Partly saved next 100 mi northbound · 3 of ${AHEAD} places`);
   await world.live(30_000);
   world.standIn.behaviour = {};
   await world.live(30_000);
@@ -207,7 +207,7 @@ describe('the status line says what is on the phone', () => {
 
   test.each([
     [1, `${SAVED}, 10 h old`],
-    [4, `Updated 3 of ${AHEAD}; the rest are 10 h old · next 100 mi northbound`],
+    [4, `Updated 3 of ${AHEAD} places; the rest are 10 h old · next 100 mi northbound`],
   ])('when the signal drops after %i replies of an update', async (replies, words) => {
     await world.skip(10 * HOUR);
     world.standIn.behaviour.fault = after(replies, 'drop');
@@ -220,14 +220,14 @@ describe('the status line says what is on the phone', () => {
   test('before any reply, two days later', async () => {
     world.standIn.behaviour.fault = 'hang';
     await leaveAndReturn(2 * DAY);
-    await see(`Updating 0 of ${AHEAD} · next 100 mi northbound`);
+    await see(`Updating 0 of ${AHEAD} places · next 100 mi northbound`);
     expect(hasTick()).toBe(false);
   });
 
   test('16 days later', async () => {
     await world.standIn.stop();
     await leaveAndReturn(16 * DAY);
-    await see(/^No saved forecast/);
+    await see('The saved forecast ended on May 24. Update it with signal.');
     expect(statusText()).toContain('Nothing saved for the next 100 mi northbound');
     expect(hasTick()).toBe(false);
     expect(await segmentTexts()).toEqual([]);

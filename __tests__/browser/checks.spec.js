@@ -14,7 +14,7 @@ test('2. opening mile 400 online shows its days and completes the next 100 miles
   standIn,
 }) => {
   standIn.behaviour.delayMs = 200;
-  await app.openAndSave(MOUNTAINEER, /^Saving next 100 mi northbound… \d+ of \d+$/);
+  await app.openAndSave(MOUNTAINEER, /^Saving next 100 mi northbound… \d+ of \d+ places$/);
   await expect(app.rows('day-row')).toHaveCount(15);
   await expect(app.rows('day-row').first()).toHaveAccessibleName(
     /^Today, .+, high .+°, night's low .+°, wind \d+ mph/,
@@ -196,7 +196,7 @@ test('the browser holds the screen awake for as long as a save lasts', async ({
 test('with no share sheet, Share copies the week', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.startAt(MOUNTAINEER.name);
-  await expect(app.text(/^Saved through/)).toBeVisible();
+  await expect(app.text(/^Saved to/)).toBeVisible();
   await app.button('Share').click();
   await expect(app.text(/^Copied/)).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(

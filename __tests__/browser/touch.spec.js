@@ -235,7 +235,7 @@ test.describe('Ahead shows its top', () => {
   })) {
     test(name, async ({ app, page }) => {
       await app.startAt(MOUNTAINEER.name);
-      await expect(app.text(/^Saved through/)).toBeVisible();
+      await expect(app.text(/^Saved to/)).toBeVisible();
       await app.rows('plan-day').nth(5).scrollIntoViewIfNeeded();
       await expect(app.rows('plan-line')).not.toBeInViewport();
       await act({ app, page });

@@ -163,10 +163,10 @@ for (const colorScheme of ['light', 'dark']) {
         standIn.behaviour.edit = weather(...NIGHTS);
         standIn.noaa.behaviour.edit = noaaWeather();
         await app.startAt('Liberty Springs');
-        await look('ahead-fine', /^Saved through/);
+        await look('ahead-fine', /^Saved to/);
         await expectWeekInView(app);
         await app.rows('plan-day').first().click();
-        await look('day-fine', /^Leave 8/);
+        await look('day-fine', /^Leave Liberty/);
         await app.goBack();
 
         standIn.behaviour.edit = weather([0, 13, 17, RAIN], ...NIGHTS, [
@@ -180,7 +180,7 @@ for (const colorScheme of ['light', 'dark']) {
           [11, 18, STORM],
         );
         await app.relaunchAt(NOW - HOUR / 2);
-        await look('ahead-storm', /^Thunderstorms/);
+        await look('ahead-storm', /^Thunder/);
         await expectWeekInView(app);
         await app.rows('plan-day').first().click();
         await look('day-storm', /^Thunderstorms/);
@@ -217,7 +217,7 @@ for (const colorScheme of ['light', 'dark']) {
         await app.relaunchAt(NOW + 10 * HOUR);
         await app.startAt('Liberty Springs');
         await app.rows('plan-day').nth(1).click();
-        await lookAt('day-advice', 'ridge-advice', /^(Leave|No start)/);
+        await lookAt('day-advice', 'ridge-advice', /^Thunder on/);
         await lookAt('day-strip', 'plan-ridge', 'You');
         await app.open(site('Leeman Brook Lean-to'));
         await app.button("I'm here").click();

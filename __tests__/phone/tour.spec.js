@@ -1,8 +1,9 @@
 import { noaaWeather, SNOW, THUNDER, weather } from '../support/weather';
 import { at, expect, SAVE_MS, test } from './fixtures';
 
-const STORM = { thunderstorm_probability: 40, precipitation_probability: 80, wind_gusts_10m: 52 };
+const STORM = { thunderstorm_probability: 11, precipitation_probability: 80, wind_gusts_10m: 52 };
 const BLIZZARD = { ...SNOW, windspeed: 48, windgust: 104, temp: -12 };
+const TOAST_MS = 10_000;
 const NIGHT = [1, 0, 8, { temp: 41 }];
 
 const WEATHERS = {
@@ -33,7 +34,7 @@ async function findAndSave(phone, look, isStormy) {
   await look('name', /Liberty Springs Campsite/);
   await phone.tap({ id: 'shelter-row' });
   await phone.wait(SAVE_MS);
-  await look('detail', /Saved next 100 mi northbound · 29 of 29/);
+  await look('detail', /Saved next 100 mi northbound · 29 of 29 places/);
   expect(/Thunderstorms/.test(phone.text({ id: 'day-row' }))).toBe(isStormy);
   await phone.tap('Save shelter');
   await phone.tap({ id: 'day-row' });
@@ -50,14 +51,32 @@ async function plan(phone, look, isStormy) {
   await phone.tap(/^Miles a day/);
   await look('plan-miles', /Miles a day/);
   await phone.tap('14');
+  await phone.tap(/^First day/);
+  await look('plan-first-day', /coldest/);
+  await phone.tap('Cancel');
   await phone.tap('Done');
   expect(phone.text({ id: 'plan-line' })).toMatch(/14 mi a day/);
+  await phone.wait(TOAST_MS);
   await phone.tap('Share');
   expect(phone.seen().shared).toEqual([expect.stringMatching(/^SAMPLE/)]);
 
   await phone.tap({ id: 'plan-day' });
   await look('day', /Liberty Springs to Guyot/);
   expect(phone.has({ id: 'ridge-advice' })).toBe(isStormy);
+  if (isStormy) {
+    await phone.reveal({ id: 'ridge-advice' }, { toTop: true });
+    await look('day-options', /Leave Liberty Springs at 7:30 AM, and stop at Galehead Hut/);
+    await phone.doubleTap({ id: 'ridge-option' });
+    expect(phone.text()).toMatch(/Liberty Springs to Galehead Hut · 10.2 mi · arrive 2:40 PM/);
+    await phone.tap('Undo');
+    expect(phone.text()).toMatch(/Liberty Springs to Guyot · 13.6 mi · arrive 5:36 PM/);
+  }
+  await phone.tap(/^Where are you now/);
+  await look('where', /Use my location/);
+  await phone.tap('Cancel');
+  await phone.tap(/^Leave Liberty Springs at 8/);
+  await look('leaving', /The usual time/);
+  await phone.tap('Cancel');
   await phone.reveal({ id: 'plan-ridge' }, { toTop: true });
   await look('day-ridge', /Franconia Ridge/);
   await phone.tap('Back');
@@ -100,7 +119,7 @@ async function readInTheTent(phone, look) {
   expect(phone.text()).toMatch(/Water at the spring/);
   await phone.tap({ id: 'shelter-row' });
   await look('night-detail', /Now 60° · Tonight 41°/);
-  expect(phone.text({ id: 'status-line' })).toMatch(/Offline\nUpdated 16 h ago/);
+  expect(phone.text({ id: 'status-line' })).toMatch(/Updated 16 h ago\nOffline/);
 }
 
 for (const width of [360, 390]) {

@@ -9,7 +9,8 @@ import {
   returnToApp,
   openRange,
 } from '../../src/store/downloads/thunks';
-import { changeUsualDay, startAt } from '../../src/store/plan/thunks';
+import { changeUsualDay } from '../../src/store/plan/edits';
+import { editPlan, sayHere } from '../../src/store/plan/thunks';
 import { appLeft, toastDismissed } from '../../src/store/session/slice';
 import { tick } from '../../src/store/session/thunks';
 import { settingsChanged } from '../../src/store/settings/slice';
@@ -18,7 +19,7 @@ import { starShelter } from '../../src/store/stars/thunks';
 import { rangeAhead } from '../../src/store/trail/range';
 import { featureFor } from '../../tools/standIn/weatherService';
 import { MOUNTAINEER, siteAt } from '../support/sites';
-import { DAY, START } from '../support/world';
+import { DAY, MINUTE, START } from '../support/world';
 import { checkSavedRows, checkStatusLine, placesAhead } from './claims';
 import { forecastsOn } from './disk';
 
@@ -225,13 +226,13 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
       });
     },
     startHere({ id, mile }) {
-      user.plan.toldAt = Date.now();
-      dispatch(startAt({ mile, siteId: id }));
+      user.plan.toldAt = Math.floor(Date.now() / MINUTE) * MINUTE;
+      dispatch(sayHere({ mile, siteId: id }));
     },
     stepPace(step) {
       if (!state().plan.start) return;
       user.plan.pace = Math.min(Math.max(user.plan.pace + step, 4), 30);
-      dispatch(changeUsualDay({ pace: user.plan.pace }));
+      dispatch(editPlan(changeUsualDay({ pace: user.plan.pace })));
     },
     jumpClock(ms) {
       hasClockJumped ||= Math.abs(ms) > 29 * DAY;

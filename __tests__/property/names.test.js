@@ -1,9 +1,12 @@
 import fc from 'fast-check';
+import minBy from 'lodash/minBy';
+import { ROADS } from '../../src/store/trail/landmarks';
 import { thingsNamed } from '../../src/store/trail/names';
-import { PLACES } from '../../src/store/trail/places';
+import { PLACES, STATE_NAMES } from '../../src/store/trail/places';
 
 const KIND = / (Shelter|Lean-to|Hut|Campsite|Tentsite|Cabin|Campground|Lodge|Camp)$/;
-const finds = (typed, place) => thingsNamed(typed).some(match => match.place === place);
+const named = typed => thingsNamed(typed, 'springer');
+const finds = (typed, place) => named(typed).some(match => match.place === place);
 
 const SLIPS = {
   dropped: (word, at) => word.slice(0, at) + word.slice(at + 1),
@@ -36,7 +39,7 @@ test.each(Object.keys(WAYS))('every place is found %s', way => {
 });
 
 test('every place comes first by its exact name', () => {
-  expect(PLACES.filter(({ name }) => thingsNamed(name)[0].name !== name)).toEqual([]);
+  expect(PLACES.filter(({ name }) => named(name)[0].name !== name)).toEqual([]);
 });
 
 test.each(Object.keys(SLIPS))('every place is found with a letter %s in a long word', slip => {
@@ -52,4 +55,34 @@ test.each(Object.keys(SLIPS))('every place is found with a letter %s in a long w
     expect(missed).toEqual([]);
   });
   fc.assert(property, { seed: 1, numRuns: 8, endOnFailure: true });
+});
+
+const findsRoad = (typed, road) =>
+  named(typed).some(({ name, mile }) => name === road.name && mile === road.mile);
+
+test('every town is found with its state, by name and by letters', () => {
+  const towns = ROADS.filter(({ town }) => town);
+  const missed = towns.flatMap(road => {
+    const { state } = minBy(PLACES, ({ mile }) => Math.abs(mile - road.mile));
+    return [state, state.toLowerCase(), STATE_NAMES[state]]
+      .flatMap(spelling => [`${road.town} ${spelling}`, `${road.town}, ${spelling}`])
+      .filter(typed => !findsRoad(typed, road));
+  });
+  expect(towns.length).toBeGreaterThan(30);
+  expect(missed).toEqual([]);
+});
+
+test('every numbered road is found in each spelling', () => {
+  const numbered = ROADS.flatMap(road =>
+    [...road.name.matchAll(/\b([A-Z]{2} |I-)(\d+[EW]?)/g)].map(found => [road, ...found.slice(1)]),
+  );
+  const missed = numbered.flatMap(([road, system, number]) => {
+    const words =
+      system === 'I-' ? ['I ', 'I', 'Interstate '] : [system.trim(), `${system.trim()}-`];
+    return [system, ...words, 'Route ', 'Rt ', 'Rte. ', 'Hwy ', 'Highway ']
+      .map(word => word + number)
+      .filter(typed => !findsRoad(typed, road));
+  });
+  expect(numbered.length).toBeGreaterThan(50);
+  expect(missed).toEqual([]);
 });

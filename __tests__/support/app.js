@@ -43,7 +43,8 @@ export const exactTextOf = element =>
   typeof element === 'string' ? element : element.children.map(exactTextOf).join('');
 
 /** As it reads: a space that cannot break is a space. */
-export const textOf = element => exactTextOf(element).replaceAll('\u00A0', ' ');
+export const textOf = element =>
+  exactTextOf(element).replaceAll('\u00A0', ' ').replaceAll('\u2060', '');
 
 /** The same with a bar between one text and the next. */
 export const textsOf = element =>

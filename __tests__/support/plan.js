@@ -1,6 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { choose, goToTab, labelsOf, launch, press, rows, textOf, world } from './app';
-import { siteOf } from './sites';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import areas from '../../src/store/alerts/areasByPlace.json';
+import { featureFor } from '../../tools/standIn/weatherService';
+import { choose, goToTab, labelsOf, launch, press, rows, textOf, textsOf, world } from './app';
+import { site, siteOf } from './sites';
 import { weather } from './weather';
 import { HOUR, START } from './world';
 
@@ -11,13 +13,48 @@ export const dayText = index => textOf(rows('plan-day')[index]);
 export const planLine = () => textOf(screen.getByTestId('plan-line'));
 export const openDay = index => fireEvent.press(rows('plan-day')[index]);
 
-/** Each day's stop and walk: "Russell Field Shelter, 15.0 mi, 6:15 PM" or "…, Zero". */
+/** Each day's stop and walk: "Russell Field, 15.0 mi, 6:15 PM" or "Russell Field, Zero". */
 export const stops = () =>
-  labelsOf('plan-day').map(
-    label => /\w+day \w+ \d+, (.+?(?:\d:\d\d .M|Zero|Staying|Still walking))/.exec(label)[1],
-  );
+  labelsOf('plan-day').map(label => {
+    const [, said] = /\w+day \w+ \d+, (.+)/.exec(label);
+    const walk = /^(?:Katahdin, then )?to (.+?, [\d.]+ mi), arrive (.+? .M)/.exec(said);
+    const rest = /^(Zero|Staying|Still walking), (?:at|to) ([^,]+)/.exec(said);
+    if (walk) return `${walk[1]}, ${walk[2]}`;
+    return rest ? `${rest[2]}, ${rest[1]}` : /^At (.+? walked)/.exec(said)[1];
+  });
 
 export const stopNames = () => stops().map(stop => stop.split(',')[0]);
+
+const partsOf = (index, testID) => within(rows('plan-day')[index]).queryAllByTestId(testID);
+
+export const pillsOn = index => partsOf(index, 'pill').map(textOf);
+
+/** A cell's glyph and words: "rain|60°|80% · 0.4 in". It is undefined once its hours are over. */
+function cellOn(index, testID) {
+  const [cell] = partsOf(index, testID);
+  const glyph = cell && within(cell).queryByTestId(/^sky-/, { includeHiddenElements: true });
+  return cell && [glyph?.props.testID.slice(4), textsOf(cell)].filter(Boolean).join('|');
+}
+
+export const walkOn = index => cellOn(index, 'walk-cell');
+export const campOn = index => cellOn(index, 'camp-cell');
+
+/** On a day's screen: the row of a site or a road. */
+export const stopRow = name =>
+  ['plan-stop', 'plan-place', 'plan-road']
+    .flatMap(rows)
+    .map(textsOf)
+    .find(text => text.startsWith(name));
+
+/** From anywhere, by its Detail. */
+export async function sayHere(name) {
+  await goToTab('Find');
+  await choose('State');
+  await fireEvent.changeText(screen.getByLabelText('Shelter name'), name);
+  await fireEvent.press(rows('shelter-row')[0]);
+  await press("I'm here");
+  await world.quiet();
+}
 
 export const everywhere = (...spells) => (world.standIn.behaviour.edit = weather(...spells));
 
@@ -28,7 +65,7 @@ export const onlyAt = (isStormy, ...spells) =>
 export async function setPlan(setting, option) {
   await press(/^Change plan/);
   await press(new RegExp(`^${setting}:`));
-  await choose(option);
+  await choose(setting === 'First day' ? new RegExp(`^${option}\\b`) : option);
   await press('Done');
   await world.quiet();
 }
@@ -61,3 +98,37 @@ export const withNoaa = () => ({ openMeteoUrl: world.standIn.noaa.url });
 
 export const expectNoAllClear = () =>
   expect(textOf(screen.root)).not.toMatch(/\bsafe|passable|clear to cross/i);
+
+export const isSummit = ({ kind }) => kind === 'highPoint';
+
+const minutesIn = text =>
+  [...text.matchAll(/(\d+):(\d\d) (.M)/g)].map(
+    ([, hour, minute, half]) => ((hour % 12) + (half === 'PM' ? 12 : 0)) * 60 + Number(minute),
+  );
+
+/** The expected times were worked out apart from the app, to within two minutes. */
+export function expectTimes(shown, expected) {
+  const errors = minutesIn(shown).map((minute, index) =>
+    Math.abs(minute - minutesIn(expected)[index]),
+  );
+  expect([shown, errors.map(error => error <= 2)]).toEqual([
+    shown,
+    minutesIn(expected).map(() => true),
+  ]);
+}
+
+export async function setFinish(typed) {
+  await press(/^Change plan/);
+  await press(/^Finish:/);
+  await fireEvent.changeText(screen.getByLabelText('Name or mile'), typed);
+  await press('Finish');
+}
+
+/** The Weather Service has these alerts, each [place whose zone it covers, fields]. */
+export const withAlerts = (...alerts) => {
+  world.standIn.alerts.behaviour.edit = reply =>
+    (reply.features = alerts.map(([name, fields]) =>
+      featureFor(areas[site(name).id], at(6), fields),
+    ));
+  return { alertsUrl: world.standIn.alerts.url };
+};

@@ -15,7 +15,7 @@ export const siteAt = ({ lat, lon }) =>
 /** Mile 404.3, with nine sites and two high points in the next 100 miles. */
 export const MOUNTAINEER = site('Mountaineer Falls Shelter');
 export const AHEAD = 11;
-export const SAVED = `Saved next 100 mi northbound · ${AHEAD} of ${AHEAD}`;
+export const SAVED = `Saved next 100 mi northbound · ${AHEAD} of ${AHEAD} places`;
 export const SPRINGER = site('Springer Mountain Shelter');
 /** Mile 480.5. */
 export const SAUNDERS = site('Saunders Shelter');

@@ -12,6 +12,8 @@ interface Props extends PropsWithChildren {
   /** With none, the dialog only closes. */
   confirm?: { label: string; onPress(): void };
   cancelLabel?: string;
+  /** A further action, at the other end of the bar. */
+  aside?: { label: string; onPress(): void };
   /** What Back and a screen reader's escape do, if to cancel would discard typed text. */
   onBack?(): void;
   onCancel(): void;
@@ -22,6 +24,7 @@ export function Dialog({
   title,
   confirm,
   cancelLabel = 'Cancel',
+  aside,
   onBack,
   onCancel,
   children,
@@ -54,6 +57,7 @@ export function Dialog({
               {children}
             </ScrollView>
             <Wrap style={styles.actions}>
+              {aside && <Button mode="text" style={styles.aside} {...aside} />}
               <Button mode="text" label={cancelLabel} onPress={onCancel} />
               {confirm && <Button mode="text" {...confirm} />}
             </Wrap>
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
   card: { flexShrink: 1, width: '100%', maxWidth: 448, borderRadius: 14 },
   centre: { alignItems: 'center', justifyContent: 'center', padding: space.lg },
   content: { gap: space.md, padding: space.lg, paddingTop: space.xl, paddingBottom: space.sm },
+  aside: { marginRight: 'auto' },
   actions: { flexShrink: 0, justifyContent: 'flex-end', margin: space.sm, marginRight: space.lg },
 });

@@ -4,8 +4,8 @@ import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector } from '../store/hooks';
 import { selectHasPlan } from '../store/plan/selectors';
 import { ShareButton } from '../views/ahead/ShareButton';
-import { StartChooser } from '../views/ahead/StartChooser';
 import { Week } from '../views/ahead/Week';
+import { StartChooser } from '../views/plan/StartChooser';
 import { useStack, type TabRoutes } from './routes';
 import { Screen } from './Screen';
 

@@ -1,12 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
+import upperFirst from 'lodash/upperFirst';
 import { EmptyState } from '../components/EmptyState';
 import { Pager } from '../components/Pager';
 import { useAppSelector } from '../store/hooks';
 import type { PlanDay } from '../store/plan/days';
-import { nameSpot, shortName } from '../store/plan/spotName';
-import { isWalk } from '../store/plan/legs';
 import { selectDays } from '../store/plan/selectors';
+import { isWalk } from '../store/plan/walk';
+import { callSpot, describeWalk } from '../views/ahead/words';
 import { DayView } from '../views/day/DayView';
+import { joined } from '../views/format';
 import { formatDay } from '../views/formatTime';
 import { useUnits } from '../views/useUnits';
 import type { RouteProps } from './routes';
@@ -28,8 +30,8 @@ export function DayScreen({ route: { params }, navigation }: RouteProps<'Day'>) 
   }
 
   const { leg } = day;
-  const from = shortName(nameSpot(leg.from, units));
-  const to = shortName(nameSpot(leg.to, units));
+  const from = upperFirst(callSpot(leg.from, units));
+  const to = callSpot(leg.to, units);
   const leadTo = (other?: PlanDay) =>
     other && {
       title: formatDay(other.leg.date),
@@ -38,7 +40,7 @@ export function DayScreen({ route: { params }, navigation }: RouteProps<'Day'>) 
   return (
     <Screen
       title={formatDay(leg.date)}
-      subtitle={isWalk(leg) ? `${from} to ${to}` : `At ${to}`}
+      subtitle={isWalk(leg) ? joined(`${from} to ${to}`, describeWalk(leg, leg.date)) : `At ${to}`}
       onBack={navigation.goBack}
       footer={<Pager previous={leadTo(days[at - 1])} next={leadTo(days[at + 1])} />}
     >

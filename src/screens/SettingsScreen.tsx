@@ -8,15 +8,16 @@ import { changeDirection } from '../store/plan/thunks';
 import { unitsOf, type Settings } from '../store/settings/settings';
 import { settingsChanged } from '../store/settings/slice';
 import { SOURCES } from '../store/sources/catalogue';
-import { WIND_UNIT_NAMES } from '../views/format';
+import { DIRECTION_CHOICES, WIND_UNIT_NAMES } from '../views/format';
 import { About } from '../views/settings/About';
 import { ClearOfflineData } from '../views/settings/ClearOfflineData';
+import { SouthboundOffer } from '../views/settings/SouthboundOffer';
 import { Screen } from './Screen';
 
 const OPTIONS: { [Key in keyof Settings]: [string, Record<NonNullable<Settings[Key]>, string>] } = {
   tempUnit: ['Temperature', { F: '°F', C: '°C' }],
   windUnit: ['Wind', WIND_UNIT_NAMES],
-  direction: ['Hiking direction', { NOBO: 'Northbound', SOBO: 'Southbound' }],
+  direction: ['Hiking direction', DIRECTION_CHOICES],
   origin: ['Count miles from', { springer: 'Springer', katahdin: 'Katahdin' }],
   source: ['Forecast source', mapValues(SOURCES, ({ name }) => name)],
   theme: ['Theme', { system: 'System', light: 'Light', night: 'Night' }],
@@ -54,6 +55,7 @@ export function SettingsScreen() {
         <Setting name="windUnit" />
         <Setting name="direction" />
         <Setting name="origin" />
+        <SouthboundOffer />
         {hasSeveralSources && <Setting name="source" note={SOURCE_NOTE} />}
         <Setting name="theme" />
         <ClearOfflineData />

@@ -4,11 +4,10 @@ import { Pager } from '../components/Pager';
 import { openRange } from '../store/downloads/thunks';
 import { useAppDispatch } from '../store/hooks';
 import { spotOf } from '../store/plan/spot';
-import { startAt } from '../store/plan/thunks';
+import { sayHere } from '../store/plan/thunks';
 import { milesAhead, milesOnFoot } from '../store/trail/miles';
 import type { Place } from '../store/trail/places';
 import { neighboursOf } from '../store/trail/search';
-import { WeekInAdvance } from '../views/ahead/WeekInAdvance';
 import { DayList } from '../views/forecast/DayList';
 import { formatTrailMiles } from '../views/format';
 import { StarButton } from '../views/saved/StarButton';
@@ -30,7 +29,7 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   );
 
   function startHere() {
-    dispatch(startAt(spotOf(place)));
+    dispatch(sayHere(spotOf(place)));
     returnToTab('Ahead');
   }
 
@@ -46,11 +45,10 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   const [south, north] = neighboursOf(place).map(leadTo);
   const [previous, next] = range.direction === 'NOBO' ? [south, north] : [north, south];
   const footer = <Pager previous={previous} next={next} />;
-  const star = <StarButton shelterId={placeId} />;
+  const star = <StarButton place={place} />;
   return (
     <Screen title={place.name} onBack={navigation.goBack} action={star} footer={footer}>
       <UpdateOnceShown range={range} update={openRange} />
-      {isVisible && <WeekInAdvance {...spotOf(place)} />}
       <DayList key={placeId} {...shown} onOpen={openDay} onStartHere={startHere} />
     </Screen>
   );

@@ -7,7 +7,8 @@ import {
   upgradeSegmentsV1,
   upgradeSegmentsV2,
 } from './downloads/segment';
-import { PlanSchema, upgradePlanV1 } from './plan/plan';
+import { PlanSchema } from './plan/plan';
+import { upgradePlanV1, upgradePlanV2 } from './plan/upgrades';
 import { RainfallSchema } from './rainfall/rainfall';
 import { SettingsSchema } from './settings/settings';
 import { StarSchema } from './stars/star';
@@ -37,7 +38,8 @@ export const DOCUMENTS = {
     upgrades: [],
     schema: v.object({ byFord: v.record(v.string(), RainfallSchema) }),
   },
-  plan: { key: 'plan', upgrades: [upgradePlanV1], schema: PlanSchema },
+  plan: { key: 'plan', upgrades: [upgradePlanV1, upgradePlanV2], schema: PlanSchema },
+  // These are plans too, so a new format of the plan needs an upgrade here as well.
   plansAside: { key: 'plansAside', upgrades: [], schema: itemsOf(PlanSchema) },
   limits: { key: 'limits', upgrades: [unchanged], schema: LimitsSchema },
 } satisfies Record<string, StoredDocument>;

@@ -6,6 +6,7 @@ import { runSlice } from './downloads/slice';
 import { forecastsSlice } from './forecasts/slice';
 import { locationSlice } from './location/slice';
 import { plansAsideSlice } from './plan/asideSlice';
+import { newsSlice } from './plan/newsSlice';
 import { planSlice } from './plan/slice';
 import { rainfallSlice } from './rainfall/slice';
 import { sessionSlice } from './session/slice';
@@ -22,6 +23,7 @@ export const reducers = {
   rainfall: rainfallSlice.reducer,
   plan: planSlice.reducer,
   plansAside: plansAsideSlice.reducer,
+  news: newsSlice.reducer,
   run: runSlice.reducer,
   location: locationSlice.reducer,
   session: sessionSlice.reducer,

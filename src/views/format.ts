@@ -2,6 +2,7 @@ import type { Figures } from '../store/forecasts/forecast';
 import type { Units } from '../store/settings/settings';
 import { degreesIn, rainAmountIn, snowDepthIn, speedIn } from '../store/settings/units';
 import { recount } from '../store/trail/miles';
+import { isSite, type Place } from '../store/trail/places';
 
 export const DASH = '—';
 
@@ -12,6 +13,7 @@ const COMPASS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ')
 const POINTS: Record<string, string> = { N: 'north', E: 'east', S: 'south', W: 'west' };
 
 export const DIRECTION_NAMES = { NOBO: 'northbound', SOBO: 'southbound' };
+export const DIRECTION_CHOICES = { NOBO: 'Northbound', SOBO: 'Southbound' };
 export const WIND_UNIT_NAMES = { mph: 'mph', kmh: 'km/h' };
 export const KIND_NAMES = { shelter: 'Shelter', campsite: 'Campsite', highPoint: 'High point' };
 
@@ -29,9 +31,10 @@ export const listOf = (names: string[]) =>
 export const sentence = (...phrases: (Phrase | Phrase[])[]) =>
   `${phrases.flat().filter(Boolean).join(', ')}.`
     .replace(/\u00A0/g, ' ')
+    .replace(/\u2060/g, '')
     .replace(/ · |\n/g, ', ')
     .replace(/([\dMT°])–/g, '$1 to ')
-    .replace(/(\.\d+|snow \d+|rain \d+) in\b(?! [A-Z])/gi, '$1 inches');
+    .replace(/(\d) in\b(?! [A-Z]| camp| the| this)/g, '$1 inches');
 
 export const spoken = (value: string) => (value === DASH ? 'unknown' : value);
 
@@ -47,13 +50,15 @@ export const formatSpeed = (mph: number | null, units: Units) =>
 export const formatCompass = (degrees: number | null) =>
   degrees === null ? DASH : (COMPASS.at(Math.round(degrees / 22.5) % 16) ?? DASH);
 
-export function formatWind({ windMph, windDirDeg }: Figures, units: Units) {
+type Wind = Pick<Figures, 'windMph' | 'windDirDeg'>;
+
+export function formatWind({ windMph, windDirDeg }: Wind, units: Units) {
   if (windMph === null) return DASH;
   if (speedIn(units, windMph) === 0) return 'Calm';
   return `${formatCompass(windDirDeg)} ${formatSpeed(windMph, units)}`;
 }
 
-export function speakWind({ windMph, windDirDeg }: Figures, units: Units) {
+export function speakWind({ windMph, windDirDeg }: Wind, units: Units) {
   if (windMph === null) return 'wind unknown';
   if (speedIn(units, windMph) === 0) return 'calm';
   const points = [...formatCompass(windDirDeg)].map(letter => POINTS[letter]).join('-');
@@ -87,3 +92,6 @@ export const countOf = (count: number, noun: string) => `${count} ${noun}${count
 /** `walked` is the whole walk, if spurs make it longer than the miles between. */
 export const formatTrailMiles = (ahead: number, walked = Math.abs(ahead)) =>
   `${formatDistance(walked)} ${ahead < 0 ? 'behind' : 'ahead'}`;
+
+/** Hikers call any site a shelter, but never a summit. */
+export const nounOf = (place: Place) => (isSite(place) ? 'shelter' : 'high point');

@@ -51,24 +51,44 @@ export function formatMoment(time: number, now: number) {
   return `${day(trailDate(time))} ${formatShortClock(time)}`;
 }
 
-export const dayUnless = (date: string, time: number) =>
+const dayUnless = (date: string, time: number) =>
   trailDate(time) === date ? '' : `${formatWeekday(trailDate(time))} `;
 
 /** An hour as read on `date`: one on another day says which. */
 export const formatHourOn = (date: string, time: number) =>
   time === instantOf(date, 24) ? 'midnight' : dayUnless(date, time) + formatRowHour(time);
 
-function formatSpan({ from, to }: Span, date: string) {
-  const day = dayUnless(date, from);
-  if (trailHour(to) === 0) return `${day}${formatRowHour(from)}–midnight`;
-  const sharesHalf = halfOf(from) === halfOf(to) && to - from < 12 * HOUR_MS;
-  const start = sharesHalf && !isRepeated(from) ? onDial(from) : formatRowHour(from);
-  // "8 PM–4 AM" needs no day, but "8 AM–7 AM" would puzzle.
-  const endDay = to - from >= ALL_DAY_MS ? dayUnless(trailDate(from), to) : '';
-  return `${day}${start}–${endDay}${formatRowHour(to)}`;
+/** A time on another day says which. */
+export const formatClockOn = (date: string, time: number) =>
+  dayUnless(date, time) + formatClock(time);
+
+/** A clock time with no date, such as the usual time of leaving. Any day of 24 hours serves. */
+export const formatTimeOfDay = (hour: number) =>
+  formatShortClock(instantOf('2027-01-01', 0) + hour * HOUR_MS);
+
+/** A dash after which a line cannot break. */
+const TO = '–\u2060';
+
+const sharesHalf = ({ from, to }: Span) => halfOf(from) === halfOf(to) && to - from < 12 * HOUR_MS;
+
+/** "9:29–11:10 AM". */
+export function formatClockSpan(span: Span, date: string) {
+  const start = formatClockOn(date, span.from);
+  return (sharesHalf(span) ? start.slice(0, -' AM'.length) : start) + TO + formatClock(span.to);
 }
 
-/** As read on `date`: "4–8 AM", "4–8 AM, 1–5 PM", "on and off 4 AM–5 PM" or "all day". */
+function formatSpan({ from, to }: Span, date: string) {
+  const day = dayUnless(date, from);
+  const isLong = to - from >= ALL_DAY_MS;
+  if (trailHour(to) === 0 && to - from <= DAY_MS)
+    return `${day}${formatRowHour(from)}${TO}midnight`;
+  const start = sharesHalf({ from, to }) && !isRepeated(from) ? onDial(from) : formatRowHour(from);
+  // "8 PM–4 AM" needs no day, but "8 AM–7 AM" would puzzle.
+  const endDay = isLong ? dayUnless(trailDate(from), to) : '';
+  return `${day}${start}${TO}${endDay}${formatRowHour(to)}`;
+}
+
+/** One range, as read on `date`: "4–8 AM", "on and off 4 AM–5 PM" or "all day". */
 export function formatSpans(spans: Span[], date: string) {
   const first = spans[0];
   const last = spans.at(-1);
@@ -76,9 +96,16 @@ export function formatSpans(spans: Span[], date: string) {
   const whole = { from: first.from, to: last.to };
   const isWithinDate = whole.from >= instantOf(date, 0) && whole.to <= instantOf(date, 24);
   const isAllDay = isWithinDate && whole.to - whole.from >= ALL_DAY_MS;
-  if (spans.length === 2) return spans.map(span => formatSpan(span, date)).join(', ');
   const when = isAllDay ? 'all day' : formatSpan(whole, date);
   return spans.length === 1 ? when : `on and off ${when}`;
+}
+
+/** How long something takes: "50 minutes" or "1 h 41 min". */
+export function formatLength(ms: number) {
+  const minutes = Math.max(Math.round(ms / MINUTE_MS), 1);
+  if (minutes < 60) return withUnit(minutes, minutes === 1 ? 'minute' : 'minutes');
+  const hours = withUnit(Math.floor(minutes / 60), 'h');
+  return minutes % 60 === 0 ? hours : `${hours}\u00A0${withUnit(minutes % 60, 'min')}`;
 }
 
 /** An age is never understated: past the minute it is rounded up, and no line breaks within it. */

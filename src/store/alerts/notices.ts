@@ -3,7 +3,7 @@ import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { placeWithId } from '../trail/places';
-import { joinSpans, type Span } from '../trail/spans';
+import { joinSpans, overlap, type Span } from '../trail/spans';
 import {
   endOf,
   isSevere,
@@ -24,6 +24,7 @@ export interface Notice extends Pick<Alert, 'id' | 'event' | 'severity' | 'isByC
   ends: number | null;
   mayHaveEnded: boolean;
   miles: Span[];
+  alerts: Alert[];
   /** Each wording once. */
   messages: Alert[];
 }
@@ -69,6 +70,7 @@ function noticeOf(alerts: Alert[], area: Footprint, now: number): Notice {
     ends: ends.length > 0 && ends.length === sure.length ? Math.max(...ends) : null,
     mayHaveEnded: sure.length === 0,
     miles: joinSpans([...covered.flatMap(({ miles }) => miles), ...atPlaces]),
+    alerts,
     messages: uniqBy(alerts, ({ paragraphs }) => paragraphs.join()),
   };
 }
@@ -92,7 +94,7 @@ export function noticesOver(alerts: Alert[], area: Footprint, now: number) {
 }
 
 /** Past three rows the rest are folded, but never the first of a severe kind. */
-export function fold(notices: Notice[]) {
+export function fold<Some extends Notice>(notices: Some[]) {
   const isFirstOfKind = (notice: Notice) =>
     notices.find(({ event }) => event === notice.event) === notice;
   const [shown, folded] = partition(
@@ -101,3 +103,6 @@ export function fold(notices: Notice[]) {
   );
   return { shown, folded };
 }
+
+export const isInForceDuring = ({ onset, ends }: Notice, span: Span) =>
+  overlap(span, { from: onset, to: ends ?? Infinity });

@@ -6,12 +6,13 @@ import { onceEachValue } from '../trail/remember';
 import { noticesOver } from './notices';
 
 // Once for all rows, rather than once a row on every action.
-const selectWorstByPlace = createSelector(
+const selectNoticesByPlace = createSelector(
   [({ alerts }: RootState) => alerts.items, selectMinute],
   (alerts, now) =>
-    onceEachValue((id: string) => noticesOver(alerts, { placeIds: [id], miles: [] }, now)[0]),
+    onceEachValue((id: string) => noticesOver(alerts, { placeIds: [id], miles: [] }, now)),
   { memoize: lruMemoize, argsMemoize: lruMemoize },
 );
 
-export const selectWorstAlertAt = (state: RootState, place: Place) =>
-  selectWorstByPlace(state)(place.id);
+/** Worst first. */
+export const selectNoticesAt = (state: RootState, place: Place) =>
+  selectNoticesByPlace(state)(place.id);

@@ -1,15 +1,15 @@
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
-import { instantOf } from '../trail/calendar';
+import { instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
 import { evidenceOf } from './dayEvidence';
-import { fallsOf, hasSky } from './falls';
+import { fallsOf, hasSky, rainInchesOf } from './falls';
 import { highest, lowest, total } from './figures';
 import type { Day, Figures, Forecast, Hour } from './forecast';
-import { asOneHour } from './hazards';
+import { asOneHour, hazardsOfHour, isOfSum, mergeHazards, type Hazard } from './hazards';
 import { leftOf, lowDuring, nightAfter } from './night';
 import { outlookOf, usualCover, type Outlook } from './outlook';
-import { onceEachKey } from '../trail/remember';
+import { onceEachKey, onceEachValue } from '../trail/remember';
 import { isDaylight, sunOn } from './sun';
 import { factsAt } from './unknowns';
 
@@ -17,60 +17,78 @@ export interface DaySummary extends Outlook, Figures {
   date: string;
   highF: number | null;
   lowF: number | null;
+  /** The part of the amount that is rain. */
+  rainIn: number;
   /** Whether `lowF` is of the night that follows, or only of the calendar day. */
   lowOf: 'night' | 'day';
   /** It has hours, but not a sky for each one that was to come. */
   hasGaps: boolean;
 }
 
-/** Of the hours that have a sky, or if none has, of the whole day. */
+/** Of each hour, and if none has a sky, of the whole day too. */
 function factsOf(forecast: Forecast, hours: Hour[], daily?: Day) {
-  const facts = hours.filter(hasSky).map(hour => factsAt(forecast, hour));
-  const whole = daily ? asOneHour(daily) : hours[0];
-  if (facts.length === 0) return whole ? [{ ...factsAt(forecast, whole), falls: [] }] : [];
   // What falls in a forecast's very last hour is always unknown: the next stamp would tell.
   const lastTime = instantOf(forecast.days.at(-1)?.date ?? '', 23);
-  return facts.map(one => (one.time === lastTime ? { ...one, unknown: [] } : one));
+  const facts = hours
+    .map(hour => factsAt(forecast, hour))
+    .map(one => (one.time === lastTime && hours.length > 1 ? { ...one, unknown: [] } : one));
+  if (!daily || hours.some(hasSky)) return facts;
+  return [...facts, { ...factsAt(forecast, asOneHour(daily)), falls: [] }];
 }
 
-function summarize(forecast: Forecast, day: Day): DaySummary {
+/** A total stands with all its hours while any of them is to come. */
+function hazardsLeft(hazards: Hazard[], hours: Hour[], from: number) {
+  const lasting = hazards.filter(
+    hazard =>
+      hazard.spans.length === 0 || (isOfSum(hazard) && hazard.spans.some(({ to }) => to > from)),
+  );
+  return mergeHazards([...hours.flatMap(hazardsOfHour), ...lasting]);
+}
+
+/** The high is the whole day's. All else is of the hours from `from` on. */
+function summarize(forecast: Forecast, day: Day, from: number): DaySummary {
   const { date } = day;
-  const { hours, daily, isWhole, hazards } = evidenceOf(forecast, day);
+  const { hours: allHours, daily, isWhole, hazards } = evidenceOf(forecast, day);
+  const hours = allHours.filter(({ time }) => time >= from);
+  const isPartGone = isWhole && hours.length < allHours.length;
+  const dailyWind = isPartGone ? undefined : daily;
   const sun = sunOn(placeWithId(forecast.placeId), date);
   const facts = factsOf(forecast, hours, daily);
   const byDaylight = facts.filter(({ time }) => isDaylight(time, sun));
   const cover = usualCover(byDaylight) ?? usualCover(facts);
   const untimed = daily && !isWhole ? fallsOf(asOneHour(daily)) : [];
-  const windiest = maxBy([...(daily ? [daily] : []), ...hours], ({ windMph }) => windMph);
-  const nightLowF = lowDuring(forecast, leftOf(nightAfter(date), forecast.fetchedAt));
+  const windiest = maxBy([...(dailyWind ? [dailyWind] : []), ...hours], ({ windMph }) => windMph);
+  const nightLowF = lowDuring(
+    forecast,
+    leftOf(nightAfter(date), Math.max(from, forecast.fetchedAt)),
+  );
+  const amounts =
+    hours.some(({ amountIn }) => amountIn !== null) || !daily ? hours : [asOneHour(daily)];
   return {
-    ...outlookOf(facts, hazards, cover, untimed),
+    ...outlookOf(facts, isPartGone ? hazardsLeft(hazards, hours, from) : hazards, cover, untimed),
     date,
-    highF: max([daily?.highF, highest(hours, 'tempF')]) ?? null,
-    lowF: nightLowF ?? daily?.lowF ?? lowest(hours, 'tempF'),
+    highF: max([daily?.highF, highest(allHours, 'tempF')]) ?? null,
+    lowF: nightLowF ?? daily?.lowF ?? lowest(allHours, 'tempF'),
     lowOf: nightLowF === null ? 'day' : 'night',
-    hasGaps: !isWhole && hours.some(hasSky),
+    hasGaps: !isWhole && allHours.some(hasSky),
     windMph: windiest?.windMph ?? null,
     windDirDeg: windiest?.windDirDeg ?? null,
-    gustMph: max([daily?.gustMph, highest(hours, 'gustMph')]) ?? null,
+    gustMph: max([dailyWind?.gustMph, highest(hours, 'gustMph')]) ?? null,
     chance: highest(hours, 'chance') ?? daily?.chance ?? null,
-    amountIn: total(hours.map(hour => hour.amountIn)) ?? daily?.amountIn ?? null,
+    amountIn: total(amounts.map(hour => hour.amountIn)),
+    rainIn: total(amounts.map(rainInchesOf)) ?? 0,
     snowIn: total(hours.map(hour => hour.snowIn)) ?? daily?.snowIn ?? null,
   };
 }
 
-const summaryOnce = onceEachKey((forecast: Forecast, date: string) => {
+const summariesOn = onceEachKey((forecast: Forecast, date: string) => {
   const day = forecast.days.find(candidate => candidate.date === date);
-  return day && summarize(forecast, day);
+  return onceEachValue((from: number) => day && summarize(forecast, day, from));
 });
 
 export const summaryOn = (forecast: Forecast | undefined, date: string) =>
-  forecast && summaryOnce(forecast, date);
+  forecast && summariesOn(forecast, date)(0);
 
-/** The same with only the part of its night that is still to come. */
-export function summaryAsOf(forecast: Forecast, date: string, now: number) {
-  const summary = summaryOn(forecast, date);
-  const lowF = lowDuring(forecast, leftOf(nightAfter(date), now));
-  if (!summary || lowF === null || lowF === summary.lowF) return summary;
-  return { ...summary, lowF, lowOf: 'night' as const };
-}
+/** The same, of only what is still to come. */
+export const summaryAsOf = (forecast: Forecast, date: string, now: number) =>
+  summariesOn(forecast, date)(trailDate(now) === date ? startOfHour(now) : 0);

@@ -93,6 +93,12 @@ export function freshnessOf(age: number): Freshness {
   return age > AGING_AFTER_MS ? 'aging' : 'fresh';
 }
 
+/** For a week or a stretch. Days without signal are normal, so it ages more slowly than one place. */
+export function lenientFreshnessOf(age: number): Freshness {
+  if (age < 0 || age > 3 * DAY_MS) return 'stale';
+  return age > STALE_AFTER_MS ? 'aging' : 'fresh';
+}
+
 export const isStale = (forecast: Forecast, clock: Clock) =>
   freshnessOf(ageOf(forecast, clock)) === 'stale';
 

@@ -1,36 +1,40 @@
-import memoize from 'lodash/memoize';
-import { summaryOn } from './daySummary';
+import { instantOf, startOfHour, trailDate } from '../trail/calendar';
+import { onceEachKey } from '../trail/remember';
+import { overlap, type Span } from '../trail/spans';
+import { summaryAsOf } from './daySummary';
 import type { Clock, Forecast } from './forecast';
-import { mergeHazards } from './hazards';
+import { mergeHazards, type Hazard } from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
 import { lowDuring, tonightAt } from './night';
-import { onceEach } from '../trail/remember';
-import type { Span } from '../trail/spans';
 import { hazardsAt } from './sums';
 import { factsAt, unknownsAmong } from './unknowns';
 
-function sumUp(forecast: Forecast, date: string, night: Span) {
-  const today = summaryOn(forecast, date);
+const isDuring = (span: Span, { spans }: Hazard) =>
+  spans.length === 0 || spans.some(one => overlap(one, span));
+
+const glanceFrom = onceEachKey((forecast: Forecast, now: number) => {
+  const date = trailDate(now);
+  const today = summaryAsOf(forecast, date, now);
   if (!today) return undefined;
+  const night = tonightAt({ now, today: date });
   const nightHours = withoutObserved(hoursBetween(forecast, night.from, night.to));
-  const overnight = nightHours.flatMap(hour => hazardsAt(forecast, hour));
-  const worst = mergeHazards([...today.hazards, ...overnight])[0]?.kind;
+  const daytime = night.isEnding
+    ? { from: night.to, to: instantOf(date, 24) }
+    : { from: now, to: night.from };
+  const byDay = today.hazards.filter(hazard => isDuring(daytime, hazard));
+  const overnight = mergeHazards(nightHours.flatMap(hour => hazardsAt(forecast, hour)));
+  const worstToday = byDay[0]?.kind;
   return {
     today,
     tonightF: lowDuring(forecast, night),
+    isNightEnding: night.isEnding,
+    worstToday,
+    /** The worst that today's does not already name. */
+    worstTonight: overnight.find(({ kind }) => kind !== worstToday)?.kind,
     unknown: unknownsAmong([today, ...nightHours.map(hour => factsAt(forecast, hour))]),
-    worst,
-    isWorstTonight: !!worst && !today.hazards.some(({ kind }) => kind === worst),
   };
-}
+});
 
-const glancesOf = onceEach((forecast: Forecast) =>
-  memoize(
-    (date: string, night: Span) => sumUp(forecast, date, night),
-    (date, night) => `${date} ${night.from}`,
-  ),
-);
-
-/** What a list's row says: today, tonight's low, and the worst hazard of either. */
-export const glanceAt = (forecast: Forecast | undefined, clock: Clock) =>
-  forecast && glancesOf(forecast)(clock.today, tonightAt(forecast, clock));
+/** What a list's row says: what is left of today, tonight's low, and the worst hazard of each. */
+export const glanceAt = (forecast: Forecast | undefined, { now }: Clock) =>
+  forecast && glanceFrom(forecast, startOfHour(now));

@@ -8,7 +8,7 @@ import { instantOf } from '../trail/calendar';
 import { joinSpans, spanOfHour, spansOf, type Span } from '../trail/spans';
 
 // These thresholds are the app's own.
-const HEAVY_IN = 1;
+export const HEAVY_IN = 1;
 const COLD_RAIN_F = 45;
 const COLD_RAIN_CHANCE = 50;
 const STRONG_GUST_MPH = 40;
@@ -47,6 +47,8 @@ export interface Hazard {
   figure: number | null;
   /** Its heat is the index, not the temperature. */
   isFelt?: boolean;
+  /** Its total is of a night that midnight cuts in two, and not of the day. */
+  isOfNight?: boolean;
 }
 
 /** Those that one hour shows by itself. */

@@ -1,63 +1,66 @@
+import sortBy from 'lodash/sortBy';
 import { DAY_MS, HOUR_MS, startOfHour } from '../trail/calendar';
-import { FALLS, fallsOf, hasSky, type Fall } from './falls';
+import { FALLS, hasSky, type Fall } from './falls';
 import type { Clock, Forecast, Hour } from './forecast';
 import { FALL_DURING } from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
-import { hazardsAt } from './sums';
 import { lowDuring, tonightAt } from './night';
+import { hazardsAt } from './sums';
+import { factsAt, unknownsAmong } from './unknowns';
 
 /** A shorter break is a lull, not an end. */
-const DRY_HOURS_THAT_END = 3;
+const HOURS_THAT_END = 3;
 
-type Moment = { time: number; falls: Fall[]; isKnown: boolean };
+type HourAhead = ReturnType<typeof hourAhead>;
 
-function momentOf(forecast: Forecast, hour: Hour): Moment {
-  const inHazards = hazardsAt(forecast, hour).map(({ kind }) => FALL_DURING[kind]);
-  const falling = [...fallsOf(hour), ...inHazards];
-  const falls = FALLS.filter(fall => falling.includes(fall));
-  return { time: hour.time, falls, isKnown: hasSky(hour) };
+function hourAhead(forecast: Forecast, hour: Hour) {
+  const facts = factsAt(forecast, hour);
+  const inHazards = hazardsAt(forecast, hour).flatMap(({ kind }) => FALL_DURING[kind] ?? []);
+  const isKnown = hasSky(hour) && !facts.unknown.includes('chance');
+  return { ...facts, falls: [...facts.falls, ...inHazards], isKnown };
 }
 
-function firstDrySpell(moments: Moment[]) {
-  const dry = moments.filter(({ falls, isKnown }) => isKnown && falls.length === 0);
-  const later = DRY_HOURS_THAT_END - 1;
-  return dry.find(({ time }, at) => dry[at + later]?.time === time + later * HOUR_MS)?.time;
-}
-
-/** What is falling or falls next, and the worst of the next 24 hours if that is something else. */
-function wetWeatherOf(forecast: Forecast, thisHour: number) {
-  const horizon = thisHour + DAY_MS;
-  const hours = hoursBetween(forecast, thisHour, horizon + DRY_HOURS_THAT_END * HOUR_MS);
-  const moments = withoutObserved(hours).map(hour => momentOf(forecast, hour));
-  const wet = moments.filter(({ time, falls }) => time < horizon && falls.length > 0);
-  const first = wet[0];
-  const worstKind = FALLS.find(fall => wet.some(({ falls }) => falls.includes(fall)));
-  const worst = wet.find(({ falls }) => falls[0] === worstKind);
-  if (!first || !worst || !worstKind) return undefined;
-
-  const lesser = first.falls.filter(fall => fall !== worstKind);
-  const hasBegun = first.time === thisHour;
-  return {
-    kinds: lesser.length > 0 ? lesser : first.falls,
-    /** Null is now. */
-    from: hasBegun ? null : first.time,
-    until: hasBegun ? firstDrySpell(moments) : undefined,
-    worst: lesser.length > 0 && {
-      kind: worstKind,
-      from: worst.time === thisHour ? null : worst.time,
-    },
-  };
+/** When a kind begins, when it has been gone for three hours, and when it comes back. */
+function courseOf(kind: Fall, hours: HourAhead[], horizon: number) {
+  const wet = hours.filter(({ time, falls }) => time < horizon && falls.includes(kind));
+  const from = wet[0]?.time;
+  if (from === undefined) return [];
+  const without = hours.filter(
+    ({ time, falls, isKnown, unknown }) =>
+      time > from && isKnown && !falls.includes(kind) && !unknown.some(one => one === kind),
+  );
+  const later = HOURS_THAT_END - 1;
+  const until = without.find(
+    ({ time }, at) => without[at + later]?.time === time + later * HOUR_MS,
+  )?.time;
+  const again = wet.find(({ time }) => time > (until ?? Infinity))?.time;
+  const goesWithThunder = kind === 'rain' && wet.every(({ falls }) => falls.includes('thunder'));
+  return goesWithThunder ? [] : [{ kind, from, until, again }];
 }
 
 export type Headline = ReturnType<typeof headlineOf>;
 
 export function headlineOf(forecast: Forecast, clock: Clock) {
   const thisHour = startOfHour(clock.now);
+  const horizon = thisHour + DAY_MS;
   // If this hour has been observed, that was somewhere else: the next one stands for it.
-  const [current] = withoutObserved(hoursBetween(forecast, thisHour, thisHour + 2 * HOUR_MS));
+  const hours = withoutObserved(
+    hoursBetween(forecast, thisHour, horizon + HOURS_THAT_END * HOUR_MS),
+  );
+  const ahead = hours.map(hour => hourAhead(forecast, hour));
+  const night = tonightAt(clock);
   return {
-    nowF: current?.tempF ?? null,
-    tonightF: lowDuring(forecast, tonightAt(forecast, clock)),
-    wet: wetWeatherOf(forecast, thisHour),
+    thisHour,
+    nowF: hours.find(({ time }) => time <= thisHour + HOUR_MS)?.tempF ?? null,
+    tonightF: lowDuring(forecast, night),
+    isNightEnding: night.isEnding,
+    /** Each kind that falls in the next 24 hours, in order. */
+    falls: sortBy(
+      FALLS.flatMap(kind => courseOf(kind, ahead, horizon)),
+      'from',
+    ),
+    unknown: unknownsAmong(ahead.filter(({ time }) => time < horizon)).filter(
+      kind => kind === 'thunder' || kind === 'chance',
+    ),
   };
 }

@@ -1,11 +1,11 @@
 import { addDays, HOUR_MS, instantOf, startOfHour } from '../trail/calendar';
-import { placeWithId } from '../trail/places';
 import { lowest } from './figures';
 import type { Clock, Forecast } from './forecast';
 import { hoursBetween, withoutObserved } from './hours';
 import type { Span } from '../trail/spans';
-import { sunOn } from './sun';
 
+/** Until then it is still last night. */
+export const MORNING_BEGINS = 5;
 const NIGHT_BEGINS = 18;
 const NIGHT_ENDS = 9;
 /** With more readings missing, the coldest may well be among them. */
@@ -30,8 +30,8 @@ export function lowDuring(forecast: Forecast, { from, to }: Span) {
   return missing > MOST_MISSING_HOURS ? null : lowest(withoutObserved(known), 'tempF');
 }
 
-/** The hours still to come of the night that is ending, and from sunrise, of the next. */
-export function tonightAt(forecast: Forecast, { now, today }: Clock) {
-  const isBeforeSunrise = now < sunOn(placeWithId(forecast.placeId), today).rise;
-  return leftOf(nightAfter(isBeforeSunrise ? addDays(today, -1) : today), now);
+/** The coming night, or before 5 AM, the hours left of the one that is ending. */
+export function tonightAt({ now, today }: Clock) {
+  const isEnding = now < instantOf(today, MORNING_BEGINS);
+  return { ...leftOf(nightAfter(isEnding ? addDays(today, -1) : today), now), isEnding };
 }

@@ -2,10 +2,9 @@ import { HOUR_MS, trailDate, trailHour } from '../trail/calendar';
 import { evidenceOf } from './dayEvidence';
 import { summaryOn } from './daySummary';
 import { hasSky, type Fall } from './falls';
-import type { Forecast } from './forecast';
-import { asOneHour, hazardsOfDay, mergeHazards, type Hazard } from './hazards';
+import type { Forecast, Hour } from './forecast';
+import { asOneHour, hazardsOfDay, type Hazard } from './hazards';
 import { hoursBetween } from './hours';
-import { outlookOf, usualCover } from './outlook';
 import { onceEachKey } from '../trail/remember';
 import { hazardsAt } from './sums';
 import { factsAt, type HourFacts } from './unknowns';
@@ -17,6 +16,9 @@ const WARM_HOURS = { from: 9, to: 18 };
 export interface Reading extends HourFacts {
   forecast: Forecast;
   tempF: number | null;
+  /** The hour's own figures, if it has them. */
+  hour?: Hour;
+  chance: number | null;
   /** What falls at some time of that day. */
   untimedFalls: Fall[];
   hazards: Hazard[];
@@ -42,7 +44,9 @@ function read(forecast: Forecast, time: number): Reading | undefined {
   const timed = hour && {
     ...factsAt(forecast, hour),
     forecast,
+    hour,
     tempF: hour.tempF,
+    chance: hour.chance,
     untimedFalls: [],
     hazards: hazardsAt(forecast, hour).concat(untimed),
     isKnown: true,
@@ -60,6 +64,7 @@ function read(forecast: Forecast, time: number): Reading | undefined {
     tempF: timed?.tempF ?? (isWarm ? day.highF : day.lowF),
     cover: factsAt(forecast, asOneHour(day)).cover,
     unknown: summary.unknown,
+    chance: summary.chance,
     falls: [],
     untimedFalls: summary.spells.filter(({ spans }) => spans.length === 0).map(({ kind }) => kind),
     hazards: timed?.hazards ?? untimed,
@@ -72,12 +77,3 @@ const readOnce = onceEachKey(read);
 
 export const readingAt = (forecast: Forecast | undefined, time: number): Reading | undefined =>
   forecast && readOnce(forecast, time);
-
-/** The cover, which shows only if nothing falls, is the usual one of `typical`. */
-export const outlookOfReadings = (readings: Reading[], typical = readings) =>
-  outlookOf(
-    readings,
-    mergeHazards(readings.flatMap(({ hazards }) => hazards)),
-    usualCover(typical) ?? usualCover(readings),
-    readings.flatMap(({ untimedFalls }) => untimedFalls),
-  );

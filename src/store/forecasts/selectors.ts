@@ -4,8 +4,8 @@ import type { ForecastsById } from './forecast';
 
 /** The newest forecast for each place, even if the disk refused it. Every view reads these. */
 export const selectForecasts = createSelector(
-  [({ forecasts }: RootState) => forecasts],
-  ({ stored, unsaved }): ForecastsById => ({ ...stored, ...unsaved }),
+  [({ forecasts }: RootState) => forecasts.stored, ({ forecasts }: RootState) => forecasts.unsaved],
+  (stored, unsaved): ForecastsById => ({ ...stored, ...unsaved }),
 );
 
 export const selectForecastAt = (state: RootState, placeId: string) =>

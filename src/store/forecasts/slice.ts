@@ -7,7 +7,18 @@ const initialState = {
   stored: {} as ForecastsById,
   /** Newer forecasts that the disk refused. They are shown, but never count as saved. */
   unsaved: {} as ForecastsById,
+  /** What the same source said before its updates, until those have been compared with it. */
+  replaced: {} as ForecastsById,
 };
+
+function noteReplaced(
+  { stored, unsaved, replaced }: typeof initialState,
+  { placeId, sourceId }: Forecast,
+) {
+  const held = unsaved[placeId] ?? stored[placeId];
+  if (held?.sourceId === sourceId) replaced[placeId] ??= held;
+  else delete replaced[placeId];
+}
 
 export const forecastsSlice = createSlice({
   name: 'forecasts',
@@ -17,14 +28,19 @@ export const forecastsSlice = createSlice({
       state.stored = keyBy(payload, 'placeId');
     },
     saved(state, { payload }: PayloadAction<Forecast>) {
+      noteReplaced(state, payload);
       state.stored[payload.placeId] = payload;
       delete state.unsaved[payload.placeId];
     },
     unwritten(state, { payload }: PayloadAction<Forecast>) {
+      noteReplaced(state, payload);
       state.unsaved[payload.placeId] = payload;
     },
     evicted(state, { payload: ids }: PayloadAction<string[]>) {
       ids.forEach(id => delete state.stored[id]);
+    },
+    compared(state) {
+      state.replaced = {};
     },
     cleared: () => initialState,
   },

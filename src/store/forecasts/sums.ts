@@ -11,7 +11,7 @@ const sumsDuring = (forecast: Forecast, { from, to }: Span) =>
   hazardsOfSum(withoutObserved(hoursBetween(forecast, from, to)));
 
 const sumsOfNight = onceEachKey((forecast: Forecast, date: string) =>
-  sumsDuring(forecast, nightAfter(date)),
+  sumsDuring(forecast, nightAfter(date)).map(hazard => ({ ...hazard, isOfNight: true })),
 );
 
 /** A day's snow and heavy rain: its own sums, and those of a night that midnight cuts in two. */

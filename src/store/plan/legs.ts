@@ -1,12 +1,12 @@
 import clamp from 'lodash/clamp';
-import type { Span } from '../trail/spans';
-import { addDays, earlierDate, HOUR_MS, instantOf, trailDate } from '../trail/calendar';
+import max from 'lodash/max';
+import { addDays, earlierDate, HOUR_MS, instantOf, MINUTE_MS, trailDate } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
 import { TRAIL_LENGTH_MI } from '../trail/places';
 import type { Direction } from '../trail/range';
 import { isOnKatahdin } from '../trail/way';
-import { speedOf, type Plan, type Start } from './plan';
-import { isSameSpot, type Spot } from './spot';
+import { isWaitingOn, speedOf, usualDayOn, type StartedPlan } from './plan';
+import { bareSpot, isSameSpot, roadOf, type Spot } from './spot';
 import {
   BEFORE_KATAHDIN,
   BEYOND_KATAHDIN,
@@ -16,18 +16,22 @@ import {
   type Aim,
   type Course,
 } from './stops';
-import { mileAt, walkTo, type Walk } from './walk';
+import { walkTo, type Walk } from './walk';
 
-export const MOST_DAYS = 15;
-const DAY_ENDS = 18;
-const WALKING_HOURS = 10;
+export const PLANNED_DAYS = 15;
+export const DAY_ENDS = 18;
+export const WALKING_HOURS = 10;
+/** For this long after the time of leaving, the hiker may well still be there. */
+const SETTING_OUT_MS = 30 * MINUTE_MS;
 
 /** One day: its walk, which may be of no length, and the stay until the next day's departure. */
 export interface Leg extends Walk {
   date: string;
-  /** The next day's departure. */
+  /** Where the day began. The walk begins further on once the hiker has said where they are. */
+  morning: Spot;
+  nextDeparture: number;
+  /** The same, unless the trip ends on arrival. */
   endsAt: number;
-  aim: Aim;
   /** Why no walk begins on this day. */
   rest?: 'zero' | 'waiting' | 'stillWalking';
   isChosen: boolean;
@@ -36,31 +40,42 @@ export interface Leg extends Walk {
 /** The hiker is at the first leg's `from` until it departs. */
 export type Timeline = Course & { legs: Leg[] };
 
-export type StartedPlan = Plan & { start: Start };
+/** Where a day begins, and when the walk before it ends. */
+type Morning = { date: string; spot: Spot; freeAt: number };
 
-const plannedDeparture = ({ choices, leavingHour, start }: StartedPlan, date: string) =>
-  start.walked?.date === date
-    ? start.walked.departsAt
-    : Math.max(choices[date]?.leaveAt ?? instantOf(date, leavingHour), notBefore(start, date));
-
-const notBefore = ({ setAt }: Start, date: string) => (trailDate(setAt) === date ? setAt : 0);
-
-/** Nobody waits on Katahdin, and a southbound hike has to climb it first. */
-function firstSpot(plan: StartedPlan, direction: Direction): Spot {
-  const { mile, siteId, setAt, leaveOn } = plan.start;
-  if (!isOnKatahdin(mile)) return { mile, siteId };
-  const isFresh = !plan.start.aim;
-  if (direction === 'SOBO' && mile === TRAIL_LENGTH_MI && isFresh) return BEYOND_KATAHDIN;
-  const leavesAtOnce = plannedDeparture(plan, leaveOn) === setAt && !plan.choices[leaveOn]?.isZero;
-  if (leavesAtOnce) return { mile };
-  return mile > TRAIL_LENGTH_MI ? BEYOND_KATAHDIN : BEFORE_KATAHDIN;
+function departureOn(plan: StartedPlan, date: string) {
+  const { at } = plan.start;
+  const usual = instantOf(date, usualDayOn(plan, date).leavingHour);
+  return plan.choices[date]?.leaveAt ?? (trailDate(at) === date ? Math.max(usual, at) : usual);
 }
 
-function aimOn(date: string, from: Spot, { aim, setAt }: Start): Aim {
-  if (aim?.date === date) return aim;
-  const hoursLeft = (instantOf(date, DAY_ENDS) - setAt) / HOUR_MS;
-  const share = trailDate(setAt) === date ? clamp(hoursLeft / WALKING_HOURS, 0, 1) : 1;
-  return { date, fromMile: from.mile, share };
+/** Nobody waits on Katahdin, and a southbound hike that is typed in has to climb it first. */
+function spotOfStart(plan: StartedPlan, direction: Direction): Spot {
+  const { mile, at, isTyped } = plan.start;
+  if (!isOnKatahdin(mile) || !isTyped) return bareSpot(plan.start);
+  if (direction === 'SOBO' && mile === TRAIL_LENGTH_MI) return BEYOND_KATAHDIN;
+  const date = trailDate(at);
+  const stays = isWaitingOn(plan, date) || plan.choices[date]?.isZero;
+  return !stays && departureOn(plan, date) === at ? { mile } : BEFORE_KATAHDIN;
+}
+
+/** The last night that an edit has settled, or else the start. A clock that is set back can lie before both. */
+function firstMorningOf(plan: StartedPlan, direction: Direction, today: string): Morning {
+  const startDate = trailDate(plan.start.at);
+  const isSettled = (date: string) =>
+    date > startDate && date <= today && plan.choices[date]?.morning;
+  const date = max(Object.keys(plan.choices).filter(isSettled));
+  const morning = date && plan.choices[date]?.morning;
+  if (morning) return { date, spot: bareSpot(morning), freeAt: morning.at };
+  return { date: earlierDate(startDate, today), spot: spotOfStart(plan, direction), freeAt: 0 };
+}
+
+/** The day of a start aims only at what is left of it. */
+function aimOf({ date, spot }: Morning, { start, choices }: StartedPlan): Aim {
+  const beginsAt = Math.min(start.at, choices[date]?.leaveAt ?? Infinity);
+  const hoursLeft = (instantOf(date, DAY_ENDS) - beginsAt) / HOUR_MS;
+  const share = trailDate(start.at) === date ? clamp(hoursLeft / WALKING_HOURS, 0, 1) : 1;
+  return { date, fromMile: spot.mile, share };
 }
 
 /** A stop that is further off than any day's walk was chosen for a start somewhere else. */
@@ -69,55 +84,70 @@ function liesAhead(stop: Spot, from: Spot, { direction, end }: Course) {
   return miles >= 0 && miles <= LONGEST_DAY_MI && milesAhead(stop.mile, end.mile, direction) >= 0;
 }
 
-function legOn(date: string, from: Spot, freeAt: number, plan: StartedPlan, course: Course): Leg {
-  const { start, choices } = plan;
-  const aim = aimOn(date, from, start);
-  const day = { date, aim, endsAt: plannedDeparture(plan, addDays(date, 1)), isChosen: false };
-  if (start.walked?.date === date) return { ...day, ...walkTo(start.walked, from) };
-
-  const setout = { from, departsAt: plannedDeparture(plan, date), mph: speedOf(plan) };
-  const resting = (rest: Leg['rest']) => ({ ...day, ...walkTo(setout, from), rest });
-  if (freeAt > setout.departsAt) return resting('stillWalking');
-  if (date < start.leaveOn) return resting('waiting');
-  if (choices[date]?.isZero) return resting('zero');
-  const chosen = choices[date]?.stop;
-  if (chosen && liesAhead(chosen, from, course)) {
-    return { ...day, ...walkTo(setout, chosen), isChosen: true };
-  }
-  const hasEnded = from.mile === course.end.mile;
-  return { ...day, ...walkTo(setout, hasEnded ? from : usualStop(setout, aim, plan.pace, course)) };
+function restOn(date: string, plan: StartedPlan): Leg['rest'] {
+  if (date < trailDate(plan.start.at) || isWaitingOn(plan, date)) return 'waiting';
+  return plan.choices[date]?.isZero ? 'zero' : undefined;
 }
 
-/** Every day from the start, until the hike ends or 15 days from today. */
+function legFrom(morning: Morning, isFirst: boolean, plan: StartedPlan, course: Course): Leg {
+  const { date, spot, freeAt } = morning;
+  const { stop, cutShortAt, ...choices } = plan.choices[date] ?? {};
+  // Saying where you are settles the night before, so on a later day it is left from a wrong clock.
+  const seen = isFirst ? choices.seen : undefined;
+  const usual = usualDayOn(plan, date);
+  const from = seen ? bareSpot(seen) : spot;
+  const setout = { from, departsAt: seen?.at ?? departureOn(plan, date), mph: speedOf(usual) };
+  const nextDeparture = departureOn(plan, addDays(date, 1));
+  const day = { date, morning: spot, nextDeparture, endsAt: nextDeparture, isChosen: false };
+
+  const rest = freeAt > setout.departsAt ? 'stillWalking' : restOn(date, plan);
+  if (rest && !isOnKatahdin(from.mile)) return { ...day, ...walkTo(setout, from), rest };
+  const given = [stop, cutShortAt].find(one => one && liesAhead(one, from, course));
+  if (given) return { ...day, ...walkTo(setout, given), isChosen: given === stop };
+  const hasEnded = from.mile === course.end.mile;
+  const to = hasEnded ? from : usualStop(setout, aimOf(morning, plan), usual.pace, course);
+  return { ...day, ...walkTo(setout, to) };
+}
+
+/** A trip that finishes at a road ends on arrival. */
+export const endOfStay = (walk: Walk, nextDeparture: number, { end }: Course) =>
+  roadOf(end) && isSameSpot(walk.to, end) ? walk.arrivesAt : nextDeparture;
+
+/** Every day from the last that is settled, until the hike ends or 15 days from today. */
 export function timelineOf(plan: StartedPlan, direction: Direction, today: string): Timeline {
   const legs: Leg[] = [];
-  // A clock that has been set back leaves today before the start.
-  const firstDate = earlierDate(trailDate(plan.start.setAt), today);
-  let spot = firstSpot(plan, direction);
-  const course = { direction, end: endOf(plan.finish, spot, direction) };
-  let freeAt = 0;
-  for (let date = firstDate; date < addDays(today, MOST_DAYS); date = addDays(date, 1)) {
-    const leg = legOn(date, spot, freeAt, plan, course);
-    legs.push(leg);
-    spot = leg.to;
-    freeAt = Math.max(freeAt, leg.arrivesAt);
-    if (spot.mile === course.end.mile && freeAt <= leg.endsAt) break;
+  let morning = firstMorningOf(plan, direction, today);
+  const course = { direction, end: endOf(plan.finish, morning.spot, direction) };
+  while (morning.date < addDays(today, PLANNED_DAYS)) {
+    const leg = legFrom(morning, legs.length === 0, plan, course);
+    const freeAt = Math.max(morning.freeAt, leg.arrivesAt);
+    const isLast = leg.to.mile === course.end.mile && freeAt <= leg.endsAt;
+    legs.push(isLast ? { ...leg, endsAt: endOfStay(leg, leg.nextDeparture, course) } : leg);
+    if (isLast) break;
+    morning = { date: addDays(leg.date, 1), spot: leg.to, freeAt };
   }
   return { ...course, legs };
 }
 
-export const isWalk = ({ from, to }: Walk) => !isSameSpot(from, to);
+export const legOn = ({ legs }: Timeline, date: string) => legs.find(leg => leg.date === date);
 
-/** The walk that is under way, or else the last to have begun. */
-export const latestWalk = (legs: Leg[], time: number) =>
-  legs.filter(leg => leg.departsAt <= time && isWalk(leg)).at(-1);
+/** The hiker has said that they are somewhere further on. */
+export const hasLeft = ({ morning, from }: Leg) => !isSameSpot(morning, from);
 
-export function spotAt(legs: Leg[], time: number): Spot {
-  const walk = latestWalk(legs, time);
-  if (!walk) return legs[0]?.from ?? { mile: 0 };
-  if (time === walk.departsAt) return walk.from;
-  return time >= walk.arrivesAt ? walk.to : { mile: mileAt(walk, time) };
+/** From then on, where the hiker is can only be guessed. */
+export const isUnderway = ({ rest, departsAt }: Leg, now: number) =>
+  !rest && now >= departsAt + SETTING_OUT_MS;
+
+/** A change to the usual day comes too late for it. Nobody sets out afresh on Katahdin. */
+export const hasBegun = (leg: Leg, now: number) =>
+  isUnderway(leg, now) || hasLeft(leg) || isOnKatahdin(leg.from.mile);
+
+export const isOver = (leg: Leg, now: number) =>
+  now >= leg.arrivesAt && !isSameSpot(leg.morning, leg.to);
+
+/** Once a day's walk has ended, a stop beyond it is walked to from there, and from now. */
+export function setoutFor(stop: Spot, leg: Leg, now: number, direction: Direction) {
+  const goesOn = now >= leg.arrivesAt && milesAhead(leg.to.mile, stop.mile, direction) > 0;
+  const { from, departsAt, mph } = leg;
+  return goesOn ? { from: leg.to, departsAt: now, mph, goesOn } : { from, departsAt, mph, goesOn };
 }
-
-export const walksDuring = (legs: Leg[], span: Span) =>
-  legs.some(leg => leg.departsAt < span.to && leg.arrivesAt > span.from && isWalk(leg));

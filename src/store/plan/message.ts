@@ -1,107 +1,89 @@
-import deburr from 'lodash/deburr';
-import uniq from 'lodash/uniq';
-import { isSevere } from '../alerts/alert';
-import type { Notice } from '../alerts/notices';
-import { FALL_DURING, mergeHazards, type Hazard } from '../forecasts/hazards';
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import { levelOf, LEVELS } from '../alerts/notices';
 import type { Units } from '../settings/settings';
-import { degreesIn, rainAmountIn, snowDepthIn, speedIn } from '../settings/units';
-import { dayOfMonth, monthOf, trailDate, trailHour, weekdayOf } from '../trail/calendar';
+import { addDays, trailDate } from '../trail/calendar';
+import { meetsOn, type AlertMet } from './alertsMet';
 import type { PlanDay } from './days';
+import { hour, monthAndDay, nameEvent, nameLow, namesOn, nameStop, weekday } from './messageWords';
 import { forecastsOf } from './reach';
-import { nameSpot, shortName } from './spotName';
 
-// One message of a satellite messenger, which its reader must understand with no key.
-
-const MOST_CHARACTERS = 160;
+/** An inReach counts a typed number against its 160. */
+const MOST_CHARACTERS = 148;
 /** A weekday's two letters would come round again. */
-const MOST_DAYS = 7;
-const LONGEST_STOP = 14;
-const MOST_WARNING_CHARACTERS = 75;
+const DAYS_IN_A_MESSAGE = 7;
 
-/** Well inside the GSM basic set, outside which a message holds only 70. */
-const plain = (text: string) =>
-  deburr(text)
-    .replace(/[^A-Za-z0-9.'/-]+/g, ' ')
-    .trim();
+const fits = (text: string) => text.length <= MOST_CHARACTERS;
+const sentences = (parts: string[]) => parts.flatMap(part => (part ? `${part}.` : [])).join(' ');
 
-const weekday = (date: string) => weekdayOf(date).slice(0, 2);
-const hour = (time: number) => `${trailHour(time) % 12 || 12}${trailHour(time) < 12 ? 'a' : 'p'}`;
-const amount = ({ figure, unit }: { figure: number; unit: string }) => `${figure}${unit}`;
-const degrees = (tempF: number, units: Units) => `${degreesIn(units, tempF)}${units.temp}`;
-
-function when({ spans }: Hazard, date: string) {
-  const first = spans[0];
-  const last = spans.at(-1);
-  if (!first || !last) return '';
-  const dayOf = (time: number) => (trailDate(time) === date ? '' : `${weekday(trailDate(time))} `);
-  // An end on the next day needs no name if it is earlier on the clock.
-  const endDay =
-    trailHour(last.to) < trailHour(first.from) || dayOf(first.from) ? '' : dayOf(last.to);
-  return ` ${dayOf(first.from)}${hour(first.from)}-${endDay}${hour(last.to)}`;
+function headOf(days: PlanDay[], isSample: boolean) {
+  const times = forecastsOf(days).map(({ fetchedAt }) => fetchedAt);
+  const oldest = times.length > 0 ? Math.min(...times) : undefined;
+  const last = days.at(-1)?.leg.date;
+  const made = oldest ? `${monthAndDay(trailDate(oldest))} ${hour(oldest)} fcst` : 'No fcst';
+  const isFarOff = oldest && last && last >= addDays(trailDate(oldest), DAYS_IN_A_MESSAGE);
+  const reach = last ? ` thru ${weekday(last)}${isFarOff ? ` ${monthAndDay(last)}` : ''}` : '';
+  return `${isSample ? 'SAMPLE ' : ''}${made}${reach}`;
 }
 
-function nameHazard(hazard: Hazard, date: string, units: Units) {
-  const { kind, figure } = hazard;
-  if (kind === 'thunder' || kind === 'ice') return `${kind}${when(hazard, date)}`;
-  if (kind === 'coldRain') return 'cold rain';
-  if (kind === 'snow')
-    return figure === null ? 'snow' : `snow ${amount(snowDepthIn(units, figure))}`;
-  if (kind === 'heavyRain') return `rain ${amount(rainAmountIn(units, figure ?? 0))}`;
-  if (kind === 'gusts') return `gusts ${speedIn(units, figure ?? 0)}${units.wind}`;
-  return `${kind === 'heat' ? 'heat' : 'feels'} ${degrees(figure ?? 0, units)}`;
+/** Each event once, with the first and last of its days; warnings first. */
+function alertsOn(days: PlanDay[], alerts: AlertMet[]) {
+  const ranked = sortBy(alerts, alert => LEVELS.indexOf(levelOf(alert)));
+  const byEvent = groupBy(ranked, ({ event }) => ` ${nameEvent(event)}`);
+  return Object.entries(byEvent).flatMap(([event, alike]) => {
+    const met = days.filter(({ leg }) => alike.some(alert => meetsOn(leg.date, alert)));
+    const ends = [...new Set([met[0], met.at(-1)])].flatMap(day =>
+      day ? weekday(day.leg.date) : [],
+    );
+    return met.length > 0 ? `${event.trim()} ${ends.join('-')}` : [];
+  });
 }
 
-function nameStop({ leg }: PlanDay, units: Units) {
-  const words = plain(shortName(nameSpot(leg.to, units)))
-    .replace('Mountain', 'Mtn')
-    .split(' ');
-  while (words.length > 2 && words.join(' ').length > LONGEST_STOP) words.pop();
-  return words.join(' ');
+function lineOf({ leg }: PlanDay, names: string[], night = '') {
+  const said = [names.join(' '), night].filter(Boolean).join(', ');
+  return said && `${weekday(leg.date)} ${said}`;
 }
 
-function describeDay(day: PlanDay, units: Units) {
-  const { date } = day.leg;
-  const parts = day.before ? [day.before, day.weather] : [day.weather];
-  const hazards = mergeHazards(parts.flatMap(part => part.hazards));
-  const falls = uniq(parts.flatMap(({ spells }) => spells.map(({ kind }) => kind)));
-  const isBlank = parts.every(({ forecasts }) => forecasts.length === 0);
-  const weather = [
-    ...hazards.map(hazard => nameHazard(hazard, date, units)),
-    ...falls.filter(fall => !hazards.some(({ kind }) => FALL_DURING[kind] === fall)),
-    ...(day.fordings.some(({ rain }) => rain?.mayBeHigh) ? ['ford may be high'] : []),
-    ...(parts.some(({ unknown }) => unknown.length > 0) ? ['part unknown'] : []),
-    ...(parts.some(({ gaps }) => gaps.length > 0) ? [isBlank ? 'no fcst' : 'part no fcst'] : []),
-  ];
-  const low = day.lowF === null ? '' : ` lo${degrees(day.lowF, units)}`;
-  return `${weekday(date)} ${weather.length > 0 ? `${weather.join(' ')}, ` : ''}${nameStop(day, units)}${low}.`;
+/** If even the first day does not fit, its alerts and its worst kinds stay. */
+function worstOf(day: PlanDay, alerts: AlertMet[], units: Units, isSample: boolean) {
+  const events = alertsOn([day], alerts);
+  const names = namesOn(day, units);
+  const text = () => sentences([headOf([day], isSample), ...events, lineOf(day, names), '+more']);
+  while (!fits(text())) (names.length > 0 ? names : events).pop();
+  return text();
 }
 
-/** Worst first. If there are too many to name, the rest are counted. */
-function describeWarnings(notices: Notice[]) {
-  const warnings = notices.filter(notice => isSevere(notice) || /warning/i.test(notice.event));
-  const all = uniq(warnings.map(({ event }) => `${plain(event)}.`));
-  const named = [...all];
-  while (named.join(' ').length > MOST_WARNING_CHARACTERS) named.pop();
-  const unnamed = all.length - named.length;
-  return unnamed > 0 ? [...named, `+${unnamed} warnings.`] : named;
-}
+/** Stops and lows go first, from the far end, and only then whole days. */
+export function messageOf(all: PlanDay[], alerts: AlertMet[], units: Units, isSample: boolean) {
+  const week = all.slice(0, DAYS_IN_A_MESSAGE);
+  const names = week.map(day => namesOn(day, units));
+  const textOf = (days: PlanDay[], nights: string[] = [], lastNight = '') =>
+    sentences([
+      headOf(days, isSample),
+      ...alertsOn(days, alerts),
+      lastNight,
+      ...days.map((day, at) => lineOf(day, names[at] ?? [], nights[at])),
+    ]);
 
-/** Whole days drop from the end until it fits, so that no day is listed without its hazards. */
-export function messageOf(days: PlanDay[], notices: Notice[], units: Units, isSample: boolean) {
-  function textOf(listed: PlanDay[]) {
-    const times = forecastsOf(listed.length > 0 ? listed : days).map(({ fetchedAt }) => fetchedAt);
-    const oldest = Math.min(...times);
-    const made = times.length > 0 && trailDate(oldest);
-    const isCutShort = listed.length === 0 && days.length > 0;
-    return [
-      ...(isSample ? ['SAMPLE, not a forecast.'] : []),
-      made ? `${monthOf(made)}${dayOfMonth(made)} ${hour(oldest)} fcst.` : 'No fcst.',
-      ...describeWarnings(notices),
-      ...listed.map(day => describeDay(day, units)),
-      ...(isCutShort ? ['Too many hazards to list.'] : []),
-    ].join(' ');
+  const [first] = week;
+  if (first && !fits(textOf(week))) {
+    const shorter = week.map((_, at) => textOf(week.slice(0, at + 1)));
+    return shorter.filter(fits).at(-1) ?? worstOf(first, alerts, units, isSample);
   }
-  const listed = days.slice(0, MOST_DAYS);
-  while (listed.length > 0 && textOf(listed).length > MOST_CHARACTERS) listed.pop();
-  return textOf(listed);
+
+  const earlyF = first?.before?.isStillNight ? first.before.lowestF : null;
+  const early =
+    first && earlyF !== null
+      ? `${nameLow(earlyF, units)} by ${weekday(first.leg.date)} morning`
+      : '';
+  if (!fits(textOf(week, [], early))) return textOf(week);
+  const nights: string[] = [];
+  for (const day of week) {
+    const low = day.camp.lowF === null ? '' : nameLow(day.camp.lowF, units);
+    const wordings = [`${nameStop(day, units)} ${low}`.trim(), low];
+    const night = wordings.find(wording => fits(textOf(week, [...nights, wording], early)));
+    if (night === undefined) break;
+    nights.push(night);
+  }
+  return textOf(week, nights, early);
 }

@@ -1,28 +1,22 @@
 import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
-import { ageOf, worstAgeOf, type Clock, type Freshness } from '../forecasts/forecast';
-import { DAY_MS, HOUR_MS } from '../trail/calendar';
+import { ageOf, worstAgeOf, type Clock } from '../forecasts/forecast';
+import { HOUR_MS } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
 import { placeWithId } from '../trail/places';
 import type { Direction } from '../trail/range';
 import type { PlanDay } from './days';
 
 const NEAR_DAYS = 3;
-// Days without signal are normal, so these are later than a single place's.
-const AGING_AFTER_MS = DAY_MS;
-const STALE_AFTER_MS = 3 * DAY_MS;
 /** Forecasts closer in age than this are of one update. */
 const ONE_UPDATE_MS = HOUR_MS;
-
-export function planFreshnessOf(age: number): Freshness {
-  if (age < 0 || age > STALE_AFTER_MS) return 'stale';
-  return age > AGING_AFTER_MS ? 'aging' : 'fresh';
-}
 
 export const forecastsOf = (days: PlanDay[]) =>
   uniq(days.flatMap(({ before, weather }) => [...(before?.forecasts ?? []), ...weather.forecasts]));
 
 const isWhole = ({ before, weather }: PlanDay) => !before?.gaps.length && !weather.gaps.length;
+
+export type Reach = ReturnType<typeof reachOf>;
 
 /** How far what is on the phone reaches, in days, and how far the last update got, in places. */
 export function reachOf(days: PlanDay[], direction: Direction, clock: Clock) {

@@ -1,4 +1,5 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
+import isEmpty from 'lodash/isEmpty';
 import { noticesOver } from '../alerts/notices';
 import { selectForecasts } from '../forecasts/selectors';
 import { selectMinute } from '../session/selectors';
@@ -7,14 +8,22 @@ import type { RootState } from '../state';
 import { trailDate } from '../trail/calendar';
 import { TRAIL_LENGTH_MI } from '../trail/places';
 import { idsIn, rangeAhead } from '../trail/range';
+import { onceEachValue } from '../trail/remember';
 import { placeNearestMile } from '../trail/search';
 import { KATAHDIN_FOOT_MI } from '../trail/way';
+import { alertsMetOn } from './alertsMet';
 import { daysOf, lastStay } from './days';
-import { isAssumed } from './edits';
-import { timelineOf } from './legs';
+import { outlookFrom } from './firstDays';
+import { hasBegun, legOn, timelineOf } from './legs';
 import { messageOf } from './message';
+import { newsOf } from './news';
+import { optionsOn } from './options';
+import { isStarted } from './plan';
 import { reachOf } from './reach';
+import type { Moment } from './settling';
+import { spotAt } from './walk';
 import { waypointsOf } from './waypoints';
+import { isAssumed } from './whereabouts';
 
 // The default keeps a result for every minute that it has ever seen.
 const selectLatest = createSelectorCreator({
@@ -26,17 +35,14 @@ const selectDirection = ({ settings }: RootState) => settings.direction;
 
 export const selectHasPlan = ({ plan }: RootState) => plan.start !== null;
 
-/** A start that was set within this minute has already been left behind by it. */
-export const selectNow = (state: RootState) => {
-  const setAt = state.plan.start?.setAt ?? 0;
-  const minute = selectMinute(state);
-  return setAt <= state.session.now ? Math.max(minute, setAt) : minute;
-};
+export const selectMoment = selectLatest(
+  [selectMinute, selectDirection],
+  (now, direction): Moment => ({ now, today: trailDate(now), direction }),
+);
 
 export const selectTimeline = selectLatest(
   [({ plan }) => plan, selectDirection, ({ session }) => session.today],
-  (plan, direction, today) =>
-    plan.start && timelineOf({ ...plan, start: plan.start }, direction, today),
+  (plan, direction, today) => (isStarted(plan) ? timelineOf(plan, direction, today) : null),
 );
 
 export const selectHeld = selectLatest(
@@ -46,7 +52,7 @@ export const selectHeld = selectLatest(
 
 /** The one account of the days ahead. Rows only format it. */
 export const selectDays = selectLatest(
-  [selectTimeline, selectHeld, selectNow],
+  [selectTimeline, selectHeld, selectMinute],
   (timeline, held, now) => (timeline ? daysOf(timeline, held, { now, today: trailDate(now) }) : []),
 );
 
@@ -54,12 +60,27 @@ export const selectDayOn = (state: RootState, date: string) =>
   selectDays(state).find(({ leg }) => leg.date === date);
 
 export const selectWaypointsOn = selectLatest(
-  [selectDayOn, selectTimeline, selectHeld, selectNow],
+  [selectDayOn, selectTimeline, selectHeld, selectMinute],
   (day, timeline, held, now) => (day && timeline ? waypointsOf(day.leg, timeline, held, now) : []),
 );
 
+/** A forecast that is less certain gives its hazards, but no options. */
+export const selectOptionsOn = selectLatest(
+  [selectDayOn, ({ plan }) => plan, selectHeld, selectMoment],
+  (day, plan, held, moment) =>
+    day && !day.isLessCertain && isStarted(plan)
+      ? optionsOn(day.leg.date, plan, held, moment)
+      : undefined,
+);
+
+/** Where the plan puts the hiker now. In mid-walk that is a guess. */
+export const selectGuess = selectLatest(
+  [selectTimeline, selectMinute],
+  (timeline, now) => timeline && spotAt(timeline.legs, now),
+);
+
 export const selectLastStay = selectLatest(
-  [selectTimeline, selectNow],
+  [selectTimeline, selectMinute],
   (timeline, now) => timeline && lastStay(timeline, now),
 );
 
@@ -87,8 +108,47 @@ export const selectPlanArea = selectLatest([selectPlanRange], range => ({
   miles: [{ from: range.fromMile, to: range.toMile }],
 }));
 
-export function selectMessage(state: RootState) {
-  const { alerts, session, settings } = state;
-  const notices = noticesOver(alerts.items, selectPlanArea(state), session.now);
-  return messageOf(selectDays(state), notices, unitsOf(settings), session.isSample);
+/** Worst first. */
+export const selectAlertsMet = selectLatest(
+  [selectDays, ({ alerts }) => alerts.items, selectPlanArea, selectMinute],
+  (days, alerts, area, now) => alertsMetOn(days, noticesOver(alerts, area, now), now),
+);
+
+const selectHeldEarlier = selectLatest(
+  [selectHeld, ({ forecasts }) => forecasts.replaced],
+  (held, replaced) =>
+    isEmpty(replaced) ? held : { ...held, forecasts: { ...held.forecasts, ...replaced } },
+);
+
+export const selectNews = selectLatest(
+  [selectDays, selectTimeline, selectHeldEarlier, selectMoment, ({ news }) => news],
+  (days, timeline, held, moment, kept) =>
+    newsOf(days, timeline ? daysOf(timeline, held, moment) : [], kept),
+);
+
+/** Each date's outlook is worked out when it is first asked for. */
+export const selectFirstDayOutlooks = selectLatest(
+  [({ plan }) => plan, selectHeld, selectMoment],
+  (plan, held, moment) =>
+    onceEachValue((date: string) =>
+      isStarted(plan) ? outlookFrom(date, plan, held, moment) : undefined,
+    ),
+);
+
+export const selectHasFinished = (state: RootState) =>
+  state.plan.finish !== null && selectLastStay(state)?.mile === selectTimeline(state)?.end.mile;
+
+export const selectMessage = (state: RootState) =>
+  messageOf(
+    selectDays(state),
+    selectAlertsMet(state),
+    unitsOf(state.settings),
+    state.session.isSample,
+  );
+
+/** A change to the usual day then applies from tomorrow. */
+export function selectHasTodayBegun(state: RootState) {
+  const timeline = selectTimeline(state);
+  const leg = timeline && legOn(timeline, state.session.today);
+  return !!leg && hasBegun(leg, selectMinute(state));
 }

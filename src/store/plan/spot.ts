@@ -1,13 +1,15 @@
 import minBy from 'lodash/minBy';
 import * as v from 'valibot';
-import { roadAt } from '../trail/landmarks';
+import { fordsBetween, roadAt } from '../trail/landmarks';
 import { milesBetween } from '../trail/miles';
-import type { Named } from '../trail/names';
+import type { Named } from '../trail/named';
 import { findPlace, isSite, SITES, type Place, type Position } from '../trail/places';
 import { sitesNear } from '../trail/position';
+import { ridgesBetween, type Ridge } from '../trail/ridges';
 import { WAY_END_MI } from '../trail/way';
 
-const AT_SITE_MI = 0.3;
+/** A mile or a fix this near to a site or a stop is at it. */
+export const SNAP_MI = 0.3;
 const LONG_SPUR_MI = 0.9;
 
 /** Where a hiker can be: a way mile, and the site there if they are at one. */
@@ -24,14 +26,30 @@ export const roadOf = ({ mile, siteId }: Spot) => (siteId ? undefined : roadAt(m
 
 export const spurOf = (spot: Spot) => siteAt(spot)?.spurMi ?? 0;
 
+/** Without whatever else its object holds. */
+export const bareSpot = ({ mile, siteId }: Spot): Spot => (siteId ? { mile, siteId } : { mile });
+
+export const ridgeAt = ({ mile }: Spot): Ridge | undefined => ridgesBetween(mile, mile)[0];
+
+/** The White Mountains' huts have crews and stone walls. Elsewhere "Hut" is a word for a shelter. */
+function isStaffedHut(spot: Spot) {
+  const site = siteAt(spot);
+  return site?.state === 'NH' && site.name.endsWith(' Hut');
+}
+
+/** No place to wait out a storm. */
+export const isExposed = (spot: Spot) => !!ridgeAt(spot) && !isStaffedHut(spot);
+
 export const isSameSpot = (a: Spot, b: Spot) => a.mile === b.mile && a.siteId === b.siteId;
 
 /** Nobody is at such a site, or sleeps there, unless they say so. */
 export const isOutOfTheWay = ({ spurMi = 0 }: Place) => spurMi >= LONG_SPUR_MI;
 
-export function spotAtMile(mile: number): Spot {
+export function spotAtMile(mile: number, withinMi = SNAP_MI): Spot {
+  const isOverAFord = (site: Place) =>
+    site.mile !== mile && fordsBetween(site.mile, mile).length > 0;
   const near = SITES.filter(
-    site => milesBetween(site.mile, mile) <= AT_SITE_MI && !isOutOfTheWay(site),
+    site => milesBetween(site.mile, mile) <= withinMi && !isOutOfTheWay(site) && !isOverAFord(site),
   );
   const site = minBy(near, one => milesBetween(one.mile, mile));
   return site ? { mile: site.mile, siteId: site.id } : { mile };
@@ -49,5 +67,5 @@ export function spotOfNamed({ kind, place, mile }: Named): Spot {
 /** A site at the end of a spur is far from its mile, so the position itself is tried first. */
 export function spotAtFix(fix: Position & { mile: number }) {
   const [nearest] = sitesNear(fix);
-  return nearest && nearest.distanceMi <= AT_SITE_MI ? spotOf(nearest.place) : spotAtMile(fix.mile);
+  return nearest && nearest.distanceMi <= SNAP_MI ? spotOf(nearest.place) : spotAtMile(fix.mile);
 }

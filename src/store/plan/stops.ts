@@ -2,14 +2,15 @@ import minBy from 'lodash/minBy';
 import sortedIndex from 'lodash/sortedIndex';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import { sunOn } from '../forecasts/sun';
-import { milesAhead, milesBetween, signOf } from '../trail/miles';
+import { ROADS } from '../trail/landmarks';
+import { inOrderFrom, milesAhead, milesBetween, signOf } from '../trail/miles';
 import { SITES } from '../trail/places';
 import type { Direction } from '../trail/range';
 import { ridgesBetween } from '../trail/ridges';
 import { placeNearestMile } from '../trail/search';
 import { isOnKatahdin, KATAHDIN_FOOT_MI, roundMile, trailMileOf, WAY_END_MI } from '../trail/way';
-import { isOutOfTheWay, siteAt, spotAtMile, spotOf, type Spot } from './spot';
-import { walkTo, type Setout } from './walk';
+import { isExposed, isOutOfTheWay, siteAt, spotAtMile, spotOf, type Spot } from './spot';
+import { walkTo, type Setout, type Walk } from './walk';
 
 export const LONGEST_DAY_MI = 60;
 const LEAST_WALK_MI = 1;
@@ -50,8 +51,36 @@ export function sitesAhead(from: Spot, { direction, end }: Course) {
   ).reverse();
 }
 
+/** The same for roads. */
+export function roadsAhead(from: Spot, { direction, end }: Course): Spot[] {
+  const furthest = Math.min(milesAhead(from.mile, end.mile, direction), LONGEST_DAY_MI);
+  return inOrderFrom(direction === 'NOBO' ? 'springer' : 'katahdin', ROADS)
+    .map(({ mile }) => ({ mile }))
+    .filter(({ mile }) => {
+      const miles = milesAhead(from.mile, mile, direction);
+      return miles > 0 && miles <= furthest;
+    });
+}
+
 export const sunAt = ({ mile }: Spot, date: string) =>
   sunOn(placeNearestMile(trailMileOf(mile)), date);
+
+export const endsAfterDark = ({ to, miles, arrivesAt }: Walk, date: string) =>
+  miles > 0 && arrivesAt > sunAt(to, date).dark;
+
+export function isOnTheWay(spot: Spot) {
+  const site = siteAt(spot);
+  return !site || !isOutOfTheWay(site);
+}
+
+/** With none, the night is spent where the hiker is, unless that is out on a ridge or on Katahdin. */
+export function lastSiteByDark(walk: Walk, date: string, course: Course): Spot {
+  const { from, to } = walk;
+  const sites = sitesAhead(from, { ...course, end: to }).filter(isOnTheWay);
+  const mustGoOn = isOnKatahdin(from.mile) || (!from.siteId && isExposed(from));
+  const reached = sites.filter(site => !endsAfterDark(walkTo(walk, site), date));
+  return reached.at(-1) ?? (mustGoOn ? (sites[0] ?? to) : from);
+}
 
 /** A night at no site: at the aim, or at the nearer end of the ridge or the mountain that it is on. */
 function campAt(aimMile: number, from: Spot, { direction, end }: Course): Spot {
@@ -85,10 +114,6 @@ export function usualStop(setout: Setout, aim: Aim, pace: number, course: Course
   const isNear = (spot: Spot) => miss(spot) <= Math.max(pace / 2, ALWAYS_NEAR_ENOUGH_MI) * 1000;
   const isInTime = (spot: Spot) =>
     !isShortened || walkTo(setout, spot).arrivesAt <= sunAt(spot, aim.date).dark;
-  const isOnTheWay = (spot: Spot) => {
-    const site = siteAt(spot);
-    return !site || !isOutOfTheWay(site);
-  };
 
   const mayStay = from.siteId !== undefined && (isShortened || isUnderway);
   const sites = [...sitesAhead(from, course).filter(isOnTheWay), end];

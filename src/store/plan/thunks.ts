@@ -1,95 +1,93 @@
-import { selectMinute } from '../session/selectors';
+import type { UnknownAction } from '@reduxjs/toolkit';
+import isEmpty from 'lodash/isEmpty';
+import omit from 'lodash/omit';
+import { forecastEvents } from '../forecasts/slice';
+import { planUndoOffered, toastDismissed } from '../session/slice';
 import { tick } from '../session/thunks';
 import { settingsChanged } from '../settings/slice';
-import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
 import type { Direction } from '../trail/range';
 import { planBroughtBack, planSetAside } from './asideSlice';
-import { daysOf, type PlanDay } from './days';
-import * as edits from './edits';
-import { timelineOf, type StartedPlan } from './legs';
-import type { Plan, UsualDay } from './plan';
-import { selectHeld } from './selectors';
+import { newsKept } from './newsSlice';
+import { isStarted, type Plan } from './plan';
+import { selectMoment, selectNews } from './selectors';
+import { applyEdit, type Edit, type Moment } from './settling';
 import { planEdited } from './slice';
 import type { Spot } from './spot';
+import { reportHere, turnRound, typeStart } from './whereabouts';
 
-const momentOf = ({ session, settings }: RootState): edits.Moment => ({
-  now: session.now,
-  today: session.today,
-  direction: settings.direction,
-});
+/** Fixes what is new by the plan as it stands, so that no edit adds to it. */
+const keepNews =
+  (openedDate = ''): Thunk =>
+  (dispatch, getState) => {
+    const { forecasts, news } = getState();
+    if (isEmpty(forecasts.replaced) && isEmpty(news)) return;
+    dispatch(newsKept(omit(selectNews(getState()), openedDate)));
+    dispatch(forecastEvents.compared());
+  };
 
-const edit =
-  (change: (plan: StartedPlan, moment: edits.Moment) => Plan): Thunk =>
+export const readNewsOn =
+  (date: string): Thunk =>
+  (dispatch, getState) => {
+    if (selectNews(getState())[date]) dispatch(keepNews(date));
+  };
+
+/** Every change to the plan comes through here, and offers the plan as it was. */
+const changePlan =
+  (change: (plan: Plan, moment: Moment) => Plan, alsoUndo: UnknownAction[] = []): Thunk =>
   (dispatch, getState) => {
     dispatch(tick());
+    dispatch(keepNews());
     const { plan } = getState();
-    if (plan.start)
-      dispatch(planEdited(change({ ...plan, start: plan.start }, momentOf(getState()))));
+    const moment = selectMoment(getState());
+    const edited = change(plan, moment);
+    dispatch(planEdited(edited));
+    // A first start replaces nothing.
+    if (!isStarted(plan)) return;
+    const [was, is] = [plan, edited].map(({ choices }) => choices[moment.today]?.cutShortAt);
+    const undo = [planEdited(plan), ...alsoUndo];
+    dispatch(planUndoOffered({ undo, cutShortAt: is === was ? undefined : is }));
   };
 
-export const startAt =
-  (spot: Spot): Thunk =>
-  (dispatch, getState) => {
-    dispatch(tick());
-    dispatch(planEdited(edits.startAt(getState().plan, spot, momentOf(getState()))));
-  };
+export const editPlan = (edit: Edit, alsoUndo?: UnknownAction[]) =>
+  changePlan((plan, moment) => (isStarted(plan) ? applyEdit(edit, plan, moment) : plan), alsoUndo);
 
-/** The first days that a start here would give. They are remembered, and nothing is changed. */
-export const readDaysFrom =
-  (spot: Spot, count: number): Thunk<PlanDay[]> =>
-  (_, getState) => {
-    const moment = { ...momentOf(getState()), now: selectMinute(getState()) };
-    const plan = edits.startAt(getState().plan, spot, moment);
-    const { legs, ...course } = timelineOf(plan, moment.direction, moment.today);
-    return daysOf({ ...course, legs: legs.slice(0, count) }, selectHeld(getState()), moment);
-  };
+export const startAt = (spot: Spot) => changePlan((plan, moment) => typeStart(plan, spot, moment));
 
+export const sayHere = (spot: Spot) => changePlan((plan, moment) => reportHere(plan, spot, moment));
+
+/** `then` is a further edit, made facing the new way and undone with the turn. */
 export const changeDirection =
-  (direction: Direction): Thunk =>
+  (direction: Direction, then: Edit = plan => plan): Thunk =>
   (dispatch, getState) => {
-    if (direction === getState().settings.direction) return;
-    dispatch(edit(edits.turnRound));
+    const before = getState().settings.direction;
+    if (direction === before) return;
+    const turn: Edit = (plan, moment) => then(turnRound(plan, moment), { ...moment, direction });
+    dispatch(editPlan(turn, [settingsChanged({ direction: before })]));
     dispatch(settingsChanged({ direction }));
   };
 
-export const changeUsualDay = (change: Partial<UsualDay>) =>
-  edit((plan, moment) => edits.changeUsualDay(plan, change, moment));
-
-export const changeFirstDay = (date: string) =>
-  edit((plan, moment) => edits.changeFirstDay(plan, date, moment));
-
-export const chooseStop = (date: string, stop: Spot) =>
-  edit((plan, moment) => edits.chooseStop(plan, date, stop, moment));
-
-export const giveStopBack = (date: string) =>
-  edit((plan, moment) => edits.giveStopBack(plan, date, moment));
-
-export const chooseLeaving = (date: string, time: number | 'now') =>
-  edit((plan, moment) =>
-    edits.chooseLeaving(plan, date, time === 'now' ? moment.now : time, moment),
-  );
-
-export const takeZero = (date: string, isZero: boolean) =>
-  edit((plan, moment) => edits.takeZero(plan, date, isZero, moment));
-
-export const changeFinish = (finish: Spot | null) =>
-  edit((plan, moment) => edits.changeFinish(plan, finish, moment));
-
-export const followAdvice = (date: string, leaveAt: number) =>
-  edit((plan, moment) => edits.followAdvice(plan, date, leaveAt, moment));
+export const undoPlanEdit = (): Thunk => (dispatch, getState) => {
+  const { toast } = getState().session;
+  dispatch(toastDismissed());
+  dispatch(keepNews());
+  if (toast?.kind === 'planEdited') toast.undo.forEach(action => dispatch(action));
+};
 
 /** The usual day stays. Neither of these works anything out, since that may be what threw. */
 export const setPlanAside = (): Thunk => (dispatch, getState) => {
   const { plan } = getState();
+  dispatch(toastDismissed());
   dispatch(planSetAside(plan));
-  dispatch(planEdited({ ...plan, start: null, finish: null, choices: {} }));
+  dispatch(planEdited({ ...plan, start: null, finish: null, wait: null, choices: {} }));
 };
 
 export const bringPlanBack = (): Thunk => (dispatch, getState) => {
   const { plan, plansAside } = getState();
   const [latest] = plansAside.items;
   if (!latest) return;
+  // To undo an earlier edit now would write over the plan that has come back.
+  dispatch(toastDismissed());
   dispatch(planEdited(latest));
   dispatch(planBroughtBack(plan));
 };

@@ -1,130 +1,115 @@
 import sortBy from 'lodash/sortBy';
-import { nightAfter } from '../forecasts/night';
+import uniqWith from 'lodash/uniqWith';
 import { instantOf } from '../trail/calendar';
-import { ROADS, type Road } from '../trail/landmarks';
 import { milesAhead } from '../trail/miles';
-import type { Span } from '../trail/spans';
-import { crossingsOf, type Crossing } from './crossings';
-import type { Held } from './days';
+import { isOnKatahdin } from '../trail/way';
+import { crossingsOf } from './crossings';
 import { fordingsOf, type Fording } from './fordings';
-import type { Leg, Timeline } from './legs';
-import { isSameSpot, roadOf, type Spot } from './spot';
-import { sitesAhead, sunAt } from './stops';
-import { walkTo, type Walk } from './walk';
-import {
-  hoursIn,
-  meetAlong,
-  meetAt,
-  meetBetween,
-  nightLowAt,
-  sumUp,
-  type WeatherMet,
-} from './weatherMet';
+import { endOfStay, setoutFor, type Leg } from './legs';
+import { campAfter, outcomeOf, toCome, type Camp, type Held, type Outcome } from './outcome';
+import { ridgeWeatherOf, type RidgeWeather } from './ridgeWeather';
+import { isSameSpot, type Spot } from './spot';
+import { roadsAhead, sitesAhead, type Course } from './stops';
+import { passesAt, walkTo, type Walk } from './walk';
+import { meetStaying } from './weatherMet';
+import { sumUp, type WeatherMet } from './weatherSum';
 
-const SITES_BEYOND = 3;
+const LATEST_ARRIVAL_HOUR = 22;
 
-/** A spot at which the day could end, and what that would mean. */
-export interface SiteWaypoint {
-  kind: 'site';
-  walk: Walk;
-  role: 'start' | 'passed' | 'stop' | 'beyond';
-  isAfterDark: boolean;
-  lowF: number | null;
-  /** From arriving there until the next day's departure. */
+/** A site or a road at which the day could end, and what that would mean. */
+export interface StopWaypoint extends Outcome {
+  kind: 'stop';
+  role: 'start' | 'passed' | 'planned' | 'beyond';
+  /** All the hours there, from arriving until the next day's departure. */
   stay: WeatherMet;
+  lowF: Camp['lowF'];
+  /** Its stay has the same kinds of hazard, and the same gaps, as the stop's above it. */
+  isStayAsAbove: boolean;
 }
 
-export interface RidgeWaypoint {
-  kind: 'ridge';
-  crossing: Crossing;
-  /** While the hiker is on it. */
-  weather: WeatherMet;
-  /** The whole day on the ridge, of which `allDay` is the part still to come. */
-  day: Span;
-  allDay: WeatherMet;
-}
-
-export type RoadWaypoint = { kind: 'road'; road: Road; walk: Walk };
+export type RidgeWaypoint = RidgeWeather & { kind: 'ridge' };
 export type FordWaypoint = Fording & { kind: 'ford'; miles: number };
 
-export type Waypoint = SiteWaypoint | RidgeWaypoint | RoadWaypoint | FordWaypoint;
+export type Waypoint = StopWaypoint | RidgeWaypoint | FordWaypoint;
 
 function mileOf(waypoint: Waypoint) {
   if (waypoint.kind === 'ridge') return waypoint.crossing.onMile;
   return waypoint.kind === 'ford' ? waypoint.ford.mile : waypoint.walk.to.mile;
 }
 
-/** All that lies on a day's walk, in walking order, and a few sites beyond its stop. */
-export function waypointsOf(
-  leg: Leg,
-  timeline: Timeline,
-  { forecasts, rainfall }: Held,
-  now: number,
-) {
-  const { direction } = timeline;
-  const beyondStop = ({ mile }: Spot) => milesAhead(leg.to.mile, mile, direction);
-  // A walk that has yet to begin can only begin from now.
-  const hasBegun = leg.miles > 0;
-  const setout = hasBegun ? leg : { ...leg, departsAt: Math.max(leg.departsAt, now) };
-
-  function site(spot: Spot, role: SiteWaypoint['role']): SiteWaypoint {
-    const walk = walkTo(setout, spot);
-    const from = Math.max(Math.min(walk.arrivesAt, nightAfter(leg.date).to), now);
-    const hours = hoursIn({ from, to: leg.endsAt }).map(time => meetAt(spot, time, forecasts));
-    return {
-      kind: 'site',
-      walk,
-      role,
-      isAfterDark: walk.miles > 0 && walk.arrivesAt > sunAt(spot, leg.date).dark,
-      lowF: nightLowAt(spot, leg.date, now, forecasts),
-      stay: sumUp(hours),
-    };
-  }
-  function ridge(crossing: Crossing): RidgeWaypoint {
-    const span = { from: Math.max(crossing.onAt, now), to: crossing.offAt };
-    const day = {
-      from: instantOf(leg.date, 0),
-      to: Math.max(instantOf(leg.date, 24), crossing.offAt),
-    };
-    const hours = hoursIn({ from: Math.max(day.from, now), to: day.to });
-    return {
-      kind: 'ridge',
-      crossing,
-      weather: sumUp(meetAlong(timeline.legs, span, forecasts)),
-      day,
-      allDay: sumUp(
-        hours.map(time => meetBetween(crossing.onMile, crossing.offMile, time, forecasts)),
-      ),
-    };
-  }
-  const road = (one: Road): RoadWaypoint => ({
-    kind: 'road',
-    road: one,
-    walk: walkTo(setout, { mile: one.mile }),
+/** Those on the walk; and beyond it, what is reached by 10 PM, with the next site and the next road. */
+function stopsOf(leg: Leg, course: Course, walkThere: (stop: Spot) => Walk) {
+  const beyondStop = ({ mile }: Spot) => milesAhead(leg.to.mile, mile, course.direction);
+  const latest = instantOf(leg.date, LATEST_ARRIVAL_HOUR);
+  const listed = [sitesAhead, roadsAhead].flatMap(ahead => {
+    const spots = ahead(leg.from, course);
+    const next = spots.find(spot => beyondStop(spot) > 0);
+    const isListed = (spot: Spot) =>
+      beyondStop(spot) <= 0 || spot === next || walkThere(spot).arrivesAt <= latest;
+    return spots.filter(isListed);
   });
-  const ford = (fording: Fording): FordWaypoint => ({
-    ...fording,
-    kind: 'ford',
-    miles: walkTo(leg, { mile: fording.ford.mile }).miles,
-  });
-  const isRoadOnTheWay = (one: Road) =>
-    milesAhead(leg.from.mile, one.mile, direction) > 0 &&
-    beyondStop(one) <= 0 &&
-    one !== roadOf(leg.to);
+  const start = isOnKatahdin(leg.from.mile) ? [] : [leg.from];
+  return sortBy(uniqWith([...start, ...listed, leg.to], isSameSpot), beyondStop);
+}
 
-  const sites = sitesAhead(leg.from, timeline).filter(spot => !isSameSpot(spot, leg.to));
-  const passed = sites.filter(spot => beyondStop(spot) <= 0);
-  const beyond = sites.filter(spot => beyondStop(spot) > 0);
-  const onTheWay: Waypoint[] = [
-    ...crossingsOf(leg).map(ridge),
-    ...fordingsOf(leg, rainfall, now).map(ford),
-    ...ROADS.filter(isRoadOnTheWay).map(road),
-    ...passed.map(spot => site(spot, 'passed')),
+const gistOf = ({ hazards, unknown, gaps }: WeatherMet) =>
+  [hazards.map(({ kind }) => kind), unknown, gaps.length > 0].join(' ');
+
+/** All that lies on a day's walk and within reach beyond it, in walking order. */
+export function waypointsOf(leg: Leg, course: Course, held: Held, now: number): Waypoint[] {
+  const { direction } = course;
+  const { date } = leg;
+  const walkThere = (stop: Spot) => walkTo(setoutFor(stop, leg, now, direction), stop);
+  const isBeyond = (mile: number) => milesAhead(leg.to.mile, mile, direction) > 0;
+
+  function roleOf(spot: Spot): StopWaypoint['role'] {
+    if (isSameSpot(spot, leg.to)) return 'planned';
+    if (isSameSpot(spot, leg.from)) return 'start';
+    return isBeyond(spot.mile) ? 'beyond' : 'passed';
+  }
+  const spots = leg.rest === 'stillWalking' ? [leg.to] : stopsOf(leg, course, walkThere);
+  const stops = spots
+    .map(spot => {
+      const walk = walkThere(spot);
+      const endsAt = endOfStay(walk, leg.nextDeparture, course);
+      return {
+        ...outcomeOf(walk, date, held, now),
+        kind: 'stop' as const,
+        role: roleOf(spot),
+        stay: sumUp(meetStaying(spot, toCome(walk.arrivesAt, endsAt, now), held.forecasts)),
+        lowF: campAfter(walk, { date, endsAt }, held, now).lowF,
+      };
+    })
+    .map((stop, at, all): StopWaypoint => {
+      const above = all[at - 1];
+      return { ...stop, isStayAsAbove: !!above && gistOf(above.stay) === gistOf(stop.stay) };
+    });
+
+  const furthest = stops.at(-1)?.walk ?? leg;
+  const onward = crossingsOf(furthest).filter(({ offMile }) => isBeyond(offMile));
+  // A ridge on which the day ends is told once as planned, and once more for what is left of it.
+  const crossings = [
+    ...crossingsOf(leg),
+    ...onward.map(crossing =>
+      isBeyond(crossing.onMile)
+        ? crossing
+        : { ...crossing, onMile: leg.to.mile, onAt: passesAt(furthest, leg.to.mile) },
+    ),
   ];
-  return [
-    ...(isSameSpot(leg.from, leg.to) ? [] : [site(leg.from, 'start')]),
-    ...sortBy(onTheWay, waypoint => milesAhead(leg.from.mile, mileOf(waypoint), direction)),
-    site(leg.to, 'stop'),
-    ...beyond.slice(0, SITES_BEYOND).map(spot => site(spot, 'beyond')),
+  const fordsOf = (walk: Walk) =>
+    fordingsOf(walk, held.rainfall, now).map((fording): FordWaypoint => ({
+      ...fording,
+      kind: 'ford',
+      miles: walkTo(walk, { mile: fording.ford.mile }).miles,
+    }));
+  const all: Waypoint[] = [
+    ...stops,
+    ...crossings.map(crossing => ({
+      ...ridgeWeatherOf(crossing, date, held.forecasts, now),
+      kind: 'ridge' as const,
+    })),
+    ...fordsOf(leg),
+    ...fordsOf(furthest).filter(({ ford }) => isBeyond(ford.mile)),
   ];
+  return sortBy(all, waypoint => milesAhead(leg.from.mile, mileOf(waypoint), direction));
 }

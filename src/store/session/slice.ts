@@ -21,7 +21,12 @@ type Offerings = {
   canOpenSettings: boolean;
 };
 export type Deletion = { what: 'segment' | 'star'; undo: UnknownAction };
-export type Toast = { kind: ToastKind } | { kind: 'deleted'; deletions: Deletion[] };
+/** `cutShortAt` is where today now ends, if the edit came too late for its stop. */
+type PlanEdit = { undo: UnknownAction[]; cutShortAt?: { mile: number; siteId?: string } };
+export type Toast =
+  | { kind: ToastKind }
+  | { kind: 'deleted'; deletions: Deletion[] }
+  | ({ kind: 'planEdited' } & PlanEdit);
 
 /** What lasts only until the app quits. */
 export const sessionSlice = createSlice({
@@ -63,6 +68,12 @@ export const sessionSlice = createSlice({
       const earlier = state.toast?.kind === 'deleted' ? state.toast.deletions : [];
       state.toast = { kind: 'deleted', deletions: [...earlier, deletion] };
     },
+    planUndoOffered(state, { payload }: PayloadAction<PlanEdit>) {
+      state.toast = { kind: 'planEdited', ...payload };
+    },
+    screenChanged(state) {
+      if (state.toast?.kind !== 'planEdited') state.toast = null;
+    },
     toastDismissed(state) {
       state.toast = null;
     },
@@ -76,5 +87,7 @@ export const {
   appReturned,
   toastRaised,
   undoOffered,
+  planUndoOffered,
+  screenChanged,
   toastDismissed,
 } = sessionSlice.actions;

@@ -1,15 +1,14 @@
-import deburr from 'lodash/deburr';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import MiniSearch, { type Query } from 'minisearch';
-import aliases from './aliases.json';
-import { FORDS, ROADS } from './landmarks';
-import { isSite, PLACES, type Place } from './places';
-import { RIDGES } from './ridges';
+import { recount, type Origin } from './miles';
+import { namesOnTrail, wordsOf, type Named, type NameOnTrail } from './named';
+import { isSite } from './places';
+import { statesAt, withoutState } from './states';
 
 export const LONGEST_NAME = 80;
 
-const OTHER_NAMES: Partial<Record<string, string[]>> = aliases;
 /** Five letters with one left out. */
 const LONG_WORD = 4;
 const SHORTEST_LOOSE_SEARCH = 3;
@@ -18,65 +17,28 @@ const SITE_WORDS =
   'shelter lean to leanto hut cabin lodge camp campsite campground tentsite tent site';
 const SUMMIT_WORDS = 'mount mountain peak summit';
 
-/** Anything on the trail that has a name. */
-export interface Named {
-  kind: 'place' | 'road' | 'ridge' | 'ford';
-  name: string;
-  mile: number;
-  place?: Place;
-}
+/** The whole name; from the start of one of its words; from within a word; or with a slip. */
+const CLOSENESS = ['exact', 'word', 'part', 'loose'] as const;
 
-export type Match = Named & { matchedName: string; closeness: 'exact' | 'part' | 'loose' };
-
-const wordsOf = (text: string): string[] =>
-  deburr(text.normalize('NFKC'))
-    .toLowerCase()
-    .replace(/['’`]/g, '')
-    .replace(/\bmt\b/g, 'mount')
-    .replace(/\bmtn\b/g, 'mountain')
-    .replace(/^\s*the\s+(?=\S)/, '')
-    .match(/[a-z0-9]+/g) ?? [];
+export type Match = Named & { matchedName: string; closeness: (typeof CLOSENESS)[number] };
 
 /** With the apostrophe gone, a possessive is a plural too. */
 const singular = (word: string) => (word.length > 2 ? word.replace(/s+$/, '') : word);
 
-/** Each name of each thing. A ridge that has a high point's name is that place. */
-const entries = once(() => {
-  const placeNames = PLACES.map(({ name }) => name);
-  const things: (Named & { others?: string[] })[] = [
-    ...PLACES.map(place => ({
-      kind: 'place' as const,
-      name: place.name,
-      mile: place.mile,
-      place,
-      others: OTHER_NAMES[place.id],
-    })),
-    ...ROADS.map(({ name, mile, town }) => ({
-      kind: 'road' as const,
-      name,
-      mile,
-      others: town ? [town] : [],
-    })),
-    ...RIDGES.filter(({ name }) => !placeNames.includes(name)).map(({ name, fromMile }) => ({
-      kind: 'ridge' as const,
-      name,
-      mile: fromMile,
-    })),
-    ...FORDS.map(({ name, mile }) => ({ kind: 'ford' as const, name, mile })),
-  ];
-  return things.flatMap(({ others = [], ...thing }) =>
-    [thing.name, ...others].map(name => ({ thing, name, phrase: wordsOf(name).join('') })),
-  );
-});
-
 const index = once(() => {
   const search = new MiniSearch({
     fields: ['name', 'kinds'],
-    tokenize: wordsOf,
+    tokenize: text => text.split(' '),
     processTerm: singular,
   });
   const kindsOf = ({ place }: Named) => place && (isSite(place) ? SITE_WORDS : SUMMIT_WORDS);
-  search.addAll(entries().map(({ name, thing }, id) => ({ id, name, kinds: kindsOf(thing) })));
+  search.addAll(
+    namesOnTrail().map(({ words, thing }, id) => ({
+      id,
+      name: words.join(' '),
+      kinds: kindsOf(thing),
+    })),
+  );
   return search;
 });
 
@@ -94,36 +56,73 @@ function looseMatches(words: string[]) {
     return {
       combineWith: 'OR',
       fields: at === 0 ? ['name'] : ['name', 'kinds'],
-      queries: [asTyped, ...(isLong ? swapsOf(word) : [])],
+      // Molly's is Mollies.
+      queries: [asTyped, word.replace(/ys$/, 'ies'), ...(isLong ? swapsOf(word) : [])],
     };
   });
   return index()
     .search({ combineWith: 'AND', queries })
-    .flatMap(({ id }) => entries()[id] ?? []);
+    .flatMap(({ id }) => namesOnTrail()[id] ?? []);
 }
 
-/** An exact match first; then the names that hold what was typed, in mile order; then the looser ones. */
-export function thingsNamed(typed: string): Match[] {
-  const words = wordsOf(typed.slice(0, LONGEST_NAME));
+function closenessOf({ words, phrase }: NameOnTrail, typed: string[]): Match['closeness'] {
+  if (typed.includes(phrase)) return 'exact';
+  const beginsAt = (at: number) => typed.some(one => words.slice(at).join('').startsWith(one));
+  return words.some((_, at) => beginsAt(at)) ? 'word' : 'part';
+}
+
+const toMatch = ({ thing, name }: NameOnTrail, closeness: Match['closeness']) => ({
+  ...thing,
+  matchedName: name,
+  closeness,
+});
+
+export const keyOf = ({ kind, name, mile }: Named) => `${kind} ${name} ${mile}`;
+
+function matchesOf(words: string[], origin: Origin): Match[] {
   const phrase = words.join('');
   if (!phrase) return [];
   // "mt" may be run into its name.
   const phrases = [phrase, phrase.replace(/^mt/, 'mount')];
-  const holding = entries().filter(entry => phrases.some(one => entry.phrase.includes(one)));
-  const isExact = (entry: { phrase: string }) => phrases.includes(entry.phrase);
-  // A name itself, before anything else's other name.
-  const ranked = sortBy(holding, entry =>
-    isExact(entry) ? Number(entry.name !== entry.thing.name) : 2,
-  );
-  const loose = phrase.length >= SHORTEST_LOOSE_SEARCH ? looseMatches(words) : [];
-  const found = new Map<Named, Match>();
-  for (const entry of [...ranked, ...loose]) {
-    if (!found.has(entry.thing))
-      found.set(entry.thing, {
-        ...entry.thing,
-        matchedName: entry.name,
-        closeness: isExact(entry) ? 'exact' : holding.includes(entry) ? 'part' : 'loose',
-      });
-  }
-  return [...found.values()];
+  const holding = namesOnTrail()
+    .filter(entry => phrases.some(one => entry.phrase.includes(one)))
+    .map(entry => toMatch(entry, closenessOf(entry, phrases)));
+  const ranked = sortBy(holding, [
+    ({ closeness }) => CLOSENESS.indexOf(closeness),
+    // A name itself, before anything else's other name.
+    ({ closeness, name, matchedName }) => closeness === 'exact' && name !== matchedName,
+    ({ mile }) => recount(mile, origin),
+  ]);
+  // One short word can have no slip, so whatever it begins is already found.
+  const mayBeLoose =
+    words.length > 1 ? phrase.length >= SHORTEST_LOOSE_SEARCH : phrase.length >= LONG_WORD;
+  const loose = mayBeLoose ? looseMatches(words).map(entry => toMatch(entry, 'loose')) : [];
+  return uniqBy([...ranked, ...loose], keyOf);
+}
+
+export const statesOf = ({ place, mile, name }: Named) =>
+  place ? [place.state] : statesAt(mile, name);
+
+/** The closest first, and those that are as close in the order of the user's miles. */
+export function thingsNamed(typed: string, origin: Origin): Match[] {
+  const words = wordsOf(typed.slice(0, LONGEST_NAME));
+  const asTyped = matchesOf(words, origin);
+  const split = withoutState(words);
+  if (!split || asTyped.some(({ closeness }) => closeness === 'exact')) return asTyped;
+  const anywhere = matchesOf(split.rest, origin);
+  const best = anywhere.filter(({ closeness }) => closeness === anywhere[0]?.closeness);
+  const inState = anywhere.filter(match => statesOf(match).includes(split.state));
+  // A town can lie over the line from its road, so the best match stays even in another state.
+  const found = inState.some(match => best.includes(match)) ? inState : [...inState, ...best];
+  // Two letters may also be the start of the name's next word.
+  const unfinished = asTyped.filter(({ closeness }) => closeness === 'word');
+  const all =
+    found[0]?.closeness === 'exact' ? [...found, ...unfinished] : [...unfinished, ...found];
+  return uniqBy(all.length > 0 ? all : asTyped, keyOf);
+}
+
+/** If all that was typed is a state. */
+export function stateNamed(typed: string) {
+  const split = withoutState(wordsOf(typed.slice(0, LONGEST_NAME)));
+  return split?.rest.length === 0 ? split.state : undefined;
 }

@@ -5,6 +5,8 @@ export const REACH_MI = 100;
 
 export type Direction = (typeof DIRECTIONS)[number];
 
+export const oppositeOf = (direction: Direction) => (direction === 'NOBO' ? 'SOBO' : 'NOBO');
+
 /** The miles ahead of an opened place. */
 export interface Range {
   openedId: string;

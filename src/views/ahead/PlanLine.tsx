@@ -5,45 +5,64 @@ import { Box, Fill } from '../../components/layout';
 import { Strong, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../store/hooks';
-import { selectIsAssumed, selectLastStay } from '../../store/plan/selectors';
+import { selectHasFinished, selectIsAssumed, selectLastStay } from '../../store/plan/selectors';
+import type { Spot } from '../../store/plan/spot';
 import { nameSpot } from '../../store/plan/spotName';
-import { space } from '../../styles/theme';
+import { BAR_TEXT, space } from '../../styles/theme';
 import { DIRECTION_NAMES, sentence, withUnit } from '../format';
+import { formatDay, formatTimeOfDay } from '../formatTime';
+import { PlanDialog } from '../plan/PlanDialog';
 import { useUnits } from '../useUnits';
-import { PlanDialog } from './PlanDialog';
-import { formatTimeOfDay } from './words';
 
 /** Where the plan has the hiker, and the usual day. A tap changes either. */
 export const PlanLine = memo(({ isVisible }: { isVisible: boolean }) => {
   const units = useUnits();
   const [isEditing, setEditing] = useState(false);
-  const { pace, leavingHour, finish } = useAppSelector(state => state.plan);
+  const { start, pace, leavingHour, finish, wait } = useAppSelector(state => state.plan);
   const direction = useAppSelector(state => state.settings.direction);
+  const today = useAppSelector(state => state.session.today);
   const isAssumed = useAppSelector(selectIsAssumed);
+  const hasFinished = useAppSelector(selectHasFinished);
   const here = useAppSelector(selectLastStay);
   if (!here) return null;
-  const from = `From ${nameSpot(here, units).replace(/^Mile/, 'mile')}`;
-  const to = finish ? ` to ${nameSpot(finish, units).replace(/^Mile/, 'mile')}` : '';
+  const name = (spot: Spot) => nameSpot(spot, units).replace(/^Mile/, 'mile');
+  const from = `${hasFinished ? 'At' : 'From'} ${name(here)}`;
+  const to = finish && !hasFinished ? ` to ${name(finish)}` : '';
+  const firstDay = wait && wait.firstDay > today ? ` on ${formatDay(wait.firstDay)}` : '';
   const usualDay = `${withUnit(pace, 'mi')} a day ${DIRECTION_NAMES[direction]}, from ${formatTimeOfDay(leavingHour)}`;
+  const question = start?.toldAt === null && 'Where are you now?';
   return (
-    <Box ground="band">
+    <Box ground="band" testID="fixed-bar">
       <Touchable
         testID="plan-line"
-        aria-label={sentence('Change plan', from + to, isAssumed && 'assumed', usualDay)}
+        aria-label={sentence(
+          'Change plan',
+          from + to + firstDay,
+          isAssumed && 'assumed',
+          usualDay,
+          question,
+        )}
         style={styles.line}
         onPress={() => setEditing(true)}
       >
         <Fill>
-          <Strong tone="onBand">
+          <Strong tone="onBand" {...BAR_TEXT}>
             {from}
-            <Strong tone="blaze">{isAssumed && ' (assumed)'}</Strong>
-            {to}
+            <Strong tone="blaze" {...BAR_TEXT}>
+              {isAssumed && ' (assumed)'}
+            </Strong>
+            {to + firstDay}
           </Strong>
-          <Text tone="mutedOnBand">{usualDay}</Text>
+          <Text tone="mutedOnBand" {...BAR_TEXT}>
+            {usualDay}
+          </Text>
+          <Strong tone="blaze" {...BAR_TEXT}>
+            {question}
+          </Strong>
         </Fill>
         <Glyph name="pencil-outline" tone="blaze" />
       </Touchable>
-      {isEditing && isVisible && <PlanDialog here={here} onClose={() => setEditing(false)} />}
+      {isEditing && isVisible && <PlanDialog onClose={() => setEditing(false)} />}
     </Box>
   );
 });

@@ -1,87 +1,95 @@
 import { Fragment, memo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { Label } from '../../components/Text';
-import type { Mark } from '../../store/downloads/coverage';
+import { markOf } from '../../store/downloads/coverage';
 import { selectCoverage, selectHasAlertsFor } from '../../store/downloads/selectors';
+import { lenientFreshnessOf } from '../../store/forecasts/forecast';
 import { selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { planFreshnessOf } from '../../store/plan/reach';
+import { selectDays, selectPlanRange, selectReach } from '../../store/plan/selectors';
 import { shortName } from '../../store/plan/spotName';
-import { selectPlanRange, selectReach } from '../../store/plan/selectors';
+import { markOfPlan } from '../../store/plan/status';
 import type { RootState } from '../../store/state';
-import { addDays, MINUTE_MS } from '../../store/trail/calendar';
+import { MINUTE_MS } from '../../store/trail/calendar';
 import { idsIn } from '../../store/trail/range';
+import { BAR_TEXT } from '../../styles/theme';
 import { describeCheck } from '../alerts/AlertCheckLine';
-import { DOT, joined } from '../format';
-import { formatAge, formatDay, formatOldness, formatWeekday } from '../formatTime';
+import { countOf, DOT, joined } from '../format';
+import { formatAge, formatDate, formatOldness, formatWeekday } from '../formatTime';
 import { selectCause } from '../status/selectors';
 import { AGE_TONES, StatusLine } from '../status/StatusLine';
-
-function nameDate(date: string, today: string) {
-  if (date <= today) return 'today';
-  return date < addDays(today, 7) ? formatWeekday(date) : formatDay(date);
-}
+import { describeCoverage } from '../status/words';
 
 const nameAge = (age: number) => (age >= 0 && age < MINUTE_MS ? 'just now' : formatOldness(age));
+
+/** The far end of the range may never have been asked for, and nothing is claimed of its alerts. */
+export function selectCheckedIds(state: RootState) {
+  const ids = idsIn(selectPlanRange(state));
+  const { placeIds } = selectReach(state);
+  return placeIds.length > 0 ? placeIds.filter(id => ids.includes(id)) : ids;
+}
 
 function selectPlanStatus(state: RootState) {
   const { today } = state.session;
   const range = selectPlanRange(state);
   const ids = idsIn(range);
-  const { isPending, awaitsAlerts, current, total } = selectCoverage(state, [range]);
-  const { through, nearGapOn, age, updatedTo, placeIds, hasUnknowns } = selectReach(state);
+  const coverage = selectCoverage(state, [range]);
+  const reach = selectReach(state);
+  const { through, nearGapOn, age, updatedTo } = reach;
   const isUnsaved = ids.some(id => selectIsUnsavedAt(state, id));
-  const freshness = planFreshnessOf(age ?? 0);
-  const isStale = freshness === 'stale';
-  const isShort = !through || !!nearGapOn || isUnsaved || hasUnknowns;
-  // The far end of the range may never have been asked for, and nothing is claimed of it.
-  const checkedIds = placeIds.length > 0 ? placeIds.filter(id => ids.includes(id)) : ids;
+  const cause = selectCause(state, ids);
+  // Past the finish there are no days to tell it by, but the next 100 miles are still kept.
+  if (selectDays(state).every(({ weather }) => weather.hours.length === 0)) {
+    return { mark: markOf(coverage), reach: describeCoverage(coverage, range), isUnsaved, cause };
+  }
+
+  const checkedIds = selectCheckedIds(state);
   const lacksAlerts = !selectHasAlertsFor(state, checkedIds, age ?? 0);
-  const settled: Mark = isStale
-    ? 'stale'
-    : isShort || lacksAlerts || updatedTo
-      ? 'partial'
-      : 'tick';
-  const reach =
-    through && `${isUnsaved ? 'Forecast' : 'Saved'} through ${nameDate(through, today)}`;
-  const update =
-    updatedTo && `Updated as far as ${shortName(updatedTo.place.name)} ${formatAge(updatedTo.age)}`;
+  const isPending = coverage.isPending || coverage.awaitsAlerts;
+  const freshness = lenientFreshnessOf(age ?? 0);
+  const lastDate = through && (through <= today ? 'through today' : `to ${formatDate(through)}`);
+  const nothing = age === null && !coverage.isPending && 'Nothing saved';
+  const gapDay = nearGapOn && (nearGapOn <= today ? 'today' : formatWeekday(nearGapOn));
+  const progress = `Updating ${coverage.current} of ${countOf(coverage.total, 'place')}`;
+  const hitches = joined(
+    age !== null && gapDay && `Forecast missing ${gapDay}`,
+    updatedTo && `Updated as far as ${shortName(updatedTo.place.name)} ${formatAge(updatedTo.age)}`,
+  );
   return {
-    mark: isPending || awaitsAlerts ? ('pending' as const) : settled,
-    isUnsaved,
-    freshness,
-    oldness: joined(isStale && 'Stale', age !== null && nameAge(age)),
-    reach: reach ?? (age === null && !isPending ? 'Nothing saved' : undefined),
-    gap:
-      !isPending && age !== null && nearGapOn && `Forecast missing ${nameDate(nearGapOn, today)}`,
+    mark: markOfPlan(reach, { isPending, isUnsaved, lacksAlerts }),
+    reach: lastDate ? `${isUnsaved ? 'Forecast' : 'Saved'} ${lastDate}` : nothing,
+    oldness: joined(freshness === 'stale' && 'Stale', age !== null && nameAge(age)),
+    ageTone: freshness === 'fresh' ? ('mutedText' as const) : AGE_TONES[freshness],
     summary: joined(
-      isPending ? `Updating ${current} of ${total}` : update,
-      describeCheck(state, checkedIds),
+      coverage.isPending ? progress : hitches,
+      lacksAlerts && describeCheck(state, checkedIds),
     ),
-    cause: selectCause(state, ids),
+    isUnsaved,
+    cause,
   };
 }
 
-/** How many of the days ahead the phone holds, and how old they are. */
+/** One line: up to when every day is whole, and how old. A second is for something wrong. */
 export const PlanStatus = memo(({ onUpdate }: { onUpdate(): void }) => {
-  const { reach, gap, oldness, freshness, ...status } = useAppSelector(
+  const { reach, oldness, ageTone, summary, ...status } = useAppSelector(
     selectPlanStatus,
     shallowEqual,
   );
   const parts = [
-    { text: reach, tone: 'text' },
-    { text: gap, tone: 'warning' },
-    { text: oldness, tone: freshness === 'fresh' ? 'mutedText' : AGE_TONES[freshness] },
-  ] as const;
+    { text: reach, tone: 'text' as const },
+    { text: oldness, tone: ageTone },
+  ];
   return (
-    <StatusLine {...status} onUpdate={onUpdate}>
-      <Label tone="mutedText">
+    <StatusLine {...status} summary={summary} onUpdate={onUpdate}>
+      <Label tone="mutedText" {...BAR_TEXT}>
         {parts
           .filter(({ text }) => text)
           .map(({ text, tone }, at) => (
             <Fragment key={at}>
               {at > 0 && DOT}
-              <Label tone={tone}>{text}</Label>
+              <Label tone={tone} {...BAR_TEXT}>
+                {text}
+              </Label>
             </Fragment>
           ))}
       </Label>

@@ -1,19 +1,20 @@
 import { useEffect, useRef } from 'react';
 import type { ScrollViewInstance } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
 import { ShortList } from '../../components/ShortList';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
 import { useAppSelector } from '../../store/hooks';
-import { selectDays, selectPlanArea, selectPlanRange } from '../../store/plan/selectors';
-import { AlertList } from '../alerts/AlertList';
+import { selectDays, selectPlanRange } from '../../store/plan/selectors';
+import { WeekAlerts } from '../alerts/AlertList';
 import { UpdateOnceShown } from '../status/UpdateOnceShown';
 import { usePlanUpdates } from '../status/useUpdates';
+import { PlanEnd } from './PlanEnd';
 import { PlanLine } from './PlanLine';
 import { PlanStatus } from './PlanStatus';
 import { usesRain } from './fordWords';
+import { ColumnHeads } from './WeekCells';
 import { WeekFooter } from './WeekFooter';
-import { ColumnHeads, WeekRow } from './WeekRow';
+import { WeekRow } from './WeekRow';
 
 interface Props {
   isVisible: boolean;
@@ -39,7 +40,6 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
   const today = useAppSelector(state => state.session.today);
   const toldAt = useAppSelector(state => state.plan.start?.toldAt);
   const range = useAppSelector(selectPlanRange);
-  const area = useAppSelector(selectPlanArea);
   const update = usePlanUpdates(isVisible);
   const list = useTopOnChange(`${toldAt} ${today} ${visit}`, isVisible);
   const header = (
@@ -47,16 +47,8 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
       {isVisible && <UpdateOnceShown range={range} update={updateIfDue} />}
       <PlanLine isVisible={isVisible} />
       <PlanStatus onUpdate={update} />
-      <AlertList area={area} />
-      {days.length > 0 ? (
-        <ColumnHeads />
-      ) : (
-        <EmptyState
-          icon="flag-checkered"
-          title="This plan has reached its end."
-          detail="Tap the line above for a new start, or change direction in Settings."
-        />
-      )}
+      <WeekAlerts />
+      {days.length > 0 && <ColumnHeads />}
     </>
   );
   return (
@@ -70,7 +62,12 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
         <WeekRow key={day.leg.date} day={day} onOpen={onOpenDay} />
       ))}
       screenful={6}
-      footer={<WeekFooter range={range} hasRain={days.some(usesRain)} />}
+      footer={
+        <>
+          <PlanEnd hasDays={days.length > 0} />
+          <WeekFooter range={range} hasRain={days.some(usesRain)} />
+        </>
+      }
     />
   );
 }

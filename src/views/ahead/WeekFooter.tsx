@@ -1,23 +1,25 @@
 import { memo } from 'react';
 import { Inset } from '../../components/layout';
+import { useAppSelector } from '../../store/hooks';
 import { placeWithId } from '../../store/trail/places';
 import { idsIn, type Range } from '../../store/trail/range';
+import { describeCheck } from '../alerts/AlertCheckLine';
 import { Credits, HigherSummits } from '../forecast/Credits';
 import { DirectionOffer } from '../status/DirectionOffer';
+import { selectCheckedIds } from './PlanStatus';
 
-const NOTE =
-  "A row runs from that day's time of leaving until the next day's. Hazards are named by this " +
-  "app's own thresholds, and do not replace official warnings.";
+const NOTE = "Hazards are by this app's own thresholds, and do not replace official warnings.";
 
 export const WeekFooter = memo(({ range, hasRain }: { range: Range; hasRain: boolean }) => {
   const places = idsIn(range).map(placeWithId);
+  const check = useAppSelector(state => describeCheck(state, selectCheckedIds(state)));
   return (
     <>
       <DirectionOffer range={range} />
       <Inset>
         <HigherSummits places={places} />
       </Inset>
-      <Credits places={places} note={NOTE} hasRain={hasRain} />
+      <Credits places={places} note={`${check} ${NOTE}`.trim()} hasRain={hasRain} />
     </>
   );
 });

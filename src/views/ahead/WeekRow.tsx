@@ -1,95 +1,92 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, Line } from '../../components/layout';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
-import { Caption, Figure, Headline, Label, Muted, Text } from '../../components/Text';
+import { Caption, Label, Strong } from '../../components/Text';
+import { useAppSelector } from '../../store/hooks';
+import { meetsOn } from '../../store/plan/alertsMet';
 import type { PlanDay } from '../../store/plan/days';
+import { selectAlertsMet, selectNews } from '../../store/plan/selectors';
 import { stylesForText } from '../../styles/forText';
-import { growingFrom, space } from '../../styles/theme';
-import { SkyGlyph } from '../forecast/SkyGlyph';
-import { formatWeekday } from '../formatTime';
+import { space } from '../../styles/theme';
+import { Pills } from '../forecast/Pills';
+import { formatDate, formatWeekday } from '../formatTime';
 import { useUnits } from '../useUnits';
-import { Phrases } from './Phrases';
 import { rowWordsOf } from './rowWords';
+import { WeekCells } from './WeekCells';
 
-export function ColumnHeads() {
-  const styles = useStyles();
-  return (
-    <Line aria-hidden style={styles.heads}>
-      <Caption style={styles.temp}>High</Caption>
-      <Caption style={styles.temp}>Night</Caption>
-    </Line>
-  );
-}
-
-function ColdestLow({ low }: { low: string }) {
-  const styles = useStyles();
-  return (
-    <Box>
-      <Headline tone="cold" style={styles.temp}>
-        {low}
-      </Headline>
-      <Caption tone="cold" style={styles.temp}>
-        coldest
-      </Caption>
-    </Box>
-  );
-}
+/** In text widths. With less, the cells have a line of their own. */
+const ROOM_FOR_ONE_LINE = 340;
 
 type Props = { day: PlanDay; onOpen(date: string): void };
 
 export const WeekRow = memo(({ day, onOpen }: Props) => {
   const styles = useStyles();
-  const { stop, walk, caution, high, low, early, phrases, label } = rowWordsOf(day, useUnits());
-  const { leg, weather, isToday, isColdest } = day;
+  const { leg, isToday } = day;
+  const { date } = leg;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < ROOM_FOR_ONE_LINE;
+  const news = useAppSelector(state => selectNews(state)[date], shallowEqual);
+  const alerts = useAppSelector(
+    state => selectAlertsMet(state).filter(alert => meetsOn(date, alert)),
+    shallowEqual,
+  );
+  const words = rowWordsOf(day, alerts, news, useUnits());
+  const { walk, camp, early } = words;
+  const under = [styles.line, !isStacked && styles.indented];
+  const cells = (
+    <WeekCells walk={walk} camp={camp} isColdest={day.coldest === 'camp'} isWide={isStacked} />
+  );
   return (
-    <Row testID="plan-day" aria-label={label} style={styles.row} onPress={() => onOpen(leg.date)}>
-      <Phrases phrases={early} style={styles.early} />
-      <Figure tone={isToday ? 'accent' : 'text'} style={styles.day}>
-        {isToday ? 'Today' : formatWeekday(leg.date)}
-      </Figure>
-      <Label style={styles.stop}>
-        {`${stop}\n`}
-        <Muted>
-          {walk}
-          <Text tone="warning">{day.arrivesAfterDark && ', after\u00A0dark'}</Text>
-        </Muted>
-      </Label>
-      <Line style={styles.figures}>
-        <SkyGlyph sky={weather.sky} size={38} style={styles.glyph} />
-        <Headline style={styles.temp}>{high}</Headline>
-        {isColdest ? (
-          <ColdestLow low={low} />
-        ) : (
-          <Headline tone="mutedText" heavy={false} style={styles.temp}>
-            {low}
-          </Headline>
-        )}
-      </Line>
-      <Caption style={styles.under}>{caution}</Caption>
-      <Phrases phrases={phrases} style={styles.under} />
+    <Row testID="plan-day" aria-label={words.label} style={styles.row} onPress={() => onOpen(date)}>
+      {early && (
+        <Wrap style={styles.early}>
+          <Caption tone={day.coldest === 'before' ? 'cold' : 'mutedText'}>{early.text}</Caption>
+          <Pills pills={early.pills} />
+        </Wrap>
+      )}
+      <View style={isStacked ? styles.dateLine : styles.date}>
+        <Strong tone={isToday ? 'accent' : 'text'}>
+          {isToday ? 'Today' : formatWeekday(date)}
+        </Strong>
+        <Caption style={styles.tight}>{formatDate(date)}</Caption>
+      </View>
+      {isStacked && cells}
+      <View style={isStacked ? styles.line : styles.stop}>
+        <Label style={styles.tight}>{words.title}</Label>
+        <Caption style={styles.tight}>
+          {words.detail}
+          <Caption tone="warning" style={styles.tight}>
+            {day.arrivesAfterDark && ', after\u00A0dark'}
+          </Caption>
+        </Caption>
+      </View>
+      {!isStacked && cells}
+      <Pills pills={words.pills} style={under} />
+      <Caption tone="warning" heavy style={[under, styles.tight]}>
+        {words.missing}
+      </Caption>
+      <Caption tone="accent" heavy style={[under, styles.tight]}>
+        {words.ridges}
+      </Caption>
+      <Caption style={[under, styles.tight]}>{words.notes}</Caption>
     </Row>
   );
 });
 
-const DAY_WIDTH = 46;
+const DATE_WIDTH = 44;
+const GAP = 6;
 
 const useStyles = stylesForText(forText =>
   StyleSheet.create({
-    heads: {
-      justifyContent: 'flex-end',
-      gap: 0,
-      paddingTop: space.xs,
-      paddingHorizontal: space.lg,
-    },
-    row: { alignItems: 'flex-start', rowGap: 2 },
-    early: { width: '100%', paddingBottom: space.sm },
-    day: { flexBasis: forText(DAY_WIDTH), flexShrink: 0, paddingTop: forText(8) },
-    stop: growingFrom(forText(80)),
-    figures: { alignItems: 'flex-start', flexShrink: 0, gap: 0, marginLeft: 'auto', paddingTop: 6 },
-    glyph: { marginVertical: -5 },
-    temp: { minWidth: forText(46), textAlign: 'right' },
-    // In large text the words need the whole width.
-    under: { width: '100%', paddingLeft: forText(1) > 1.3 ? 0 : forText(DAY_WIDTH) + space.sm },
+    row: { alignItems: 'flex-start', columnGap: GAP, rowGap: 2, paddingVertical: space.sm },
+    early: { width: '100%', paddingBottom: space.xs },
+    date: { width: forText(DATE_WIDTH), gap: 2 },
+    dateLine: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+    stop: { flex: 1 },
+    tight: { letterSpacing: 0 },
+    line: { width: '100%' },
+    indented: { paddingLeft: forText(DATE_WIDTH) + GAP },
   }),
 );

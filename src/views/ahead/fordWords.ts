@@ -3,9 +3,9 @@ import type { PlanDay } from '../../store/plan/days';
 import { isRainUnknown, type Fording } from '../../store/plan/fordings';
 import { HIGH_WATER, type RainBefore } from '../../store/rainfall/rainBefore';
 import type { Units } from '../../store/settings/settings';
+import type { PillWords } from '../forecast/words';
 import { formatRain } from '../format';
 import { formatHourOn } from '../formatTime';
-import type { TonedPhrase } from './words';
 
 const LEAST_RAIN_IN = 0.05;
 /** An estimate this large is given in whole inches. */
@@ -56,16 +56,24 @@ export function describeRain(rain: RainBefore, date: string, now: number, units:
 }
 
 /** For the week's row. */
-export function summarizeFords(fordings: Fording[]): TonedPhrase[] {
+export function fordPillsOf(fordings: Fording[]): PillWords[] {
   const high = fordings.filter(({ rain }) => rain?.mayBeHigh).map(({ ford }) => ford.name);
-  const phrases: TonedPhrase[] = fordings
+  const pills: PillWords[] = fordings
     .filter(({ ford }) => ford.ferry)
-    .map(({ ford }) => ({ text: `${ford.name}: take the ferry`, tone: 'text' }));
+    .map(({ ford }) => ({ text: `${ford.name}: take the ferry`, tone: 'warning' }));
   if (high.length > 0) {
     const fords = high.length > 1 ? `${high.length} fords` : high[0];
-    phrases.unshift({ text: `${fords} may be high`, tone: 'error', isHeavy: true });
+    pills.unshift({ text: `${fords} may be high`, tone: 'error' });
   }
   if (fordings.some(isRainUnknown))
-    phrases.push({ text: 'Ford: recent rain unknown', tone: 'warning' });
-  return phrases;
+    pills.push({ text: 'Ford: recent rain unknown', tone: 'warning' });
+  return pills;
 }
+
+/** For a list of what a walk meets. */
+export const listFords = (fordings: Fording[]) =>
+  [
+    fordings.some(({ rain }) => rain?.mayBeHigh) && 'a ford that may be high',
+    fordings.some(isRainUnknown) && 'a ford with unknown rain',
+    fordings.some(({ ford }) => ford.ferry) && 'a ferry',
+  ].filter(words => words !== false);

@@ -1,48 +1,135 @@
+import uniq from 'lodash/uniq';
+import upperFirst from 'lodash/upperFirst';
+import { isOfSum, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
+import type { AlertMet } from '../../store/plan/alertsMet';
 import type { PlanDay } from '../../store/plan/days';
-import { nameSpot, shortName } from '../../store/plan/spotName';
+import { hasForecast, type WeatherMet } from '../../store/plan/weatherSum';
 import type { Units } from '../../store/settings/settings';
-import { weekdayOf } from '../../store/trail/calendar';
-import { onceEachKey } from '../../store/trail/remember';
-import { isWet, SKY_NAMES } from '../forecast/words';
-import { formatTemp, joined, sentence, spoken } from '../format';
+import { startOfHour, weekdayOf } from '../../store/trail/calendar';
+import { nameNotice, officialPillsOf } from '../alerts/words';
+import { LEAST_CHANCE, LEAST_SNOW_IN, SKY_NAMES, spellsBeside } from '../forecast/words';
+import { formatRain, formatSnow, formatTemp, joined, listOf, sentence, spoken } from '../format';
 import { formatDate, formatShortClock } from '../formatTime';
-import { summarizeAdvice } from './adviceWords';
-import { summarizeFords } from './fordWords';
-import { describeMet, describeWalk, isAtNoSite, NO_SITE, textsOf, type TonedPhrase } from './words';
+import { fordPillsOf } from './fordWords';
+import { describeMissing, pillsOf } from './pillWords';
+import { callRidge, describeLeg, describeRoadNight, isAtNoSite, NO_SITE } from './words';
 
-function describeEarly({ leg, before }: PlanDay, units: Units): TonedPhrase[] {
-  if (!before) return [];
-  const low = formatTemp(before.lowestF, units);
-  return [
-    { text: `Until ${formatShortClock(leg.departsAt)}: low\u00A0${low}`, tone: 'mutedText' },
-    ...describeMet(before, leg.date, units),
-  ];
+/** Any less rounds to nothing. */
+const LEAST_RAIN_IN = 0.005;
+const RAIN_BESIDE_SNOW_IN = 0.05;
+
+/** To a tenth of an inch, unless that would be none. */
+const roughRain = (inches: number, units: Units) =>
+  formatRain(units.temp === 'F' && inches >= 0.1 ? Number(inches.toFixed(1)) : inches, units);
+
+/** A bare amount is of what the glyph shows. */
+function amountsOf({ snowIn, rainIn, amountIn, sky }: WeatherMet, units: Units) {
+  const hasRain = rainIn >= RAIN_BESIDE_SNOW_IN;
+  if (snowIn >= LEAST_SNOW_IN) {
+    const depth = formatSnow(snowIn, units);
+    if (hasRain) return [`${depth} snow`, `${roughRain(rainIn, units)} rain`];
+    return [sky === 'snow' ? depth : `${depth} snow`];
+  }
+  if (amountIn < LEAST_RAIN_IN) return [];
+  return [roughRain(amountIn, units) + (sky === 'snow' || sky === 'rainAndSnow' ? ' melted' : '')];
 }
 
-const describeAdvice = ({ advice }: PlanDay): TonedPhrase[] =>
-  advice ? [{ text: summarizeAdvice(advice), tone: 'accent', isHeavy: true }] : [];
+export type CellWords = ReturnType<typeof cellOf>;
+
+function cellOf(met: WeatherMet, tempF: number | null, units: Units) {
+  const isLikely = (met.chance ?? 0) >= LEAST_CHANCE;
+  const chance = isLikely && `${Math.round(met.chance ?? 0)}%`;
+  // A late chance can be small beside a great deal of snow.
+  const amounts = isLikely || met.hazards.some(isOfSum) ? amountsOf(met, units) : [];
+  const temp = formatTemp(tempF, units);
+  const spokenAmounts = amounts.map(one =>
+    met.sky === 'snow' && /(in|cm)$/.test(one) ? `${one} snow` : one,
+  );
+  return {
+    isOver: met.hours.length === 0,
+    sky: met.sky,
+    tempF,
+    temp,
+    wet: joined(chance, ...amounts),
+    spoken: (name: string) => [
+      met.sky && SKY_NAMES[met.sky],
+      `${name} ${spoken(temp)}`,
+      chance && `${chance} chance`,
+      ...spokenAmounts,
+    ],
+  };
+}
+
+/** The hours before today's departure, if they have anything to say. */
+function earlyWordsOf(
+  { before, leg, coldest, weather }: PlanDay,
+  units: Units,
+  news?: HazardKind[],
+) {
+  if (!before) return undefined;
+  const pills = pillsOf(before.hazards, leg.date, units, { news });
+  const falls = spellsBeside(before).map(({ kind }) => kind);
+  const missing = hasForecast(weather) && before.gaps.length > 0 && 'no forecast';
+  const low = before.isStillNight && `low\u00A0${formatTemp(before.lowestF, units)}`;
+  const parts = [low, coldest === 'before' && 'coldest', ...falls, missing].filter(Boolean);
+  if (parts.length + pills.length === 0) return undefined;
+  return { text: `Until ${formatShortClock(leg.departsAt)}: ${parts.join(', ')}`.trim(), pills };
+}
+
+function describeRidges({ ridges, isLessCertain }: PlanDay) {
+  if (ridges.length === 0) return '';
+  const kinds = uniq(ridges.flatMap(({ hazards }) => hazards.map(({ kind }) => kind)));
+  const names = ridges.map(({ crossing }) => callRidge(crossing.ridge));
+  const isMet = ridges.some(({ near }) => near.length > 0);
+  return joined(
+    `${upperFirst(listOf(kinds))} on ${listOf(names)}`,
+    isMet && !isLessCertain ? 'see\u00A0options' : 'see\u00A0when',
+  );
+}
 
 /** What a day's row in the week says, to the eye and to a screen reader. */
-export const rowWordsOf = onceEachKey((day: PlanDay, units: Units) => {
+export function rowWordsOf(
+  day: PlanDay,
+  alerts: AlertMet[],
+  news: HazardKind[] | undefined,
+  units: Units,
+) {
   const { leg, weather } = day;
-  const stop = nameSpot(leg.to, units);
-  const walk = joined(describeWalk(day), day.endsHike && 'the end');
-  const caution = joined(day.isLessCertain && 'Less certain', isAtNoSite(day) && NO_SITE);
-  const high = formatTemp(weather.highF, units);
-  const low = formatTemp(day.lowF, units);
-  const early = describeEarly(day, units);
-  const phrases = [
-    ...describeMet(weather, leg.date, units),
-    ...summarizeFords(day.fordings),
-    ...describeAdvice(day),
+  const { title, detail } = describeLeg(leg, units);
+  const walk = cellOf(day.walk, day.walk.highF, units);
+  const camp = cellOf(day.camp, day.camp.lowF, units);
+  // With no walk, or none left, it is all in camp, and that need not be said.
+  const hasWalk = leg.miles > 0 && !walk.isOver;
+  const isInCamp = ({ kind, spans }: Hazard) =>
+    hasWalk &&
+    !day.walk.hazards.some(one => one.kind === kind) &&
+    spans.every(({ from }) => from >= startOfHour(leg.arrivesAt));
+  const pills = [
+    ...pillsOf(weather.hazards, leg.date, units, { isInCamp, news }),
+    ...fordPillsOf(day.fordings),
   ];
+  const early = earlyWordsOf(day, units, news);
+  const missing = describeMissing(weather, leg.date);
+  const ridges = describeRidges(day);
+  const notes = joined(
+    day.endsHike && 'The end',
+    day.isLessCertain && 'Less certain',
+    isAtNoSite(day) && NO_SITE,
+    describeRoadNight(day),
+  );
+  const speak = (some: typeof pills) =>
+    some.map(({ text, isNew }) => (isNew ? `new: ${text}` : text));
   const label = sentence(
     [day.isToday && 'Today', `${weekdayOf(leg.date)} ${formatDate(leg.date)}`],
-    [stop, walk, day.arrivesAfterDark && 'after dark', caution],
-    textsOf(phrases),
-    !isWet(weather) && weather.sky && SKY_NAMES[weather.sky],
-    [`high ${spoken(high)}`, `low ${spoken(low)}`, day.isColdest && 'coldest night'],
-    textsOf(early),
+    [title, detail, day.arrivesAfterDark && 'after dark'],
+    alerts.map(alert => `official alert: ${nameNotice(alert)}`),
+    [...speak(pills), missing, ridges],
+    walk.isOver ? [] : [leg.miles > 0 ? 'on the walk' : 'by day', ...walk.spoken('high')],
+    camp.isOver
+      ? []
+      : ['in camp', ...camp.spoken('low'), day.coldest === 'camp' && 'coldest night'],
+    [notes, early?.text, ...speak(early?.pills ?? [])],
   );
-  return { stop: shortName(stop), walk, caution, high, low, early, phrases, label };
-});
+  const allPills = [...pills, ...officialPillsOf(alerts)];
+  return { title, detail, walk, camp, pills: allPills, early, missing, ridges, notes, label };
+}

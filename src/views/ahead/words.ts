@@ -1,65 +1,50 @@
-import type { Outlook } from '../../store/forecasts/outlook';
 import type { PlanDay } from '../../store/plan/days';
-import { isWalk } from '../../store/plan/legs';
-import { roadOf } from '../../store/plan/spot';
-import type { WeatherMet } from '../../store/plan/weatherMet';
+import { hasLeft, type Leg } from '../../store/plan/legs';
+import { roadOf, type Spot } from '../../store/plan/spot';
+import { nameSpot, shortName } from '../../store/plan/spotName';
+import { isWalk, walkTo, type Walk } from '../../store/plan/walk';
 import type { Units } from '../../store/settings/settings';
-import { HOUR_MS, instantOf } from '../../store/trail/calendar';
+import type { Ridge } from '../../store/trail/ridges';
 import { crossesSummit } from '../../store/trail/way';
-import type { Tone } from '../../styles/theme';
-import { describeHazard, HAZARDS, describeSpells, describeUnknown } from '../forecast/words';
 import { formatDistance, joined } from '../format';
-import { dayUnless, formatClock, formatShortClock, formatSpans } from '../formatTime';
+import { formatClockOn } from '../formatTime';
 
 export const NO_SITE = 'No listed site; camping may not be allowed';
 
-/** A clock time with no date, such as the usual time of leaving. Any day of 24 hours serves. */
-export const formatTimeOfDay = (hour: number) =>
-  formatShortClock(instantOf('2027-01-01', 0) + hour * HOUR_MS);
+/** Its short name, as it stands within a sentence. */
+export const callSpot = (spot: Spot, units: Units) =>
+  shortName(nameSpot(spot, units)).replace(/^Mile/, 'mile');
 
-/** A time on another day says which. */
-export const formatClockOn = (date: string, time: number) =>
-  dayUnless(date, time) + formatClock(time);
+export const callRidge = ({ name }: Ridge) => (/Range$|balds/.test(name) ? `the ${name}` : name);
+
+export const describeWalk = ({ miles, arrivesAt }: Walk, date: string) =>
+  joined(formatDistance(miles), `arrive\u00A0${formatClockOn(date, arrivesAt)}`);
 
 const RESTS = { zero: 'Zero', waiting: 'Staying', stillWalking: 'Still walking' };
 
-export function describeWalk({ leg }: PlanDay) {
-  if (!isWalk(leg)) return RESTS[leg.rest ?? 'waiting'];
-  const walk = `${formatDistance(leg.miles)}, ${formatClockOn(leg.date, leg.arrivesAt)}`;
-  return joined(crossesSummit(leg.from.mile, leg.to.mile) && 'Katahdin and back', walk);
+/** Where a day leads, and a line to go under that. */
+export function describeLeg(leg: Leg, units: Units) {
+  const stop = callSpot(leg.to, units);
+  if (isWalk(leg)) {
+    const isClimb = crossesSummit(leg.from.mile, leg.to.mile);
+    return {
+      title: `${isClimb ? 'Katahdin, then ' : ''}to ${stop}`,
+      detail: describeWalk(leg, leg.date),
+    };
+  }
+  if (!hasLeft(leg)) {
+    const place = `${leg.rest === 'stillWalking' ? 'to' : 'at'} ${stop}`;
+    return { title: RESTS[leg.rest ?? 'waiting'], detail: place };
+  }
+  const walked = walkTo({ ...leg, from: leg.morning }, leg.to).miles;
+  return { title: `At ${stop}`, detail: `${formatDistance(walked)} walked` };
 }
 
 export const isAtNoSite = ({ leg, endsHike }: PlanDay) =>
   !leg.to.siteId && !roadOf(leg.to) && !endsHike;
 
-export type TonedPhrase = { text: string; tone: Tone; isHeavy?: boolean };
-
-/** Every hazard, and then whatever else falls. */
-function describeOutlook(outlook: Outlook, date: string, units: Units): TonedPhrase[] {
-  const hazards = outlook.hazards.map(hazard => ({
-    text: describeHazard(hazard, date, units),
-    tone: HAZARDS[hazard.kind].tone,
-    isHeavy: true,
-  }));
-  const spells = describeSpells(outlook, date).map(text => ({ text, tone: 'text' as const }));
-  return [...hazards, ...spells];
+/** A town can lie far below its road. */
+export function describeRoadNight({ leg, endsHike }: PlanDay) {
+  const road = !endsHike && roadOf(leg.to);
+  return road && `The night is the trail's weather${road.town ? `, not ${road.town}'s` : ''}`;
 }
-
-/** The same, and the hours that have no forecast. */
-export function describeMet(met: WeatherMet, date: string, units: Units): TonedPhrase[] {
-  const isBlank = met.forecasts.length === 0;
-  const text = isBlank ? 'No forecast' : `No forecast ${formatSpans(met.gaps, date)}`;
-  const gaps: TonedPhrase[] = met.gaps.length > 0 ? [{ text, tone: 'warning' }] : [];
-  const unknown = describeUnknown(met);
-  if (unknown) gaps.push({ text: unknown, tone: 'warning' });
-  return [...describeOutlook(met, date, units), ...gaps];
-}
-
-/** Without the hours, for a row that is only to be compared with its neighbours. */
-export function describeBriefly(met: WeatherMet, date: string, units: Units) {
-  const hazards = met.hazards.map(hazard => ({ ...hazard, spans: [] }));
-  const spells = met.spells.map(spell => ({ ...spell, spans: [] }));
-  return describeMet({ ...met, hazards, spells }, date, units);
-}
-
-export const textsOf = (phrases: TonedPhrase[]) => phrases.map(({ text }) => text);

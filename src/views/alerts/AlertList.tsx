@@ -1,24 +1,50 @@
+import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
-import type { Footprint } from '../../store/alerts/alert';
-import { fold, noticesOver, type Notice } from '../../store/alerts/notices';
+import { fold, isInForceDuring, type Notice } from '../../store/alerts/notices';
+import { selectNoticesAt } from '../../store/alerts/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { meetsOn } from '../../store/plan/alertsMet';
+import { selectAlertsMet } from '../../store/plan/selectors';
 import { selectMinute } from '../../store/session/selectors';
-import { overlap, type Span } from '../../store/trail/spans';
+import type { Place } from '../../store/trail/places';
+import type { Span } from '../../store/trail/spans';
 import { countOf } from '../format';
 import { AlertBar, AlertRow } from './AlertRow';
+import { describeDaysMet } from './words';
 
-/** For an area with miles, each row gives those that it covers. */
-export function AlertList({ area, during }: { area: Footprint; during?: Span }) {
-  const alerts = useAppSelector(state => state.alerts.items);
+interface Props<Some extends Notice> {
+  notices: Some[];
+  /** Those that miss the hiker, which are always folded. */
+  elsewhere?: Some[];
+  showsMiles?: boolean;
+  daysMetBy?(notice: Some): string;
+}
+
+function AlertList<Some extends Notice>({
+  notices,
+  elsewhere = [],
+  showsMiles,
+  daysMetBy,
+}: Props<Some>) {
   const now = useAppSelector(selectMinute);
   const [isUnfolded, setUnfolded] = useState(false);
-  const isDuring = ({ onset, ends }: Notice) =>
-    !during || overlap(during, { from: onset, to: ends ?? Infinity });
-  const { shown, folded } = fold(noticesOver(alerts, area, now).filter(isDuring));
-  const rowOf = (notice: Notice) => (
-    <AlertRow key={notice.id} notice={notice} now={now} showsMiles={area.miles.length > 0} />
+  const { shown, folded: overflow } = fold(notices);
+  const folded = [...overflow, ...elsewhere];
+  const rowOf = (notice: Some) => (
+    <AlertRow
+      key={notice.id}
+      notice={notice}
+      now={now}
+      showsMiles={showsMiles}
+      daysMet={daysMetBy?.(notice)}
+    />
   );
+  const names = uniq(folded.map(({ event }) => event)).join(', ');
+  const words =
+    overflow.length > 0
+      ? { title: countOf(folded.length, 'more alert'), detail: names }
+      : { title: `Away from your days: ${names}` };
   return (
     <>
       {shown.map(rowOf)}
@@ -26,8 +52,7 @@ export function AlertList({ area, during }: { area: Footprint; during?: Span }) 
         <AlertBar
           testID="alert-fold"
           tone="warning"
-          title={countOf(folded.length, 'more alert')}
-          detail={uniq(folded.map(({ event }) => event)).join(', ')}
+          {...words}
           isOpen={isUnfolded}
           onPress={() => setUnfolded(!isUnfolded)}
         />
@@ -35,4 +60,32 @@ export function AlertList({ area, during }: { area: Footprint; during?: Span }) 
       {isUnfolded && folded.map(rowOf)}
     </>
   );
+}
+
+export function PlaceAlerts({ place, during }: { place: Place; during?: Span }) {
+  const notices = useAppSelector(state => selectNoticesAt(state, place));
+  return (
+    <AlertList notices={notices.filter(notice => !during || isInForceDuring(notice, during))} />
+  );
+}
+
+export function WeekAlerts() {
+  const today = useAppSelector(state => state.session.today);
+  const [met, elsewhere] = partition(
+    useAppSelector(selectAlertsMet),
+    ({ days }) => days.length > 0,
+  );
+  return (
+    <AlertList
+      notices={met}
+      elsewhere={elsewhere}
+      showsMiles
+      daysMetBy={alert => describeDaysMet(alert, today)}
+    />
+  );
+}
+
+export function DayAlerts({ date }: { date: string }) {
+  const notices = useAppSelector(selectAlertsMet).filter(alert => meetsOn(date, alert));
+  return <AlertList notices={notices} showsMiles />;
 }

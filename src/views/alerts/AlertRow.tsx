@@ -5,47 +5,38 @@ import { Glyph } from '../../components/Glyph';
 import { Block, Fill } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Strong, Text } from '../../components/Text';
-import { isSevere } from '../../store/alerts/alert';
 import type { Notice } from '../../store/alerts/notices';
-import { TOUCH_TARGET } from '../../styles/theme';
-import { formatMiles, sentence } from '../format';
-import { formatMoment } from '../formatTime';
+import { BAR_TEXT, TOUCH_TARGET } from '../../styles/theme';
+import { formatMiles, joined, sentence } from '../format';
 import { useUnits } from '../useUnits';
-
-export const alertTone = (notice: Notice) => (isSevere(notice) ? 'error' : 'warning');
-
-export const nameNotice = ({ event, isByCounty }: Notice) =>
-  isByCounty ? `${event} in this county` : event;
-
-function describeNotice(notice: Notice, now: number) {
-  const { onset, ends, mayHaveEnded } = notice;
-  const event = nameNotice(notice);
-  if (mayHaveEnded) return `${event} may have ended`;
-  const from = onset > now ? ` from ${formatMoment(onset, now)}` : '';
-  return `${event}${from} until ${ends === null ? 'further notice' : formatMoment(ends, now)}`;
-}
+import { alertTone, describeNotice, nameNotice } from './words';
 
 interface BarProps {
   testID: string;
   tone: 'error' | 'warning';
   title: string;
-  detail: string;
+  detail?: string;
+  /** What a screen reader says after those. */
+  more?: string;
   isOpen: boolean;
   onPress(): void;
 }
 
-export const AlertBar = ({ testID, tone, title, detail, isOpen, onPress }: BarProps) => (
+/** Like the bars above it, it limits its text, so that large text leaves room for the weather. */
+export const AlertBar = ({ testID, tone, title, detail, more, isOpen, onPress }: BarProps) => (
   <Row
     testID={testID}
-    aria-label={sentence('Official alert', title, detail)}
+    aria-label={sentence('Official alert', title, detail, more)}
     aria-expanded={isOpen}
     style={[styles.compact, useTheme().grounds[`${tone}Ground`]]}
     onPress={onPress}
   >
     <Glyph name="alert" tone={tone} size={20} />
-    <Fill>
-      <Strong tone={tone}>{title}</Strong>
-      <Caption tone={tone} numberOfLines={2}>
+    <Fill testID="fixed-bar">
+      <Strong tone={tone} style={styles.tight} {...BAR_TEXT}>
+        {title}
+      </Strong>
+      <Caption tone={tone} numberOfLines={2} {...BAR_TEXT}>
         {detail}
       </Caption>
     </Fill>
@@ -53,28 +44,39 @@ export const AlertBar = ({ testID, tone, title, detail, isOpen, onPress }: BarPr
   </Row>
 );
 
-type Props = { notice: Notice; now: number; showsMiles: boolean };
+type Props = {
+  notice: Notice;
+  now: number;
+  showsMiles?: boolean;
+  /** The hiker's days that it meets, which then stand in place of its own times and miles. */
+  daysMet?: string;
+};
 
 /** A tap unfolds the whole text. */
-export function AlertRow({ notice, now, showsMiles }: Props) {
+export function AlertRow({ notice, now, showsMiles, daysMet }: Props) {
   const units = useUnits();
   const [isOpen, setOpen] = useState(false);
-  const miles = showsMiles
-    ? notice.miles.map(({ from, to }) => formatMiles([from, to], units))
-    : [];
+  const times = describeNotice(notice, now);
+  const miles = (showsMiles ? notice.miles : [])
+    .map(({ from, to }) => formatMiles([from, to], units))
+    .join(', ');
+  const whenAndWhere = joined(times, miles);
+  const words = daysMet
+    ? { title: joined(nameNotice(notice), daysMet), more: whenAndWhere }
+    : { title: times, detail: miles };
   return (
     <>
       <AlertBar
         testID="alert-row"
         tone={alertTone(notice)}
-        title={describeNotice(notice, now)}
-        detail={miles.join(', ')}
+        {...words}
         isOpen={isOpen}
         onPress={() => setOpen(!isOpen)}
       />
       {isOpen &&
-        notice.messages.map(({ id, paragraphs, sender }) => (
+        notice.messages.map(({ id, paragraphs, sender }, index) => (
           <Block key={id}>
+            <Strong>{index === 0 && words.more}</Strong>
             {paragraphs.map((paragraph, at) => (
               <Text key={at} selectable>
                 {paragraph}
@@ -89,4 +91,5 @@ export function AlertRow({ notice, now, showsMiles }: Props) {
 
 const styles = StyleSheet.create({
   compact: { minHeight: TOUCH_TARGET, paddingVertical: 6, columnGap: 12 },
+  tight: { letterSpacing: 0 },
 });

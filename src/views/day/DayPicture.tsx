@@ -4,11 +4,11 @@ import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
-import { selectNow } from '../../store/plan/selectors';
+import { selectMinute } from '../../store/session/selectors';
 import { Lanes, Note, useChartWidth } from '../forecast/chartParts';
 import { SkyMark } from '../forecast/SkyGlyph';
 import { formatFeet, formatTemp } from '../format';
-import { formatHour } from '../formatTime';
+import { formatHour, formatShortClock } from '../formatTime';
 import { useUnits } from '../useUnits';
 import { pictureGeometry } from './pictureGeometry';
 
@@ -29,10 +29,10 @@ export const DayPicture = memo(({ day }: { day: PlanDay }) => {
   const { colors } = useTheme();
   const units = useUnits();
   const { width, onLayout } = useChartWidth();
-  const now = useAppSelector(selectNow);
-  const { height, paths, wet, severe, heights, hiker, ridges, ticks, glyphs, lanes } =
+  const now = useAppSelector(selectMinute);
+  const { height, paths, wet, severe, heights, hiker, ridges, leaving, ticks, glyphs, lanes } =
     pictureGeometry(day, now, width);
-  const top = formatFeet(Math.round(heights.highestFt / 100) * 100);
+  const top = formatFeet(heights.topFt);
   return (
     <View aria-hidden testID="day-picture" onLayout={onLayout}>
       <Svg width={width} height={height} fill="none" strokeLinejoin="round">
@@ -61,10 +61,16 @@ export const DayPicture = memo(({ day }: { day: PlanDay }) => {
         )}
         {glyphs.map(({ from, x, y, sky, isNight, tempF }) => (
           <Fragment key={from}>
-            <SkyMark x={x} y={y - TEMP_HEIGHT} sky={sky} isNight={isNight} />
+            {sky && <SkyMark x={x} y={y - TEMP_HEIGHT} sky={sky} isNight={isNight} />}
             <Note x={x} y={y} heavy tone="text" fontSize={13} text={formatTemp(tempF, units)} />
           </Fragment>
         ))}
+        <Note
+          {...leaving}
+          textAnchor="start"
+          fontSize={11}
+          text={formatShortClock(day.leg.departsAt)}
+        />
         {ticks.map(({ time, at }) => (
           <Note key={time} {...at} fontSize={11} text={formatHour(time)} />
         ))}

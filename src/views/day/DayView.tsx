@@ -1,81 +1,77 @@
+import { useEffect } from 'react';
 import { Divider } from '../../components/layout';
 import { ShortList } from '../../components/ShortList';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
-import type { Leg } from '../../store/plan/legs';
 import { forecastsOf } from '../../store/plan/reach';
 import { selectWaypointsOn } from '../../store/plan/selectors';
+import { readNewsOn } from '../../store/plan/thunks';
 import type { Waypoint } from '../../store/plan/waypoints';
 import { placeWithId } from '../../store/trail/places';
-import { trailMileOf } from '../../store/trail/way';
 import { PlanStatus } from '../ahead/PlanStatus';
-import { AlertList } from '../alerts/AlertList';
+import { DayAlerts } from '../alerts/AlertList';
 import { Credits } from '../forecast/Credits';
 import { usePlanUpdates } from '../status/useUpdates';
 import { DayFacts } from './DayFacts';
 import { DayPicture } from './DayPicture';
 import { FordRow } from './FordRow';
+import { GuessLine } from './GuessLine';
 import { RidgeAdvice } from './RidgeAdvice';
 import { RidgeRow } from './RidgeRow';
-import { RoadRow } from './RoadRow';
-import { SiteRow } from './SiteRow';
+import { StopRow } from './StopRow';
 
 const NOTE =
   'Times are estimates from the terrain, in US Eastern. A low is of the night at that site. ' +
   "The thresholds for ridges and fords are this app's own.";
 
 function keyOf(waypoint: Waypoint) {
-  if (waypoint.kind === 'ridge') return waypoint.crossing.ridge.name;
+  if (waypoint.kind === 'ridge') return `ridge ${waypoint.crossing.onMile}`;
   if (waypoint.kind === 'ford') return waypoint.ford.name;
-  return `${waypoint.kind} ${waypoint.walk.to.siteId} ${waypoint.walk.to.mile}`;
+  return `${waypoint.walk.to.siteId} ${waypoint.walk.to.mile}`;
 }
 
-function WaypointRow({ waypoint, day }: { waypoint: Waypoint; day: PlanDay }) {
+type RowProps = { waypoint: Waypoint; day: PlanDay; isFirstRidge: boolean };
+
+function WaypointRow({ waypoint, day, isFirstRidge }: RowProps) {
   const { date } = day.leg;
   switch (waypoint.kind) {
-    case 'site':
-      return <SiteRow waypoint={waypoint} day={day} />;
+    case 'stop':
+      return <StopRow waypoint={waypoint} day={day} />;
     case 'ridge':
-      return <RidgeRow waypoint={waypoint} date={date} />;
+      return <RidgeRow waypoint={waypoint} date={date} isFirst={isFirstRidge} />;
     case 'ford':
       return <FordRow waypoint={waypoint} date={date} />;
-    case 'road':
-      return <RoadRow waypoint={waypoint} date={date} />;
   }
-}
-
-/** A day with no walk still has a little of the trail. */
-function areaOf({ from, to }: Leg) {
-  const south = Math.min(trailMileOf(from.mile), trailMileOf(to.mile));
-  const north = Math.max(from.mile, to.mile);
-  const placeIds = [from.siteId ?? [], to.siteId ?? []].flat();
-  return { placeIds, miles: [{ from: south, to: Math.max(north, south + 0.1) }] };
 }
 
 export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }) {
   const { date } = day.leg;
   const waypoints = useAppSelector(state => selectWaypointsOn(state, date));
   const update = usePlanUpdates(isVisible);
+  const dispatch = useAppDispatch();
+  // Also for an update that arrives while the day is open.
+  useEffect(() => {
+    if (isVisible) dispatch(readNewsOn(date));
+  }, [dispatch, date, day, isVisible]);
+  const firstRidge = waypoints.find(({ kind }) => kind === 'ridge');
   const places = forecastsOf([day]).map(({ placeId }) => placeWithId(placeId));
   return (
     <ShortList
       refreshControl={usePullToUpdate(update)}
       header={
         <>
-          <DayPicture day={day} />
           <PlanStatus onUpdate={update} />
-          <AlertList
-            area={areaOf(day.leg)}
-            during={{ from: day.before ? 0 : day.leg.departsAt, to: day.leg.endsAt }}
-          />
-          {day.advice && <RidgeAdvice advice={day.advice} date={date} />}
+          <DayPicture day={day} />
+          <DayAlerts date={date} />
+          {day.ridges.length > 0 && <RidgeAdvice day={day} />}
+          {day.isToday && <GuessLine />}
           <DayFacts day={day} />
           <Divider />
         </>
       }
       rows={waypoints.map(one => (
-        <WaypointRow key={keyOf(one)} waypoint={one} day={day} />
+        <WaypointRow key={keyOf(one)} waypoint={one} day={day} isFirstRidge={one === firstRidge} />
       ))}
       screenful={4}
       footer={

@@ -1,23 +1,25 @@
 import { Caption, Muted, Title } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
+import { isRainUnknown } from '../../store/plan/fordings';
 import type { FordWaypoint } from '../../store/plan/waypoints';
 import { selectMinute } from '../../store/session/selectors';
 import { HOUR_MS, startOfHour } from '../../store/trail/calendar';
 import { describeRain } from '../ahead/fordWords';
-import { textsOf, type TonedPhrase } from '../ahead/words';
+import type { PillWords } from '../forecast/words';
 import { formatDistance, joined, sentence } from '../format';
 import { formatAge, formatHourOn } from '../formatTime';
 import { useUnits } from '../useUnits';
 import { WaypointFrame } from './WaypointFrame';
 
-function warningsOf({ ford, rain }: FordWaypoint): TonedPhrase[] {
+function warningsOf(waypoint: FordWaypoint) {
+  const { ford, rain } = waypoint;
+  const pills: PillWords[] = [];
   // Dams raise it without any rain.
-  if (ford.ferry) return [{ text: 'Take the ferry. Never wade', tone: 'error', isHeavy: true }];
-  const phrases: TonedPhrase[] = [];
-  if (rain?.mayBeHigh) phrases.push({ text: 'May be high', tone: 'error', isHeavy: true });
-  if (!rain) phrases.push({ text: 'Recent rain is unknown', tone: 'warning' });
-  if (ford.lostBridge) phrases.push({ text: 'Its bridge was reported out', tone: 'warning' });
-  return phrases;
+  if (ford.ferry) pills.push({ text: 'Take the ferry. Never wade', tone: 'error' });
+  if (rain?.mayBeHigh) pills.push({ text: 'May be high', tone: 'error' });
+  if (isRainUnknown(waypoint)) pills.push({ text: 'Recent rain is unknown', tone: 'warning' });
+  if (ford.lostBridge) pills.push({ text: 'Its bridge was reported out', tone: 'warning' });
+  return pills;
 }
 
 export function FordRow({ waypoint, date }: { waypoint: FordWaypoint; date: string }) {
@@ -31,14 +33,21 @@ export function FordRow({ waypoint, date }: { waypoint: FordWaypoint; date: stri
   );
   const fallen = rain && describeRain(rain, date, now, units);
   const basis = rain && `A model's estimate, without snowmelt, updated ${age}`;
-  const phrases = warningsOf(waypoint);
+  const pills = warningsOf(waypoint);
   return (
     <WaypointFrame
       testID="plan-ford"
-      label={sentence(ford.name, 'ford', when, textsOf(phrases), fallen, basis)}
+      label={sentence(
+        ford.name,
+        'ford',
+        when,
+        pills.map(({ text }) => text),
+        fallen,
+        basis,
+      )}
       icon="waves"
       tone="rain"
-      phrases={phrases}
+      pills={pills}
     >
       <Title>{ford.name}</Title>
       <Muted>{when}</Muted>

@@ -1,61 +1,75 @@
 import { use } from 'react';
-import { Muted, Title } from '../../components/Text';
+import { Glyph } from '../../components/Glyph';
+import { Line } from '../../components/layout';
+import { Caption, Muted, Title } from '../../components/Text';
 import type { RidgeWaypoint } from '../../store/plan/waypoints';
+import type { Units } from '../../store/settings/settings';
 import { milesBetween } from '../../store/trail/miles';
 import { highPointNear } from '../../store/trail/ridges';
-import { describeMet, formatClockOn, textsOf } from '../ahead/words';
+import { describeMissing, pillsOf } from '../ahead/pillWords';
 import { HigherSummits } from '../forecast/Credits';
-import { isWet, SKY_NAMES } from '../forecast/words';
-import { formatDistance, formatTemp, joined, sentence } from '../format';
+import { formatDistance, formatSpeed, formatTemp, formatWind, joined, sentence } from '../format';
+import { formatClockOn } from '../formatTime';
 import { OpenPlace } from '../OpenPlace';
 import { useUnits } from '../useUnits';
 import { RidgeStrip } from './RidgeStrip';
 import { WaypointFrame } from './WaypointFrame';
 
-export function RidgeRow({ waypoint, date }: { waypoint: RidgeWaypoint; date: string }) {
+function describeAir({ air, isOfNow }: RidgeWaypoint, units: Units) {
+  return joined(
+    `${isOfNow ? 'Now ' : ''}${formatTemp(air.tempF, units)}, feels\u00A0${formatTemp(air.feelsF, units)}`,
+    `${formatWind(air, units)}, gusts\u00A0${formatSpeed(air.gustMph, units)}`,
+    air.isFoggy && 'in\u00A0fog',
+  );
+}
+
+type Props = { waypoint: RidgeWaypoint; date: string; isFirst: boolean };
+
+export function RidgeRow({ waypoint, date, isFirst }: Props) {
   const units = useUnits();
   const open = use(OpenPlace);
-  const { crossing, weather, allDay } = waypoint;
+  const { crossing, allDay } = waypoint;
   const { ridge, onAt, offAt, onMile, offMile } = crossing;
-  const times = `On ${formatClockOn(date, onAt)}, off ${formatClockOn(date, offAt)}`;
-  const length =
-    ridge.isPublished && `${formatDistance(milesBetween(onMile, offMile))} in the open`;
-  const air = joined(
-    weather.lowestF !== null && formatTemp(weather.lowestF, units),
-    !isWet(weather) && weather.sky && SKY_NAMES[weather.sky],
-    length,
+  const times = joined(
+    `On ${formatClockOn(date, onAt)}, off ${formatClockOn(date, offAt)}`,
+    ridge.isPublished && `${formatDistance(milesBetween(onMile, offMile))} in the open`,
   );
-  const thunderChance = allDay.hazards.find(({ kind }) => kind === 'thunder')?.figure;
-  const phrases = describeMet(allDay, date, units).map((phrase, at) =>
-    at === 0 && thunderChance
-      ? { ...phrase, text: `${phrase.text}, about ${thunderChance}%` }
-      : phrase,
-  );
+  const air = describeAir(waypoint, units);
+  const pills = pillsOf(allDay.hazards, date, units).map((pill, at) => {
+    const { kind, figure } = allDay.hazards[at] ?? {};
+    return kind === 'thunder' && figure
+      ? { ...pill, text: `${pill.text}, about ${figure}%` }
+      : pill;
+  });
+  const missing = describeMissing(allDay, date);
   const highPoint = highPointNear(ridge, (onMile + offMile) / 2);
   return (
     <WaypointFrame
       testID="plan-ridge"
-      label={sentence(
-        ridge.name,
-        times,
-        air,
-        phrases.length > 0 && 'On the ridge that day',
-        textsOf(phrases),
-      )}
+      label={sentence([ridge.name, times, air], pills.length > 0 && 'On the ridge that day', [
+        ...pills.map(({ text }) => text),
+        missing,
+      ])}
       icon="image-filter-hdr"
       tone="accent"
-      phrases={phrases}
+      pills={pills}
       footer={
         <>
-          <RidgeStrip waypoint={waypoint} date={date} />
-          <HigherSummits places={[highPoint]} />
+          {pills.length > 0 && <RidgeStrip waypoint={waypoint} date={date} />}
+          {isFirst && <HigherSummits places={[highPoint]} />}
         </>
       }
       onPress={() => open(highPoint.id)}
     >
-      <Title>{ridge.name}</Title>
+      <Line>
+        <Title>{ridge.name}</Title>
+        <Glyph name="chevron-right" size={20} tone="accent" />
+      </Line>
       <Muted>{times}</Muted>
       <Muted>{air}</Muted>
+      <Caption tone="warning" heavy>
+        {missing}
+      </Caption>
     </WaypointFrame>
   );
 }

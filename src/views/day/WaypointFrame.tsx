@@ -5,8 +5,8 @@ import { Box, Fill, Wrap } from '../../components/layout';
 import { Touchable } from '../../components/Touchable';
 import { stylesForText } from '../../styles/forText';
 import { growingFrom, space, TOUCH_TARGET, type Tone } from '../../styles/theme';
-import { Phrases } from '../ahead/Phrases';
-import type { TonedPhrase } from '../ahead/words';
+import { Pills } from '../forecast/Pills';
+import type { PillWords } from '../forecast/words';
 
 interface Props extends PropsWithChildren {
   testID: string;
@@ -18,7 +18,7 @@ interface Props extends PropsWithChildren {
   /** A control at the row's end. */
   aside?: ReactNode;
   /** Its weather, across the whole width. `label` must say it too. */
-  phrases?: TonedPhrase[];
+  pills?: PillWords[];
   footer?: ReactNode;
   onPress?(): void;
 }
@@ -31,7 +31,7 @@ export function WaypointFrame({
   tone,
   isStop,
   aside,
-  phrases = [],
+  pills = [],
   footer,
   onPress,
   children,
@@ -57,7 +57,7 @@ export function WaypointFrame({
           )}
           {aside}
         </Wrap>
-        <Phrases aria-hidden phrases={phrases} style={styles.phrases} />
+        <Pills aria-hidden pills={pills} style={styles.pills} />
         {footer}
       </Fill>
     </Box>
@@ -77,7 +77,7 @@ const useStyles = stylesForText(forText =>
       width: 2,
     },
     mark: { alignSelf: 'flex-start', width: MARK_WIDTH, marginTop: space.sm, padding: 2 },
-    phrases: { marginTop: -space.sm, paddingBottom: space.sm },
+    pills: { marginTop: -6, paddingBottom: space.sm },
     parts: { alignItems: 'flex-start', columnGap: 0 },
     body: {
       ...growingFrom(forText(150)),

@@ -1,15 +1,17 @@
 import clamp from 'lodash/clamp';
 import range from 'lodash/range';
+import { skyOf } from '../../store/forecasts/falls';
 import { FALL_DURING } from '../../store/forecasts/hazards';
-import { outlookOfReadings } from '../../store/forecasts/reading';
 import { isDaylight } from '../../store/forecasts/sun';
 import { crossingsOf } from '../../store/plan/crossings';
 import type { PlanDay } from '../../store/plan/days';
-import { isWalk, type Leg } from '../../store/plan/legs';
+import type { Leg } from '../../store/plan/legs';
 import { sunAt } from '../../store/plan/stops';
-import { mileAt, passesAt } from '../../store/plan/walk';
-import { hoursIn, sumUp } from '../../store/plan/weatherMet';
+import { isWalk, mileAt, passesAt } from '../../store/plan/walk';
+import { hoursIn } from '../../store/plan/weatherMet';
+import { sumUp } from '../../store/plan/weatherSum';
 import { addDays, HOUR_MS, trailDate } from '../../store/trail/calendar';
+import { PLACES } from '../../store/trail/places';
 import { heightAt, measuredMiles } from '../../store/trail/profile';
 import { space } from '../../styles/theme';
 import { LANE_HEIGHT, lanesOf } from '../forecast/lanes';
@@ -21,6 +23,8 @@ const LANES_TOP = FLOOR + 20;
 const LEAST_SLOT_WIDTH = 40;
 /** So that a level day looks level. */
 const LEAST_RANGE_FT = 1500;
+/** The room that the time of leaving takes at the left edge. */
+const FIRST_TICK_WIDTH = 66;
 const NAME_CHARACTER_WIDTH = 6.6;
 
 /** Finer than a screen can show, and a path's text stays short. */
@@ -29,11 +33,12 @@ const toTenth = (points: number) => Math.round(points * 10) / 10;
 /** The walk takes most of the width, and the stay until the next morning the rest. */
 function timeScale(leg: Leg, width: number) {
   const { departsAt, endsAt } = leg;
-  const arrivesAt = Math.min(leg.arrivesAt, endsAt - HOUR_MS);
+  const hasCamp = endsAt !== leg.arrivesAt;
+  const arrivesAt = hasCamp ? Math.min(leg.arrivesAt, endsAt - HOUR_MS) : endsAt;
   const walkShare = isWalk(leg) ? clamp((arrivesAt - departsAt) / (8 * HOUR_MS), 0.4, 0.76) : 0;
-  const campX = width * walkShare;
+  const campX = width * (hasCamp ? walkShare : 1);
   const share = (time: number, from: number, to: number) =>
-    clamp((time - from) / (to - from), 0, 1);
+    clamp((time - from) / (to - from || 1), 0, 1);
   const x = (time: number) =>
     toTenth(
       time < arrivesAt && campX > 0
@@ -84,6 +89,18 @@ function profileOf(leg: Leg, until: number) {
   ];
 }
 
+/** The profile is low on sharp summits, so one that is crossed gives its own height. */
+function topOf({ from, to }: Leg, measuredFt: number) {
+  const summits = PLACES.filter(
+    ({ kind, mile }) =>
+      kind === 'highPoint' && (mile - from.mile) * (mile - to.mile) <= 0 && from.mile !== to.mile,
+  );
+  return Math.max(
+    Math.round(measuredFt / 100) * 100,
+    ...summits.map(({ elevationFt }) => elevationFt),
+  );
+}
+
 /** The picture's paths, and where its glyphs and words go, in points from its top left. */
 export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: number) {
   const { x, campX, arrivesAt } = timeScale(leg, width);
@@ -104,10 +121,13 @@ export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: n
     pointAt(to),
   ];
 
-  const hourly = weather.hours.map(({ time, readings }) => ({
-    left: x(time),
-    right: x(time + HOUR_MS),
-    sky: outlookOfReadings(readings).sky,
+  const hourly = weather.hours.map(hour => ({
+    left: x(hour.time),
+    right: x(hour.time + HOUR_MS),
+    sky: skyOf(
+      hour.readings.flatMap(({ falls, untimedFalls }) => [...falls, ...untimedFalls]),
+      null,
+    ),
   }));
   const severe = hourly.filter(({ sky }) => sky === 'thunder' || sky === 'ice');
   const wet = hourly.filter(({ sky }) => sky === 'rain' || sky === 'snow' || sky === 'rainAndSnow');
@@ -128,7 +148,7 @@ export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: n
     },
     wet: showerOf(wet),
     severe: showerOf(severe),
-    heights: { highestFt, at: { x: width - space.sm, y: FLOOR - 7 } },
+    heights: { topFt: topOf(leg, highestFt), at: { x: width - space.sm, y: FLOOR - 7 } },
     hiker: now > leg.departsAt && now < leg.endsAt ? pointAt(now) : undefined,
     ridges: crossingsOf(leg).map(({ ridge, onAt, offAt }, at) => {
       const half = (ridge.name.length * NAME_CHARACTER_WIDTH) / 2 + space.xs;
@@ -140,8 +160,9 @@ export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: n
       };
     }),
     ticks: slots
-      .map(({ from }) => ({ time: from, at: { x: Math.max(x(from), 18), y: FLOOR + 14 } }))
-      .filter(({ time, at }, index) => (index === 0 ? time >= leg.departsAt : at.x > 52)),
+      .map(({ from }) => ({ time: from, at: { x: x(from), y: FLOOR + 14 } }))
+      .filter(({ at }) => at.x > FIRST_TICK_WIDTH),
+    leaving: { x: space.xs, y: FLOOR + 14 },
     glyphs: slots.flatMap(({ from, to }) => {
       const hours = weather.hours.filter(({ time }) => time >= from && time < to);
       if (hours.length === 0) return [];

@@ -11,7 +11,7 @@ import {
 } from '../../store/location/fix';
 import type { Units } from '../../store/settings/settings';
 import { MINUTE_MS } from '../../store/trail/calendar';
-import { formatDistance, formatMile, joined } from '../format';
+import { DIRECTION_NAMES, formatDistance, formatMile, joined } from '../format';
 import { formatAge } from '../formatTime';
 import { useUnits } from '../useUnits';
 import { OpenSettings } from './NoFix';
@@ -33,6 +33,7 @@ export function FixLine({ fix, status, onLocate }: Props) {
   const units = useUnits();
   const age = useAppSelector(({ session }) => formatAge(session.now - fix.at));
   const isCurrent = useAppSelector(({ session }) => session.now - fix.at <= CURRENT_FOR_MS);
+  const direction = useAppSelector(({ settings }) => settings.direction);
   const isRough = isApproximate(fix);
   const within = formatDistance(fix.accuracyM / METRES_PER_MILE);
   return (
@@ -42,9 +43,11 @@ export function FixLine({ fix, status, onLocate }: Props) {
           <Figure>{describePosition(fix, isCurrent, units)}</Figure>
           <Label>{joined(`Located ${age}`, status === 'seeking' && 'Locating again…')}</Label>
           {status === 'unavailable' && <Announced tone="warning">Location unavailable</Announced>}
-          {!isNearTrail(fix) && (
-            <Caption>Distances are straight-line. The trail is longer.</Caption>
-          )}
+          <Caption>
+            {isNearTrail(fix)
+              ? `Ahead is ${DIRECTION_NAMES[direction]}.`
+              : 'Distances are straight-line. The trail is longer.'}
+          </Caption>
         </Fill>
         <IconButton icon="crosshairs-gps" label="Locate again" tone="accent" onPress={onLocate} />
       </Line>

@@ -1,11 +1,12 @@
 import partition from 'lodash/partition';
+import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { Glyph } from '../../components/Glyph';
 import { Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Muted, Title } from '../../components/Text';
 import type { Units } from '../../store/settings/settings';
-import { thingsNamed, type Match } from '../../store/trail/names';
+import { keyOf, statesOf, thingsNamed, type Match } from '../../store/trail/names';
 import { formatMile, joined, sentence } from '../format';
 import { useUnits } from '../useUnits';
 import { PlaceList } from './PlaceList';
@@ -13,18 +14,18 @@ import { PlaceList } from './PlaceList';
 const MOST_LANDMARKS = 12;
 const LANDMARK_NAMES = { road: 'Road', ridge: 'Ridge', ford: 'Ford', place: '' };
 
-export function describeMatch({ kind, name, matchedName, mile, place }: Match, units: Units) {
-  const what =
-    kind === 'road' && matchedName !== name ? `Road to ${matchedName}` : LANDMARK_NAMES[kind];
-  return joined(what, `Mile\u00A0${formatMile(mile, units)}`, place?.state);
+export function describeMatch(match: Match, units: Units) {
+  const { kind, name, town, mile } = match;
+  const what = town && !name.startsWith(town) ? `Road to ${town}` : LANDMARK_NAMES[kind];
+  return joined(what, `Mile\u00A0${formatMile(mile, units)}`, statesOf(match).join('/'));
 }
 
-type Props = { typed: string; onMile(mile: number): void };
+type Props = { typed: string; stateRow?: ReactElement; onMile(mile: number): void };
 
 /** A road, a town, a ridge or a ford leads to the sites around its mile. */
-export function NameMatches({ typed, onMile }: Props) {
+export function NameMatches({ typed, stateRow, onMile }: Props) {
   const units = useUnits();
-  const matches = thingsNamed(typed);
+  const matches = thingsNamed(typed, units.origin);
   const listings = matches.flatMap(({ place, matchedName }) => {
     if (!place) return [];
     return matchedName === place.name
@@ -38,7 +39,7 @@ export function NameMatches({ typed, onMile }: Props) {
   );
   const rowOf = (match: Match) => (
     <Row
-      key={`${match.name} ${match.mile}`}
+      key={keyOf(match)}
       testID="landmark-row"
       aria-label={sentence(match.name, describeMatch(match, units))}
       onPress={() => onMile(match.mile)}
@@ -50,7 +51,7 @@ export function NameMatches({ typed, onMile }: Props) {
       <Glyph name="chevron-right" />
     </Row>
   );
-  if (matches.length === 0) {
+  if (matches.length === 0 && !stateRow) {
     return (
       <EmptyState
         isProblem
@@ -66,7 +67,12 @@ export function NameMatches({ typed, onMile }: Props) {
       key={typed}
       isRanked
       listings={listings}
-      header={<>{leading.map(rowOf)}</>}
+      header={
+        <>
+          {stateRow}
+          {leading.map(rowOf)}
+        </>
+      }
       footer={<>{following.map(rowOf)}</>}
     />
   );

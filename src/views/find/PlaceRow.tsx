@@ -4,16 +4,18 @@ import { shallowEqual } from 'react-redux';
 import { Box, Line, Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
-import { selectWorstAlertAt } from '../../store/alerts/selectors';
+import { selectNoticesAt } from '../../store/alerts/selectors';
 import { glanceAt } from '../../store/forecasts/glance';
+import type { HazardKind } from '../../store/forecasts/hazards';
 import { selectForecastAt, selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/state';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
-import { alertTone, nameNotice } from '../alerts/AlertRow';
-import { Tag, Tags } from '../forecast/HazardTags';
+import { alertTone, nameNotice } from '../alerts/words';
+import { nameNight } from '../forecast/headlineWords';
+import { Pills } from '../forecast/Pills';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import { describeChance, describeUnknown, HAZARDS, SKY_NAMES } from '../forecast/words';
 import { DASH, formatMile, formatTemp, joined, KIND_NAMES, sentence, spoken } from '../format';
@@ -25,11 +27,11 @@ import { useUnits } from '../useUnits';
 export type Listing = { place: Place; remark?: string; distance?: string };
 
 // Each is a lasting object or a primitive, so a row redraws only when its own weather changes.
-const selectHeld = (state: RootState, place: Place) => ({
+const selectRowFacts = (state: RootState, place: Place) => ({
   glance: glanceAt(selectForecastAt(state, place.id), state.session),
   isUnsaved: selectIsUnsavedAt(state, place.id),
   oldness: selectOldnessAt(state, place.id),
-  alert: selectWorstAlertAt(state, place),
+  alert: selectNoticesAt(state, place)[0],
 });
 
 type Props = Listing & Omit<PressableProps, 'style' | 'children'>;
@@ -39,18 +41,23 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
   const styles = useStyles();
   const open = use(OpenPlace);
   const { glance, isUnsaved, oldness, alert } = useAppSelector(
-    state => selectHeld(state, place),
+    state => selectRowFacts(state, place),
     shallowEqual,
   );
   const today = glance?.today;
-  const hazard = glance?.worst && HAZARDS[glance.worst];
-  const hazardName = hazard && `${hazard.name}${glance.isWorstTonight ? ' tonight' : ''}`;
+  const night = nameNight(!!glance?.isNightEnding);
+  const pillOf = (kind?: HazardKind, when = '') =>
+    kind ? [{ text: HAZARDS[kind].name + when, tone: HAZARDS[kind].tone }] : [];
+  const hazards = [...pillOf(glance?.worstToday), ...pillOf(glance?.worstTonight, ` ${night}`)];
+  const official = alert
+    ? [{ text: nameNotice(alert), tone: alertTone(alert), isOfficial: true } as const]
+    : [];
   const unknown = glance && describeUnknown(glance);
   const sky = today?.sky ? SKY_NAMES[today.sky] : 'conditions unknown';
   const aside = today && joined(describeChance(today), oldness);
   const high = formatTemp(today?.highF ?? null, units);
   const low = formatTemp(glance?.tonightF ?? today?.lowF ?? null, units);
-  const lowName = glance?.tonightF === null ? 'low' : 'tonight';
+  const lowName = glance?.tonightF === null ? 'low' : night;
   const kind = KIND_NAMES[place.kind];
   const mile = formatMile(place.mile, units);
   const label = sentence(
@@ -61,7 +68,7 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
     today
       ? [
           `today ${sky}`,
-          hazardName !== sky && hazardName,
+          ...hazards.map(({ text }) => text !== sky && text),
           `high ${spoken(high)}, ${lowName} ${spoken(low)}`,
           aside,
           unknown,
@@ -76,12 +83,7 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
         <Title>{place.name}</Title>
         <Muted>{joined(kind, `Mile ${mile}`, place.state)}</Muted>
         <Text tone="accent">{remark}</Text>
-        {(alert || hazard) && (
-          <Tags>
-            {alert && <Tag tone={alertTone(alert)} text={`Alert: ${nameNotice(alert)}`} />}
-            {hazard && hazardName && <Tag tone={hazard.tone} text={hazardName} />}
-          </Tags>
-        )}
+        <Pills pills={[...official, ...hazards]} />
         <Text tone="warning">{unknown}</Text>
       </Grow>
       {today ? (
@@ -115,6 +117,6 @@ const useStyles = stylesForText(forText =>
   StyleSheet.create({
     distance: { flexBasis: '100%', letterSpacing: 0 },
     weather: { gap: space.xs },
-    figures: { alignItems: 'flex-end', flexShrink: 0, flexBasis: forText(80), width: forText(80) },
+    figures: { alignItems: 'flex-end', flexShrink: 0, minWidth: forText(80) },
   }),
 );

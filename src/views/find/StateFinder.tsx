@@ -1,12 +1,14 @@
+import isEmpty from 'lodash/isEmpty';
 import { ScrollView } from 'react-native';
 import { Field } from '../../components/Field';
 import { Glyph } from '../../components/Glyph';
-import { Inset, Grow } from '../../components/layout';
+import { Block, Grow, Inset } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Muted, Title } from '../../components/Text';
 import { UNDER_KEYBOARD } from '../../components/underKeyboard';
+import { useAppSelector } from '../../store/hooks';
 import { inOrderFrom } from '../../store/trail/miles';
-import { LONGEST_NAME } from '../../store/trail/names';
+import { LONGEST_NAME, stateNamed } from '../../store/trail/names';
 import { STATE_NAMES, STATES, type StateCode } from '../../store/trail/places';
 import { sitesInState } from '../../store/trail/search';
 import { countOf, sentence } from '../format';
@@ -38,6 +40,11 @@ interface Props {
 /** The states, or the places that match a typed name. */
 export function StateFinder({ typed, onType, onOpen, onMile }: Props) {
   const { origin } = useUnits();
+  const isNewcomer = useAppSelector(({ forecasts }) => isEmpty(forecasts.stored));
+  const named = stateNamed(typed);
+  const rowOf = (state: StateCode) => (
+    <StateRow key={state} state={state} onPress={() => onOpen(state)} />
+  );
   return (
     <>
       <Inset>
@@ -52,12 +59,15 @@ export function StateFinder({ typed, onType, onOpen, onMile }: Props) {
         />
       </Inset>
       {typed.trim() ? (
-        <NameMatches typed={typed} onMile={onMile} />
+        <NameMatches typed={typed} stateRow={named && rowOf(named)} onMile={onMile} />
       ) : (
         <ScrollView {...UNDER_KEYBOARD}>
-          {inOrderFrom(origin, STATES).map(state => (
-            <StateRow key={state} state={state} onPress={() => onOpen(state)} />
-          ))}
+          {isNewcomer && (
+            <Block>
+              <Muted>Open a shelter with signal to save the next 100 miles.</Muted>
+            </Block>
+          )}
+          {inOrderFrom(origin, STATES).map(rowOf)}
         </ScrollView>
       )}
     </>

@@ -9,8 +9,11 @@ import { selectIsAwaitedAt } from '../../store/downloads/selectors';
 import { daysFrom, isLessCertain } from '../../store/forecasts/forecast';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
+import type { Place } from '../../store/trail/places';
 import { AlertCheckLine } from '../alerts/AlertCheckLine';
-import { AlertList } from '../alerts/AlertList';
+import { PlaceAlerts } from '../alerts/AlertList';
+import { nounOf } from '../format';
+import { formatDate } from '../formatTime';
 import { selectCause } from '../status/selectors';
 import { DirectionOffer } from '../status/DirectionOffer';
 import { PlaceStatus } from '../status/PlaceStatus';
@@ -23,11 +26,16 @@ const NOTE =
   'A night runs from 6 PM to 9 AM, and the mark on a bar is freezing. High ground can be colder ' +
   'and windier. This does not replace official warnings.';
 
-function NoForecast({ placeId, onRetry }: { placeId: string; onRetry(): void }) {
+function NoForecast({ place, onRetry }: { place: Place; onRetry(): void }) {
+  const placeId = place.id;
+  const lastDate = useAppSelector(state => selectForecastAt(state, placeId)?.days.at(-1)?.date);
   const isAwaited = useAppSelector(state => selectIsAwaitedAt(state, placeId));
   const cause = useAppSelector(state => selectCause(state, [placeId]));
   if (isAwaited) return <EmptyState icon="spinner" title="Getting the forecast…" />;
-  const title = cause ?? 'No saved forecast for this shelter. Open it once with signal.';
+  const absence = lastDate
+    ? `The saved forecast ended on ${formatDate(lastDate)}. Update it with signal.`
+    : `No saved forecast for this ${nounOf(place)}. Open it once with signal.`;
+  const title = cause ?? absence;
   return (
     <EmptyState isProblem icon="cloud-off-outline" title={title}>
       <Button label="Try again" onPress={onRetry} />
@@ -53,12 +61,12 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
           <PlaceSign place={place} onStartHere={onStartHere} />
           <PlaceStatus range={range} onUpdate={onUpdate} />
           <DirectionOffer range={range} />
-          <AlertList area={{ placeIds: [place.id], miles: [] }} />
+          <PlaceAlerts place={place} />
           <AlertCheckLine placeId={place.id} />
           <Inset>
             <HigherSummits places={[place]} />
           </Inset>
-          {days.length === 0 && <NoForecast placeId={place.id} onRetry={onUpdate} />}
+          {days.length === 0 && <NoForecast place={place} onRetry={onUpdate} />}
         </>
       }
       rows={days.map(day => (

@@ -12,15 +12,15 @@ import { growingFrom, space } from '../../styles/theme';
 import { DASH, formatTemp, formatWind, joined, sentence, speakWind } from '../format';
 import { formatDate, formatWeekday } from '../formatTime';
 import { useUnits } from '../useUnits';
-import { HazardTags } from './HazardTags';
+import { Pills } from './Pills';
 import { SkyGlyph } from './SkyGlyph';
 import { TempBar, type Scale } from './TempBar';
 import {
   describeGusts,
-  describeHazards,
   describeSky,
   describeUnknown,
   describeWet,
+  hazardPillsOf,
   isTagged,
   isWet,
   speakHighLow,
@@ -45,11 +45,12 @@ export const DayRow = memo(({ forecast, date, isToday, onOpen, ...scale }: Props
     describeWet(day, day, units),
     day.hasGaps && 'Some hours have no forecast',
   );
+  const pills = hazardPillsOf(hazards, date, units);
   const unknown = describeUnknown(day);
   const gusts = isTagged(day, 'gusts') ? '' : describeGusts(day, units);
   const label = sentence(
     [isToday && 'Today', `${weekdayOf(date)} ${formatDate(date)}`],
-    describeHazards(hazards, date, units),
+    pills.map(({ text }) => text),
     [words, speakHighLow(day, units), speakWind(day, units), gusts.toLowerCase(), unknown],
   );
   return (
@@ -62,15 +63,15 @@ export const DayRow = memo(({ forecast, date, isToday, onOpen, ...scale }: Props
             <Muted> {formatDate(date)}</Muted>
           </Figure>
           <Line style={styles.temps}>
+            <TempBar temps={[lowF, highF].filter(temp => temp !== null)} {...scale} />
+            <Figure style={styles.high}>{formatTemp(highF, units)}</Figure>
             <Title style={styles.low}>
               <Caption>{day.lowOf === 'night' ? 'night ' : 'low '}</Caption>
               {formatTemp(lowF, units)}
             </Title>
-            <TempBar temps={[lowF, highF].filter(temp => temp !== null)} {...scale} />
-            <Figure style={styles.high}>{formatTemp(highF, units)}</Figure>
           </Line>
         </Wrap>
-        <HazardTags hazards={hazards} date={date} />
+        <Pills pills={pills} />
         <Wrap>
           <Text tone={isWet(day) ? 'text' : 'mutedText'} style={styles.words}>
             {words || (hazards.length === 0 && DASH)}

@@ -11,7 +11,7 @@ import { trailDate } from '../../store/trail/calendar';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
 import { formatFeet, formatMile, joined, KIND_NAMES } from '../format';
 import { useUnits } from '../useUnits';
-import { describeHeadline } from './words';
+import { describeHeadline } from './headlineWords';
 
 /** Continues the top bar with the answer, and scrolls away. */
 export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere(): void }) {

@@ -4,16 +4,16 @@ import type { DaySummary } from '../../store/forecasts/daySummary';
 import type { Fall, Sky } from '../../store/forecasts/falls';
 import type { Figures } from '../../store/forecasts/forecast';
 import { FALL_DURING, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
-import type { Headline } from '../../store/forecasts/headline';
 import type { Outlook, Spell } from '../../store/forecasts/outlook';
 import type { Unknown } from '../../store/forecasts/unknowns';
 import type { Units } from '../../store/settings/settings';
+import { joinSpans, type Span } from '../../store/trail/spans';
 import { formatRain, formatSnow, formatSpeed, formatTemp, joined, listOf, spoken } from '../format';
-import { formatHourOn, formatSpans } from '../formatTime';
+import { formatSpans } from '../formatTime';
 
-const LEAST_CHANCE = 15;
+export const LEAST_CHANCE = 15;
 const LEAST_AMOUNT_IN = 0.01;
-const LEAST_SNOW_IN = 0.1;
+export const LEAST_SNOW_IN = 0.1;
 
 export const SKY_NAMES: Record<Sky, string> = {
   clear: 'Clear',
@@ -46,53 +46,64 @@ export const isTagged = ({ hazards }: Outlook, kind: HazardKind) =>
   hazards.some(one => one.kind === kind);
 
 /** Its hours are as read on `date`. */
-export function describeHazard(
-  { kind, spans, figure, isFelt }: Hazard,
-  date: string,
-  units: Units,
-) {
+function describeHazard(hazard: Hazard, date: string, units: Units) {
+  const { kind, spans, figure } = hazard;
   const { name, format } = HAZARDS[kind];
   const when = formatSpans(spans, date);
   if (figure === null || !format) return `${name} ${when}`.trim();
-  const lead = kind === 'bitterCold' || isFelt ? `${name}, feels` : name;
-  return joined(`${lead} ${format(figure, units)}`, when);
+  const lead = kind === 'bitterCold' || hazard.isFelt ? `${name}, feels` : name;
+  return joined(`${lead} ${format(figure, units)}${hazard.isOfNight ? ' overnight' : ''}`, when);
 }
 
-export const describeHazards = (hazards: Hazard[], date: string, units: Units) =>
-  hazards.map(hazard => describeHazard(hazard, date, units));
+export type PillWords = { text: string; tone: HazardTone; isNew?: boolean; isOfficial?: boolean };
+
+export const hazardPillsOf = (hazards: Hazard[], date: string, units: Units) =>
+  hazards.map((hazard): PillWords => ({
+    text: describeHazard(hazard, date, units),
+    tone: HAZARDS[hazard.kind].tone,
+  }));
 
 export const describeChance = ({ chance }: Pick<Figures, 'chance'>) =>
   chance !== null && chance >= LEAST_CHANCE ? `${Math.round(chance)}%\u00A0chance` : '';
 
-/** Chance and amount can disagree, so each is given as it came. */
-export function describeWet(figures: Figures, outlook: Outlook, units: Units) {
+/** Chance and amount can disagree, so each is given as it came. A total that a pill gives is left to it. */
+export function describeWet(figures: Figures & { rainIn: number }, outlook: Outlook, units: Units) {
+  const { rainIn } = figures;
   const amountIn = figures.amountIn ?? 0;
   const snowIn = figures.snowIn ?? 0;
   const hasDepth = snowIn >= LEAST_SNOW_IN;
   const snows = isTagged(outlook, 'snow') || outlook.spells.some(({ kind }) => kind === 'snow');
-  const amount = `${formatRain(amountIn, units)}${hasDepth || snows ? ' as water' : ''}`;
   const hasFigure = (kind: HazardKind) =>
-    outlook.hazards.some(hazard => hazard.kind === kind && hazard.figure !== null);
+    outlook.hazards.some(one => one.kind === kind && one.figure !== null && !one.isOfNight);
+  const water = hasDepth
+    ? rainIn >= LEAST_AMOUNT_IN && `${formatRain(rainIn, units)} rain`
+    : amountIn >= LEAST_AMOUNT_IN && `${formatRain(amountIn, units)}${snows ? ' melted' : ''}`;
   return joined(
     describeChance(figures),
     hasDepth && !hasFigure('snow') && `${formatSnow(snowIn, units)} snow`,
-    amountIn >= LEAST_AMOUNT_IN && !hasFigure('heavyRain') && amount,
+    !hasFigure('heavyRain') && water,
   );
 }
 
-const says = (hazard: Hazard, { kind, spans }: Spell) =>
-  FALL_DURING[hazard.kind] === kind &&
-  spans.every(({ from, to }) => hazard.spans.some(span => span.from <= from && span.to >= to));
+const says = ({ kind }: Hazard, fall: Fall) =>
+  FALL_DURING[kind] === fall || (kind === 'thunder' && fall === 'rain');
 
-/** The kinds that fall in hours that no hazard of theirs names, earliest first. */
-export const untaggedSpells = ({ spells, hazards }: Outlook) =>
-  sortBy(
-    spells.filter(spell => !hazards.some(hazard => says(hazard, spell))),
+/** The kinds that fall in hours that no hazard speaks for, earliest first. */
+export function spellsBeside({ spells, hazards }: Outlook) {
+  function isSaid({ kind, spans }: Spell) {
+    const saying = hazards.filter(hazard => says(hazard, kind));
+    const said = joinSpans(saying.flatMap(hazard => hazard.spans));
+    const isWithin = ({ from, to }: Span) => said.some(span => span.from <= from && span.to >= to);
+    return saying.length > 0 && spans.every(isWithin);
+  }
+  return sortBy(
+    spells.filter(spell => !isSaid(spell)),
     ({ spans }) => spans[0]?.from,
   );
+}
 
 export const describeSpells = (outlook: Outlook, date: string) =>
-  untaggedSpells(outlook).map(({ kind, spans }) =>
+  spellsBeside(outlook).map(({ kind, spans }) =>
     `${SKY_NAMES[kind]} ${formatSpans(spans, date)}`.trim(),
   );
 
@@ -127,19 +138,6 @@ export function describeUnknown({ unknown }: Pick<Outlook, 'unknown'>) {
 
 export const describeGusts = ({ gustMph }: Figures, units: Units) =>
   gustMph === null ? '' : `Gusts ${formatSpeed(gustMph, units)}`;
-
-const nameFalls = (kinds: Fall[]) => upperFirst([...kinds].reverse().join(' and '));
-
-export function describeHeadline({ nowF, tonightF, wet }: Headline, today: string, units: Units) {
-  const at = (time: number) => formatHourOn(today, time);
-  const ending = wet?.until ? `until ${at(wet.until)}` : 'now';
-  return joined(
-    nowF !== null && `Now\u00A0${formatTemp(nowF, units)}`,
-    tonightF !== null && `Tonight\u00A0${formatTemp(tonightF, units)}`,
-    wet && `${nameFalls(wet.kinds)} ${wet.from ? `from ${at(wet.from)}` : ending}`,
-    wet?.worst && `${nameFalls([wet.worst.kind])} ${wet.worst.from ? at(wet.worst.from) : 'now'}`,
-  );
-}
 
 export const speakHighLow = ({ highF, lowF, lowOf }: DaySummary, units: Units) =>
   `high ${spoken(formatTemp(highF, units))}, ${lowOf}'s low ${spoken(formatTemp(lowF, units))}`;

@@ -10,11 +10,14 @@ import { selectForecastAt } from '../../store/forecasts/selectors';
 import { sunOn } from '../../store/forecasts/sun';
 import { useAppSelector } from '../../store/hooks';
 import { selectMinute } from '../../store/session/selectors';
-import { startOfHour } from '../../store/trail/calendar';
+import { instantOf, startOfHour } from '../../store/trail/calendar';
+import { PlaceAlerts } from '../alerts/AlertList';
 import { Credits } from '../forecast/Credits';
-import { HazardTags } from '../forecast/HazardTags';
+import { Pills } from '../forecast/Pills';
+import { hazardPillsOf } from '../forecast/words';
 import { PlaceStatus } from '../status/PlaceStatus';
 import type { ShownPlace } from '../status/useUpdates';
+import { useUnits } from '../useUnits';
 import { HourChart } from './HourChart';
 import { HourRow } from './HourRow';
 
@@ -24,6 +27,7 @@ const ROOM_TO_PIN_CHART = 700;
 export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: string }) {
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
   const now = useAppSelector(selectMinute);
+  const units = useUnits();
   const { height, fontScale } = useWindowDimensions();
   const { hours, ...day } = useMemo(() => {
     const all = forecast ? hoursOn(forecast, date) : [];
@@ -41,7 +45,7 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
       <PlaceStatus range={range} onUpdate={onUpdate} />
       {chart.hours.length > 0 && <HourChart {...chart} hazards={hazards} />}
       <Inset>
-        <HazardTags hazards={untimed} date={date} />
+        <Pills pills={hazardPillsOf(untimed, date, units)} />
       </Inset>
       <Divider />
     </>
@@ -56,10 +60,24 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
         reveal={nowAt}
         keyExtractor={({ time }) => String(time)}
         refreshControl={usePullToUpdate(onUpdate)}
-        ListHeaderComponent={isPinned ? undefined : head}
+        ListHeaderComponent={
+          <>
+            {!isPinned && head}
+            <PlaceAlerts
+              place={place}
+              during={{ from: instantOf(date, 0), to: instantOf(date, 24) }}
+            />
+          </>
+        }
         renderItem={({ item, index }) =>
           forecast ? (
-            <HourRow forecast={forecast} hour={item} isNow={index === nowAt} sun={day.sun} />
+            <HourRow
+              place={place}
+              forecast={forecast}
+              hour={item}
+              isNow={index === nowAt}
+              sun={day.sun}
+            />
           ) : null
         }
         ListEmptyComponent={

@@ -1,18 +1,27 @@
+import union from 'lodash/union';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Grow, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Label, Text, Title } from '../../components/Text';
+import { isInForceDuring } from '../../store/alerts/notices';
+import { selectNoticesAt } from '../../store/alerts/selectors';
+import { rainInchesOf } from '../../store/forecasts/falls';
 import { hazardsAt } from '../../store/forecasts/sums';
 import type { Forecast, Hour } from '../../store/forecasts/forecast';
 import { notableFeelF } from '../../store/forecasts/feelsLike';
-import { mergeHazards } from '../../store/forecasts/hazards';
+import { mergeHazards, type Hazard } from '../../store/forecasts/hazards';
 import { outlookOf, type Outlook } from '../../store/forecasts/outlook';
 import { isDaylight, type Sun } from '../../store/forecasts/sun';
 import { factsAt } from '../../store/forecasts/unknowns';
+import { useAppSelector } from '../../store/hooks';
 import { MINUTE_MS, startOfHour } from '../../store/trail/calendar';
+import type { Place } from '../../store/trail/places';
+import { spanOfHour } from '../../store/trail/spans';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
+import { nameNotice, officialPillsOf } from '../alerts/words';
+import { Pills } from '../forecast/Pills';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import {
   describeGusts,
@@ -22,7 +31,7 @@ import {
   isTagged,
   isWet,
   SKY_NAMES,
-  untaggedSpells,
+  spellsBeside,
 } from '../forecast/words';
 import { DASH, formatTemp, formatWind, joined, sentence, speakWind, spoken } from '../format';
 import { formatClock, formatRowHour } from '../formatTime';
@@ -35,25 +44,42 @@ function sunEventIn({ time }: Hour, { rise, set, dark }: Sun) {
   return startOfHour(set) === time && joined(`Sunset ${toMinute(set)}`, `Dark ${toMinute(dark)}`);
 }
 
+/** "Heavy" is for a total, or for an hour with this much by itself. */
+const HEAVY_HOUR_IN = 0.3;
+
+function outlookAt(forecast: Forecast, hour: Hour) {
+  const facts = factsAt(forecast, hour);
+  const hazards = mergeHazards(hazardsAt(forecast, hour));
+  const isLight = ({ kind }: Hazard) => kind === 'heavyRain' && rainInchesOf(hour) < HEAVY_HOUR_IN;
+  const falls = hazards.some(isLight) ? union(facts.falls, ['rain' as const]) : facts.falls;
+  return outlookOf(
+    [{ ...facts, falls }],
+    hazards.filter(hazard => !isLight(hazard)),
+    facts.cover,
+  );
+}
+
 /** Each hazard and each kind that falls; gusts that have a figure are named by it. */
 function nameWeather(outlook: Outlook, { gustMph }: Hour) {
   const hazards = outlook.hazards.filter(({ kind }) => kind !== 'gusts' || gustMph === null);
   const names = [
     ...hazards.map(({ kind }) => HAZARDS[kind].name),
-    ...untaggedSpells(outlook).map(({ kind }) => SKY_NAMES[kind]),
+    ...spellsBeside(outlook).map(({ kind }) => SKY_NAMES[kind]),
   ];
   const cover = !isWet(outlook) && outlook.sky && SKY_NAMES[outlook.sky];
   return { sky: joined(cover, ...names), worst: hazards[0] && HAZARDS[hazards[0].kind] };
 }
 
-type Props = { forecast: Forecast; hour: Hour; isNow: boolean; sun: Sun };
+type Props = { place: Place; forecast: Forecast; hour: Hour; isNow: boolean; sun: Sun };
 
 /** An hour, and under it a sunrise or sunset that falls in it. */
-export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
+export const HourRow = memo(({ place, forecast, hour, isNow, sun }: Props) => {
   const units = useUnits();
   const styles = useStyles();
-  const facts = factsAt(forecast, hour);
-  const outlook = outlookOf([facts], mergeHazards(hazardsAt(forecast, hour)), facts.cover);
+  const outlook = outlookAt(forecast, hour);
+  const alerts = useAppSelector(state => selectNoticesAt(state, place)).filter(notice =>
+    isInForceDuring(notice, spanOfHour(hour)),
+  );
   const unknown = !hour.isObserved && describeUnknown(outlook);
   const isGale = isTagged(outlook, 'gusts');
   const { sky, worst } = nameWeather(outlook, hour);
@@ -65,12 +91,13 @@ export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
   const feel = feelF !== null && `Feels ${formatTemp(feelF, units)}`;
   const detail = joined(
     hour.isObserved && 'Observed nearby',
-    describeWet(hour, { ...outlook, hazards: [] }, units),
+    describeWet({ ...hour, rainIn: rainInchesOf(hour) }, { ...outlook, hazards: [] }, units),
   );
   const gusts = describeGusts(hour, units);
   const label = sentence(
     [isNow && 'Now', time, spoken(temp), sky || 'conditions unknown', detail, feel, unknown],
     [speakWind(hour, units), gusts && `${isGale ? 'strong ' : ''}${gusts.toLowerCase()}`],
+    alerts.map(notice => `official alert: ${nameNotice(notice)}`),
   );
   const sunEvent = sunEventIn(hour, sun);
   return (
@@ -92,6 +119,7 @@ export const HourRow = memo(({ forecast, hour, isNow, sun }: Props) => {
             <Caption style={styles.wind}>{formatWind(hour, units)}</Caption>
           </Wrap>
           <Wrap>
+            <Pills pills={officialPillsOf(alerts)} />
             <Caption>{detail}</Caption>
             <Caption>{feel}</Caption>
             <Caption tone={isGale ? 'warning' : 'mutedText'} heavy={isGale} style={styles.wind}>

@@ -9,12 +9,13 @@ import { savedRowsOf, type SavedRow } from '../../store/downloads/savedRows';
 import { openedWithin } from '../../store/downloads/segment';
 import { selectCoverage } from '../../store/downloads/selectors';
 import { deleteSegments } from '../../store/downloads/thunks';
+import { lenientFreshnessOf } from '../../store/forecasts/forecast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/state';
 import { inOrderFrom } from '../../store/trail/miles';
 import { countOf, DIRECTION_NAMES, formatMiles, joined, sentence } from '../format';
 import { formatAge } from '../formatTime';
-import { Mark } from '../status/StatusLine';
+import { AGE_TONES, Mark } from '../status/StatusLine';
 import { useUnits } from '../useUnits';
 
 function statusOf(
@@ -40,20 +41,27 @@ function describeTotals({ onPhoneCount, placeCount, oldestOfAll }: Coverage) {
 function selectAccount(state: RootState, row: SavedRow) {
   const coverage = selectCoverage(state, row.parts);
   const [status, tone] = statusOf(coverage, row);
-  const { hasStale } = coverage;
-  return { status, tone, hasStale, mark: markOf(coverage), totals: describeTotals(coverage) };
+  const freshness = lenientFreshnessOf(coverage.oldestOfAll);
+  const mark = markOf(coverage);
+  return {
+    status,
+    tone,
+    freshness,
+    mark: mark === 'stale' && freshness === 'aging' ? freshness : mark,
+    totals: joined(describeTotals(coverage), freshness === 'stale' && 'Stale'),
+  };
 }
 
 function SegmentRow({ row }: { row: SavedRow }) {
   const { segments, parts, fromMile, toMile } = row;
   const dispatch = useAppDispatch();
-  const { status, tone, hasStale, mark, totals } = useAppSelector(
+  const { status, tone, freshness, mark, totals } = useAppSelector(
     state => selectAccount(state, row),
     shallowEqual,
   );
   const miles = formatMiles([fromMile, toMile], useUnits());
   const direction = uniq(parts.map(part => DIRECTION_NAMES[part.direction])).join(' and ');
-  const label = sentence(`${miles} ${direction}`, status, totals, hasStale && 'stale');
+  const label = sentence(`${miles} ${direction}`, status, totals);
   const remove = () => dispatch(deleteSegments(segments));
   return (
     <Row testID="segment-row">
@@ -61,7 +69,7 @@ function SegmentRow({ row }: { row: SavedRow }) {
       <Fill accessible role="group" aria-label={label}>
         <Title>{miles}</Title>
         <Text tone={tone}>{joined(status, direction)}</Text>
-        <Text tone={hasStale ? 'error' : 'mutedText'}>{joined(totals, hasStale && 'Stale')}</Text>
+        <Text tone={freshness === 'fresh' ? 'mutedText' : AGE_TONES[freshness]}>{totals}</Text>
       </Fill>
       <IconButton icon="trash-can-outline" label={`Delete segment ${miles}`} onPress={remove} />
     </Row>

@@ -2,7 +2,17 @@ import { useCallback, useEffect } from 'react';
 import { Toast } from '../../components/Toast';
 import { undoDeletions } from '../../store/downloads/thunks';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { toastDismissed, type ToastKind, type Toast as Raised } from '../../store/session/slice';
+import { undoPlanEdit } from '../../store/plan/thunks';
+import {
+  screenChanged,
+  toastDismissed,
+  type ToastKind,
+  type Toast as Raised,
+} from '../../store/session/slice';
+import type { Units } from '../../store/settings/settings';
+import type { Thunk } from '../../store/thunk';
+import { callSpot } from '../ahead/words';
+import { useUnits } from '../useUnits';
 
 const MESSAGES: Record<ToastKind, string> = {
   brokenLink: "That link doesn't lead to a page of this app.",
@@ -17,26 +27,44 @@ const MESSAGES: Record<ToastKind, string> = {
   unwritten: "Couldn't save your change yet. This phone may be out of space.",
 };
 
-function messageOf(toast: Raised) {
+function messageOf(toast: Raised, units: Units) {
+  if (toast.kind === 'planEdited') {
+    const { cutShortAt } = toast;
+    return cutShortAt
+      ? `Your stop is too far to reach by dark. Today ends at ${callSpot(cutShortAt, units)}.`
+      : 'Plan changed';
+  }
   if (toast.kind !== 'deleted') return MESSAGES[toast.kind];
   const [first, second] = toast.deletions;
   if (second) return `${toast.deletions.length} deleted`;
   return first?.what === 'star' ? 'Star deleted' : 'Segment deleted';
 }
 
-/** It does not follow the user to the next screen. */
+const UNDOS: Partial<Record<Raised['kind'], () => Thunk>> = {
+  deleted: undoDeletions,
+  planEdited: undoPlanEdit,
+};
+
+/** Only a change to the plan follows the user to the next screen, which is where its outcome shows. */
 export function AppToast({ isVisible }: { isVisible: boolean }) {
   const dispatch = useAppDispatch();
+  const units = useUnits();
   const toast = useAppSelector(state => state.session.toast);
   // Renewed with each toast, so that each has its full time.
   const dismiss = useCallback(() => toast && dispatch(toastDismissed()), [dispatch, toast]);
   useEffect(() => {
     if (!isVisible) return;
     return () => {
-      dispatch(toastDismissed());
+      dispatch(screenChanged());
     };
   }, [dispatch, isVisible]);
   if (!toast || !isVisible) return null;
-  const undo = toast.kind === 'deleted' ? () => dispatch(undoDeletions()) : undefined;
-  return <Toast message={messageOf(toast)} onUndo={undo} onDismiss={dismiss} />;
+  const undo = UNDOS[toast.kind];
+  return (
+    <Toast
+      message={messageOf(toast, units)}
+      onUndo={undo && (() => dispatch(undo()))}
+      onDismiss={dismiss}
+    />
+  );
 }

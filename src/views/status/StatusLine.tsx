@@ -5,13 +5,14 @@ import { Glyph } from '../../components/Glyph';
 import { Fill, Line, Wrap } from '../../components/layout';
 import { Announced, Caption, Muted, Strong } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { space } from '../../styles/theme';
+import { BAR_TEXT, space } from '../../styles/theme';
 
 export const AGE_TONES = { fresh: 'text', aging: 'warning', stale: 'error' } as const;
 
 const MARKS = {
   pending: { name: 'progress-download' },
   partial: { name: 'circle-half-full', tone: 'warning' },
+  aging: { name: 'clock-alert-outline', tone: 'warning' },
   stale: { name: 'clock-alert-outline', tone: 'error' },
   tick: { name: 'check-circle-outline' },
 } as const;
@@ -23,7 +24,7 @@ export const Mark = ({ mark }: { mark: keyof typeof MARKS }) => (
 interface Props extends PropsWithChildren {
   mark: keyof typeof MARKS;
   isUnsaved: boolean;
-  summary: ReactNode;
+  summary?: ReactNode;
   cause?: string;
   onUpdate(): void;
 }
@@ -34,17 +35,19 @@ export function StatusLine({ mark, isUnsaved, summary, cause, onUpdate, children
   return (
     <Line testID="status-line" ground="raised" style={styles.frame}>
       <Mark mark={mark} />
-      <Fill style={styles.words}>
+      <Fill testID="fixed-bar" style={styles.words}>
         <Wrap>
-          <Announced as={Strong} tone="accent">
+          {children}
+          <Announced as={Strong} tone="accent" {...BAR_TEXT}>
             {offline && 'Offline'}
           </Announced>
-          {children}
-          {isUnsaved && <Strong tone="error">Not saved</Strong>}
-          {mark === 'pending' && <Muted>Keep the app open</Muted>}
+          <Strong tone="error" {...BAR_TEXT}>
+            {isUnsaved && 'Not saved'}
+          </Strong>
+          <Muted {...BAR_TEXT}>{mark === 'pending' && 'Keep the app open'}</Muted>
         </Wrap>
-        <Caption>{summary}</Caption>
-        <Announced as={Caption} tone="warning">
+        <Caption {...BAR_TEXT}>{summary}</Caption>
+        <Announced as={Caption} tone="warning" {...BAR_TEXT}>
           {cause}
         </Announced>
       </Fill>

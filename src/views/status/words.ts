@@ -6,7 +6,7 @@ import type { Failure } from '../../store/sources/source';
 import { MINUTE_MS } from '../../store/trail/calendar';
 import { toTenths } from '../../store/trail/places';
 import type { Range } from '../../store/trail/range';
-import { DIRECTION_NAMES, joined } from '../format';
+import { countOf, DIRECTION_NAMES, joined } from '../format';
 import { formatAge, formatDate, formatOldness } from '../formatTime';
 
 export function describeAge(age: number) {
@@ -20,14 +20,15 @@ export function describeCoverage(coverage: Coverage, { fromMile, toMile, directi
   if (total === 0) return `No sites lie further ${DIRECTION_NAMES[direction]}.`;
 
   const miles = `next ${Math.ceil(toTenths(toMile - fromMile) / 10)} mi ${DIRECTION_NAMES[direction]}`;
+  const places = countOf(total, 'place');
   const oldness = formatOldness(oldestAge);
-  const count = `${saved} of ${total}${oldestAge < 0 || oldestAge >= MINUTE_MS ? `, ${oldness}` : ''}`;
-  if (isPending && saved < total) return `Saving ${miles}… ${saved} of ${total}`;
-  if (isPending && current < total) return joined(`Updating ${current} of ${total}`, miles);
+  const count = `${saved} of ${places}${oldestAge < 0 || oldestAge >= MINUTE_MS ? `, ${oldness}` : ''}`;
+  if (isPending && saved < total) return `Saving ${miles}… ${saved} of ${places}`;
+  if (isPending && current < total) return joined(`Updating ${current} of ${places}`, miles);
   if (saved === 0) return `Nothing saved for the ${miles}`;
   if (saved < total) return joined(`Partly saved ${miles}`, count);
   if (current === 0 || current === total) return joined(`Saved ${miles}`, count);
-  return joined(`Updated ${current} of ${total}; the rest are ${oldness}`, miles);
+  return joined(`Updated ${current} of ${places}; the rest are ${oldness}`, miles);
 }
 
 function describeFailure(name: string, failure: Failure, today: string) {

@@ -3,7 +3,7 @@ import { useAppSelector } from '../../store/hooks';
 import { spotOf, type Spot } from '../../store/plan/spot';
 import { milesAhead } from '../../store/trail/miles';
 import { sitesEachSide } from '../../store/trail/search';
-import { trailMileOf } from '../../store/trail/way';
+import { roundMile, trailMileOf } from '../../store/trail/way';
 import { formatTrailMiles } from '../format';
 import { SpotRow } from './SpotRow';
 
@@ -12,7 +12,7 @@ const EACH_SIDE = 3;
 /** The sites before and after the spot where the plan has the hiker, in walking order. */
 export function SitesAround({ here, onPick }: { here: Spot; onPick(spot: Spot): void }) {
   const direction = useAppSelector(state => state.settings.direction);
-  const mile = trailMileOf(here.mile);
+  const mile = roundMile(trailMileOf(here.mile));
   const sites = sitesEachSide(mile, EACH_SIDE);
   return (
     <Box>

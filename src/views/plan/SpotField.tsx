@@ -5,42 +5,35 @@ import { Box } from '../../components/layout';
 import { spotAtMile, spotOfNamed, type Spot } from '../../store/plan/spot';
 import { parseMile } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
-import { LONGEST_NAME, thingsNamed } from '../../store/trail/names';
+import { keyOf, LONGEST_NAME, stateNamed, thingsNamed } from '../../store/trail/names';
 import { space } from '../../styles/theme';
 import { COUNTING, MILE_PROBLEMS } from '../find/mileWords';
 import { describeMatch } from '../find/NameMatches';
 import { useUnits } from '../useUnits';
 import { SpotRow } from './SpotRow';
-import { WeekInAdvance } from './WeekInAdvance';
 
 const MOST_MATCHES = 6;
 
 interface Props {
   action: string;
-  /** Whether to get the week from the likeliest spot ready. */
-  readsAhead?: boolean;
-  problemWith?(spot: Spot): string | false;
   onPick(spot: Spot): void;
 }
 
 /** One field for a name or a mile. */
-export function SpotField({ action, readsAhead, problemWith, onPick }: Props) {
+export function SpotField({ action, onPick }: Props) {
   const units = useUnits();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState('');
-  const matches = thingsNamed(typed).slice(0, MOST_MATCHES);
+  const matches = thingsNamed(typed, units.origin).slice(0, MOST_MATCHES);
   const [first, second] = matches;
   const parsed = parseMile(typed);
   const spotAtTyped = (mile: number) => spotAtMile(recount(mile, units.origin));
-  const likeliest = 'mile' in parsed ? spotAtTyped(parsed.mile) : first && spotOfNamed(first);
 
   function edit(text: string) {
     setTyped(text);
     setProblem('');
   }
   function pick(spot: Spot) {
-    const objection = problemWith?.(spot);
-    if (objection) return setProblem(objection);
     Keyboard.dismiss();
     onPick(spot);
   }
@@ -48,6 +41,7 @@ export function SpotField({ action, readsAhead, problemWith, onPick }: Props) {
     if ('mile' in parsed) pick(spotAtTyped(parsed.mile));
     else if (parsed.problem === 'empty') setProblem('Enter a name, or a mile such as 1000.5.');
     else if (parsed.problem !== 'notANumber') setProblem(MILE_PROBLEMS[parsed.problem]);
+    else if (stateNamed(typed)) setProblem('That is a whole state. Enter a place in it.');
     else if (!first) setProblem('No place has that name, and it is not a mile.');
     else if (second?.closeness === first.closeness) setProblem('Several places match. Pick one.');
     else pick(spotOfNamed(first));
@@ -66,10 +60,9 @@ export function SpotField({ action, readsAhead, problemWith, onPick }: Props) {
         onSubmit={submit}
       />
       <FieldNote problem={problem} hint={COUNTING[units.origin]} />
-      {readsAhead && likeliest && <WeekInAdvance {...likeliest} />}
       {matches.map(match => (
         <SpotRow
-          key={`${match.name} ${match.mile}`}
+          key={keyOf(match)}
           name={match.name}
           detail={describeMatch(match, units)}
           onPress={() => pick(spotOfNamed(match))}

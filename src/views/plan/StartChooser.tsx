@@ -3,7 +3,7 @@ import { Block } from '../../components/layout';
 import { Headline, Muted } from '../../components/Text';
 import { useAppDispatch } from '../../store/hooks';
 import type { Spot } from '../../store/plan/spot';
-import { startAt } from '../../store/plan/thunks';
+import { sayHere, startAt } from '../../store/plan/thunks';
 import { BringBackPlan } from './BringBackPlan';
 import { SpotField } from './SpotField';
 import { StartByLocation } from './StartByLocation';
@@ -16,11 +16,11 @@ export function StartChooser({ isVisible }: { isVisible: boolean }) {
     <ScrollView keyboardShouldPersistTaps="handled">
       <Block>
         <Headline role="heading">Where do you start?</Headline>
-        <SpotField action="Start" readsAhead={isVisible} onPick={start} />
+        <SpotField action="Start" onPick={start} />
       </Block>
       <Block>
         {/* Otherwise a fix found later for Nearby would become the start. */}
-        {isVisible && <StartByLocation onStart={start} />}
+        {isVisible && <StartByLocation onStart={spot => dispatch(sayHere(spot))} />}
         <BringBackPlan />
       </Block>
       <Block>

@@ -1,8 +1,7 @@
 import range from 'lodash/range';
 import { LONGEST_WAIT_DAYS, MILES_A_DAY, SPEEDS_MPH } from '../../store/plan/plan';
 import { addDays } from '../../store/trail/calendar';
-import { formatDay } from '../formatTime';
-import { formatTimeOfDay } from './words';
+import { formatDay, formatTimeOfDay } from '../formatTime';
 
 const SPEED_STEP_MPH = 0.25;
 const LEAVING_HOURS = { least: 3, most: 20 };
@@ -22,8 +21,12 @@ export const LEAVING_OPTIONS = upTo(LEAVING_HOURS, 0.5).map(value => ({
   label: formatTimeOfDay(value),
 }));
 
+export function nameFirstDay(date: string, today: string) {
+  if (date === today) return 'Today';
+  return date === addDays(today, 1) ? 'Tomorrow' : formatDay(date);
+}
+
 export const firstDayOptions = (today: string) =>
-  range(LONGEST_WAIT_DAYS + 1).map(wait => ({
-    value: addDays(today, wait),
-    label: ['Today', 'Tomorrow'][wait] ?? formatDay(addDays(today, wait)),
-  }));
+  range(LONGEST_WAIT_DAYS + 1)
+    .map(wait => addDays(today, wait))
+    .map(value => ({ value, label: nameFirstDay(value, today) }));

@@ -1,0 +1,74 @@
+import { Share } from 'react-native';
+import { goToTab, press, see, setSetting } from '../support/app';
+import { at, begin, everywhere, offlineAt, setFinish, setPlan, withAlerts } from '../support/plan';
+import { SNOW, THUNDER } from '../support/weather';
+
+const FONTANA = 'Fontana Dam Shelter';
+const hoursOn = hour => new Date(at(hour)).toISOString();
+
+async function shared() {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await press('Share');
+  return share.mock.calls.at(-1)[0].message;
+}
+
+test('gives the week as one text message, in the units chosen', async () => {
+  everywhere(
+    [1, 5, 6, { temp: 37 }],
+    [1, 11, 16, THUNDER],
+    [1, 19, 23, { ...SNOW, snow: 1 }],
+    [5, 12, 13, { windgust: 55 }],
+  );
+  const build = withAlerts(['Russell Field Shelter', { onset: hoursOn(33), ends: hoursOn(35) }]);
+  await begin(FONTANA, { miles: 15, build });
+  await offlineAt(7);
+  expect(await shared()).toMatch(
+    /^SAMPLE May10 6a fcst thru S[au]\. Wind Adv Tu\. Mo Russell Field lo37F\. Tu thunder 11a-4p snow 4in, Silers Bald lo25F\. (We lo60F\. )?Sa gusts 55mph\.$/,
+  );
+  await setSetting('°C');
+  await goToTab('Ahead');
+  expect(await shared()).toMatch(/snow 10(.2)?cm, Silers Bald lo-4C.+gusts 8[89]kmh/);
+});
+
+test("a weekend's text has its own days, and its last day's storm", async () => {
+  everywhere([4, 9, 11, { ...THUNDER, windgust: 70 }]);
+  await begin('Woody Gap', { hour: 2 * 24 + 19 });
+  await setFinish('Unicoi Gap');
+  await press('Done');
+  await setPlan('First day', 'Fri, May 14');
+  expect(await shared()).toMatch(/thru Su\. Fr .+ Sa .+ Su thunder 9a-11a gusts 70mph/);
+});
+
+test('has the alerts that cover the hiker, warnings first, and none that lie further on', async () => {
+  const warning = event => ({ id: event, event, severity: 'Severe' });
+  const build = withAlerts(
+    [FONTANA, { id: 'wind' }],
+    [FONTANA, warning('Flood Warning')],
+    ['Roaring Fork Shelter', warning('Winter Storm Watch')],
+  );
+  await begin(FONTANA, { build });
+  expect(await shared()).toMatch(/fcst thru ..\. Flood Warning Mo\. Wind Adv Mo\. Mo /);
+});
+
+test('at half past midnight, has the cold that is still to come', async () => {
+  everywhere([1, 5, 6, { temp: 18 }]);
+  await begin(FONTANA);
+  await offlineAt(24.5);
+  expect(await shared()).toContain('. lo18F by Tu morning. ');
+});
+
+test.each([
+  ['Pierce Pond Lean-to', 'Mo Kennebec by ferry'],
+  ['Leeman Brook Lean-to', 'Mo ford unknown'],
+])('from %s, says "%s"', async (start, words) => {
+  everywhere();
+  await begin(start);
+  expect(await shared()).toContain(words);
+});
+
+test('says when the share sheet fails', async () => {
+  await begin(FONTANA);
+  jest.spyOn(Share, 'share').mockRejectedValue(new Error('No app'));
+  await press('Share');
+  await see("Couldn't share");
+});

@@ -1,0 +1,63 @@
+// What a walk and its night come to. A day of the plan and a choice beside it are both told from here.
+import compact from 'lodash/compact';
+import min from 'lodash/min';
+import type { ForecastsById } from '../forecasts/forecast';
+import { leftOf, lowDuring, nightAfter } from '../forecasts/night';
+import { readingAt } from '../forecasts/reading';
+import type { RainfallByFord } from '../rainfall/rainfall';
+import { startOfHour } from '../trail/calendar';
+import { fordingsOf } from './fordings';
+import type { Spot } from './spot';
+import { endsAfterDark } from './stops';
+import type { Walk } from './walk';
+import { hoursIn, meetAlong, meetAt, meetStaying } from './weatherMet';
+import { sumUp } from './weatherSum';
+
+/** What is on the phone. */
+export type Held = { forecasts: ForecastsById; rainfall: RainfallByFord };
+
+/** The hours still to come, of which the one under way counts whole. */
+export const toCome = (from: number, to: number, now: number) => ({
+  from: Math.max(from, startOfHour(now)),
+  to,
+});
+
+export type Outcome = ReturnType<typeof outcomeOf>;
+
+export function outcomeOf(walk: Walk, date: string, { forecasts, rainfall }: Held, now: number) {
+  const hours = meetAlong([walk], toCome(walk.departsAt, walk.arrivesAt, now), forecasts);
+  return {
+    walk,
+    onTheWay: sumUp(hours),
+    fordings: fordingsOf(walk, rainfall, now),
+    isAfterDark: endsAfterDark(walk, date),
+  };
+}
+
+/** As on its place's Detail. A site's is only ever its own. */
+function nightLowAt(spot: Spot, date: string, now: number, forecasts: ForecastsById) {
+  const night = leftOf(nightAfter(date), now);
+  const nearest = () => meetAt(spot, night.from, forecasts).readings.map(one => one.forecast);
+  const lows = (spot.siteId ? compact([forecasts[spot.siteId]]) : nearest()).map(forecast => {
+    const temps = () => hoursIn(night).map(time => readingAt(forecast, time)?.tempF ?? null);
+    // With only daily figures, the next day's low is that of this night.
+    return lowDuring(forecast, night) ?? (temps().includes(null) ? null : min(temps()));
+  });
+  return min(lows) ?? null;
+}
+
+export type Camp = ReturnType<typeof campAfter>;
+
+/** From arriving until `endsAt`. With no walk, the day is spent there too, and camp begins at 6 PM. */
+export function campAfter(
+  { to, miles, arrivesAt }: Walk,
+  { date, endsAt }: { date: string; endsAt: number },
+  { forecasts }: Held,
+  now: number,
+) {
+  const beginsAt = miles > 0 ? arrivesAt : Math.max(arrivesAt, nightAfter(date).from);
+  const weather = sumUp(meetStaying(to, toCome(beginsAt, endsAt, now), forecasts));
+  const nightLowF = endsAt > beginsAt ? nightLowAt(to, date, now, forecasts) : null;
+  const lowF = nightLowF === null ? null : Math.min(nightLowF, weather.lowestF ?? Infinity);
+  return { ...weather, beginsAt, lowF };
+}

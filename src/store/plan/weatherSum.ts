@@ -1,0 +1,81 @@
+import max from 'lodash/max';
+import min from 'lodash/min';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+import { likelySnowInchesOf, rainInchesOf } from '../forecasts/falls';
+import type { Hour } from '../forecasts/forecast';
+import { HEAVY_IN, isOfSum, mergeHazards, type Hazard } from '../forecasts/hazards';
+import { outlookOf, usualCover } from '../forecasts/outlook';
+import { spansOf } from '../trail/spans';
+import type { HourMet } from './weatherMet';
+
+type InchesOf = (hour: Hour) => number | null;
+
+const wettestIn = ({ readings }: HourMet, inchesOf: InchesOf) =>
+  Math.max(0, ...readings.map(({ hour }) => (hour && inchesOf(hour)) || 0));
+
+/** Hour by hour, the wettest place that is met. To a thousandth, so that ten tenths make an inch. */
+const totalOf = (hours: HourMet[], inchesOf: InchesOf) =>
+  Math.round(1000 * sumBy(hours, met => wettestIn(met, inchesOf) * (met.share ?? 1))) / 1000;
+
+/** Snow and heavy rain that these hours add up to, though no one place may have so much. */
+function ownSums(hours: HourMet[]): Hazard[] {
+  const sums = [
+    { kind: 'snow', inchesOf: likelySnowInchesOf },
+    { kind: 'heavyRain', inchesOf: rainInchesOf },
+  ] as const;
+  return sums
+    .filter(({ inchesOf }) => totalOf(hours, inchesOf) >= HEAVY_IN)
+    .map(({ kind, inchesOf }) => ({
+      kind,
+      spans: spansOf(hours.filter(met => wettestIn(met, inchesOf) > 0)),
+      figure: null,
+    }));
+}
+
+const isHeavyRain = ({ kind, spans }: Hazard) => kind === 'heavyRain' && spans.length > 0;
+
+/** With under half an inch of a place's heavy rain, these hours have only rain. Others have the rest. */
+function meetsOnlyItsTail(hours: HourMet[]) {
+  const during = hours.filter(({ readings }) =>
+    readings.some(({ hazards }) => hazards.some(isHeavyRain)),
+  );
+  return during.length > 0 && totalOf(during, rainInchesOf) < HEAVY_IN / 2;
+}
+
+export type WeatherMet = ReturnType<typeof sumUp>;
+
+/** Every hazard counts. The glyph and the figures are only of the hours that have a forecast. */
+export function sumUp(hours: HourMet[]) {
+  const readings = hours.flatMap(hour => hour.readings);
+  const whole = hours.filter(({ hasGap }) => !hasGap);
+  const known = whole.flatMap(hour => hour.readings);
+  const temps = known.map(({ tempF }) => tempF);
+  const isWet = readings.some(({ hour }) => hour?.amountIn || hour?.snowIn);
+  const total = (inchesOf: InchesOf) => (isWet ? totalOf(whole, inchesOf) : 0);
+  const isLight = meetsOnlyItsTail(hours);
+  // A place's total is for its whole day or night, and not for these hours.
+  const ofPlaces = readings
+    .flatMap(({ hazards }) => hazards)
+    .map(hazard => (isOfSum(hazard) ? { ...hazard, figure: null } : hazard));
+  const kept = isLight ? ofPlaces.filter(hazard => !isHeavyRain(hazard)) : ofPlaces;
+  const hazards = mergeHazards(isWet ? [...kept, ...ownSums(hours)] : kept);
+  const untimed = readings.flatMap(({ untimedFalls }) => untimedFalls);
+  if (isLight) untimed.push('rain');
+  const outlook = outlookOf(readings, hazards, usualCover(known), untimed);
+  return {
+    ...outlook,
+    sky: whole.length > 0 ? outlook.sky : null,
+    hours,
+    highF: max(temps) ?? null,
+    lowestF: min(temps) ?? null,
+    chance: max(known.map(({ chance }) => chance)) ?? null,
+    amountIn: total(hour => hour.amountIn),
+    rainIn: total(rainInchesOf),
+    snowIn: total(hour => hour.snowIn),
+    gaps: spansOf(hours.filter(({ hasGap }) => hasGap)),
+    forecasts: uniq(readings.map(({ forecast }) => forecast)),
+  };
+}
+
+export const hasForecast = ({ hours }: WeatherMet) => hours.some(({ hasGap }) => !hasGap);

@@ -1,0 +1,92 @@
+import { useState } from 'react';
+import { Button } from '../../components/buttons';
+import { Dialog } from '../../components/Dialog';
+import { Wrap } from '../../components/layout';
+import { OptionGrid } from '../../components/OptionGrid';
+import { useAppDispatch } from '../../store/hooks';
+import type { PlanDay } from '../../store/plan/days';
+import { chooseLeaving, leaveNow, takeZero } from '../../store/plan/edits';
+import { hasLeft } from '../../store/plan/legs';
+import type { Edit } from '../../store/plan/settling';
+import { editPlan } from '../../store/plan/thunks';
+import { isWalk } from '../../store/plan/walk';
+import { instantOf } from '../../store/trail/calendar';
+import { isOnKatahdin } from '../../store/trail/way';
+import { callSpot } from '../ahead/words';
+import { formatShortClock } from '../formatTime';
+import { LEAVING_OPTIONS } from '../plan/options';
+import { useUnits } from '../useUnits';
+
+type Props = { day: PlanDay; now: number };
+
+function LeavingDialog({ day, now, title, onClose }: Props & { title: string; onClose(): void }) {
+  const dispatch = useAppDispatch();
+  const { leg, isToday } = day;
+  // A hiker who has said where they are cannot have left there any earlier.
+  const options = LEAVING_OPTIONS.map(({ value, label }) => ({
+    value: instantOf(leg.date, value),
+    label,
+  })).filter(({ value }) => !hasLeft(leg) || value > now);
+  function pick(edit: Edit) {
+    dispatch(editPlan(edit));
+    onClose();
+  }
+  return (
+    <Dialog title={title} onCancel={onClose}>
+      <Wrap>
+        {isToday && <Button label="Now" onPress={() => pick(leaveNow)} />}
+        {!hasLeft(leg) && (
+          <Button
+            mode="text"
+            label="The usual time"
+            onPress={() => pick(chooseLeaving(leg.date))}
+          />
+        )}
+      </Wrap>
+      <OptionGrid
+        label="Time of leaving"
+        options={options}
+        value={leg.departsAt}
+        onPick={time => pick(chooseLeaving(leg.date, time))}
+      />
+    </Dialog>
+  );
+}
+
+/** Today's name the place that they mean, since the hiker may be far from it by now. */
+export function DayControls({ day, now }: Props) {
+  const dispatch = useAppDispatch();
+  const units = useUnits();
+  const [isPicking, setPicking] = useState(false);
+  const { leg, isToday } = day;
+  const isZero = leg.rest === 'zero';
+  const hasArrived = hasLeft(leg) && !isWalk(leg) && !isZero;
+  if (hasArrived || leg.rest === 'stillWalking' || isOnKatahdin(leg.from.mile)) return null;
+
+  const from = callSpot(leg.from, units);
+  const leaving = `Leave ${isToday ? `${from} ` : ''}at`;
+  const time = isWalk(leg) ? ` ${formatShortClock(leg.departsAt)}` : '…';
+  const staying = isToday ? `Stay at ${from} today` : 'Take a zero';
+  return (
+    <Wrap>
+      {!isZero && (
+        <Button icon="clock-outline" label={leaving + time} onPress={() => setPicking(true)} />
+      )}
+      {(isZero || isWalk(leg)) && (
+        <Button
+          mode="text"
+          label={isZero ? 'Walk this day' : staying}
+          onPress={() => dispatch(editPlan(takeZero(leg.date, !isZero)))}
+        />
+      )}
+      {isPicking && (
+        <LeavingDialog
+          day={day}
+          now={now}
+          title={`${leaving}…`}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Wrap>
+  );
+}
