@@ -2,10 +2,14 @@
 
 let isNeeded = false;
 let lock;
+let wasRefused = false;
 
 // A browser that has no wake lock, or is saving its battery, lets the screen sleep.
 function acquire() {
-  lock = navigator.wakeLock?.request('screen').catch(() => undefined);
+  wasRefused = false;
+  lock = navigator.wakeLock?.request('screen').catch(() => {
+    wasRefused = true;
+  });
 }
 
 export function activateKeepAwake() {
@@ -22,3 +26,6 @@ export async function deactivateKeepAwake() {
 document.addEventListener('visibilitychange', () => {
   if (isNeeded && !document.hidden) acquire();
 });
+
+// Safari gives its first lock only after a tap.
+document.addEventListener('click', () => isNeeded && wasRefused && acquire(), { capture: true });

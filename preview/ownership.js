@@ -1,18 +1,11 @@
 // Each page writes whole documents from its own memory, so only one page at a time may write. The
-// page in use takes the browser's lock from the last, and reads the disk afresh.
+// page in use puts its mark on the data, and reads the disk afresh.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-const LOCK = 'trail-weather-data';
-// News of a stolen lock comes late to a page that was asleep, so each write also checks this key.
+// News of another owner comes late to a page that was asleep, so each write checks this key.
 const OWNER_KEY = 'owner';
 
 const never = () => new Promise(() => {});
-
-function pending() {
-  let resolve;
-  const promise = new Promise(done => (resolve = done));
-  return { promise, resolve };
-}
 
 /** A full disk leaves no mark at all, which still fences the last owner out. */
 function markOwner(id) {
@@ -42,39 +35,18 @@ export function ownDataWhileInUse(open) {
   let tenure;
 
   function giveUp() {
-    tenure?.end();
+    tenure?.app.close();
     tenure = undefined;
   }
 
   function take() {
     if (document.hidden || tenure?.isHeld()) return;
     giveUp();
-    const granted = pending();
-    const released = pending();
-    let mark;
-    let app;
-    const own = {
-      isReady: false,
-      isHeld: () => tenure === own && (!app || localStorage.getItem(OWNER_KEY) === mark),
-      end() {
-        app?.close();
-        released.resolve();
-      },
-      ready: granted.promise.then(async () => {
-        if (tenure !== own) return;
-        mark = markOwner(Math.random().toFixed(12));
-        app = open(storageWhile(own.isHeld));
-        await app.ready;
-        own.isReady = true;
-      }),
-    };
+    const mark = markOwner(Math.random().toFixed(12));
+    const own = { isHeld: () => tenure === own && localStorage.getItem(OWNER_KEY) === mark };
     tenure = own;
-    navigator.locks
-      .request(LOCK, { steal: true }, () => {
-        granted.resolve();
-        return released.promise;
-      })
-      .catch(() => tenure === own && giveUp());
+    own.app = open(storageWhile(own.isHeld));
+    own.ready = own.app.ready.then(() => (own.isReady = true));
   }
 
   /** A press on a page that does not yet show the disk waits until it does. */
@@ -87,12 +59,13 @@ export function ownDataWhileInUse(open) {
       tenure.ready.then(() => event.target.closest('button, div')?.click());
   }
 
-  // A sleeping page hears nothing, and one that holds a lock cannot be kept for Back.
+  // A sleeping page hears nothing.
   window.addEventListener('pagehide', giveUp);
   document.addEventListener('freeze', giveUp);
-  // The last owner's final write can arrive after this page has read the disk.
   window.addEventListener('storage', ({ key }) => {
-    if (key === OWNER_KEY || !tenure?.isHeld()) return;
+    if (!tenure?.isHeld()) return giveUp();
+    if (key === OWNER_KEY) return;
+    // The last owner's final write has arrived after this page read the disk.
     giveUp();
     take();
   });

@@ -41,3 +41,12 @@ body {
   font: inherit;
   font-weight: bold;
 }
+
+#home-screen.read span,
+#home-screen.read button {
+  display: none;
+}
+
+#home-screen.read p {
+  margin: 2px 0;
+}

@@ -483,3 +483,16 @@ test("a day's screen has the alerts of its own miles and hours", async () => {
   await press('Next: Tue, May 11');
   expect(titles()).toEqual([]);
 });
+
+test('an update while the clock is a year ahead deletes no alert', async () => {
+  await check(alertOf());
+  serve();
+  jest.setSystemTime(START + 365 * 24 * HOUR);
+  await open(MOUNTAINEER);
+  await world.quiet();
+  await world.standIn.stop();
+  jest.setSystemTime(START + HOUR);
+  await restart(build());
+  await open(COLLINS);
+  expect(titles()).toEqual([expect.stringMatching(/^Wind Advisory until/)]);
+});

@@ -164,8 +164,9 @@ describe('from Fontana at 15 miles a day', () => {
 
   test('a clock that was days ahead for a while takes nothing from the plan', async () => {
     await onDay(1, 'Take a zero');
+    await onDay(2, 'Sleep here: Derrick Knob Shelter');
     week = stops();
-    await offlineAt(40 * 24);
+    await offlineAt(20 * 24);
     await setPlan('Speed', '3');
     await setPlan('Speed', '2');
     await offlineAt(7);

@@ -17,7 +17,7 @@ import {
   textOf,
   world,
 } from '../support/app';
-import { MOUNTAINEER, SAUNDERS } from '../support/sites';
+import { MOUNTAINEER, SAUNDERS, site } from '../support/sites';
 import { HOUR, MINUTE } from '../support/world';
 
 const names = () => labelsOf('shelter-row').map(label => label.split(',')[0]);
@@ -203,6 +203,19 @@ describe('Nearby', () => {
     expect(labelsOf('shelter-row')[0]).toMatch(
       /^Whitley Gap.+1\.2 mi ahead by trail, 0\.9 mi straight/,
     );
+  });
+
+  test('down a spur, the site comes nearer and the hiker is off the trail', async () => {
+    const [lat, lon] = line.points[75];
+    const gap = site('Whitley Gap Shelter');
+    allow({ lat: lat + 0.75 * (gap.lat - lat), lon: lon + 0.75 * (gap.lon - lon) });
+    await choose('Nearby');
+    await see('You are 0.9 mi off the trail, near mile 38.0');
+    expect(labelsOf('shelter-row')[0]).toMatch(/^Whitley Gap.+0\.3 mi by side trail/);
+
+    allow(site('Greenleaf Hut'));
+    await press('Locate again');
+    await see(/^You are 1\.\d mi off the trail, near mile 1831.3/);
   });
 
   test('does not give up on a passing error, nor on iOS use a fix that is 9 hours old', async () => {

@@ -41,15 +41,16 @@ describe('with every service', () => {
     world.standIn.behaviour.fault = 'drop';
     world.standIn.noaa.behaviour.fault = 'serverError';
     await open(MOUNTAINEER);
+    await world.live(20_000);
+    expect(
+      screen.getByText('Visual Crossing is not answering. NOAA answered with an error.'),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText('Offline')).toBeNull();
     await world.live(6 * MINUTE);
     const asked = sent();
     await world.live(MINUTE);
     expect(sent()).toBe(asked);
     expect(asked).toBeLessThan(80);
-    expect(
-      screen.getByText('Visual Crossing is not answering. NOAA answered with an error.'),
-    ).toBeOnTheScreen();
-    expect(screen.queryByText('Offline')).toBeNull();
     expect(world.device.isScreenHeld).toBe(false);
   });
 

@@ -62,6 +62,13 @@ describe('stars and notes', () => {
     await expectNothingLost(FAMILY.repeat(80));
   });
 
+  test('a note of 50,000 spaces is refused, and the old one stays', async () => {
+    await writeNote(MOUNTAINEER, ' '.repeat(50_000));
+    expect(screen.getByRole('alert')).toHaveTextContent(/^A note holds 80 characters/);
+    await press('Cancel');
+    await expectNothingLost();
+  });
+
   test('a note is one paragraph', async () => {
     await writeNote(MOUNTAINEER, 'Water \r\n\nleft\n');
     expect(screen.getByText('Water left', { normalizer: text => text })).toBeOnTheScreen();

@@ -309,3 +309,16 @@ test('a forecast still being written does not outlive a Clear', async () => {
   expect(world.device.forecastIds()).toEqual([]);
   expect(await segmentTexts()).toEqual([]);
 });
+
+test("deleting the top row takes its miles out of its neighbours' too, and Undo puts them back", async () => {
+  const first = SITES.indexOf(MOUNTAINEER);
+  const five = SITES.slice(first, first + 5);
+  for (const shelter of five) await openAndSave(shelter);
+  const before = await segmentTexts();
+  await press(`Delete segment Mile ${five[4].mile}–${five[4].mile + 100}`);
+  await see(/^Deleted Mile/);
+  const ends = (await segmentTexts()).map(text => Number(/–([\d.]+)/.exec(text)[1]));
+  expect(Math.max(...ends)).toBe(five[4].mile);
+  await press('Undo');
+  expect(await segmentTexts()).toEqual(before);
+});

@@ -193,6 +193,54 @@ test('the browser holds the screen awake for as long as a save lasts', async ({
   await expect.poll(() => page.evaluate(() => window.locks)).toEqual(['held', 'released']);
 });
 
+test('a wake lock that was refused before any tap is asked for again at the next', async ({
+  app,
+  page,
+  standIn,
+}) => {
+  standIn.behaviour.fault = after(2, 'hang');
+  await app.open(MOUNTAINEER);
+  await expect(app.rows('day-row').first()).toBeVisible();
+  await page.addInitScript(() => {
+    window.locks = [];
+    document.addEventListener('pointerdown', () => (window.wasTapped = true), true);
+    navigator.wakeLock.request = async () => {
+      window.locks.push(window.wasTapped ? 'held' : 'refused');
+      if (!window.wasTapped) throw new Error('NotAllowedError');
+    };
+  });
+  await app.relaunchAt(NOW + 1000);
+  await expect.poll(() => page.evaluate(() => window.locks)).toEqual(['refused']);
+  await app.goToTab('Saved');
+  expect(await page.evaluate(() => window.locks)).toEqual(['refused', 'held']);
+});
+
+for (const key of ['Enter', 'Space']) {
+  test(`${key} picks a choice`, async ({ app, page }) => {
+    await app.goToTab('Settings');
+    await page.getByRole('radio', { name: '°C' }).press(key);
+    await expect(page.getByRole('radio', { name: '°C' })).toBeChecked();
+  });
+}
+
+test('Locate again gives a new fix within the minute', async ({ app, page }) => {
+  // As a browser does, this gives its last fix again to anyone who accepts an old one.
+  await page.evaluate(
+    places => {
+      let last;
+      navigator.geolocation.getCurrentPosition = (found, _, { maximumAge }) => {
+        if (!last || !maximumAge) last = places.shift();
+        found({ coords: { latitude: last.lat, longitude: last.lon, accuracy: 5 } });
+      };
+    },
+    [MOUNTAINEER, PICKLE_BRANCH],
+  );
+  await app.choose('Nearby');
+  await expect(app.text(/mile.404\.3$/)).toBeVisible();
+  await app.button('Locate again').click();
+  await expect(app.text(/mile.698\.8$/)).toBeVisible();
+});
+
 test('with no share sheet, Share copies the week', async ({ app, page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await app.startAt(MOUNTAINEER.name);
@@ -200,6 +248,6 @@ test('with no share sheet, Share copies the week', async ({ app, page, context }
   await app.button('Share').click();
   await expect(app.text(/^Copied/)).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /May10 10a fcst\..* Mo /,
+    /May10 10a fcst thru .* Mo /,
   );
 });

@@ -136,6 +136,11 @@ for (const [userAgent, isInstalled, isTold] of [
       await expect(page.getByText('Add this to your Home Screen first')).toBeVisible({
         visible: isTold,
       });
+      if (!isTold) return;
+      await app.button('OK').click();
+      await page.reload();
+      await expect(page.getByText('Add this to your Home Screen first')).toBeVisible();
+      expect((await page.locator('#home-screen').boundingBox()).height).toBeLessThan(30);
     });
   });
 }

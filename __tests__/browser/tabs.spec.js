@@ -140,3 +140,56 @@ test('what one tab has cleared, the other does not bring back', async ({
   await page.waitForTimeout(1500);
   expect(await forecastCount(page)).toBe(0);
 });
+
+test('a tab that has heard of no other owner still writes nothing', async ({ app, page }) => {
+  await app.openAndSave(MOUNTAINEER);
+  await page.evaluate(() => {
+    const star = document.querySelector('[aria-label="Save shelter"]');
+    // The mark changes after the press has been let through, and before the write.
+    star.addEventListener('click', () => localStorage.setItem('owner', 'another page'));
+  });
+  await app.button('Save shelter').click();
+  await expect(app.button('Unsave shelter')).toBeVisible();
+  await page.waitForTimeout(500);
+  expect(await stored(page, 'saved')).not.toContain(MOUNTAINEER.id);
+});
+
+test('a browser with no Web Locks runs and saves', async ({ app, page }) => {
+  await page.addInitScript(() => delete window.Navigator.prototype.locks);
+  await page.reload();
+  await app.openAndSave(MOUNTAINEER);
+  expect(await forecastCount(page)).toBe(12);
+});
+
+for (const [what, remove, isEmptied] of [
+  ['deleted', second => second.rows('segment-row').getByRole('button').click(), false],
+  [
+    'cleared',
+    async second => {
+      await second.goToTab('Settings');
+      await second.button('Clear offline data').click();
+      await second.button('Clear').click();
+    },
+    true,
+  ],
+]) {
+  test(`what one tab has ${what} stays gone when another shows the shelter`, async ({
+    app,
+    page,
+    context,
+    build,
+  }) => {
+    await app.openAndSave(MOUNTAINEER);
+    await remove(drive(await openTab(context, `${build.url}?go=saved`)));
+    await expect.poll(() => stored(page, 'segments')).not.toContain(MOUNTAINEER.id);
+    await page.bringToFront();
+    await page.evaluate(() => {
+      window.dispatchEvent(new window.Event('focus'));
+      setTimeout(() => document.dispatchEvent(new window.Event('visibilitychange')), 500);
+    });
+    await page.waitForTimeout(2000);
+    expect(await stored(page, 'segments')).not.toContain(MOUNTAINEER.id);
+    expect(await forecastCount(page)).toBe(isEmptied ? 0 : 12);
+    await expect(app.text(/^No saved forecast/)).toBeVisible({ visible: isEmptied });
+  });
+}

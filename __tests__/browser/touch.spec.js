@@ -203,7 +203,7 @@ test.describe('a starred row', () => {
     await page.keyboard.press('Tab');
     await expect.poll(() => isUncovered('Delete')).toBe(true);
     await page.keyboard.press('Enter');
-    await expect(app.text('Star deleted')).toBeVisible();
+    await expect(app.text(`Deleted ${MOUNTAINEER.name}`)).toBeVisible();
   });
 
   test("keeps its note when the browser's Back closes the dialog", async ({ app, page }) => {
@@ -235,7 +235,7 @@ test.describe('Ahead shows its top', () => {
   })) {
     test(name, async ({ app, page }) => {
       await app.startAt(MOUNTAINEER.name);
-      await expect(app.text(/^Saved to/)).toBeVisible();
+      await expect(app.text(/^Saved to/).first()).toBeVisible();
       await app.rows('plan-day').nth(5).scrollIntoViewIfNeeded();
       await expect(app.rows('plan-line')).not.toBeInViewport();
       await act({ app, page });

@@ -4,7 +4,7 @@ import { savedRowsOf } from '../../src/store/downloads/savedRows';
 import { runEvents } from '../../src/store/downloads/slice';
 import {
   clearOfflineData,
-  deleteSegments,
+  deleteSavedRow,
   leaveScreen,
   returnToApp,
   openRange,
@@ -211,10 +211,17 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
     deleteSegment(which) {
       const { latest, older } = savedRowsOf(state().segments.items);
       const rows = [latest, ...older];
-      const { segments } = rows[which % rows.length] ?? {};
-      if (!segments) return;
-      user.opens = user.opens.filter(open => !segments.map(nameOf).includes(open));
-      dispatch(deleteSegments(segments));
+      const row = rows[which % rows.length];
+      if (!row) return;
+      user.opens = user.opens.filter(open => !row.segments.map(nameOf).includes(open));
+      dispatch(deleteSavedRow(row, 'A row'));
+      const left = state().segments.items;
+      assert(
+        left.every(({ fromMile, toMile }) => toMile <= row.fromMile || fromMile >= row.toMile),
+        'deleted miles are still listed',
+      );
+      // What is left of a segment can begin at another place.
+      user.opens.push(...left.map(nameOf));
     },
     clear() {
       const through = lastSerial;

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import { createContext, use, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import {
   FlatList,
@@ -27,6 +28,10 @@ function createAnchor(reveal: number, list: RefObject<Scroller | null>) {
     holdAt(top = topOf(index)) {
       if (index < 0 || !top || top === heldTop) return;
       heldTop = top;
+      // In a short list the peek gives way to the row itself.
+      const room = list.current?.getNativeScrollRef()?.clientHeight;
+      if (index === reveal && room)
+        gap = clamp(room - (cells.get(index)?.offsetHeight ?? 0), 0, gap);
       list.current?.scrollToOffset({ offset: Math.max(top - gap, 0), animated: false });
     },
     /** A phone can measure a row before it can scroll to it, so its first layout scrolls again. */

@@ -24,6 +24,7 @@ export function SwipeRow({ actions, children }: Props) {
   const actionWidth = ACTION_WIDTH * Math.min(fontScale, 1.5);
   const width = actions.length * actionWidth;
   const [shift] = useState(() => new Animated.Value(0));
+  const [unshift] = useState(() => Animated.multiply(shift, -1));
   const [isOpen, setOpen] = useState(false);
   const [isDragged, setDragged] = useState(false);
   const shiftBy = (drag: number) => Math.min(Math.max((isOpen ? -width : 0) + drag, -width), 0);
@@ -47,7 +48,10 @@ export function SwipeRow({ actions, children }: Props) {
         <Animated.View
           style={[styles.front, grounds.background, { transform: [{ translateX: shift }] }]}
         >
-          {children(isDragged)}
+          {/* Only its edge slides, so that the row's name stays in view. */}
+          <Animated.View style={{ transform: [{ translateX: unshift }] }}>
+            {children(isDragged)}
+          </Animated.View>
           {isOpen && !isDragged && (
             <Pressable
               aria-hidden
@@ -83,7 +87,7 @@ export function SwipeRow({ actions, children }: Props) {
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
-  front: { zIndex: 1 },
+  front: { zIndex: 1, overflow: 'hidden' },
   actions: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row', zIndex: 0 },
   action: { alignItems: 'center' },
 });

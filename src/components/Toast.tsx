@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../styles/theme';
 import { Line } from './layout';
 import { Announced, Strong } from './Text';
@@ -30,6 +30,13 @@ export function Toast({ message, onUndo, onDismiss }: Props) {
     </Line>
   );
 }
+
+const TWO_LINES = 48;
+
+/** For the foot of a list, so that Undo lies on no row's button. */
+export const ToastRoom = () => (
+  <View style={{ height: TWO_LINES * useWindowDimensions().fontScale + 2 * space.lg + space.sm }} />
+);
 
 const styles = StyleSheet.create({
   frame: {

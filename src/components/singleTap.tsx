@@ -17,14 +17,14 @@ export const SingleTapProvider = ({ children }: PropsWithChildren) => (
 export function useSingleTap(onPress?: Press | null): Press {
   const lastTap = use(LastTap);
   return event => {
-    const { pageX: x, pageY: y } = event.nativeEvent;
+    // A keyboard or a screen reader presses with no position, and in a browser with no native event.
+    const { pageX: x, pageY: y } = event.nativeEvent ?? {};
     const last = lastTap.current;
     const isSecondHalf =
       last !== null &&
       Math.abs(event.timeStamp - last.at) < DOUBLE_TAP_MS &&
       Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP_SLOP;
     if (isSecondHalf) return;
-    // A keyboard or a screen reader presses with no position.
     lastTap.current = x || y ? { x, y, at: event.timeStamp } : null;
     onPress?.(event);
   };

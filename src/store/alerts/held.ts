@@ -1,16 +1,16 @@
 import difference from 'lodash/difference';
 import keyBy from 'lodash/keyBy';
+import sortBy from 'lodash/sortBy';
 import union from 'lodash/union';
 import unionBy from 'lodash/unionBy';
 import * as v from 'valibot';
 import { listOfValid } from '../storage/schema';
-import { DAY_MS } from '../trail/calendar';
 import { AlertSchema, shownUntil, type Alert } from './alert';
 import { codesOf } from './areas';
 import { footprintOfPolygons, type Corner } from './polygon';
 
-/** Long enough that a wrong clock hides an alert rather than deleting it. */
-const KEPT_AFTER_END_MS = 30 * DAY_MS;
+/** Counted rather than dated, so that a wrong clock hides an alert but does not delete it. */
+const MOST_ENDED_KEPT = 50;
 
 export const HeldAlertsSchema = v.object({
   items: listOfValid(AlertSchema),
@@ -41,13 +41,18 @@ export function withCheck(held: HeldAlerts, check: AlertCheck, now: number): Hel
     return isWhole && (last <= at || last > now);
   };
   const replaced = check.asked.filter(isNews);
-  const kept = held.items
+  const left = held.items
     .map(alert =>
       unplacedEvents.includes(alert.event)
         ? alert
         : { ...alert, codes: difference(alert.codes, replaced) },
     )
-    .filter(alert => alert.codes.length > 0 && at < shownUntil(alert) + KEPT_AFTER_END_MS);
+    .filter(alert => alert.codes.length > 0);
+  const ended = sortBy(
+    left.filter(alert => shownUntil(alert) <= at),
+    shownUntil,
+  );
+  const kept = difference(left, ended.slice(0, -MOST_ENDED_KEPT));
   const keptById = keyBy(kept, 'id');
   const fresh = alerts.map(alert => ({
     ...alert,

@@ -1,7 +1,7 @@
 import mapValues from 'lodash/mapValues';
 import type { SourceId } from '../session/sourceIds';
-import { wasAnswered, type Failure, type Outcome } from '../sources/source';
-import { hasGoneDown, withoutMisses, type Health } from './health';
+import { stopsSource, wasAnswered, type Failure, type Outcome } from '../sources/source';
+import { hasGoneDown, SILENCE_WHEN_DOWN_MS, withoutMisses, type Health } from './health';
 import { isAnythingPending } from './progress';
 import { STRIKES_A_TURN } from './routing';
 import {
@@ -18,6 +18,8 @@ import {
 
 const ERRORS_THAT_FAIL = 3;
 const QUICK_REPLY_MS = 4000;
+/** An opened place that takes longer shows a weak link. */
+const WEAK_REPLY_MS = 2000;
 /** Before an errand's second and third tries. */
 const SERVER_ERROR_PAUSES_MS = [2000, 6000];
 
@@ -51,8 +53,7 @@ function bookRefusal(health: Health, failure: Failure) {
   if (isFailing) health.failingBy = failure;
   // With a wrong clock, every further reply would be downloaded only to be refused.
   const isHopeless = isFailing && failure.kind === 'wrongDate';
-  if (failure.kind === 'limited' || failure.kind === 'unauthorized' || isHopeless)
-    health.stoppedBy = failure;
+  if (stopsSource(failure) || isHopeless) health.stoppedBy = failure;
 }
 
 function bookPlace(job: Job, sourceId: SourceId, health: Health, outcome: Outcome) {
@@ -94,6 +95,8 @@ function bookAnswer(run: Run, flight: Flight, at: number) {
   run.answeredAt = at;
   run.offline = false;
   if (at - flight.sentAt < QUICK_REPLY_MS) run.isSlow = false;
+  if (run.awaited.some(({ openedId }) => flight.subjects.includes(openedId)))
+    run.isWeak = at - flight.sentAt > WEAK_REPLY_MS;
 }
 
 /** A request that vanishes says nothing of the link's speed. One that starves beside another does. */
@@ -107,11 +110,12 @@ function bookMiss(run: Run, flight: Flight, failure: Outcome, wasHeard: boolean,
     one.isDown ||= hasGoneDown(one, Math.abs(at - hopeOf(run)), wasHeard);
 }
 
-/** A service that has never answered, while others have, is itself to blame. */
-function isSignalGone(run: Run) {
+/** A service that has never answered is itself to blame, but only while others still do. */
+export function judgeSignal(run: Run, at: number) {
   const down = Object.values(run.health).filter(({ isDown }) => isDown);
-  const isBlameless = ({ answeredAt }: Health) => run.answeredAt === null || answeredAt !== null;
-  return down.some(isBlameless) && !isAnythingPending(run);
+  const isAllQuiet = run.answeredAt === null || at - run.answeredAt >= SILENCE_WHEN_DOWN_MS;
+  const isBlameless = ({ answeredAt }: Health) => isAllQuiet || answeredAt !== null;
+  run.offline ||= down.some(isBlameless) && !isAnythingPending(run);
 }
 
 export function bookEnding(run: Run, { flight, outcomes, at }: Ending) {
@@ -128,5 +132,5 @@ export function bookEnding(run: Run, { flight, outcomes, at }: Ending) {
     if (job && !wasCrowdedOut(flight, outcome))
       bookPlace(job, flight.serviceId, run.health[flight.serviceId], outcome);
   });
-  if (miss) run.offline ||= isSignalGone(run);
+  if (miss) judgeSignal(run, at);
 }

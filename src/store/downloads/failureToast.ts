@@ -1,12 +1,20 @@
 import type { Middleware } from '@reduxjs/toolkit';
+import { isUsable } from '../forecasts/forecast';
+import { selectForecastAt } from '../forecasts/selectors';
 import { toastRaised } from '../session/slice';
+import { wasAnswered } from '../sources/source';
 import type { RootState } from '../state';
 import { failureAt } from './progress';
-import type { Run } from './run';
 import { runEvents } from './slice';
 
-const shownHasFailed = (run: Run) =>
-  run.wasAskedFor && run.shown !== null && !!failureAt(run, run.shown.placeId);
+/** Opening a saved place with no signal is what the app is for, and no failure. */
+function shownHasFailed(state: RootState) {
+  const { run, session } = state;
+  const failure = run.untold && run.shown && failureAt(run, run.shown.placeId);
+  if (!failure || !run.shown) return false;
+  const isSaved = isUsable(selectForecastAt(state, run.shown.placeId), session);
+  return run.untold === 'update' || wasAnswered(failure) || !isSaved;
+}
 
 /** Says once that an update which the hiker asked for has failed, unless Offline was already up. */
 export const toastOnFailure: Middleware<object, RootState> = store => next => action => {
@@ -15,7 +23,7 @@ export const toastOnFailure: Middleware<object, RootState> = store => next => ac
   const before = store.getState().run;
   const result = next(action);
   const { run } = store.getState();
-  if (shownHasFailed(run)) {
+  if (shownHasFailed(store.getState())) {
     store.dispatch(runEvents.failureTold());
     if (!(before.offline && run.offline)) store.dispatch(toastRaised('updateFailed'));
   }

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../trail/calendar';
 
 /** A weak link drops single requests, which are tried again at once: that needs no timer. */
 const DROPS_WHEN_DOWN = 4;
-const SILENCE_WHEN_DOWN_MS = 30_000;
+export const SILENCE_WHEN_DOWN_MS = 30_000;
 const FIRST_PAUSE_MS = 1000;
 /** Short enough that a spell of signal which lasts ten seconds is not missed. */
 export const LONGEST_PAUSE_MS = 7500;

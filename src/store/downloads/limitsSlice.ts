@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { stopsSource } from '../sources/source';
 import type { Limits } from './limits';
 import { isForPlaces, wasCrowdedOut } from './run';
 import { runEvents } from './slice';
@@ -16,7 +17,7 @@ export const limitsSlice = createSlice({
         if (!outcome || !isForPlaces(flight)) return;
         if (wasCrowdedOut(flight, outcome)) {
           limits.narrowedAt[flight.serviceId] = at;
-        } else if (outcome.kind === 'limited' || outcome.kind === 'unauthorized') {
+        } else if (stopsSource(outcome)) {
           limits.stops[flight.serviceId] = { at, failure: outcome };
         }
       })

@@ -2,7 +2,14 @@ import uniq from 'lodash/uniq';
 import type { SourceId } from '../session/sourceIds';
 import { RAIN_SOURCE } from '../sources/catalogue';
 import type { Failure } from '../sources/source';
-import { isSilent, preferredSources, sourceFor, sourcesLeft, turnsTaken } from './routing';
+import {
+  isSilent,
+  preferredSources,
+  sourceFor,
+  sourcesLeft,
+  turnsTaken,
+  usualSources,
+} from './routing';
 import type { Errand, Run } from './run';
 
 // What the run has to say for itself. A probe is not progress, so that the words stay steady.
@@ -77,6 +84,11 @@ export function hindranceAt(run: Run, placeIds: string[]) {
   return {
     isDiskFull: jobs.some(({ job }) => job.failure?.kind === 'unwritten'),
     troubles,
+    /** The source that has delivered in place of the usual one, because the link is weak. */
+    lighterId: jobs.find(
+      ({ id, job: { deliveredBy } }) =>
+        deliveredBy === preferredSources(run, id)[0] && deliveredBy !== usualSources(run, id)[0],
+    )?.job.deliveredBy,
     /** Only one that has delivered, and is not in trouble itself. */
     backupId: uniq(backups).find(id => !troubles.some(({ sourceId }) => sourceId === id)),
   };

@@ -9,9 +9,15 @@ import type { Run } from './run';
 export const STRIKES_A_TURN = 3;
 
 /** The chosen source, but for a high point the one that gives a chance of thunder. */
-export function preferredSources({ sourceIds }: Run, placeId: string) {
+export function usualSources({ sourceIds }: Run, placeId: string) {
   const isHighPoint = findPlace(placeId)?.kind === 'highPoint';
   return isHighPoint ? sortBy(sourceIds, id => !SOURCES[id].givesThunderChance) : sourceIds;
+}
+
+export function preferredSources(run: Run, placeId: string) {
+  const usual = usualSources(run, placeId);
+  const isOfTheRest = run.isWeak && placeId !== run.latest?.openedId;
+  return isOfTheRest ? sortBy(usual, id => !SOURCES[id].hasSmallReplies) : usual;
 }
 
 /** It is not answering, and another service has answered since it last did. */

@@ -6,6 +6,8 @@ import { SOUND, type Health, type ServiceId } from './health';
 /** A range that was asked for. Its forecasts from before `dueBefore` are to be fetched again. */
 export type Open = Range & { openedAt: number; dueBefore: number };
 
+export type OpenCause = 'opening' | 'update' | 'unasked';
+
 /** One place's part in the run. */
 export interface Job {
   stage: 'waiting' | 'sent' | 'writing' | 'done';
@@ -48,8 +50,8 @@ export interface Run {
   /** The latest open, and those that have had no answer yet. */
   latest: Open | null;
   awaited: Open[];
-  /** The hiker asked for the latest, and has not yet been told that it failed. */
-  wasAskedFor: boolean;
+  /** How the hiker asked for the latest, until they are told that it failed. */
+  untold: OpenCause | null;
   /** The place on screen, and the screen that shows it. */
   shown: { placeId: string; screen: string } | null;
   /** Place ids, most urgent first. */
@@ -68,13 +70,15 @@ export interface Run {
   refusedAt: number | null;
   /** Replies are starving each other, so one runs at a time. */
   isSlow: boolean;
+  /** The opened place's reply was slow, so the rest come from the source with the smallest. */
+  isWeak: boolean;
   offline: boolean;
 }
 
 export const IDLE_RUN: Run = {
   latest: null,
   awaited: [],
-  wasAskedFor: false,
+  untold: null,
   shown: null,
   queue: [],
   jobs: {},
@@ -86,6 +90,7 @@ export const IDLE_RUN: Run = {
   answeredAt: null,
   refusedAt: null,
   isSlow: false,
+  isWeak: false,
   offline: false,
 };
 
@@ -113,5 +118,5 @@ export const wasCrowdedOut = (flight: Flight, outcome: { kind: string; isQuota?:
 /** The last answer or tap. */
 export const hopeOf = ({ wokenAt, answeredAt }: Run) => Math.max(wokenAt, answeredAt ?? 0);
 
-/** An open from the future, after the clock was set back, holds its forecasts to nothing. */
+/** After the clock is set back, an open lies in the future, and would make every forecast due. */
 export const dueBeforeOf = (open: Open, now: number) => (open.openedAt <= now ? open.dueBefore : 0);

@@ -1,7 +1,9 @@
+import difference from 'lodash/difference';
+import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import { findPlace } from '../trail/places';
 import { idsIn } from '../trail/range';
-import type { Segment } from './segment';
+import { placeIdsOf, type Segment } from './segment';
 
 /** Miles that Saved shows as one. `parts` are its segments, cut down to those miles. */
 export type SavedRow = { segments: Segment[]; parts: Segment[]; fromMile: number; toMile: number };
@@ -13,27 +15,18 @@ const rowOf = (segment: Segment, part = segment): SavedRow => ({
   toMile: part.toMile,
 });
 
-/** What is left of an older segment on each side of the latest. */
-function partsOutside(segment: Segment, latest: Segment): Segment[] {
+/** What is left of a segment on each side of a row's miles. */
+export function partsOutside(segment: Segment, row: SavedRow): Segment[] {
+  if (segment.toMile <= row.fromMile || segment.fromMile >= row.toMile) return [segment];
+  const ownIds = difference(idsIn(segment), placeIdsOf(row.parts));
+  const [southIds, northIds] = partition(ownIds, id => (findPlace(id)?.mile ?? 0) < row.fromMile);
   const sides = [
-    { fromMile: segment.fromMile, toMile: Math.min(segment.toMile, latest.fromMile) },
-    { fromMile: Math.max(segment.fromMile, latest.toMile), toMile: segment.toMile },
+    { fromMile: segment.fromMile, toMile: row.fromMile, ids: southIds },
+    { fromMile: row.toMile, toMile: segment.toMile, ids: northIds },
   ];
-  const ownIds = idsIn(segment).filter(id => !idsIn(latest).includes(id));
-  return sides.flatMap(({ fromMile, toMile }) => {
-    const [openedId, ...aheadIds] = ownIds.filter(id => {
-      const mile = findPlace(id)?.mile ?? NaN;
-      // The place opened for a plan can lie a little outside its miles.
-      const isInside = mile >= fromMile && mile <= toMile;
-      return (
-        isInside ||
-        (id === segment.openedId && mile < latest.fromMile === toMile <= latest.fromMile)
-      );
-    });
-    return openedId && fromMile < toMile
-      ? [{ ...segment, fromMile, toMile, openedId, aheadIds }]
-      : [];
-  });
+  return sides.flatMap(({ fromMile, toMile, ids: [openedId, ...aheadIds] }) =>
+    openedId && fromMile < toMile ? [{ ...segment, fromMile, toMile, openedId, aheadIds }] : [],
+  );
 }
 
 /**
@@ -45,7 +38,7 @@ export function savedRowsOf(segments: Segment[]) {
   if (!last) return { latest: undefined, older: [] };
   const latest = rowOf(last);
   const pieces = segments.slice(0, -1).flatMap(segment => {
-    const parts = partsOutside(segment, last);
+    const parts = partsOutside(segment, latest);
     // One that the latest wholly covers is deleted with it.
     if (parts.length === 0) latest.segments.push(segment);
     return parts.map(part => rowOf(segment, part));

@@ -28,8 +28,9 @@ export const segmentsSlice = createSlice({
       // An earlier open that is answered late does not become the latest.
       state.items.splice(isLatest ? state.items.length : -1, 0, segment);
     },
-    segmentsRestored(state, { payload: segments }: PayloadAction<Segment[]>) {
-      state.items = sortBy([...state.items, ...without(segments, state.items)], 'openedAt');
+    segmentsReplaced(state, { payload }: PayloadAction<{ old: Segment[]; by: Segment[] }>) {
+      const kept = without(state.items, payload.old);
+      state.items = sortBy([...kept, ...without(payload.by, kept)], 'openedAt');
     },
   },
   extraReducers: builder =>
@@ -43,10 +44,7 @@ export const segmentsSlice = createSlice({
           segment.refused = !idsIn(segment).some(id => unrefused.includes(id));
         }
       })
-      .addCase(runEvents.segmentsDeleted, (state, { payload }) => {
-        state.items = without(state.items, payload.segments);
-      })
       .addCase(offlineDataCleared, () => ({ items: [] })),
 });
 
-export const { segmentOpened, segmentsRestored } = segmentsSlice.actions;
+export const { segmentOpened, segmentsReplaced } = segmentsSlice.actions;

@@ -15,7 +15,7 @@ export const selectCoverage = ({ forecasts, alerts, run, session }: RootState, r
 
 /** True until the place's latest request has had an outcome worth telling. */
 export const selectIsAwaitedAt = ({ run }: RootState, placeId: string) =>
-  !run.jobs[placeId] || (isPlacePending(run, placeId) && !failureAt(run, placeId));
+  isPlacePending(run, placeId) && !failureAt(run, placeId);
 
 /** Whether these places' alerts are on the phone, and no older than their forecasts. */
 export const selectHasAlertsFor = (

@@ -7,7 +7,14 @@ import uniqWith from 'lodash/uniqWith';
 import { offlineDataCleared } from '../session/events';
 import type { SourceId } from '../session/sourceIds';
 import { isSameRange } from '../trail/range';
-import { bookEnding, forgetMisses, setStageOf, takeOutOfFlight, type Ending } from './bookkeeping';
+import {
+  bookEnding,
+  forgetMisses,
+  judgeSignal,
+  setStageOf,
+  takeOutOfFlight,
+  type Ending,
+} from './bookkeeping';
 import { SOUND, type Health } from './health';
 import { hasRested, type Limits } from './limits';
 import {
@@ -18,6 +25,7 @@ import {
   type Errand,
   type Flight,
   type Open,
+  type OpenCause,
   type Run,
 } from './run';
 import type { Segment } from './segment';
@@ -64,7 +72,7 @@ export const runSlice = createSlice({
   name: 'run',
   initialState: IDLE_RUN,
   reducers: {
-    rangeOpened(run, { payload }: PayloadAction<Waking & { open: Open }>) {
+    rangeOpened(run, { payload }: PayloadAction<Waking & { open: Open; cause: OpenCause }>) {
       const { open, wasAskedFor } = payload;
       // Opens made with no signal are not kept for later.
       const earlier = run.offline ? [] : run.awaited.filter(other => !isSameRange(other, open));
@@ -72,7 +80,8 @@ export const runSlice = createSlice({
       if (run.offline) run.errands = run.errands.filter(({ stage }) => stage !== 'waiting');
       wake(run, payload);
       run.latest = open;
-      run.wasAskedFor = wasAskedFor;
+      run.untold = wasAskedFor ? payload.cause : null;
+      run.isWeak = false;
       run.awaited = [open, ...earlier];
       run.jobs = pickBy(run.jobs, (job, id) => {
         const isFetchedAgain = id === open.openedId && job?.stage === 'writing';
@@ -90,7 +99,7 @@ export const runSlice = createSlice({
       setQueue(run, placeIds);
     },
     saveResumed(run, { payload: placeIds }: PayloadAction<string[]>) {
-      run.wasAskedFor = false;
+      run.untold = null;
       setQueue(run, union(unfinished(run), placeIds));
     },
     /** One that is already listed keeps its state, so a refusal is not asked again. */
@@ -107,7 +116,10 @@ export const runSlice = createSlice({
       run.inFlight.push(flight);
       setStageOf(run, flight, 'sent');
       health.lastSentAt = flight.sentAt;
-      if (flight.isProbe) health.probes += 1;
+      if (!flight.isProbe) return;
+      health.probes += 1;
+      // A request that a probe displaces never ends, so its silence is judged here.
+      judgeSignal(run, flight.sentAt);
     },
     requestHeard(run, { payload: id }: PayloadAction<number>) {
       const flight = run.inFlight.find(one => one.id === id);
@@ -126,7 +138,7 @@ export const runSlice = createSlice({
       if (!payload.isSaved) job.failure = { kind: 'unwritten' };
     },
     failureTold(run) {
-      run.wasAskedFor = false;
+      run.untold = null;
     },
     placeShown(run, { payload }: PayloadAction<NonNullable<Run['shown']>>) {
       run.shown = payload;

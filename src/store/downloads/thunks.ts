@@ -1,4 +1,5 @@
 import difference from 'lodash/difference';
+import forEachRight from 'lodash/forEachRight';
 import sortBy from 'lodash/sortBy';
 import { DUE_AFTER_MS, isDue } from '../forecasts/forecast';
 import { selectForecastAt } from '../forecasts/selectors';
@@ -13,9 +14,10 @@ import { idsIn, isSameRange, type Range } from '../trail/range';
 import { areAlertsDue, rainErrandsFor } from './errands';
 import { alertsErrandsFor, errandsLeftOver, planQueue, rainErrandsDue } from './planning';
 import { isPlacePending } from './progress';
-import { dueBeforeOf } from './run';
-import { placeIdsOf, type Segment } from './segment';
-import { segmentsRestored } from './segmentsSlice';
+import { dueBeforeOf, type OpenCause } from './run';
+import { partsOutside, type SavedRow } from './savedRows';
+import { placeIdsOf } from './segment';
+import { segmentsReplaced } from './segmentsSlice';
 import { runEvents, type Waking } from './slice';
 import { recentSegments, wantedIds } from './wanted';
 
@@ -29,15 +31,17 @@ const wakingOf = ({ session, settings, limits }: RootState, wasAskedFor: boolean
   stops: limits.stops,
 });
 
-/** Fetches the opened place, and then whatever in its range is older than `oldestMs`. */
+/** Fetches the opened place, and then whatever in its range is due. */
 const fetchRange =
-  (range: Range, oldestMs: number, wasAskedFor: boolean): Thunk =>
+  (range: Range, cause: OpenCause): Thunk =>
   (dispatch, getState, { downloader }) => {
     const state = getState();
     const { alerts, session } = state;
+    const wasAskedFor = cause !== 'unasked';
+    const oldestMs = cause === 'update' ? UPDATE_AFTER_MS : DUE_AFTER_MS;
     if (session.toast?.kind === 'updateFailed') dispatch(toastDismissed());
     const open = { ...range, openedAt: session.now, dueBefore: session.now - oldestMs };
-    dispatch(runEvents.rangeOpened({ ...wakingOf(state, wasAskedFor), open }));
+    dispatch(runEvents.rangeOpened({ ...wakingOf(state, wasAskedFor), open, cause }));
     if (wasAskedFor || areAlertsDue(range, alerts, session.now)) {
       dispatch(runEvents.errandsPlanned(alertsErrandsFor(state, range)));
     }
@@ -64,7 +68,7 @@ export const openRange =
   (range: Range): Thunk =>
   dispatch => {
     dispatch(tick());
-    dispatch(fetchRange(range, DUE_AFTER_MS, true));
+    dispatch(fetchRange(range, 'opening'));
   };
 
 /** Update: everything over 15 minutes old. Alerts can be new at any minute. */
@@ -76,7 +80,7 @@ export const updateRange =
     const isOld = (id: string) =>
       id in forecasts.unsaved ||
       isDue(forecasts.stored[id], session, session.now - UPDATE_AFTER_MS);
-    if (idsIn(range).some(isOld)) return dispatch(fetchRange(range, UPDATE_AFTER_MS, true));
+    if (idsIn(range).some(isOld)) return dispatch(fetchRange(range, 'update'));
     dispatch(toastRaised('nothingToUpdate'));
     dispatch(fetchErrands(range, true));
   };
@@ -89,8 +93,9 @@ export const updateIfDue =
     const due = placeIds.filter(id => isDue(selectForecastAt(getState(), id), session));
     const isUnderway =
       run.latest && isSameRange(run.latest, range) && due.some(id => isPlacePending(run, id));
-    if (due.length > 0 && !isUnderway) dispatch(fetchRange(range, DUE_AFTER_MS, false));
-    else if (areAlertsDue(range, alerts, session.now)) dispatch(fetchErrands(range, false));
+    if (due.length > 0 && !isUnderway) dispatch(fetchRange(range, 'unasked'));
+    else if (placeIds.length > 0 && areAlertsDue(range, alerts, session.now))
+      dispatch(fetchErrands(range, false));
   };
 
 /** Goes on with an unfinished run, and with whatever an earlier launch left unfinished. */
@@ -124,24 +129,28 @@ export const leaveScreen =
     if (getState().run.inFlight.length > 0) downloader.advance();
   };
 
-export const deleteSegments =
-  (segments: Segment[]): Thunk =>
+/** Its miles are cut out of every other segment too, or they would come back as one of those. */
+export const deleteSavedRow =
+  (row: SavedRow, name: string): Thunk =>
   (dispatch, getState) => {
-    const others = difference(getState().segments.items, segments);
-    const ownIds = difference(placeIdsOf(segments), placeIdsOf(others));
-    const ownErrands = segments.flatMap(segment => [
+    const before = getState().segments.items;
+    const after = difference(before, row.segments).flatMap(other => partsOutside(other, row));
+    const [gone, cut] = [difference(before, after), difference(after, before)];
+    const ownIds = difference(placeIdsOf(gone), placeIdsOf(after));
+    const ownErrands = row.segments.flatMap(segment => [
       ...alertsErrandsFor(getState(), segment),
       ...rainErrandsFor(segment),
     ]);
-    dispatch(runEvents.segmentsDeleted({ segments, ownIds, ownErrands }));
-    dispatch(undoOffered({ what: 'segment', undo: segmentsRestored(segments) }));
+    dispatch(runEvents.segmentsDeleted({ segments: gone, ownIds, ownErrands }));
+    dispatch(segmentsReplaced({ old: gone, by: cut }));
+    dispatch(undoOffered({ name, undo: segmentsReplaced({ old: cut, by: gone }) }));
   };
 
 /** Everything that the toast offers to bring back. A segment's save then goes on. */
 export const undoDeletions = (): Thunk => (dispatch, getState) => {
   const { toast } = getState().session;
   dispatch(toastDismissed());
-  if (toast?.kind === 'deleted') toast.deletions.forEach(({ undo }) => dispatch(undo));
+  if (toast?.kind === 'deleted') forEachRight(toast.deletions, ({ undo }) => dispatch(undo));
   dispatch(resumeSaving());
 };
 

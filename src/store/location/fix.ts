@@ -1,6 +1,6 @@
 import { milesBetween } from '../trail/miles';
 import type { Place, Position } from '../trail/places';
-import { AT_SITE_MI } from '../trail/position';
+import type { OnTrail } from '../trail/position';
 
 const APPROXIMATE_OVER_M = 500;
 const NEAR_TRAIL_MI = 2;
@@ -8,21 +8,21 @@ const NEAR_TRAIL_MI = 2;
 const ON_TRAIL_MI = 0.15;
 
 /** `mile` is the nearest trail mile, however far off the trail that is. */
-export type Fix = Position & { mile: number; offTrailMi: number; accuracyM: number; at: number };
+export type Fix = Position & OnTrail & { accuracyM: number; at: number };
 
 export type News = { status: 'found'; fix: Fix } | { status: 'denied' | 'unavailable' };
 export type SearchStatus = 'idle' | 'seeking' | News['status'];
 
 export const isApproximate = (fix: Fix) => fix.accuracyM > APPROXIMATE_OVER_M;
 export const isOnTrail = (fix: Fix) => fix.offTrailMi <= ON_TRAIL_MI;
-export const isNearTrail = (fix: Fix) => fix.offTrailMi <= NEAR_TRAIL_MI;
+export const isNearTrail = (fix: Fix) => !!fix.spurId || fix.offTrailMi <= NEAR_TRAIL_MI;
 
 type Measured = { place: Place; distanceMi: number };
 
 /** Back to the trail, along it, and down the site's spur. No walk is shorter than its straight line. */
-export function milesByTrail(fix: Fix, { place, distanceMi }: Measured, nearest?: Measured) {
-  const site = nearest && nearest.distanceMi <= AT_SITE_MI ? nearest.place : undefined;
-  if (site === place) return distanceMi;
-  const toTrail = site?.spurMi ?? (isOnTrail(fix) ? 0 : fix.offTrailMi);
-  return Math.max(toTrail + milesBetween(fix.mile, place.mile) + (place.spurMi ?? 0), distanceMi);
+export function milesByTrail(fix: Fix, { place, distanceMi }: Measured) {
+  const spurMi = place.spurMi ?? 0;
+  if (fix.spurId === place.id) return Math.max(spurMi - fix.offTrailMi, distanceMi);
+  const toTrail = isOnTrail(fix) ? 0 : fix.offTrailMi;
+  return Math.max(toTrail + milesBetween(fix.mile, place.mile) + spurMi, distanceMi);
 }

@@ -69,7 +69,8 @@ function seek(gps: Gps, os: string, now: () => number, tell: (news: News) => voi
       // On Android this code means that GPS is not allowed; on iOS, only "not yet".
       watch(!(isAndroid && error.code === POSITION_UNAVAILABLE));
     },
-    { enableHighAccuracy: true, timeout: LISTEN_MS, maximumAge: MAX_FIX_AGE_MS },
+    // A fix whose own time cannot be trusted must be new.
+    { enableHighAccuracy: true, timeout: LISTEN_MS, maximumAge: os === 'ios' ? MAX_FIX_AGE_MS : 0 },
   );
 
   return () => {

@@ -20,7 +20,7 @@ type Offerings = {
   hasAlerts: boolean;
   canOpenSettings: boolean;
 };
-export type Deletion = { what: 'segment' | 'star'; undo: UnknownAction };
+export type Deletion = { name: string; undo: UnknownAction };
 /** `cutShortAt` is where today now ends, if the edit came too late for its stop. */
 type PlanEdit = { undo: UnknownAction[]; cutShortAt?: { mile: number; siteId?: string } };
 export type Toast =

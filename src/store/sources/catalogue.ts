@@ -11,6 +11,8 @@ export interface SourceInfo {
   batchSize: number;
   /** High points are asked of such a source first. */
   givesThunderChance: boolean;
+  /** And on a weak link, all but the opened place. */
+  hasSmallReplies: boolean;
 }
 
 /** What is known of each source, whether or not this build can reach it. */
@@ -25,6 +27,7 @@ export const SOURCES: Record<SourceId, SourceInfo> = {
     width: 4,
     batchSize: 1,
     givesThunderChance: false,
+    hasSmallReplies: false,
   },
   noaa: {
     name: 'NOAA',
@@ -34,6 +37,7 @@ export const SOURCES: Record<SourceId, SourceInfo> = {
     width: 2,
     batchSize: 12,
     givesThunderChance: true,
+    hasSmallReplies: true,
   },
 };
 

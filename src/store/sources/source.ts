@@ -43,3 +43,6 @@ export const wasRefused = ({ kind }: Outcome) =>
 export function rejectedWith(status: number): Failure {
   return { kind: 'rejected', isServerError: status >= 500 };
 }
+
+export const stopsSource = (outcome: Outcome) =>
+  outcome.kind === 'limited' || outcome.kind === 'unauthorized';

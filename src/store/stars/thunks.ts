@@ -1,5 +1,6 @@
 import { undoOffered } from '../session/slice';
 import type { Thunk } from '../thunk';
+import { placeWithId } from '../trail/places';
 import { noteEdited, shelterStarred, shelterUnstarred, starFor, starRestored } from './slice';
 
 export const starShelter =
@@ -14,7 +15,8 @@ export const deleteStar =
   (dispatch, getState) => {
     const star = starFor(getState().stars, shelterId);
     dispatch(shelterUnstarred(shelterId));
-    if (star) dispatch(undoOffered({ what: 'star', undo: starRestored(star) }));
+    if (star)
+      dispatch(undoOffered({ name: placeWithId(shelterId).name, undo: starRestored(star) }));
   };
 
 /** Another tab may have removed the star while its note was being typed. */

@@ -1,10 +1,13 @@
 import once from 'lodash/once';
+import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
-import { PLACES, SITES, toTenths, type Position } from './places';
+import { PLACES, SITES, toTenths, type Place, type Position } from './places';
 import line from './trailLine.json';
 
-/** Nearer than this to a site is at it, though the site may lie off the trail. */
-export const AT_SITE_MI = 0.1;
+/** Nearer than this to a site is at it. */
+const AT_SITE_MI = 0.1;
+/** How far a side trail may stray from the straight line to its site. */
+const SPUR_WIDTH_MI = 0.3;
 const NEARBY_RESULTS = 10;
 const EARTH_RADIUS_MI = 3958.8;
 
@@ -37,7 +40,8 @@ export const linePoints = once((): Point[] => [
 ]);
 
 /** Flat geometry is exact enough over half a mile. */
-function nearestBetween(a: Point, b: Point, here: Position, lonScale: number) {
+function nearestBetween(a: Point, b: Point, here: Position) {
+  const lonScale = Math.cos(radians(here.lat));
   const dx = (b.lon - a.lon) * lonScale;
   const dy = b.lat - a.lat;
   const px = (here.lon - a.lon) * lonScale;
@@ -47,18 +51,42 @@ function nearestBetween(a: Point, b: Point, here: Position, lonScale: number) {
     lat: a.lat + along * dy,
     lon: a.lon + along * (b.lon - a.lon),
     mile: a.mile + along * (b.mile - a.mile),
+    along,
     gap: (px - along * dx) ** 2 + (py - along * dy) ** 2,
   };
 }
 
-/** The nearest trail mile, and how far away that is in a straight line. */
-export function projectOntoTrail(here: Position) {
-  const [site] = sitesNear(here);
-  if (site && site.distanceMi <= AT_SITE_MI) return { mile: site.place.mile, offTrailMi: 0 };
+/** `spurId` is the site on whose side trail it lies. `offTrailMi` is then walked, and otherwise straight. */
+export type OnTrail = { mile: number; offTrailMi: number; spurId?: string };
 
-  const lonScale = Math.cos(radians(here.lat));
+/** A side trail is taken to run straight from its junction. */
+function nearestOnSpur(site: Place, here: Position) {
+  const junction = minBy(linePoints(), ({ mile }) => Math.abs(mile - site.mile)) ?? site;
+  const point = nearestBetween(junction, site, here);
+  const onTrail = {
+    mile: site.mile,
+    offTrailMi: (site.spurMi ?? 0) * point.along,
+    spurId: site.id,
+  };
+  return { onTrail, gapMi: straightLineMiles(here, point) };
+}
+
+/** The trail mile to which a position leads, and how far off the trail it is. */
+export function projectOntoTrail(here: Position): OnTrail {
+  const sites = sitesNear(here);
+  const [first] = sites;
+  if (first && first.distanceMi <= AT_SITE_MI && !first.place.spurMi) {
+    return { mile: first.place.mile, offTrailMi: 0 };
+  }
   const nearest = linePoints()
-    .map((point, at, all) => nearestBetween(point, all[at + 1] ?? point, here, lonScale))
+    .map((point, at, all) => nearestBetween(point, all[at + 1] ?? point, here))
     .reduce((best, next) => (next.gap < best.gap ? next : best));
-  return { mile: toTenths(nearest.mile) / 10, offTrailMi: straightLineMiles(here, nearest) };
+  const offTrailMi = straightLineMiles(here, nearest);
+  const spurs = sites
+    .filter(({ place }) => place.spurMi)
+    .map(({ place }) => nearestOnSpur(place, here));
+  const spur = minBy(spurs, 'gapMi');
+  return spur && spur.gapMi < Math.min(offTrailMi, SPUR_WIDTH_MI)
+    ? spur.onTrail
+    : { mile: toTenths(nearest.mile) / 10, offTrailMi };
 }

@@ -41,7 +41,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
   const toldAt = useAppSelector(state => state.plan.start?.toldAt);
   const range = useAppSelector(selectPlanRange);
   const update = usePlanUpdates(isVisible);
-  const list = useTopOnChange(`${toldAt} ${today} ${visit}`, isVisible);
+  const list = useTopOnChange(`${toldAt} ${range.openedId} ${today} ${visit}`, isVisible);
   const header = (
     <>
       {isVisible && <UpdateOnceShown range={range} update={updateIfDue} />}

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/buttons';
 import { useAppSelector } from '../../store/hooks';
-import { isApproximate, isNearTrail, milesByTrail } from '../../store/location/fix';
+import { isApproximate, isNearTrail, isOnTrail, milesByTrail } from '../../store/location/fix';
 import { milesAhead } from '../../store/trail/miles';
 import { sitesNear } from '../../store/trail/position';
 import { formatDistance, formatTrailMiles, joined } from '../format';
@@ -30,7 +30,11 @@ export function NearbyFinder({ isVisible, onUseMileage }: Props) {
   const listings = nearest.map(measured => {
     const { place, distanceMi } = measured;
     const ahead = milesAhead(fix.mile, place.mile, direction);
-    const byTrail = `${formatTrailMiles(ahead, milesByTrail(fix, measured, nearest[0]))} by trail`;
+    const walked = milesByTrail(fix, measured);
+    const byTrail =
+      fix.spurId === place.id && !isOnTrail(fix)
+        ? `${formatDistance(walked)} by side trail`
+        : `${formatTrailMiles(ahead, walked)} by trail`;
     const straight = `${formatDistance(distanceMi)} straight-line`;
     return { place, distance: hedge + joined(isNearTrail(fix) && byTrail, straight) };
   });

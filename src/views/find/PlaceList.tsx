@@ -1,4 +1,5 @@
-import type { ComponentType, ReactElement } from 'react';
+import { useLayoutEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { EmptyState } from '../../components/EmptyState';
 import { RevealList } from '../../components/RevealList';
 import { UNDER_KEYBOARD } from '../../components/underKeyboard';
 import { inOrderFrom } from '../../store/trail/miles';
@@ -15,8 +16,15 @@ interface Props extends Partial<Record<'header' | 'empty' | 'footer', ReactEleme
   Item?: ComponentType<Listing>;
 }
 
+/** A list is only as long as the rows drawn so far, so a footer before the last would be a false end. */
+function LastRow({ count, onDrawn }: { count: number; onDrawn(count: number): void }) {
+  useLayoutEffect(() => onDrawn(count), [count, onDrawn]);
+  return null;
+}
+
 export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...parts }: Props) {
   const { origin } = useUnits();
+  const [drawnCount, setDrawnCount] = useState(0);
   const shown = isRanked ? listings : inOrderFrom(origin, listings);
   const places = shown.map(({ place }) => place);
   return (
@@ -25,19 +33,25 @@ export function PlaceList({ listings, isRanked, reveal, Item = PlaceRow, ...part
       reveal={reveal && places.indexOf(reveal)}
       // A tap must wait for the batch that is being drawn.
       maxToRenderPerBatch={5}
-      // Leaving the screen takes down every row that has been drawn, and a starred row costs more.
-      // A state's long list needs five screens, or a brisk scroll stalls.
-      windowSize={Item === PlaceRow ? 5 : 3}
       {...UNDER_KEYBOARD}
       keyExtractor={({ place }) => place.id}
-      renderItem={({ item }) => <Item {...item} />}
+      renderItem={({ item, index }) => (
+        <>
+          <Item {...item} />
+          {index === shown.length - 1 && <LastRow count={shown.length} onDrawn={setDrawnCount} />}
+        </>
+      )}
       ListHeaderComponent={parts.header}
       ListEmptyComponent={parts.empty}
       ListFooterComponent={
-        <>
-          <Credits places={places} />
-          {parts.footer}
-        </>
+        drawnCount < shown.length ? (
+          <EmptyState icon="spinner" title="More to come…" />
+        ) : (
+          <>
+            <Credits places={places} />
+            {parts.footer}
+          </>
+        )
       }
     />
   );

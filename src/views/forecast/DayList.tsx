@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
 import { Block, Inset } from '../../components/layout';
@@ -26,12 +26,19 @@ const NOTE =
   'A night runs from 6 PM to 9 AM, and the mark on a bar is freezing. High ground can be colder ' +
   'and windier. This does not replace official warnings.';
 
-function NoForecast({ place, onRetry }: { place: Place; onRetry(): void }) {
+type EmptyProps = { place: Place; isEmpty: boolean; onRetry(): void };
+
+function NoForecast({ place, isEmpty, onRetry }: EmptyProps) {
   const placeId = place.id;
   const lastDate = useAppSelector(state => selectForecastAt(state, placeId)?.days.at(-1)?.date);
   const isAwaited = useAppSelector(state => selectIsAwaitedAt(state, placeId));
   const cause = useAppSelector(state => selectCause(state, [placeId]));
-  if (isAwaited) return <EmptyState icon="spinner" title="Getting the forecast…" />;
+  // The place is asked for only once its screen has been drawn.
+  const [wasAsked, setAsked] = useState(false);
+  if (isAwaited && !wasAsked) setAsked(true);
+  if (!isEmpty) return null;
+  if (isAwaited || !(wasAsked || cause))
+    return <EmptyState icon="spinner" title="Getting the forecast…" />;
   const absence = lastDate
     ? `The saved forecast ended on ${formatDate(lastDate)}. Update it with signal.`
     : `No saved forecast for this ${nounOf(place)}. Open it once with signal.`;
@@ -66,7 +73,7 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
           <Inset>
             <HigherSummits places={[place]} />
           </Inset>
-          {days.length === 0 && <NoForecast place={place} onRetry={onUpdate} />}
+          <NoForecast place={place} isEmpty={days.length === 0} onRetry={onUpdate} />
         </>
       }
       rows={days.map(day => (

@@ -4,11 +4,12 @@ import { IconButton } from '../../components/buttons';
 import { Block, Fill } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Heading, Text, Title } from '../../components/Text';
+import { ToastRoom } from '../../components/Toast';
 import { markOf, type Coverage } from '../../store/downloads/coverage';
 import { savedRowsOf, type SavedRow } from '../../store/downloads/savedRows';
 import { openedWithin } from '../../store/downloads/segment';
 import { selectCoverage } from '../../store/downloads/selectors';
-import { deleteSegments } from '../../store/downloads/thunks';
+import { deleteSavedRow } from '../../store/downloads/thunks';
 import { lenientFreshnessOf } from '../../store/forecasts/forecast';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { RootState } from '../../store/state';
@@ -53,7 +54,7 @@ function selectAccount(state: RootState, row: SavedRow) {
 }
 
 function SegmentRow({ row }: { row: SavedRow }) {
-  const { segments, parts, fromMile, toMile } = row;
+  const { parts, fromMile, toMile } = row;
   const dispatch = useAppDispatch();
   const { status, tone, freshness, mark, totals } = useAppSelector(
     state => selectAccount(state, row),
@@ -62,7 +63,7 @@ function SegmentRow({ row }: { row: SavedRow }) {
   const miles = formatMiles([fromMile, toMile], useUnits());
   const direction = uniq(parts.map(part => DIRECTION_NAMES[part.direction])).join(' and ');
   const label = sentence(`${miles} ${direction}`, status, totals);
-  const remove = () => dispatch(deleteSegments(segments));
+  const remove = () => dispatch(deleteSavedRow(row, miles));
   return (
     <Row testID="segment-row">
       <Mark mark={mark} />
@@ -92,6 +93,7 @@ export function SegmentList() {
       {inOrderFrom(useUnits().origin, older).map(row => (
         <SegmentRow key={row.fromMile} row={row} />
       ))}
+      <ToastRoom />
     </>
   );
 }

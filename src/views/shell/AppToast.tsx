@@ -37,7 +37,7 @@ function messageOf(toast: Raised, units: Units) {
   if (toast.kind !== 'deleted') return MESSAGES[toast.kind];
   const [first, second] = toast.deletions;
   if (second) return `${toast.deletions.length} deleted`;
-  return first?.what === 'star' ? 'Star deleted' : 'Segment deleted';
+  return `Deleted ${first?.name}`;
 }
 
 const UNDOS: Partial<Record<Raised['kind'], () => Thunk>> = {

@@ -7,7 +7,7 @@ export function useOnReturn(act: () => void) {
   const seen = useRef(returns);
   const onReturn = useEffectEvent(act);
   useEffect(() => {
-    if (returns !== seen.current) onReturn();
+    if (returns > seen.current) onReturn();
     seen.current = returns;
   }, [returns]);
 }

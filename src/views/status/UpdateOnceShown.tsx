@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useAfterDrawing } from '../../components/useAfterDrawing';
 import { useAppDispatch } from '../../store/hooks';
 import type { Thunk } from '../../store/thunk';
@@ -10,8 +10,10 @@ type Props = { range: Range; update(range: Range): Thunk };
 export function UpdateOnceShown({ range, update }: Props) {
   const dispatch = useAppDispatch();
   const shownRange = useAfterDrawing(range);
+  // A browser's tab that takes the data back has a new store, but has opened nothing.
+  const ask = useEffectEvent((shown: Range) => dispatch(update(shown)));
   useEffect(() => {
-    if (shownRange) dispatch(update(shownRange));
-  }, [dispatch, shownRange, update]);
+    if (shownRange) ask(shownRange);
+  }, [shownRange]);
   return null;
 }

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useId, useMemo } from 'react';
 import { runEvents } from '../../store/downloads/slice';
 import { leaveScreen, updateIfDue, updateRange } from '../../store/downloads/thunks';
+import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPlanRange } from '../../store/plan/selectors';
 import { placeWithId } from '../../store/trail/places';
@@ -11,7 +12,7 @@ import { useOnReturn } from '../shell/useOnReturn';
  * Tells the queue which place is on screen, and updates the range on return to the app if one
  * of `watchedIds` is due. Gives the action behind Update.
  */
-function useUpdates(range: Range, isFocused: boolean, watchedIds = [range.openedId]) {
+function useUpdates(range: Range, isFocused: boolean, watchedIds: string[]) {
   const dispatch = useAppDispatch();
   const screen = useId();
   const placeId = range.openedId;
@@ -37,5 +38,9 @@ export function usePlaceUpdates(placeId: string, isFocused: boolean) {
   const place = placeWithId(placeId);
   const direction = useAppSelector(state => state.settings.direction);
   const range = useMemo(() => rangeAhead(place, direction), [place, direction]);
-  return { place, range, onUpdate: useUpdates(range, isFocused) };
+  // Otherwise it has been cleared in another tab, and is to stay gone.
+  const isWanted = useAppSelector(
+    state => !!selectForecastAt(state, placeId) || placeId in state.run.jobs,
+  );
+  return { place, range, onUpdate: useUpdates(range, isFocused, isWanted ? [placeId] : []) };
 }

@@ -63,5 +63,7 @@ export function describeHindrance(hindrance: Hindrance, today: string) {
   const causes = hindrance.troubles.map(({ sourceId, failure }) =>
     describeFailure(SOURCES[sourceId].name, failure, today),
   );
-  return causes.length > 0 ? [...new Set(causes), adviceOn(hindrance)].join(' ').trim() : undefined;
+  if (causes.length > 0) return [...new Set(causes), adviceOn(hindrance)].join(' ').trim();
+  const { lighterId } = hindrance;
+  return lighterId && `Weak signal, so the rest is from ${SOURCES[lighterId].name}.`;
 }

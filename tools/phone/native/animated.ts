@@ -4,16 +4,28 @@ import type { Fabric } from './fabric';
 
 const FRAME_MS = 16;
 
-type Animated = { value?: number; feeds: Set<number>; isShift?: boolean; viewTag?: number };
-type Config = { type: string; value?: number; transforms?: { property: string }[] };
+type Animated = {
+  value?: number;
+  feeds: Set<number>;
+  factors?: number[];
+  isShift?: boolean;
+  viewTag?: number;
+};
+type Config = {
+  type: string;
+  value?: number;
+  input?: number[];
+  transforms?: { property: string }[];
+};
 type Ending = (result: { finished: boolean; value: number }) => void;
 
 /** The native driver. An animation jumps to its end, and only a sideways slide moves a view. */
 export function createAnimated({ loop }: Host, { views }: Fabric) {
   const nodeOf = memoize((_tag: number): Animated => ({ feeds: new Set() }));
 
-  function spread(tag: number, value: number, isShift = false) {
+  function spread(tag: number, given: number, isShift = false) {
     const node = nodeOf(tag);
+    const value = node.factors?.reduce((all, one) => all * (nodeOf(one).value ?? 1), 1) ?? given;
     const view = views.get(node.viewTag ?? 0);
     if (view && isShift) view.shiftX = value;
     node.feeds.forEach(next => spread(next, value, isShift || node.isShift));
@@ -24,9 +36,13 @@ export function createAnimated({ loop }: Host, { views }: Fabric) {
   }
 
   return {
-    createAnimatedNode(tag: number, { value, transforms = [] }: Config) {
+    createAnimatedNode(tag: number, { type, value, input, transforms = [] }: Config) {
       const isShift = transforms.some(({ property }) => property === 'translateX');
-      Object.assign(nodeOf(tag), { value, isShift });
+      Object.assign(nodeOf(tag), {
+        value,
+        isShift,
+        factors: type === 'multiplication' ? input : undefined,
+      });
     },
     connectAnimatedNodes: (from: number, to: number) => nodeOf(from).feeds.add(to),
     disconnectAnimatedNodes: (from: number, to: number) => nodeOf(from).feeds.delete(to),

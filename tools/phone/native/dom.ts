@@ -21,6 +21,7 @@ export const createDom = ({ root }: Fabric) => ({
       ? [root.handle]
       : subject.view.node.children.map(({ view }) => view.handle),
   getScrollPosition: ({ view }: Node) => [0, rectOf(view) ? view.scrollY : 0],
+  getInnerSize: ({ view }: Node) => [rectOf(view)?.width ?? 0, rectOf(view)?.height ?? 0],
   getOffset: ({ view }: Node) =>
     rectOf(view) ? [view.parent?.handle, view.frame?.y, view.frame?.x] : [null, 0, 0],
 });
