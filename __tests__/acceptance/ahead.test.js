@@ -369,6 +369,14 @@ test('storing a star does not work the week out again', async () => {
   expect(selectDays(world.store.getState())).toBe(before);
 });
 
+test('saving places far from the plan works no day out again', async () => {
+  await begin(FONTANA);
+  const before = selectDays(world.store.getState());
+  await openAndSave(PICKLE_BRANCH);
+  await world.pass(60_000);
+  selectDays(world.store.getState()).forEach((day, index) => expect(day).toBe(before[index]));
+});
+
 test('a time of leaving changes its own day and the night before, and no later row', async () => {
   await begin(FONTANA);
   const before = selectDays(world.store.getState());

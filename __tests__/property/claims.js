@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
 import { markOf } from '../../src/store/downloads/coverage';
-import { savedRowsOf } from '../../src/store/downloads/savedRows';
+import { savedRowsOf } from '../../src/store/downloads/segments/savedRows';
 import { selectCoverage } from '../../src/store/downloads/selectors';
 import { PLACES } from '../../src/store/trail/places';
 import { rangeAhead } from '../../src/store/trail/range';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { savedRowsOf } from '../../src/store/downloads/savedRows';
+import { savedRowsOf } from '../../src/store/downloads/segments/savedRows';
 import { runEvents } from '../../src/store/downloads/slice';
 import {
   clearOfflineData,

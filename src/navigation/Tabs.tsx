@@ -11,8 +11,7 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const renderTabBar = (props: BottomTabBarProps) => <AppTabBar {...props} />;
 
-// Ready from the start, since "I'm here" has other screens to close as it opens this one.
-const AHEAD = <Tab.Screen name="Ahead" component={AheadScreen} options={{ lazy: false }} />;
+const AHEAD = <Tab.Screen name="Ahead" component={AheadScreen} />;
 
 /** The first route is where the app opens and where Back leads. `initialRouteName` is read only once. */
 export function Tabs() {

@@ -6,7 +6,7 @@ import {
   SegmentSchema,
   upgradeSegmentsV1,
   upgradeSegmentsV2,
-} from './downloads/segment';
+} from './downloads/segments/segment';
 import { PlanSchema } from './plan/plan';
 import { upgradePlanV1, upgradePlanV2 } from './plan/upgrades';
 import { RainfallSchema } from './rainfall/rainfall';

@@ -1,7 +1,7 @@
 import type { Dispatch, StateFromReducersMapObject } from '@reduxjs/toolkit';
 import { alertsSlice } from './alerts/slice';
 import { limitsSlice } from './downloads/limitsSlice';
-import { segmentsSlice } from './downloads/segmentsSlice';
+import { segmentsSlice } from './downloads/segments/slice';
 import { runSlice } from './downloads/slice';
 import { forecastsSlice } from './forecasts/slice';
 import { locationSlice } from './location/slice';

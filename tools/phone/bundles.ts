@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { PLATFORMS, writeBundle, type Platform } from '../releaseBundle';
 import { BUILT_IN_ORIGIN } from './native/network';
 
-const fileOf = (platform: Platform) => `build/phone/${platform}.bundle`;
+export const bundleFileOf = (platform: Platform) => `build/phone/${platform}.bundle`;
 
 const VARIABLES = {
   FORECAST_URL: `${BUILT_IN_ORIGIN}/timeline`,
@@ -11,9 +11,12 @@ const VARIABLES = {
   VISUAL_CROSSING_KEY: '',
 };
 
-export const readBundle = (platform: Platform) => readFileSync(fileOf(platform), 'utf8');
+export const readBundle = (platform: Platform) => readFileSync(bundleFileOf(platform), 'utf8');
 
-/** Both release bundles, pointed at the stand-in. */
+/** A release bundle that is pointed at the stand-in. */
+export const writePhoneBundle = (platform: Platform) =>
+  writeBundle(platform, bundleFileOf(platform), VARIABLES);
+
 export default function writeBundles() {
-  PLATFORMS.forEach(platform => writeBundle(platform, fileOf(platform), VARIABLES));
+  PLATFORMS.forEach(writePhoneBundle);
 }

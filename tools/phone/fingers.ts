@@ -59,6 +59,14 @@ export function createFingers(running: () => Launch) {
     await touch(view, 'End', point);
   }
 
+  async function change(label: string, text: string) {
+    const { view } = findField(root(), label);
+    running().views.focus(view);
+    await wait(TAP_MS);
+    const eventCount = (view.node.props.mostRecentEventCount ?? 0) + 1;
+    await fire(view, 'topChange', { text, eventCount });
+  }
+
   return {
     wait,
     reveal,
@@ -77,13 +85,14 @@ export function createFingers(running: () => Launch) {
     },
     /** Replaces a field's text, a letter at a time. */
     async type(label: string, text: string) {
-      const { view } = findField(root(), label);
-      running().views.focus(view);
       for (let length = 0; length <= text.length; length += 1) {
-        await wait(TAP_MS);
-        const eventCount = (view.node.props.mostRecentEventCount ?? 0) + 1;
-        await fire(view, 'topChange', { text: text.slice(0, length), eventCount });
+        await change(label, text.slice(0, length));
       }
+      await wait();
+    },
+    /** The same all at once. */
+    async retype(label: string, text: string) {
+      await change(label, text);
       await wait();
     },
     async hideKeyboard() {
@@ -98,15 +107,15 @@ export function createFingers(running: () => Launch) {
       );
       if (!detector) throw new Error('Nothing there takes a swipe');
       const pan = { handlerTag: detector.node.props.handlerTags[0], handlerData: { translationX } };
-      const change = (oldState: number, state: number) =>
+      const enter = (oldState: number, state: number) =>
         fire(detector, 'topGestureHandlerStateChange', { ...pan, oldState, state });
       await touch(view, 'Start', point);
-      await change(GESTURE.undetermined, GESTURE.began);
+      await enter(GESTURE.undetermined, GESTURE.began);
       await touch(view, 'Cancel', point);
-      await change(GESTURE.began, GESTURE.active);
+      await enter(GESTURE.began, GESTURE.active);
       await fire(detector, 'topGestureHandlerEvent', { ...pan, state: GESTURE.active });
       await wait(TAP_MS);
-      await change(GESTURE.active, GESTURE.ended);
+      await enter(GESTURE.active, GESTURE.ended);
       await wait();
     },
     /** Android's Back, which a dialog takes for itself. */

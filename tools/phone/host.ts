@@ -2,6 +2,7 @@ import type { Position } from '../../src/store/trail/places';
 import { createEngine } from './engine';
 import type { Handset } from './handset';
 import { createLoop } from './loop';
+import type { Meter } from './meter';
 
 /** What outlasts a launch. A tour may change any of it. */
 export interface World {
@@ -9,6 +10,7 @@ export interface World {
   hasSignal: boolean;
   standInPort: number;
   position: Position;
+  meter: Meter;
   now(): number;
 }
 
@@ -16,7 +18,7 @@ export type Host = ReturnType<typeof createHost>;
 
 /** What all the native parts of one launch share. */
 export function createHost(handset: Handset, world: World, complain: (problem: string) => void) {
-  const loop = createLoop(complain);
+  const loop = createLoop(complain, world.meter);
   /** What the app has had the phone do. */
   const seen = {
     shared: [] as string[],

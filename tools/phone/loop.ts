@@ -1,5 +1,6 @@
 import { setImmediate as afterMicrotasks } from 'node:timers/promises';
 import minBy from 'lodash/minBy';
+import type { Meter } from './meter';
 
 /** Among tasks that are due together, the lowest runs first. React's own are from 1 to 5. */
 export const PRIORITY = { event: 0, usual: 3, timer: 4 };
@@ -15,7 +16,7 @@ interface Task {
 export type Loop = ReturnType<typeof createLoop>;
 
 /** The JavaScript thread, on a clock that moves only when it is told to. */
-export function createLoop(complain: (problem: string) => void) {
+export function createLoop(complain: (problem: string) => void, meter: Meter) {
   const tasks = new Map<number, Task>();
   let uptime = 0;
   let lastId = 0;
@@ -36,12 +37,14 @@ export function createLoop(complain: (problem: string) => void) {
 
   /** The clock stands still for a task that waits on the outside world. */
   async function perform(work: Task['work']) {
+    meter.start();
     try {
       await work();
     } catch (error) {
       complain(`Uncaught: ${(error as Error).stack ?? error}`);
     }
     await afterMicrotasks();
+    meter.stop();
   }
 
   async function run(ms: number) {

@@ -5,17 +5,20 @@ import { createHost, type World } from './host';
 import { launch, type Launch } from './launch';
 import { layoutFaultsOf } from './layout/faults';
 import { pictureOf } from './layout/picture';
+import { createMeter } from './meter';
 import { rectOf } from './tree';
 
 const LONGEST_PROBLEM = 400;
 
+export type Phone = ReturnType<typeof createPhone>;
+
 /** A phone with no SDK: a release bundle, run in Node on a stand-in for the native side. */
-export function createPhone(source: string, handset: Handset, given: Omit<World, 'now'>) {
+export function createPhone(source: string, handset: Handset, given: Omit<World, 'now' | 'meter'>) {
   const problems = new Set<string>();
   let current: Launch | undefined;
   let uptime = () => 0;
   let bootedAt = 0;
-  const world: World = { ...given, now: () => bootedAt + uptime() };
+  const world: World = { ...given, meter: createMeter(), now: () => bootedAt + uptime() };
 
   function running() {
     if (!current) throw new Error('The app has not been launched');
@@ -30,6 +33,7 @@ export function createPhone(source: string, handset: Handset, given: Omit<World,
     world,
     /** Every error, warning and unknown native call so far. */
     problems: () => [...problems],
+    isRunning: () => current !== undefined,
     seen: () => running().host.seen,
     /** Kills the app if it is running, and starts it on the same disk. */
     async launch(time = world.now()) {

@@ -46,7 +46,7 @@ export function createCouriers(
       const outcomes = verdicts.map(verdict =>
         verdict.kind === 'ok' ? { kind: verdict.kind } : verdict,
       );
-      // A forecast that outranks the reply must not be left off the disk because of it.
+      // Where the reply is refused, the held forecast may still be waiting to be written.
       const refusedIds = placeIds.filter((_, at) => outcomes[at]?.kind !== 'ok');
       const keep = () => Promise.all([...accepted.map(save), ...refusedIds.map(cache.retry)]);
       return { outcomes, keep };

@@ -53,7 +53,7 @@ export function coverageOf(
   const saved = compact(countedIds.filter(isSaved).map(id => stored[id]));
   const onPhone = compact(allIds.filter(isSaved).map(id => stored[id]));
   const { latest } = run;
-  // An Update holds its own range to a stricter age than 3 hours.
+  // After an Update, a forecast in its range is current only if it is under 15 minutes old.
   const askedBefore =
     latest && ranges.some(range => isSameRange(range, latest)) ? dueBeforeOf(latest, clock.now) : 0;
   const dueBefore = Math.max(askedBefore, clock.now - DUE_AFTER_MS);

@@ -6,8 +6,8 @@ import type { Ending } from './bookkeeping';
 import { alertsErrandFor, hasAlertsAsOf, isRainDue, rainErrandsFor } from './errands';
 import { sourcesLeft } from './routing';
 import { dueBeforeOf, wasCrowdedOut } from './run';
-import type { Segment } from './segment';
-import { segmentOpened } from './segmentsSlice';
+import type { Segment } from './segments/segment';
+import { segmentOpened } from './segments/slice';
 import { runEvents } from './slice';
 import { recentSegments, wantedIds } from './wanted';
 

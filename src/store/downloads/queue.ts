@@ -23,20 +23,12 @@ type Sending = {
   displaced?: Flight;
 };
 
-type Holding = {
-  reason:
-    | 'nothingToAsk'
-    | 'openedPlaceFirst'
-    | 'poolIsFull'
-    | 'pausing'
-    | 'replyIsArriving'
-    | 'appIsBehind'
-    | 'sourceIsStopped'
-    | 'gaveUp';
-  wakeAt?: number;
-};
+/** Nothing to send now. With `wakeAt`, there will be then. */
+type Holding = { wakeAt?: number };
 
 export type Step = Sending | Holding;
+
+const HOLD: Holding = {};
 
 const strikesOn = (run: Run, placeId: string) =>
   sum(Object.values(run.jobs[placeId]?.strikes ?? {}));
@@ -75,17 +67,16 @@ function probe(
   const pool = flightsTo(run, serviceId);
   const displaced = !subjects || pool.length >= width ? pool[0] : undefined;
   const asked = subjects ?? displaced?.subjects;
-  if (!asked) return { reason: 'nothingToAsk' };
-  if (!isInFront) return { reason: 'appIsBehind' };
-  if (pool.some(({ isHeard }) => isHeard)) return { reason: 'replyIsArriving' };
+  const isReplyArriving = pool.some(({ isHeard }) => isHeard);
+  if (!asked || !isInFront || isReplyArriving) return HOLD;
   const dueAt = nextProbeAt(run.health[serviceId], hopeOf(run), now);
-  if (dueAt === undefined) return { reason: 'gaveUp' };
+  if (dueAt === undefined) return HOLD;
   // A request gets a whole pause in which to be answered.
   const wakeAt = Math.max(
     dueAt,
     displaced ? Math.min(displaced.sentAt, now) + LONGEST_PAUSE_MS : 0,
   );
-  if (wakeAt > now) return { reason: 'pausing', wakeAt };
+  if (wakeAt > now) return { wakeAt };
   return { send: { serviceId, subjects: asked, isCrowded: width > 1, isProbe: true }, displaced };
 }
 
@@ -103,16 +94,16 @@ function stepForSource(run: Run, sourceId: SourceId, circumstances: Circumstance
   const urgent = urgentId(run);
   const own = waiting.filter(id => sourceFor(run, id) === sourceId);
   const first = own.find(id => id === urgent) ?? own[0];
-  if (!first) return { reason: 'nothingToAsk' };
+  if (!first) return HOLD;
   const isUrgentUnderway = run.inFlight.some(
     flight => isForPlaces(flight) && flight.subjects.includes(urgent ?? ''),
   );
   const isUrgentNext =
     urgent !== undefined && waiting.includes(urgent) && sourceFor(run, urgent) !== undefined;
-  if (first !== urgent && (isUrgentUnderway || isUrgentNext)) return { reason: 'openedPlaceFirst' };
+  if (first !== urgent && (isUrgentUnderway || isUrgentNext)) return HOLD;
   const pool = flightsTo(run, sourceId);
   const isFull = pool.length >= width;
-  if (isFull && first !== urgent) return { reason: 'poolIsFull' };
+  if (isFull && first !== urgent) return HOLD;
 
   // Batches grow as 1, 3, 9… That is nearly as quick as one request for all, yet a link that is
   // cut at any moment leaves the nearest places saved.
@@ -133,21 +124,19 @@ function stepForErrands(
   const waiting = run.errands.filter(one => one.serviceId === serviceId && one.stage === 'waiting');
   const ready = waiting.find(({ notBefore }) => notBefore <= circumstances.now);
   if (!ready && waiting.length > 0) {
-    return { reason: 'pausing', wakeAt: Math.min(...waiting.map(({ notBefore }) => notBefore)) };
+    return { wakeAt: Math.min(...waiting.map(({ notBefore }) => notBefore)) };
   }
   if (run.health[serviceId].isDown)
     return probe(run, serviceId, ready?.subjects, ERRANDS_AT_ONCE, circumstances);
-  if (!ready) return { reason: 'nothingToAsk' };
-  if (flightsTo(run, serviceId).length >= ERRANDS_AT_ONCE) return { reason: 'poolIsFull' };
+  if (!ready) return HOLD;
+  if (flightsTo(run, serviceId).length >= ERRANDS_AT_ONCE) return HOLD;
   return { send: { serviceId, subjects: ready.subjects, isCrowded: false, isProbe: false } };
 }
 
-/** For each service, the request to send now or the reason why there is none. No service holds up another. */
+/** For each service, the request to send now, if any. No service holds up another. */
 export const nextSteps = (run: Run, circumstances: Circumstances): Step[] => [
   ...run.sourceIds.map(sourceId => stepForSource(run, sourceId, circumstances)),
   stepForErrands(run, 'alerts', circumstances),
   // The rain comes from NOAA's server, and counts against the same limits.
-  run.health[RAIN_SOURCE].stoppedBy
-    ? { reason: 'sourceIsStopped' }
-    : stepForErrands(run, 'rain', circumstances),
+  run.health[RAIN_SOURCE].stoppedBy ? HOLD : stepForErrands(run, 'rain', circumstances),
 ];

@@ -28,7 +28,7 @@ import {
   type OpenCause,
   type Run,
 } from './run';
-import type { Segment } from './segment';
+import type { Segment } from './segments/segment';
 import { BACKLOG_LIMIT } from './wanted';
 
 const MOST_ERRANDS = 8;

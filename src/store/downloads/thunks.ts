@@ -15,9 +15,9 @@ import { areAlertsDue, rainErrandsFor } from './errands';
 import { alertsErrandsFor, errandsLeftOver, planQueue, rainErrandsDue } from './planning';
 import { isPlacePending } from './progress';
 import { dueBeforeOf, type OpenCause } from './run';
-import { partsOutside, type SavedRow } from './savedRows';
-import { placeIdsOf } from './segment';
-import { segmentsReplaced } from './segmentsSlice';
+import { partsOutside, type SavedRow } from './segments/savedRows';
+import { placeIdsOf } from './segments/segment';
+import { segmentsReplaced } from './segments/slice';
 import { runEvents, type Waking } from './slice';
 import { recentSegments, wantedIds } from './wanted';
 

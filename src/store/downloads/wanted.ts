@@ -7,7 +7,7 @@ import { DAY_MS } from '../trail/calendar';
 import { findPlace } from '../trail/places';
 import { idsIn } from '../trail/range';
 import type { Open } from './run';
-import { openedWithin, placeIdsOf, type Segment } from './segment';
+import { openedWithin, placeIdsOf, type Segment } from './segments/segment';
 
 export const BACKLOG_LIMIT = 25;
 const BACKLOG_SPAN_MS = 7 * DAY_MS;

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import * as v from 'valibot';
 
@@ -27,13 +28,16 @@ export function toColumns<Row extends { [Field in keyof Row]: Cell }>(rows: Row[
   return Object.fromEntries(fields.map(field => [field, shorten(rows.map(row => row[field]))]));
 }
 
+/** Cells are moved by the engine's own loops, which is several times quicker on a phone. */
 function lengthen(column: unknown[]) {
-  const cells: unknown[] = [];
-  for (const run of column) {
-    if (!Array.isArray(run)) cells.push(run);
-    else for (let left = Math.min(run[1], LONGEST_RUN); left > 0; left -= 1) cells.push(run[0]);
-  }
-  return cells;
+  const runs = column.filter(Array.isArray);
+  let at = 0;
+  const parts = runs.flatMap(run => {
+    const before = column.slice(at, column.indexOf(run, at));
+    at += before.length + 1;
+    return [before, new Array(clamp(Math.floor(run[1]) || 0, 0, LONGEST_RUN)).fill(run[0])];
+  });
+  return ([] as unknown[]).concat(...parts, column.slice(at));
 }
 
 /** Columns with one cell for each row. */

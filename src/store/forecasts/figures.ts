@@ -1,3 +1,4 @@
+import { sumOfInches } from '../trail/inches';
 import { COVERS, type Cover, type Day, type Figures, type Hour, type Report } from './forecast';
 
 // Everything from a source or from the disk passes through here. An impossible value is missing.
@@ -63,9 +64,7 @@ const pick = (values: number[], best: typeof Math.max) =>
 export const highest = (hours: Hour[], figure: Figure) => pick(figuresIn(hours, figure), Math.max);
 export const lowest = (hours: Hour[], figure: Figure) => pick(figuresIn(hours, figure), Math.min);
 
-/** Summed in thousandths, so that ten tenths of an inch make an inch. */
 export function total(amounts: (number | null)[]) {
   const known = amounts.filter(amount => amount !== null);
-  const thousandths = known.reduce((sum, amount) => sum + Math.round(amount * 1000), 0);
-  return known.length > 0 ? thousandths / 1000 : null;
+  return known.length > 0 ? sumOfInches(known) : null;
 }

@@ -5,7 +5,7 @@ import type { Forecast, Hour } from './forecast';
 
 // Missing is not zero: a figure that could have shown a hazard, and that a source left out, is named.
 
-export const UNKNOWNS = [
+const UNKNOWNS = [
   'thunder',
   'ice',
   'chance',

@@ -10,7 +10,7 @@ import { onceEachKey, untilChanged } from '../trail/remember';
 import type { Fording } from './fordings';
 import { hasLeft, type Leg, type Timeline } from './legs';
 import { campAfter, outcomeOf, toCome, type Camp, type Held } from './outcome';
-import { ridgesConcerned, risksOf, type RidgeConcern } from './ridgeRisks';
+import { ridgesConcerned, risksOf, withWholeDay, type RidgeConcern } from './ridgeRisks';
 import { isSameSpot, roadOf, type Spot } from './spot';
 import { sunAt } from './stops';
 import { isWalk, latestWalk, spotAt } from './walk';
@@ -87,7 +87,9 @@ function dayOf(held: Held, { leg, earlier, now, isToday, ...terms }: Terms): Pla
   const isOwnWalk = leg.miles > 0 && leg.arrivesAt <= leg.endsAt;
   const walk = isOwnWalk ? outcome.onTheWay : meet(departsAt, Math.min(camp.beginsAt, leg.endsAt));
   const weather = sumUp([...walk.hours, ...camp.hours]);
-  const risks = risksOf(leg, date, held.forecasts, now);
+  const risks = risksOf(leg, date, held.forecasts, now)
+    .filter(({ near }) => isToday || near.length > 0)
+    .map(risk => withWholeDay(risk, date, held.forecasts, now));
   const isStillNight = now < instantOf(date, MORNING_BEGINS);
   const { dark } = sunAt(leg.to, date);
   return {

@@ -18,7 +18,7 @@ import {
 } from './stops';
 import { walkTo, type Walk } from './walk';
 
-export const PLANNED_DAYS = 15;
+const PLANNED_DAYS = 15;
 export const DAY_ENDS = 18;
 export const WALKING_HOURS = 10;
 /** For this long after the time of leaving, the hiker may well still be there. */

@@ -1,19 +1,17 @@
 import sortedIndex from 'lodash/sortedIndex';
-import { PLACES, type Place } from '../trail/places';
+import { PLACE_MILES, PLACES, type Place } from '../trail/places';
 
 const FURTHEST_BORROWED_MI = 10;
 /** So that a sum of decimals cannot undo a tie. */
 const HAIR_MI = 1e-6;
-
-const MILES = PLACES.map(({ mile }) => mile);
 
 /**
  * Each saved place that is the nearest, within 10 miles, to some point between two trail miles;
  * and whether every such point has one.
  */
 export function nearestPlaces(south: number, north: number, isSaved: (place: Place) => boolean) {
-  const first = sortedIndex(MILES, south - HAIR_MI);
-  const beyond = sortedIndex(MILES, north + HAIR_MI);
+  const first = sortedIndex(PLACE_MILES, south - HAIR_MI);
+  const beyond = sortedIndex(PLACE_MILES, north + HAIR_MI);
   /** The first saved one going out from an end, with any that shares its mile. */
   function outward(from: number, step: number, endMile: number) {
     const found: Place[] = [];

@@ -7,7 +7,7 @@ import { hasForecast } from './weatherSum';
 /** By date, the kinds of hazard that an update has added and the hiker has not yet opened. */
 export type News = Partial<Record<string, HazardKind[]>>;
 
-export const kindsOn = ({ before, weather }: PlanDay) =>
+const kindsOn = ({ before, weather }: PlanDay) =>
   [...(before?.hazards ?? []), ...weather.hazards].map(({ kind }) => kind);
 
 /** `earlier` is the same days by the forecasts that have since been replaced. */

@@ -9,7 +9,7 @@ import { chooseWalk, takeZero } from './edits';
 import { hasLeft, isUnderway, legOn } from './legs';
 import { outcomeOf, type Held, type Outcome } from './outcome';
 import type { StartedPlan } from './plan';
-import { MARGIN_MS, risksOf, type RidgeRisk } from './ridgeRisks';
+import { MARGIN_MS, risksOf, withWholeDay, type RidgeDay, type RidgeRisk } from './ridgeRisks';
 import { applyEdit, timelineAt, type Edit, type Moment } from './settling';
 import { isExposed, ridgeAt } from './spot';
 import { isOnTheWay } from './stops';
@@ -32,7 +32,7 @@ export interface Option extends Outcome {
   milesOfRidgeLeft?: number;
 }
 
-function provisosOf({ crossing, allDay }: RidgeRisk, now: number): Proviso[] {
+function provisosOf({ crossing, allDay }: RidgeDay, now: number): Proviso[] {
   const anyTime = { from: now, to: Infinity };
   const spans = allDay.flatMap(hazard => (hazard.spans.length > 0 ? hazard.spans : anyTime));
   const endsAt = max(spans.filter(({ to }) => to <= crossing.onAt).map(({ to }) => to));
@@ -71,7 +71,9 @@ function optionOf(
     edit,
     risks,
     putOff,
-    provisos: isUnderway(planned, now) ? risks.flatMap(risk => provisosOf(risk, now)) : [],
+    provisos: isUnderway(planned, now)
+      ? risks.flatMap(risk => provisosOf(withWholeDay(risk, date, held.forecasts, now), now))
+      : [],
     milesOfRidgeLeft: farEnd && milesAhead(leg.to.mile, farEnd, moment.direction),
   };
 }

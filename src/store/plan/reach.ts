@@ -2,14 +2,27 @@ import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
 import { ageOf, worstAgeOf, type Clock } from '../forecasts/forecast';
 import { HOUR_MS } from '../trail/calendar';
-import { milesAhead } from '../trail/miles';
-import { placeWithId } from '../trail/places';
+import { FORDS } from '../trail/landmarks';
+import { milesAhead, milesBetween } from '../trail/miles';
+import { PLACES, placeWithId } from '../trail/places';
 import type { Direction } from '../trail/range';
 import type { PlanDay } from './days';
 
 const NEAR_DAYS = 3;
 /** Forecasts closer in age than this are of one update. */
 const ONE_UPDATE_MS = HOUR_MS;
+
+/** Beyond any day that is shown or compared, and any stop that it could have. */
+const IN_PLAY_MI = 200;
+
+/** The ids of the places, and the names of the fords, that a plan from this mile could meet. */
+export function keysInPlayFrom(here: number) {
+  const isInPlay = ({ mile }: { mile: number }) => milesBetween(here, mile) <= IN_PLAY_MI;
+  return new Set([
+    ...PLACES.filter(isInPlay).map(({ id }) => id),
+    ...FORDS.filter(isInPlay).map(({ name }) => name),
+  ]);
+}
 
 export const forecastsOf = (days: PlanDay[]) =>
   uniq(days.flatMap(({ before, weather }) => [...(before?.forecasts ?? []), ...weather.forecasts]));

@@ -26,9 +26,9 @@ const weatherOn = onceEachKey((forecasts: ForecastsById, miles: string) => {
 });
 
 export const hoursOnRidge = ({ onMile, offMile }: Crossing, span: Span, forecasts: ForecastsById) =>
-  hoursIn(span).map(time => weatherOn(forecasts, `${onMile} ${offMile}`)(time));
+  hoursIn(span).map(weatherOn(forecasts, `${onMile} ${offMile}`));
 
-export const hazardsIn = (hours: HourMet[]) =>
+const hazardsIn = (hours: HourMet[]) =>
   mergeHazards(hours.flatMap(({ readings }) => readings.flatMap(({ hazards }) => hazards)));
 
 /** What one crossing meets, of the hours still to come. */
@@ -39,8 +39,8 @@ export interface RidgeRisk {
   isSnowing: boolean;
   /** Thunder, ice and strong gusts then or within the margins. */
   near: Hazard[];
-  /** The same three over the whole day. */
-  allDay: Hazard[];
+  /** When the margin after it ends. */
+  clearAt: number;
   /** Every hour within the margins has a forecast that an option can rest on. */
   isSure: boolean;
 }
@@ -60,17 +60,25 @@ export function risksOf(walk: Walk, date: string, forecasts: ForecastsById, now:
     const after = Math.max(MARGIN_MS, (offAt - walk.departsAt) * SHARE_OF_TIME_WALKED);
     const onIt = during(onAt, offAt);
     const withMargins = during(onAt - MARGIN_MS, offAt + after);
-    const wholeDay = during(instantOf(date, 0), Math.max(instantOf(date, 24), offAt + after));
     return {
       crossing,
       inIt: hazardsIn(onIt),
       isSnowing: onIt.some(({ readings }) => readings.some(({ falls }) => falls.includes('snow'))),
       near: hazardsIn(withMargins).filter(isRidgeHazard),
-      allDay: hazardsIn(wholeDay).filter(isRidgeHazard),
+      clearAt: offAt + after,
       isSure: withMargins.every(hour => isSure(hour, date)),
     };
   });
 }
+
+/** With the ridge's thunder, ice and strong gusts over the whole day. */
+export function withWholeDay(risk: RidgeRisk, date: string, forecasts: ForecastsById, now: number) {
+  const day = toCome(instantOf(date, 0), Math.max(instantOf(date, 24), risk.clearAt), now);
+  const allDay = hazardsIn(hoursOnRidge(risk.crossing, day, forecasts)).filter(isRidgeHazard);
+  return { ...risk, allDay };
+}
+
+export type RidgeDay = ReturnType<typeof withWholeDay>;
 
 /** How narrowly a crossing misses these hazards, and whether it is over before them. Zero is in them. */
 export function missOf({ onAt, offAt }: Crossing, hazards: Hazard[]) {
@@ -87,7 +95,7 @@ export function missOf({ onAt, offAt }: Crossing, hazards: Hazard[]) {
  * The ridges to speak of, each with its hazards' hours. Today that is any with a hazard before
  * dark, since the hiker may be hours off the plan.
  */
-export function ridgesConcerned(risks: RidgeRisk[], darkToday = -Infinity) {
+export function ridgesConcerned(risks: RidgeDay[], darkToday = -Infinity) {
   return risks.flatMap(risk => {
     const isBeforeDark = ({ spans }: Hazard) => (spans[0]?.from ?? 0) < darkToday;
     const hazards = risk.allDay.filter(

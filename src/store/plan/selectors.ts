@@ -1,5 +1,7 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import isEmpty from 'lodash/isEmpty';
+import pickBy from 'lodash/pickBy';
+import { shallowEqual } from 'react-redux';
 import { noticesOver } from '../alerts/notices';
 import { selectForecasts } from '../forecasts/selectors';
 import { selectMinute } from '../session/selectors';
@@ -19,7 +21,7 @@ import { messageOf } from './message';
 import { newsOf } from './news';
 import { optionsOn } from './options';
 import { isStarted } from './plan';
-import { reachOf } from './reach';
+import { keysInPlayFrom, reachOf } from './reach';
 import type { Moment } from './settling';
 import { spotAt } from './walk';
 import { waypointsOf } from './waypoints';
@@ -40,13 +42,26 @@ export const selectMoment = selectLatest(
   (now, direction): Moment => ({ now, today: trailDate(now), direction }),
 );
 
-export const selectTimeline = selectLatest(
+const selectTimeline = selectLatest(
   [({ plan }) => plan, selectDirection, ({ session }) => session.today],
   (plan, direction, today) => (isStarted(plan) ? timelineOf(plan, direction, today) : null),
 );
 
-export const selectHeld = selectLatest(
-  [selectForecasts, ({ rainfall }) => rainfall.byFord],
+export const selectLastStay = selectLatest(
+  [selectTimeline, selectMinute],
+  (timeline, now) => timeline && lastStay(timeline, now),
+);
+
+const selectKeysInPlay = selectLatest([state => selectLastStay(state)?.mile ?? 0], keysInPlayFrom);
+
+/** Only what the plan could use, so that a save far from it works no day out again. */
+const selectInPlay = <Value>(select: (state: RootState) => Partial<Record<string, Value>>) =>
+  selectLatest([select, selectKeysInPlay], (all, keys) => pickBy(all, (_, key) => keys.has(key)), {
+    memoizeOptions: { resultEqualityCheck: shallowEqual },
+  });
+
+const selectHeld = selectLatest(
+  [selectInPlay(selectForecasts), selectInPlay(({ rainfall }) => rainfall.byFord)],
   (forecasts, rainfall) => ({ forecasts, rainfall }),
 );
 
@@ -56,7 +71,7 @@ export const selectDays = selectLatest(
   (timeline, held, now) => (timeline ? daysOf(timeline, held, { now, today: trailDate(now) }) : []),
 );
 
-export const selectDayOn = (state: RootState, date: string) =>
+const selectDayOn = (state: RootState, date: string) =>
   selectDays(state).find(({ leg }) => leg.date === date);
 
 export const selectWaypointsOn = selectLatest(
@@ -79,11 +94,6 @@ export const selectGuess = selectLatest(
   (timeline, now) => timeline && spotAt(timeline.legs, now),
 );
 
-export const selectLastStay = selectLatest(
-  [selectTimeline, selectMinute],
-  (timeline, now) => timeline && lastStay(timeline, now),
-);
-
 /** The 100 miles that Ahead keeps saved. */
 export const selectPlanRange = selectLatest(
   [state => selectLastStay(state)?.mile ?? 0, selectDirection],
@@ -103,7 +113,7 @@ export const selectIsAssumed = ({ plan, session }: RootState) =>
   plan.start !== null && isAssumed(plan.start, session);
 
 /** The places and miles whose alerts Ahead shows. */
-export const selectPlanArea = selectLatest([selectPlanRange], range => ({
+const selectPlanArea = selectLatest([selectPlanRange], range => ({
   placeIds: idsIn(range),
   miles: [{ from: range.fromMile, to: range.toMile }],
 }));
@@ -115,7 +125,7 @@ export const selectAlertsMet = selectLatest(
 );
 
 const selectHeldEarlier = selectLatest(
-  [selectHeld, ({ forecasts }) => forecasts.replaced],
+  [selectHeld, selectInPlay(({ forecasts }) => forecasts.replaced)],
   (held, replaced) =>
     isEmpty(replaced) ? held : { ...held, forecasts: { ...held.forecasts, ...replaced } },
 );

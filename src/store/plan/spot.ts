@@ -26,7 +26,7 @@ export const roadOf = ({ mile, siteId }: Spot) => (siteId ? undefined : roadAt(m
 
 export const spurOf = (spot: Spot) => siteAt(spot)?.spurMi ?? 0;
 
-/** Without whatever else its object holds. */
+/** Only its mile and site, without the time of a start or a sighting. */
 export const bareSpot = ({ mile, siteId }: Spot): Spot => (siteId ? { mile, siteId } : { mile });
 
 export const ridgeAt = ({ mile }: Spot): Ridge | undefined => ridgesBetween(mile, mile)[0];

@@ -1,10 +1,10 @@
 // Other ways to walk a day, and which of them may be offered.
-import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import { HOUR_MS } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
+import { onceEachValue } from '../trail/remember';
 import { hasLeft, isUnderway, type Leg } from './legs';
 import { outcomeOf, type Held } from './outcome';
 import { isRidgeHazard, isThunderOrIce, missOf, risksOf, type RidgeRisk } from './ridgeRisks';
@@ -93,6 +93,9 @@ function createSearch(situation: Situation) {
       ? { walk, risks }
       : undefined;
   }
+  const trialsTo = onceEachValue((stop: Spot) =>
+    onceEachValue((departsAt: number) => trialOf(stop, departsAt)),
+  );
   function isKnownThroughout({ walk }: Trial) {
     const { gaps, unknown } = outcomeOf(walk, leg.date, held, now).onTheWay;
     return gaps.length + unknown.length === 0;
@@ -100,7 +103,7 @@ function createSearch(situation: Situation) {
 
   function clearing(stop: Spot) {
     for (const time of times) {
-      const trial = trialOf(stop, time);
+      const trial = trialsTo(stop)(time);
       if (trial?.risks.every(({ near }) => near.length === 0) && isKnownThroughout(trial))
         return trial;
     }
@@ -109,9 +112,9 @@ function createSearch(situation: Situation) {
     // With no margin, a time that has already gone by is no use to a hiker who has not left.
     const usable = times.filter(time => time >= now || isUnderway(leg, now));
     const better = usable
-      .flatMap(time => trialOf(stop, time) ?? [])
+      .flatMap(time => trialsTo(stop)(time) ?? [])
       .filter(({ risks }) => missOfStorms(risks) > missOfStorms(planned));
-    return maxBy(better.filter(isKnownThroughout), ({ risks }) => missOfStorms(risks));
+    return sortBy(better, ({ risks }) => -missOfStorms(risks)).find(isKnownThroughout);
   }
   return [clearing, missingStorms];
 }

@@ -1,11 +1,11 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
-import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
 import { likelySnowInchesOf, rainInchesOf } from '../forecasts/falls';
 import type { Hour } from '../forecasts/forecast';
 import { HEAVY_IN, isOfSum, mergeHazards, type Hazard } from '../forecasts/hazards';
 import { outlookOf, usualCover } from '../forecasts/outlook';
+import { sumOfInches } from '../trail/inches';
 import { spansOf } from '../trail/spans';
 import type { HourMet } from './weatherMet';
 
@@ -14,9 +14,9 @@ type InchesOf = (hour: Hour) => number | null;
 const wettestIn = ({ readings }: HourMet, inchesOf: InchesOf) =>
   Math.max(0, ...readings.map(({ hour }) => (hour && inchesOf(hour)) || 0));
 
-/** Hour by hour, the wettest place that is met. To a thousandth, so that ten tenths make an inch. */
+/** Hour by hour, the wettest place that is met. */
 const totalOf = (hours: HourMet[], inchesOf: InchesOf) =>
-  Math.round(1000 * sumBy(hours, met => wettestIn(met, inchesOf) * (met.share ?? 1))) / 1000;
+  sumOfInches(hours.map(met => wettestIn(met, inchesOf) * (met.share ?? 1)));
 
 /** Snow and heavy rain that these hours add up to, though no one place may have so much. */
 function ownSums(hours: HourMet[]): Hazard[] {

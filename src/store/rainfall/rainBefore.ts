@@ -1,8 +1,8 @@
 import compact from 'lodash/compact';
 import partition from 'lodash/partition';
 import range from 'lodash/range';
-import sumBy from 'lodash/sumBy';
 import { HOUR_MS, startOfHour } from '../trail/calendar';
+import { sumOfInches } from '../trail/inches';
 import { RAIN_HOURS, rainAt, type Rainfall } from './rainfall';
 
 // These thresholds are the app's own.
@@ -34,7 +34,7 @@ export interface RainBefore {
 }
 
 /** In thousandths, so that ten tenths of an inch make an inch. */
-const sumOf = (hours: RainHour[]) => sumBy(hours, ({ inches }) => Math.round(inches * 1000)) / 1000;
+const sumOf = (hours: RainHour[]) => sumOfInches(hours.map(({ inches }) => inches));
 
 function endOf(hours: RainHour[]) {
   const most = sumOf(hours) * SHARE_THAT_ENDS_IT;

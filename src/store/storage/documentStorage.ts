@@ -1,8 +1,7 @@
-import isMatch from 'lodash/isMatch';
 import pLimit from 'p-limit';
 import * as v from 'valibot';
 import { ForgottenKey, type Disk } from './disk';
-import { openVersioned, versionOf, type Format } from './schema';
+import { keepsAll, openVersioned, versionOf, type Format } from './schema';
 
 const WRITE_RETRY_MS = 2000;
 
@@ -38,8 +37,7 @@ export function createDocumentStorage(document: StoredDocument, { disk, now, rep
     onDisk.set(key, raw);
     const opened = openVersioned(raw, document, stored => v.parse(Envelope, stored).data);
     if (opened === 'newer') return { state: 'newer' } as const;
-    // Defaults may be added to what was stored, but nothing may be dropped from it.
-    const isWhole = opened !== undefined && isMatch(opened.value, opened.upgraded as object);
+    const isWhole = opened !== undefined && keepsAll(opened.value, opened.upgraded);
     if (!isWhole) wanted.set(`damaged:${key}:${now()}`, raw);
     return { state: isWhole ? 'whole' : 'damaged', data: opened?.value } as const;
   }

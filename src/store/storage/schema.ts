@@ -41,3 +41,10 @@ export function openVersioned<Value>(
     return undefined;
   }
 }
+
+/** Defaults may have been added, but nothing dropped. lodash's `isMatch` tries every pair of a list's items. */
+export function keepsAll(value: unknown, stored: unknown): boolean {
+  if (typeof stored !== 'object' || stored === null) return Object.is(value, stored);
+  const parts = value as Record<string, unknown> | null | undefined;
+  return !!parts && Object.entries(stored).every(([key, part]) => keepsAll(parts[key], part));
+}

@@ -12,10 +12,11 @@ export const LONGEST_NAME = 80;
 /** Five letters with one left out. */
 const LONG_WORD = 4;
 const SHORTEST_LOOSE_SEARCH = 3;
-/** Hikers call any site by any of these. */
-const SITE_WORDS =
-  'shelter lean to leanto hut cabin lodge camp campsite campground tentsite tent site';
-const SUMMIT_WORDS = 'mount mountain peak summit';
+/** Hikers call any place of a kind by any of these. */
+const KIND_WORDS = {
+  site: 'shelter lean to leanto hut cabin lodge camp campsite campground tentsite tent site',
+  summit: 'mount mountain peak summit',
+};
 
 /** The whole name; from the start of one of its words; from within a word; or with a slip. */
 const CLOSENESS = ['exact', 'word', 'part', 'loose'] as const;
@@ -27,16 +28,17 @@ const singular = (word: string) => (word.length > 2 ? word.replace(/s+$/, '') : 
 
 const index = once(() => {
   const search = new MiniSearch({
-    fields: ['name', 'kinds'],
+    fields: ['name', 'kind', 'kindWords'],
     tokenize: text => text.split(' '),
     processTerm: singular,
   });
-  const kindsOf = ({ place }: Named) => place && (isSite(place) ? SITE_WORDS : SUMMIT_WORDS);
+  const kindOf = ({ place }: Named) => place && (isSite(place) ? 'site' : 'summit');
+  search.addAll(Object.entries(KIND_WORDS).map(([id, kindWords]) => ({ id, kindWords })));
   search.addAll(
     namesOnTrail().map(({ words, thing }, id) => ({
       id,
       name: words.join(' '),
-      kinds: kindsOf(thing),
+      kind: kindOf(thing),
     })),
   );
   return search;
@@ -53,11 +55,15 @@ function looseMatches(words: string[]) {
   const queries = words.map((word, at): Query => {
     const isLong = word.length >= LONG_WORD && !/\d/.test(word);
     const asTyped = { queries: [word], prefix: true, fuzzy: isLong ? 1 : false };
+    // Molly's is Mollies.
+    const spellings = [asTyped, word.replace(/ys$/, 'ies'), ...(isLong ? swapsOf(word) : [])];
+    const kinds = at > 0 ? index().search({ fields: ['kindWords'], queries: spellings }) : [];
     return {
+      queries: [
+        { fields: ['name'], queries: spellings },
+        { fields: ['kind'], queries: kinds.map(({ id }) => id) },
+      ],
       combineWith: 'OR',
-      fields: at === 0 ? ['name'] : ['name', 'kinds'],
-      // Molly's is Mollies.
-      queries: [asTyped, word.replace(/ys$/, 'ies'), ...(isLong ? swapsOf(word) : [])],
     };
   });
   return index()

@@ -59,3 +59,6 @@ export function placeWithId(id: string) {
 
 /** Miles are compared as whole tenths, since sums of decimals are inexact in floats. */
 export const toTenths = (mile: number) => Math.round(mile * 10);
+
+/** For a binary search of `PLACES`. */
+export const PLACE_MILES = PLACES.map(({ mile }) => mile);

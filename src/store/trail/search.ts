@@ -1,7 +1,16 @@
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 import { milesBetween } from './miles';
-import { isSite, PLACES, placeWithId, SITES, STATES, type Place, type StateCode } from './places';
+import {
+  isSite,
+  PLACE_MILES,
+  PLACES,
+  placeWithId,
+  SITES,
+  STATES,
+  type Place,
+  type StateCode,
+} from './places';
 
 const MILEAGE_RESULTS = 20;
 
@@ -24,8 +33,6 @@ export const sitesEachSide = (mile: number, count: number) => [
   ...SITES.filter(site => site.mile === mile),
   ...SITES.filter(site => site.mile > mile).slice(0, count),
 ];
-
-const PLACE_MILES = PLACES.map(({ mile }) => mile);
 
 export function placeNearestMile(mile: number) {
   const next = sortedIndex(PLACE_MILES, mile);

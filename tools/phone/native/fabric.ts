@@ -62,7 +62,7 @@ const copy = (node: Node, change: Props, children: Node[]): Node => ({
 export type Fabric = ReturnType<typeof createFabric>;
 
 /** The UI manager: React builds the tree through it, and hears of events from it. */
-export function createFabric({ loop, complain }: Host) {
+export function createFabric({ loop, complain, world }: Host) {
   const root = createNode(ROOT_TAG, 'Root', {}).view;
   const views = new Map<number, View>();
   let mounted: View[] = [];
@@ -111,10 +111,12 @@ export function createFabric({ loop, complain }: Host) {
       createChildSet: (): Node[] => [],
       appendChildToSet: (set: Node[], child: Node) => set.push(child),
       completeRoot(_tag: number, children: Node[]) {
-        mounted.forEach(view => (view.isMounted = false));
-        mounted = [];
-        mount({ ...root.node, children });
-        fabric.onCommit(mounted);
+        world.meter.leavingOut(() => {
+          mounted.forEach(view => (view.isMounted = false));
+          mounted = [];
+          mount({ ...root.node, children });
+          fabric.onCommit(mounted);
+        });
       },
       registerEventHandler: (handler: typeof tellReact) => (tellReact = handler),
       findShadowNodeByTag_DEPRECATED: (tag: number) => views.get(tag)?.node,

@@ -36,12 +36,12 @@ const Times = v.pipe(
 );
 const Place = v.object({ hourly: v.looseObject({ time: Times }) });
 
-type Reading = (variable: (typeof VARIABLES)[number]) => unknown;
+type EntryReader = (variable: (typeof VARIABLES)[number]) => unknown;
 
 const percent = (value: unknown) => within(value, 0, 100);
 
 /** Null if a missing share could have made it ice. */
-function saysIce(ends: Reading[]) {
+function saysIce(ends: EntryReader[]) {
   const shares = ends.map(entry =>
     [entry('freezing_rain_probability'), entry('ice_pellets_probability')].map(percent),
   );
@@ -50,7 +50,7 @@ function saysIce(ends: Reading[]) {
 }
 
 /** `weather_code` gives only fog: for this model it misses thunder and ice, and is often wet when dry. */
-function coverOf(atStart: Reading): Cover | null {
+function coverOf(atStart: EntryReader): Cover | null {
   if (FOG_CODES.includes(atStart('weather_code'))) return 'fog';
   const cloud = within(atStart('cloud_cover'), 0, 100);
   if (cloud === null) return null;
@@ -66,8 +66,8 @@ function readHours({ hourly }: v.InferOutput<typeof Place>, askedAt: number) {
   const thunder = readThunder(entries, askedAt);
   return hourly.time.map((time, at) => {
     const next = hourly.time[at + 1] === time + 3600 ? at + 1 : -1;
-    const atStart: Reading = variable => cell(hourly[variable], at);
-    const atEnd: Reading = variable => cell(hourly[variable], next);
+    const atStart: EntryReader = variable => cell(hourly[variable], at);
+    const atEnd: EntryReader = variable => cell(hourly[variable], next);
     const bothEnds = [atStart, atEnd];
     return toHour(time * 1000, {
       cover: coverOf(atStart),

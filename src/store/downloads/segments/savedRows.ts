@@ -1,8 +1,8 @@
 import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import { findPlace } from '../trail/places';
-import { idsIn } from '../trail/range';
+import { findPlace } from '../../trail/places';
+import { idsIn } from '../../trail/range';
 import { placeIdsOf, type Segment } from './segment';
 
 /** Miles that Saved shows as one. `parts` are its segments, cut down to those miles. */

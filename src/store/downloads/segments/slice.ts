@@ -1,11 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import sortBy from 'lodash/sortBy';
-import { offlineDataCleared } from '../session/events';
-import { wasRefused } from '../sources/source';
-import { idsIn, isSameRange } from '../trail/range';
-import { isForPlaces } from './run';
+import { offlineDataCleared } from '../../session/events';
+import { wasRefused } from '../../sources/source';
+import { idsIn, isSameRange } from '../../trail/range';
+import { isForPlaces } from '../run';
 import { openedWithin, type Segment } from './segment';
-import { runEvents } from './slice';
+import { runEvents } from '../slice';
 
 const without = (segments: Segment[], others: Segment[]) =>
   segments.filter(segment => !others.some(other => isSameRange(segment, other)));

@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 import * as v from 'valibot';
-import { DAY_MS } from '../trail/calendar';
-import { DIRECTIONS, idsIn } from '../trail/range';
+import { DAY_MS } from '../../trail/calendar';
+import { DIRECTIONS, idsIn } from '../../trail/range';
 
 const FORGOTTEN_AFTER_MS = 15 * DAY_MS;
 
