@@ -13,7 +13,7 @@ import {
   world,
 } from '../support/app';
 import { withNoaa } from '../support/plan';
-import { after, AHEAD, holdRequests, MOUNTAINEER, SAUNDERS, SAVED } from '../support/sites';
+import { AHEAD, holdRequests, MOUNTAINEER, SAUNDERS, SAVED } from '../support/sites';
 import { HOUR, MINUTE } from '../support/world';
 
 const withAll = () => ({ ...withNoaa(), alertsUrl: world.standIn.alerts.url });
@@ -64,11 +64,8 @@ describe('when the opened place takes over 2 s', () => {
 });
 
 describe('once nothing has answered for 30 s of an Update, it is the signal', () => {
-  async function update() {
-    await press('Update');
-    await world.endure(20_000);
-    expect(statusText()).not.toContain('Offline');
-    await world.endure(26_000);
+  async function expectOffline() {
+    await world.endure(46_000);
     expect(statusText()).toContain('Offline');
     expect(statusText()).not.toContain('not answering');
   }
@@ -82,12 +79,18 @@ describe('once nothing has answered for 30 s of an Update, it is the signal', ()
 
   test('though the alerts came first', async () => {
     world.standIn.behaviour.fault = 'hang';
-    await update();
+    await press('Update');
+    await world.endure(20_000);
+    expect(statusText()).not.toContain('Offline');
+    await expectOffline();
   });
 
-  test('though some places came first', async () => {
-    world.standIn.behaviour.fault = after(7, 'hang');
-    await update();
+  test('though all that is left is tried again before it can time out', async () => {
+    world.standIn.noaa.behaviour.fault = undefined;
+    let tries = 0;
+    world.standIn.alerts.behaviour.fault = () => (++tries > 4 ? 'hang' : 'drop');
+    await press('Update');
+    await expectOffline();
   });
 });
 

@@ -14,6 +14,7 @@ import {
   stopRow,
   stops,
 } from '../support/plan';
+import { siteOf } from '../support/sites';
 import { SNOW, THUNDER, weather } from '../support/weather';
 
 /** Tuesday 13 July 2027, in the hours of `begin`. */
@@ -122,6 +123,17 @@ describe('no option is worse than the plan', () => {
     await read('Liberty Springs', [[0, 0, 16, { windgust: 55 }]], { miles: 10 });
     expect(titles()).toEqual(['Take a zero']);
     expect(advice()).toContain('No other time or stop is known to be better.');
+  });
+
+  test('a start in hours whose thunder is unknown in the valley is not offered', async () => {
+    world.standIn.behaviour.edit = (reply, request) => {
+      const unknown = [0, 3, 8, { severerisk: null }];
+      weather(isSummit(siteOf(request)) ? [0, 14, 18, THUNDER] : unknown)(reply);
+    };
+    await begin('The Birches', { hour: JULY_13 + 2 });
+    await openDay(0);
+    expect(advice()).toContain('in the thunder');
+    expect(titles()).toEqual(['Take a zero']);
   });
 
   test('a zero says what it puts off, and is not offered before a worse day', async () => {

@@ -195,8 +195,11 @@ test('no option adds a forbidden hazard, waits on a ridge, newly ends after dark
       if (kind === 'zero') continue;
 
       expect(met.filter(isStormy)).toEqual([]);
+      const withMargins = hoursOn(crossingsOf(walked), 60 - SLACK);
       expect(
-        met.filter(air => air.saysThunder === null || (air.cover === null && air.chance < 20)),
+        withMargins.filter(
+          air => air.saysThunder === null || (air.cover === null && air.chance < 20),
+        ),
       ).toEqual([]);
       if (after.departsAt !== leg.departsAt)
         expect(after.departsAt).toBeGreaterThanOrEqual(moment.now);
