@@ -220,8 +220,8 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
         left.every(({ fromMile, toMile }) => toMile <= row.fromMile || fromMile >= row.toMile),
         'deleted miles are still listed',
       );
-      // What is left of a segment can begin at another place.
-      user.opens.push(...left.map(nameOf));
+      // What is left of a segment can begin at another place, and an open of other miles goes on.
+      user.opens.push(...[...left, ...state().run.awaited].map(nameOf));
     },
     clear() {
       const through = lastSerial;

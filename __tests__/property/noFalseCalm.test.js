@@ -144,6 +144,8 @@ test.each(Object.keys(EDITS))(
       fc.array(spell, { maxLength: 8, size: 'max' }),
       fc.nat(23),
       async (spells, now) => {
+        // React Native's mocks remember every call, which a long run has no room for.
+        jest.clearAllMocks();
         const hours = hoursOf(spells);
         jest.setSystemTime(MIDNIGHT + now * HOUR);
         world.standIn.reset({ dayCount: DAYS + 1 });
@@ -162,7 +164,11 @@ test.each(Object.keys(EDITS))(
           const pills = within(rows('day-row')[day]).queryAllByTestId('pill').map(textOf);
           expect(pills).toContainEqual(expect.stringMatching(words));
         };
-        const facts = hours.map((hour, at) => factsOf(hour, source, at + 1 - now));
+        const facts = hours.map((hour, at) => {
+          // NOAA's ice is of an instant, and counts at either end of an hour.
+          const ice = hour.ice || (source === 'NOAA' && !!hours[at + 1]?.ice);
+          return factsOf({ ...hour, ice }, source, at + 1 - now);
+        });
         facts.forEach((fact, at) =>
           Object.keys(fact)
             .filter(words => at >= now && fact[words])

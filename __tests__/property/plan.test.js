@@ -204,7 +204,8 @@ test('the hiker is always in one spot, its hazards are on that day, and no edit 
       if (change.name === 'turn' || isOnKatahdin) continue;
 
       const today = legs => legs.find(({ date }) => date === dateAt(now));
-      if (!today(before)) continue;
+      // A hike whose last walk ends in the small hours has no day of its own after it.
+      if (!today(before) || after.at(-1).date < dateAt(now)) continue;
       expect(today(after).morning).toEqual(today(before).morning);
       if (change.name !== 'usual') continue;
       if (isMoving(today(before)) && now >= today(before).departsAt + 30 * MINUTE) {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { Divider } from '../../components/layout';
 import { ShortList } from '../../components/ShortList';
+import { useAfterDrawing } from '../../components/useAfterDrawing';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/days';
@@ -47,7 +48,9 @@ function WaypointRow({ waypoint, day, isFirstRidge }: RowProps) {
 
 export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }) {
   const { date } = day.leg;
-  const waypoints = useAppSelector(state => selectWaypointsOn(state, date));
+  // The ridges' hours and options fill the first screen, so the list below need not hold it up.
+  const hasList = useAfterDrawing(true) ?? day.ridges.length === 0;
+  const waypoints = useAppSelector(state => hasList && selectWaypointsOn(state, date)) || [];
   const update = usePlanUpdates(isVisible);
   const dispatch = useAppDispatch();
   // Also for an update that arrives while the day is open.

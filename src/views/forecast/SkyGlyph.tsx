@@ -84,10 +84,11 @@ export const SkyGlyph = memo(({ size = USUAL_SIZE, style, ...weather }: GlyphPro
 /** The same within a larger picture, standing on a point. */
 export function SkyMark({ x, y, ...weather }: Props & { x: number; y: number }) {
   const look = lookOf(weather);
+  const scale = USUAL_SIZE / SQUARE;
   return (
     <G
       testID={`sky-${look}`}
-      transform={`translate(${x - USUAL_SIZE / 2} ${y - USUAL_SIZE}) scale(${USUAL_SIZE / SQUARE})`}
+      transform={[scale, 0, 0, scale, x - USUAL_SIZE / 2, y - USUAL_SIZE]}
       strokeLinecap="round"
     >
       {usePaths(look)}
