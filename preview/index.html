@@ -12,11 +12,11 @@
   <body>
     <aside id="home-screen" hidden>
       <p>
-        <b>Add this to your Home Screen first</b
-        ><span
-          >, then open it there once with signal. What you save in this tab will not be there, and
-          Safari can delete it after 7 days.</span
-        >
+        <b>Add this to your Home Screen first.</b>
+        <span>
+          Then open it there once with signal. What you save in this tab will not be there, and
+          Safari can delete it after 7 days.
+        </span>
       </p>
       <button type="button">OK</button>
     </aside>

@@ -141,7 +141,7 @@ export const deleteSavedRow =
       ...alertsErrandsFor(getState(), segment),
       ...rainErrandsFor(segment),
     ]);
-    dispatch(runEvents.segmentsDeleted({ segments: gone, ownIds, ownErrands }));
+    dispatch(runEvents.segmentsDeleted({ segments: row.segments, ownIds, ownErrands }));
     dispatch(segmentsReplaced({ old: gone, by: cut }));
     dispatch(undoOffered({ name, undo: segmentsReplaced({ old: cut, by: gone }) }));
   };
