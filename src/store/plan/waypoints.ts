@@ -72,12 +72,18 @@ export function waypointsOf(leg: Leg, course: Course, held: Held, now: number): 
     .map(spot => {
       const walk = walkThere(spot);
       const endsAt = endOfStay(walk, leg.nextDeparture, course);
+      const camp = campAfter(walk, { date, endsAt }, held, now);
+      // With no walk, camp begins at 6 PM, but the stay has the daytime too.
+      const stay =
+        camp.beginsAt === walk.arrivesAt
+          ? camp
+          : sumUp(meetStaying(spot, toCome(walk.arrivesAt, endsAt, now), held.forecasts));
       return {
         ...outcomeOf(walk, date, held, now),
         kind: 'stop' as const,
         role: roleOf(spot),
-        stay: sumUp(meetStaying(spot, toCome(walk.arrivesAt, endsAt, now), held.forecasts)),
-        lowF: campAfter(walk, { date, endsAt }, held, now).lowF,
+        stay,
+        lowF: camp.lowF,
       };
     })
     .map((stop, at, all): StopWaypoint => {

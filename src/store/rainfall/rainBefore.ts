@@ -33,12 +33,12 @@ export interface RainBefore {
   fetchedAt: number;
 }
 
-/** In thousandths, so that ten tenths of an inch make an inch. */
 const sumOf = (hours: RainHour[]) => sumOfInches(hours.map(({ inches }) => inches));
 
 function endOf(hours: RainHour[]) {
   const most = sumOf(hours) * SHARE_THAT_ENDS_IT;
-  const last = hours.findIndex((_, at) => sumOf(hours.slice(0, at + 1)) >= most);
+  let soFar = 0;
+  const last = hours.findIndex(({ inches }) => (soFar = sumOfInches([soFar, inches])) >= most);
   const goesOn = hours.slice(last).every(({ inches }) => inches > 0);
   return goesOn ? null : (hours[last]?.time ?? 0) + HOUR_MS;
 }
