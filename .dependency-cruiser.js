@@ -16,6 +16,8 @@ const FEATURE_ORDER = [
   ['session', 'storage'],
   ['trail'],
 ];
+// And so within the plan, whose slices and selectors stand over all four.
+const PLAN_ORDER = ['share', 'options', 'weather', 'route'];
 const ROOT_TYPES = '^src/store/(state|thunk|services)\\.ts$';
 
 // In the store, these files may touch Redux or the outside world. All others are pure rules.
@@ -55,6 +57,16 @@ module.exports = {
             ],
           },
         ),
+      ),
+    ),
+    ...PLAN_ORDER.map((folder, at) =>
+      rule(
+        `plan-${folder}-imports-downward`,
+        { path: `^src/store/plan/${folder}/` },
+        {
+          path: '^src/store/plan/',
+          pathNot: `^src/store/plan/(${PLAN_ORDER.slice(at).join('|')})/`,
+        },
       ),
     ),
     rule(

@@ -9,7 +9,7 @@ import {
   returnToApp,
   openRange,
 } from '../../src/store/downloads/thunks';
-import { changeUsualDay } from '../../src/store/plan/edits';
+import { changeUsualDay } from '../../src/store/plan/route/edits';
 import { editPlan, sayHere } from '../../src/store/plan/thunks';
 import { appLeft, toastDismissed } from '../../src/store/session/slice';
 import { tick } from '../../src/store/session/thunks';

@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 import { Pager } from '../components/Pager';
 import { openRange } from '../store/downloads/thunks';
 import { useAppDispatch } from '../store/hooks';
-import { spotOf } from '../store/plan/spot';
+import { spotOf } from '../store/plan/route/spot';
 import { sayHere } from '../store/plan/thunks';
 import { milesAhead, milesOnFoot } from '../store/trail/miles';
 import type { Place } from '../store/trail/places';

@@ -7,8 +7,8 @@ import {
   upgradeSegmentsV1,
   upgradeSegmentsV2,
 } from './downloads/segments/segment';
-import { PlanSchema } from './plan/plan';
-import { upgradePlanV1, upgradePlanV2 } from './plan/upgrades';
+import { PlanSchema } from './plan/route/plan';
+import { upgradePlanV1, upgradePlanV2 } from './plan/route/upgrades';
 import { RainfallSchema } from './rainfall/rainfall';
 import { SettingsSchema } from './settings/settings';
 import { StarSchema } from './stars/star';

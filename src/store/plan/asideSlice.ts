@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Plan } from './plan';
+import type { Plan } from './route/plan';
 
 /** Plans that Ahead could not draw, latest first. None is ever thrown away. */
 export const plansAsideSlice = createSlice({

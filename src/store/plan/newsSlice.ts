@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { offlineDataCleared } from '../session/events';
-import type { News } from './news';
+import type { News } from './weather/news';
 
 /** What was new when the plan was last edited or a day was opened. It is not stored. */
 export const newsSlice = createSlice({

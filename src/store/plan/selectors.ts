@@ -13,19 +13,19 @@ import { idsIn, rangeAhead } from '../trail/range';
 import { onceEachValue } from '../trail/remember';
 import { placeNearestMile } from '../trail/search';
 import { KATAHDIN_FOOT_MI } from '../trail/way';
-import { alertsMetOn } from './alertsMet';
-import { daysOf, lastStay } from './days';
-import { outlookFrom } from './firstDays';
-import { hasBegun, legOn, timelineOf } from './legs';
-import { messageOf } from './message';
-import { newsOf } from './news';
-import { optionsOn } from './options';
-import { isStarted } from './plan';
-import { keysInPlayFrom, reachOf } from './reach';
-import type { Moment } from './settling';
-import { spotAt } from './walk';
-import { waypointsOf } from './waypoints';
-import { isAssumed } from './whereabouts';
+import { alertsMetOn } from './weather/alertsMet';
+import { daysOf, lastStay } from './weather/days';
+import { outlookFrom } from './weather/firstDays';
+import { hasBegun, legOn, timelineOf } from './route/legs';
+import { messageOf } from './share/message';
+import { newsOf } from './weather/news';
+import { optionsOn } from './options/options';
+import { isStarted } from './route/plan';
+import { keysInPlayFrom, reachOf } from './weather/reach';
+import type { Moment } from './route/settling';
+import { spotAt } from './route/walk';
+import { waypointsOf } from './weather/waypoints';
+import { isAssumed } from './route/whereabouts';
 
 // The default keeps a result for every minute that it has ever seen.
 const selectLatest = createSelectorCreator({

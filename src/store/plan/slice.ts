@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { NO_PLAN, type Plan } from './plan';
+import { NO_PLAN, type Plan } from './route/plan';
 
 /** The rules of each edit are in edits.ts. */
 export const planSlice = createSlice({

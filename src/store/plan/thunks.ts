@@ -9,12 +9,12 @@ import type { Thunk } from '../thunk';
 import type { Direction } from '../trail/range';
 import { planBroughtBack, planSetAside } from './asideSlice';
 import { newsKept } from './newsSlice';
-import { isStarted, type Plan } from './plan';
+import { isStarted, type Plan } from './route/plan';
 import { selectMoment, selectNews } from './selectors';
-import { applyEdit, type Edit, type Moment } from './settling';
+import { applyEdit, type Edit, type Moment } from './route/settling';
 import { planEdited } from './slice';
-import type { Spot } from './spot';
-import { reportHere, turnRound, typeStart } from './whereabouts';
+import type { Spot } from './route/spot';
+import { reportHere, turnRound, typeStart } from './route/whereabouts';
 
 /** Fixes what is new by the plan as it stands, so that no edit adds to it. */
 const keepNews =

@@ -1,7 +1,7 @@
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { changeFinish } from '../../store/plan/edits';
+import { changeFinish } from '../../store/plan/route/edits';
 import { selectHasFinished } from '../../store/plan/selectors';
 import { editPlan } from '../../store/plan/thunks';
 

@@ -1,6 +1,6 @@
 import upperFirst from 'lodash/upperFirst';
-import type { PlanDay } from '../../store/plan/days';
-import { isRainUnknown, type Fording } from '../../store/plan/fordings';
+import type { PlanDay } from '../../store/plan/weather/days';
+import { isRainUnknown, type Fording } from '../../store/plan/weather/fordings';
 import { HIGH_WATER, type RainBefore } from '../../store/rainfall/rainBefore';
 import type { Units } from '../../store/settings/settings';
 import type { PillWords } from '../forecast/words';

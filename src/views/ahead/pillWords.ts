@@ -2,7 +2,7 @@
 import lowerFirst from 'lodash/lowerFirst';
 import upperFirst from 'lodash/upperFirst';
 import type { Hazard, HazardKind } from '../../store/forecasts/hazards';
-import { hasForecast, type WeatherMet } from '../../store/plan/weatherSum';
+import { hasForecast, type WeatherMet } from '../../store/plan/weather/weatherSum';
 import type { Units } from '../../store/settings/settings';
 import { describeUnknown, HAZARDS, type PillWords } from '../forecast/words';
 import { formatSpeed, formatTemp, joined } from '../format';

@@ -1,9 +1,9 @@
 import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 import { isOfSum, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
-import type { AlertMet } from '../../store/plan/alertsMet';
-import type { PlanDay } from '../../store/plan/days';
-import { hasForecast, type WeatherMet } from '../../store/plan/weatherSum';
+import type { AlertMet } from '../../store/plan/weather/alertsMet';
+import type { PlanDay } from '../../store/plan/weather/days';
+import { hasForecast, type WeatherMet } from '../../store/plan/weather/weatherSum';
 import type { Units } from '../../store/settings/settings';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { nameNotice, officialPillsOf } from '../alerts/words';

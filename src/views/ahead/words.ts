@@ -1,8 +1,8 @@
-import type { PlanDay } from '../../store/plan/days';
-import { hasLeft, type Leg } from '../../store/plan/legs';
-import { roadOf, type Spot } from '../../store/plan/spot';
-import { nameSpot, shortName } from '../../store/plan/spotName';
-import { isWalk, walkTo, type Walk } from '../../store/plan/walk';
+import type { PlanDay } from '../../store/plan/weather/days';
+import { hasLeft, type Leg } from '../../store/plan/route/legs';
+import { roadOf, type Spot } from '../../store/plan/route/spot';
+import { nameSpot, shortName } from '../../store/plan/route/spotName';
+import { isWalk, walkTo, type Walk } from '../../store/plan/route/walk';
 import type { Units } from '../../store/settings/settings';
 import type { Ridge } from '../../store/trail/ridges';
 import { crossesSummit } from '../../store/trail/way';

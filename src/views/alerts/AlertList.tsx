@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { fold, isInForceDuring, type Notice } from '../../store/alerts/notices';
 import { selectNoticesAt } from '../../store/alerts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { meetsOn } from '../../store/plan/alertsMet';
+import { meetsOn } from '../../store/plan/weather/alertsMet';
 import { selectAlertsMet } from '../../store/plan/selectors';
 import { selectMinute } from '../../store/session/selectors';
 import type { Place } from '../../store/trail/places';

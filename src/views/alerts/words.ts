@@ -1,7 +1,7 @@
 import uniqBy from 'lodash/uniqBy';
 import { isSevere } from '../../store/alerts/alert';
 import { levelOf, type Notice } from '../../store/alerts/notices';
-import type { AlertMet } from '../../store/plan/alertsMet';
+import type { AlertMet } from '../../store/plan/weather/alertsMet';
 import type { PillWords } from '../forecast/words';
 import { formatMoment, formatWeekday } from '../formatTime';
 

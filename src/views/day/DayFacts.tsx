@@ -1,8 +1,8 @@
 import { Block } from '../../components/layout';
 import { Muted, Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import type { PlanDay } from '../../store/plan/days';
-import { sunAt } from '../../store/plan/stops';
+import type { PlanDay } from '../../store/plan/weather/days';
+import { sunAt } from '../../store/plan/route/stops';
 import { selectMinute } from '../../store/session/selectors';
 import { fordPillsOf } from '../ahead/fordWords';
 import { describeMissing } from '../ahead/pillWords';

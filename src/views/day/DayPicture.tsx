@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
 import { useAppSelector } from '../../store/hooks';
-import type { PlanDay } from '../../store/plan/days';
+import type { PlanDay } from '../../store/plan/weather/days';
 import { selectMinute } from '../../store/session/selectors';
 import { Lanes, Note, useChartWidth } from '../forecast/chartParts';
 import { SkyMark } from '../forecast/SkyGlyph';

@@ -1,7 +1,7 @@
 import { Caption, Muted, Title } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { isRainUnknown } from '../../store/plan/fordings';
-import type { FordWaypoint } from '../../store/plan/waypoints';
+import { isRainUnknown } from '../../store/plan/weather/fordings';
+import type { FordWaypoint } from '../../store/plan/weather/waypoints';
 import { selectMinute } from '../../store/session/selectors';
 import { HOUR_MS, startOfHour } from '../../store/trail/calendar';
 import { describeRain } from '../ahead/fordWords';

@@ -4,7 +4,7 @@ import { Row } from '../../components/Row';
 import { Label, Muted } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import { selectGuess } from '../../store/plan/selectors';
-import { roadOf, siteAt } from '../../store/plan/spot';
+import { roadOf, siteAt } from '../../store/plan/route/spot';
 import { roundMile } from '../../store/trail/way';
 import { callSpot } from '../ahead/words';
 import { sentence } from '../format';

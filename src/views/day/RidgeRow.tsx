@@ -2,7 +2,7 @@ import { use } from 'react';
 import { Glyph } from '../../components/Glyph';
 import { Line } from '../../components/layout';
 import { Caption, Muted, Title } from '../../components/Text';
-import type { RidgeWaypoint } from '../../store/plan/waypoints';
+import type { RidgeWaypoint } from '../../store/plan/weather/waypoints';
 import type { Units } from '../../store/settings/settings';
 import { milesBetween } from '../../store/trail/miles';
 import { highPointNear } from '../../store/trail/ridges';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Box } from '../../components/layout';
 import { Caption } from '../../components/Text';
-import type { RidgeWaypoint } from '../../store/plan/waypoints';
+import type { RidgeWaypoint } from '../../store/plan/weather/waypoints';
 import { instantOf } from '../../store/trail/calendar';
 import type { Span } from '../../store/trail/spans';
 import { BAR_TEXT, space } from '../../styles/theme';

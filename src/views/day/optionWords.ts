@@ -1,8 +1,8 @@
 import upperFirst from 'lodash/upperFirst';
 import { mergeHazards } from '../../store/forecasts/hazards';
-import { isUnderway, type Leg } from '../../store/plan/legs';
-import type { Option, Options, Proviso, PutOff } from '../../store/plan/options';
-import { ridgeAt } from '../../store/plan/spot';
+import { isUnderway, type Leg } from '../../store/plan/route/legs';
+import type { Option, Options, Proviso, PutOff } from '../../store/plan/options/options';
+import { ridgeAt } from '../../store/plan/route/spot';
 import type { Units } from '../../store/settings/settings';
 import { listBriefly } from '../ahead/pillWords';
 import { callRidge, callSpot, describeWalk } from '../ahead/words';

@@ -1,9 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import upperFirst from 'lodash/upperFirst';
 import type { Hazard } from '../../store/forecasts/hazards';
-import type { PlanDay } from '../../store/plan/days';
-import { isUnderway } from '../../store/plan/legs';
-import { missOf, type RidgeConcern, type RidgeRisk } from '../../store/plan/ridgeRisks';
+import type { PlanDay } from '../../store/plan/weather/days';
+import { isUnderway } from '../../store/plan/route/legs';
+import { missOf, type RidgeConcern, type RidgeRisk } from '../../store/plan/weather/ridgeRisks';
 import type { Units } from '../../store/settings/settings';
 import { callRidge } from '../ahead/words';
 import { formatSpeed, listOf } from '../format';

@@ -5,7 +5,7 @@ import { Box, Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Label, Muted, Title } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import type { FirstDayOutlook } from '../../store/plan/firstDays';
+import type { FirstDayOutlook } from '../../store/plan/weather/firstDays';
 import { selectFirstDayOutlooks } from '../../store/plan/selectors';
 import { space } from '../../styles/theme';
 import { listFords } from '../ahead/fordWords';

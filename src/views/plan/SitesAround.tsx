@@ -1,6 +1,6 @@
 import { Box } from '../../components/layout';
 import { useAppSelector } from '../../store/hooks';
-import { spotOf, type Spot } from '../../store/plan/spot';
+import { spotOf, type Spot } from '../../store/plan/route/spot';
 import { milesAhead } from '../../store/trail/miles';
 import { sitesEachSide } from '../../store/trail/search';
 import { roundMile, trailMileOf } from '../../store/trail/way';

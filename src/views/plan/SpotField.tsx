@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { FieldNote, FieldWithAction } from '../../components/Field';
 import { Box } from '../../components/layout';
-import { spotAtMile, spotOfNamed, type Spot } from '../../store/plan/spot';
+import { spotAtMile, spotOfNamed, type Spot } from '../../store/plan/route/spot';
 import { parseMile } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
 import { keyOf, LONGEST_NAME, stateNamed, thingsNamed } from '../../store/trail/names';

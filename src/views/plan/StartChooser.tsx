@@ -2,7 +2,7 @@ import { ScrollView } from 'react-native';
 import { Block } from '../../components/layout';
 import { Headline, Muted } from '../../components/Text';
 import { useAppDispatch } from '../../store/hooks';
-import type { Spot } from '../../store/plan/spot';
+import type { Spot } from '../../store/plan/route/spot';
 import { sayHere, startAt } from '../../store/plan/thunks';
 import { BringBackPlan } from './BringBackPlan';
 import { SpotField } from './SpotField';

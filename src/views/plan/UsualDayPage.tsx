@@ -1,8 +1,8 @@
 import { OptionGrid } from '../../components/OptionGrid';
 import { Muted } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { changeUsualDay } from '../../store/plan/edits';
-import { speedOf, type UsualDay } from '../../store/plan/plan';
+import { changeUsualDay } from '../../store/plan/route/edits';
+import { speedOf, type UsualDay } from '../../store/plan/route/plan';
 import { selectHasTodayBegun } from '../../store/plan/selectors';
 import { editPlan } from '../../store/plan/thunks';
 import type { Thunk } from '../../store/thunk';

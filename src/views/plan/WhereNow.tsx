@@ -1,7 +1,7 @@
 import { Dialog } from '../../components/Dialog';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectGuess } from '../../store/plan/selectors';
-import type { Spot } from '../../store/plan/spot';
+import type { Spot } from '../../store/plan/route/spot';
 import { sayHere } from '../../store/plan/thunks';
 import { SitesAround } from './SitesAround';
 import { SpotField } from './SpotField';

@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { LONGEST_WAIT_DAYS, MILES_A_DAY, SPEEDS_MPH } from '../../store/plan/plan';
+import { LONGEST_WAIT_DAYS, MILES_A_DAY, SPEEDS_MPH } from '../../store/plan/route/plan';
 import { addDays } from '../../store/trail/calendar';
 import { formatDay, formatTimeOfDay } from '../formatTime';
 

@@ -1,12 +1,12 @@
 import min from 'lodash/min';
-import { isLessCertain, type ForecastsById } from '../forecasts/forecast';
-import { mergeHazards, type Hazard, type HazardKind } from '../forecasts/hazards';
-import { HOUR_MS, instantOf } from '../trail/calendar';
-import { onceEachKey, onceEachValue } from '../trail/remember';
-import type { Span } from '../trail/spans';
-import { crossingsOf, type Crossing } from './crossings';
+import { isLessCertain, type ForecastsById } from '../../forecasts/forecast';
+import { mergeHazards, type Hazard, type HazardKind } from '../../forecasts/hazards';
+import { HOUR_MS, instantOf } from '../../trail/calendar';
+import { onceEachKey, onceEachValue } from '../../trail/remember';
+import type { Span } from '../../trail/spans';
+import { crossingsOf, type Crossing } from '../route/crossings';
 import { toCome } from './outcome';
-import type { Walk } from './walk';
+import type { Walk } from '../route/walk';
 import { hoursIn, meetBetween, type HourMet } from './weatherMet';
 
 // These margins are the app's own.

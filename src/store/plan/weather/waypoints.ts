@@ -1,16 +1,16 @@
 import sortBy from 'lodash/sortBy';
 import uniqWith from 'lodash/uniqWith';
-import { instantOf } from '../trail/calendar';
-import { milesAhead } from '../trail/miles';
-import { isOnKatahdin } from '../trail/way';
-import { crossingsOf } from './crossings';
+import { instantOf } from '../../trail/calendar';
+import { milesAhead } from '../../trail/miles';
+import { isOnKatahdin } from '../../trail/way';
+import { crossingsOf } from '../route/crossings';
 import { fordingsOf, type Fording } from './fordings';
-import { endOfStay, setoutFor, type Leg } from './legs';
+import { endOfStay, setoutFor, type Leg } from '../route/legs';
 import { campAfter, outcomeOf, toCome, type Camp, type Held, type Outcome } from './outcome';
 import { ridgeWeatherOf, type RidgeWeather } from './ridgeWeather';
-import { isSameSpot, type Spot } from './spot';
-import { roadsAhead, sitesAhead, type Course } from './stops';
-import { passesAt, walkTo, type Walk } from './walk';
+import { isSameSpot, type Spot } from '../route/spot';
+import { roadsAhead, sitesAhead, type Course } from '../route/stops';
+import { passesAt, walkTo, type Walk } from '../route/walk';
 import { meetStaying } from './weatherMet';
 import { sumUp, type WeatherMet } from './weatherSum';
 

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
-import { ridgesBetween, type Ridge } from '../trail/ridges';
+import { ridgesBetween, type Ridge } from '../../trail/ridges';
 import { passesAt, type Walk } from './walk';
 
 /** The part of a ridge that one walk covers. */

@@ -1,12 +1,12 @@
 import minBy from 'lodash/minBy';
 import * as v from 'valibot';
-import { fordsBetween, roadAt } from '../trail/landmarks';
-import { milesBetween } from '../trail/miles';
-import type { Named } from '../trail/named';
-import { findPlace, isSite, SITES, type Place, type Position } from '../trail/places';
-import { sitesNear } from '../trail/position';
-import { ridgesBetween, type Ridge } from '../trail/ridges';
-import { WAY_END_MI } from '../trail/way';
+import { fordsBetween, roadAt } from '../../trail/landmarks';
+import { milesBetween } from '../../trail/miles';
+import type { Named } from '../../trail/named';
+import { findPlace, isSite, SITES, type Place, type Position } from '../../trail/places';
+import { sitesNear } from '../../trail/position';
+import { ridgesBetween, type Ridge } from '../../trail/ridges';
+import { WAY_END_MI } from '../../trail/way';
 
 /** A mile or a fix this near to a site or a stop is at it. */
 export const SNAP_MI = 0.3;

@@ -1,6 +1,6 @@
 import pickBy from 'lodash/pickBy';
 import * as v from 'valibot';
-import { isCalendarDate } from '../trail/calendar';
+import { isCalendarDate } from '../../trail/calendar';
 import { SpotSchema } from './spot';
 
 export const MILES_A_DAY = { least: 4, usual: 12, most: 30 };

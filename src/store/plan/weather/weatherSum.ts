@@ -1,12 +1,12 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import uniq from 'lodash/uniq';
-import { likelySnowInchesOf, rainInchesOf } from '../forecasts/falls';
-import type { Hour } from '../forecasts/forecast';
-import { HEAVY_IN, isOfSum, mergeHazards, type Hazard } from '../forecasts/hazards';
-import { outlookOf, usualCover } from '../forecasts/outlook';
-import { sumOfInches } from '../trail/inches';
-import { spansOf } from '../trail/spans';
+import { likelySnowInchesOf, rainInchesOf } from '../../forecasts/falls';
+import type { Hour } from '../../forecasts/forecast';
+import { HEAVY_IN, isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
+import { outlookOf, usualCover } from '../../forecasts/outlook';
+import { sumOfInches } from '../../trail/inches';
+import { spansOf } from '../../trail/spans';
 import type { HourMet } from './weatherMet';
 
 type InchesOf = (hour: Hour) => number | null;

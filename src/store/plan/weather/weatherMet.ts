@@ -1,16 +1,16 @@
 import compact from 'lodash/compact';
 import range from 'lodash/range';
 import uniq from 'lodash/uniq';
-import type { ForecastsById } from '../forecasts/forecast';
-import { readingAt, type Reading } from '../forecasts/reading';
-import { HOUR_MS, startOfHour } from '../trail/calendar';
-import { TRAIL_LENGTH_MI } from '../trail/places';
-import { ridgesBetween } from '../trail/ridges';
-import type { Span } from '../trail/spans';
-import { crossesSummit, trailMileOf } from '../trail/way';
+import type { ForecastsById } from '../../forecasts/forecast';
+import { readingAt, type Reading } from '../../forecasts/reading';
+import { HOUR_MS, startOfHour } from '../../trail/calendar';
+import { TRAIL_LENGTH_MI } from '../../trail/places';
+import { ridgesBetween } from '../../trail/ridges';
+import type { Span } from '../../trail/spans';
+import { crossesSummit, trailMileOf } from '../../trail/way';
 import { nearestPlaces } from './nearestPlaces';
-import type { Spot } from './spot';
-import { spotAt, walksDuring, type Walk } from './walk';
+import type { Spot } from '../route/spot';
+import { spotAt, walksDuring, type Walk } from '../route/walk';
 
 /** The weather of every place that stands for where the hiker is during one hour. */
 export interface HourMet {

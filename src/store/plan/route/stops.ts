@@ -1,14 +1,20 @@
 import minBy from 'lodash/minBy';
 import sortedIndex from 'lodash/sortedIndex';
 import sortedLastIndex from 'lodash/sortedLastIndex';
-import { sunOn } from '../forecasts/sun';
-import { ROADS } from '../trail/landmarks';
-import { inOrderFrom, milesAhead, milesBetween, signOf } from '../trail/miles';
-import { SITES } from '../trail/places';
-import type { Direction } from '../trail/range';
-import { ridgesBetween } from '../trail/ridges';
-import { placeNearestMile } from '../trail/search';
-import { isOnKatahdin, KATAHDIN_FOOT_MI, roundMile, trailMileOf, WAY_END_MI } from '../trail/way';
+import { sunOn } from '../../forecasts/sun';
+import { ROADS } from '../../trail/landmarks';
+import { inOrderFrom, milesAhead, milesBetween, signOf } from '../../trail/miles';
+import { SITES } from '../../trail/places';
+import type { Direction } from '../../trail/range';
+import { ridgesBetween } from '../../trail/ridges';
+import { placeNearestMile } from '../../trail/search';
+import {
+  isOnKatahdin,
+  KATAHDIN_FOOT_MI,
+  roundMile,
+  trailMileOf,
+  WAY_END_MI,
+} from '../../trail/way';
 import { isExposed, isOutOfTheWay, siteAt, spotAtMile, spotOf, type Spot } from './spot';
 import { walkTo, type Setout, type Walk } from './walk';
 

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { addDays, HOUR_MS, instantOf, trailDate } from '../trail/calendar';
+import { addDays, HOUR_MS, instantOf, trailDate } from '../../trail/calendar';
 import { DAY_ENDS, WALKING_HOURS } from './legs';
 import { USUAL_LEAVING_HOUR } from './plan';
 import { bareSpot, spotAtMile, SpotSchema } from './spot';

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference';
 import union from 'lodash/union';
-import type { HazardKind } from '../forecasts/hazards';
+import type { HazardKind } from '../../forecasts/hazards';
 import type { PlanDay } from './days';
 import { hasForecast } from './weatherSum';
 

@@ -2,15 +2,28 @@
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
-import { HOUR_MS } from '../trail/calendar';
-import { milesAhead } from '../trail/miles';
-import { onceEachValue } from '../trail/remember';
-import { hasLeft, isUnderway, type Leg } from './legs';
-import { outcomeOf, type Held } from './outcome';
-import { isRidgeHazard, isThunderOrIce, missOf, risksOf, type RidgeRisk } from './ridgeRisks';
-import { isExposed, isSameSpot, roadOf, type Spot } from './spot';
-import { endsAfterDark, isOnTheWay, roadsAhead, sitesAhead, sunAt, type Course } from './stops';
-import { walkTo, type Walk } from './walk';
+import { HOUR_MS } from '../../trail/calendar';
+import { milesAhead } from '../../trail/miles';
+import { onceEachValue } from '../../trail/remember';
+import { hasLeft, isUnderway, type Leg } from '../route/legs';
+import { outcomeOf, type Held } from '../weather/outcome';
+import {
+  isRidgeHazard,
+  isThunderOrIce,
+  missOf,
+  risksOf,
+  type RidgeRisk,
+} from '../weather/ridgeRisks';
+import { isExposed, isSameSpot, roadOf, type Spot } from '../route/spot';
+import {
+  endsAfterDark,
+  isOnTheWay,
+  roadsAhead,
+  sitesAhead,
+  sunAt,
+  type Course,
+} from '../route/stops';
+import { walkTo, type Walk } from '../route/walk';
 
 const STEP_MS = HOUR_MS / 2;
 const MORE_GUSTS_MPH = 10;

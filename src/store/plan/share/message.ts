@@ -1,12 +1,12 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
-import { levelOf, LEVELS } from '../alerts/notices';
-import type { Units } from '../settings/settings';
-import { addDays, trailDate } from '../trail/calendar';
-import { meetsOn, type AlertMet } from './alertsMet';
-import type { PlanDay } from './days';
+import { levelOf, LEVELS } from '../../alerts/notices';
+import type { Units } from '../../settings/settings';
+import { addDays, trailDate } from '../../trail/calendar';
+import { meetsOn, type AlertMet } from '../weather/alertsMet';
+import type { PlanDay } from '../weather/days';
 import { hour, monthAndDay, nameEvent, nameLow, namesOn, nameStop, weekday } from './messageWords';
-import { forecastsOf } from './reach';
+import { forecastsOf } from '../weather/reach';
 
 /** An inReach counts a typed number against its 160. */
 const MOST_CHARACTERS = 148;

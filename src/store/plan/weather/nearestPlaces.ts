@@ -1,5 +1,5 @@
 import sortedIndex from 'lodash/sortedIndex';
-import { PLACE_MILES, PLACES, type Place } from '../trail/places';
+import { PLACE_MILES, PLACES, type Place } from '../../trail/places';
 
 const FURTHEST_BORROWED_MI = 10;
 /** So that a sum of decimals cannot undo a tie. */

@@ -2,9 +2,9 @@
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
-import type { Clock } from '../forecasts/forecast';
-import { milesAhead } from '../trail/miles';
-import type { Direction } from '../trail/range';
+import type { Clock } from '../../forecasts/forecast';
+import { milesAhead } from '../../trail/miles';
+import type { Direction } from '../../trail/range';
 import { legOn, timelineOf } from './legs';
 import { withChoices, type Plan, type Start, type StartedPlan } from './plan';
 import { isSameSpot } from './spot';

@@ -1,6 +1,6 @@
-import type { Mark } from '../downloads/coverage';
+import type { Mark } from '../../downloads/coverage';
 import type { Reach } from './reach';
-import { lenientFreshnessOf } from '../forecasts/forecast';
+import { lenientFreshnessOf } from '../../forecasts/forecast';
 
 type Hitches = { isPending: boolean; isUnsaved: boolean; lacksAlerts: boolean };
 

@@ -1,10 +1,17 @@
 import clamp from 'lodash/clamp';
 import max from 'lodash/max';
-import { addDays, earlierDate, HOUR_MS, instantOf, MINUTE_MS, trailDate } from '../trail/calendar';
-import { milesAhead } from '../trail/miles';
-import { TRAIL_LENGTH_MI } from '../trail/places';
-import type { Direction } from '../trail/range';
-import { isOnKatahdin } from '../trail/way';
+import {
+  addDays,
+  earlierDate,
+  HOUR_MS,
+  instantOf,
+  MINUTE_MS,
+  trailDate,
+} from '../../trail/calendar';
+import { milesAhead } from '../../trail/miles';
+import { TRAIL_LENGTH_MI } from '../../trail/places';
+import type { Direction } from '../../trail/range';
+import { isOnKatahdin } from '../../trail/way';
 import { isWaitingOn, speedOf, usualDayOn, type StartedPlan } from './plan';
 import { bareSpot, isSameSpot, roadOf, type Spot } from './spot';
 import {

@@ -1,14 +1,14 @@
 // The words of a satellite message, which its reader must understand with no key.
 import deburr from 'lodash/deburr';
 import uniq from 'lodash/uniq';
-import { FALL_DURING, mergeHazards, type Hazard } from '../forecasts/hazards';
-import type { Units } from '../settings/settings';
-import { degreesIn, rainAmountIn, snowDepthIn, speedIn } from '../settings/units';
-import { dayOfMonth, monthOf, trailDate, trailHour, weekdayOf } from '../trail/calendar';
-import type { PlanDay } from './days';
-import { isRainUnknown } from './fordings';
-import { nameSpot, shortName } from './spotName';
-import { hasForecast } from './weatherSum';
+import { FALL_DURING, mergeHazards, type Hazard } from '../../forecasts/hazards';
+import type { Units } from '../../settings/settings';
+import { degreesIn, rainAmountIn, snowDepthIn, speedIn } from '../../settings/units';
+import { dayOfMonth, monthOf, trailDate, trailHour, weekdayOf } from '../../trail/calendar';
+import type { PlanDay } from '../weather/days';
+import { isRainUnknown } from '../weather/fordings';
+import { nameSpot, shortName } from '../route/spotName';
+import { hasForecast } from '../weather/weatherSum';
 
 const LONGEST_STOP = 14;
 const LONGEST_EVENT = 40;

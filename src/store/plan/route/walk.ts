@@ -1,8 +1,8 @@
-import { HOUR_MS } from '../trail/calendar';
-import { milesBetween } from '../trail/miles';
-import { levelMiles } from '../trail/profile';
-import type { Span } from '../trail/spans';
-import { roundMile } from '../trail/way';
+import { HOUR_MS } from '../../trail/calendar';
+import { milesBetween } from '../../trail/miles';
+import { levelMiles } from '../../trail/profile';
+import type { Span } from '../../trail/spans';
+import { roundMile } from '../../trail/way';
 import { isSameSpot, spurOf, type Spot } from './spot';
 
 const HALVINGS = 12;

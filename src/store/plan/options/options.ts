@@ -1,18 +1,24 @@
 import compact from 'lodash/compact';
 import max from 'lodash/max';
 import min from 'lodash/min';
-import { milesAhead } from '../trail/miles';
-import type { Ridge } from '../trail/ridges';
-import { isOnKatahdin } from '../trail/way';
-import { crossingsOf } from './crossings';
-import { chooseWalk, takeZero } from './edits';
-import { hasLeft, isUnderway, legOn } from './legs';
-import { outcomeOf, type Held, type Outcome } from './outcome';
-import type { StartedPlan } from './plan';
-import { MARGIN_MS, risksOf, withWholeDay, type RidgeDay, type RidgeRisk } from './ridgeRisks';
-import { applyEdit, timelineAt, type Edit, type Moment } from './settling';
-import { isExposed, ridgeAt } from './spot';
-import { isOnTheWay } from './stops';
+import { milesAhead } from '../../trail/miles';
+import type { Ridge } from '../../trail/ridges';
+import { isOnKatahdin } from '../../trail/way';
+import { crossingsOf } from '../route/crossings';
+import { chooseWalk, takeZero } from '../route/edits';
+import { hasLeft, isUnderway, legOn } from '../route/legs';
+import { outcomeOf, type Held, type Outcome } from '../weather/outcome';
+import type { StartedPlan } from '../route/plan';
+import {
+  MARGIN_MS,
+  risksOf,
+  withWholeDay,
+  type RidgeDay,
+  type RidgeRisk,
+} from '../weather/ridgeRisks';
+import { applyEdit, timelineAt, type Edit, type Moment } from '../route/settling';
+import { isExposed, ridgeAt } from '../route/spot';
+import { isOnTheWay } from '../route/stops';
 import { bestTrials, isWorse, wayOffRidge, type Situation } from './trials';
 
 /** A ridge that an option leaves for a later day. Without `risk`, that day is past the plan's end. */

@@ -1,10 +1,10 @@
 // The edits that say where the hiker is, or that leave it in doubt.
-import type { Clock } from '../forecasts/forecast';
-import { MORNING_BEGINS } from '../forecasts/night';
-import { addDays, HOUR_MS, trailDate, trailHour } from '../trail/calendar';
-import { milesAhead, milesBetween } from '../trail/miles';
-import { TRAIL_LENGTH_MI } from '../trail/places';
-import { acrossSummit, crossesSummit, isOnKatahdin, roundMile, trailMileOf } from '../trail/way';
+import type { Clock } from '../../forecasts/forecast';
+import { MORNING_BEGINS } from '../../forecasts/night';
+import { addDays, HOUR_MS, trailDate, trailHour } from '../../trail/calendar';
+import { milesAhead, milesBetween } from '../../trail/miles';
+import { TRAIL_LENGTH_MI } from '../../trail/places';
+import { acrossSummit, crossesSummit, isOnKatahdin, roundMile, trailMileOf } from '../../trail/way';
 import { hasBegun, isOver, type Leg } from './legs';
 import { isStarted, withChoices, type Plan, type Start, type StartedPlan } from './plan';
 import {

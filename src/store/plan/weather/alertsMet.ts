@@ -1,13 +1,13 @@
 import clamp from 'lodash/clamp';
-import { shownUntil, type Alert, type Footprint } from '../alerts/alert';
-import { footprintOf } from '../alerts/footprint';
-import type { Notice } from '../alerts/notices';
-import { overlap, type Span } from '../trail/spans';
-import { acrossSummit, trailMileOf } from '../trail/way';
+import { shownUntil, type Alert, type Footprint } from '../../alerts/alert';
+import { footprintOf } from '../../alerts/footprint';
+import type { Notice } from '../../alerts/notices';
+import { overlap, type Span } from '../../trail/spans';
+import { acrossSummit, trailMileOf } from '../../trail/way';
 import type { PlanDay } from './days';
-import { isUnderway, type Leg } from './legs';
-import type { Spot } from './spot';
-import { passesAt } from './walk';
+import { isUnderway, type Leg } from '../route/legs';
+import type { Spot } from '../route/spot';
+import { passesAt } from '../route/walk';
 
 /** An alert, and the days on which it covers the hiker, where and when they are there. */
 export type AlertMet = Notice & { days: { date: string; isOnlyInCamp: boolean }[] };

@@ -1,4 +1,4 @@
-import { addDays, instantOf } from '../trail/calendar';
+import { addDays, instantOf } from '../../trail/calendar';
 import { hasBegun, hasLeft, isOver, legOn, setoutFor } from './legs';
 import {
   isWaitingOn,

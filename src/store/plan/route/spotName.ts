@@ -1,6 +1,6 @@
-import { recount, type Origin } from '../trail/miles';
-import { PLACES } from '../trail/places';
-import { trailMileOf } from '../trail/way';
+import { recount, type Origin } from '../../trail/miles';
+import { PLACES } from '../../trail/places';
+import { trailMileOf } from '../../trail/way';
 import { roadOf, siteAt, type Spot } from './spot';
 
 /** Its site, road or summit, or else its mile. */

@@ -1,11 +1,11 @@
 import min from 'lodash/min';
-import { mergeHazards } from '../forecasts/hazards';
-import { unknownsAmong } from '../forecasts/unknowns';
+import { mergeHazards } from '../../forecasts/hazards';
+import { unknownsAmong } from '../../forecasts/unknowns';
 import { previewDays } from './days';
-import { changeFirstDay } from './edits';
+import { changeFirstDay } from '../route/edits';
 import type { Held } from './outcome';
-import type { StartedPlan } from './plan';
-import { applyEdit, timelineAt, type Moment } from './settling';
+import type { StartedPlan } from '../route/plan';
+import { applyEdit, timelineAt, type Moment } from '../route/settling';
 
 const DAYS_COMPARED = 5;
 

@@ -1,11 +1,11 @@
 import compact from 'lodash/compact';
 import maxBy from 'lodash/maxBy';
 import min from 'lodash/min';
-import { windChillF } from '../forecasts/feelsLike';
-import { highest } from '../forecasts/figures';
-import type { ForecastsById } from '../forecasts/forecast';
-import { instantOf } from '../trail/calendar';
-import type { Crossing } from './crossings';
+import { windChillF } from '../../forecasts/feelsLike';
+import { highest } from '../../forecasts/figures';
+import type { ForecastsById } from '../../forecasts/forecast';
+import { instantOf } from '../../trail/calendar';
+import type { Crossing } from '../route/crossings';
 import { toCome } from './outcome';
 import { hoursOnRidge } from './ridgeRisks';
 import { sumUp } from './weatherSum';

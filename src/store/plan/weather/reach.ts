@@ -1,11 +1,11 @@
 import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
-import { ageOf, worstAgeOf, type Clock } from '../forecasts/forecast';
-import { HOUR_MS } from '../trail/calendar';
-import { FORDS } from '../trail/landmarks';
-import { milesAhead, milesBetween } from '../trail/miles';
-import { PLACES, placeWithId } from '../trail/places';
-import type { Direction } from '../trail/range';
+import { ageOf, worstAgeOf, type Clock } from '../../forecasts/forecast';
+import { HOUR_MS } from '../../trail/calendar';
+import { FORDS } from '../../trail/landmarks';
+import { milesAhead, milesBetween } from '../../trail/miles';
+import { PLACES, placeWithId } from '../../trail/places';
+import type { Direction } from '../../trail/range';
 import type { PlanDay } from './days';
 
 const NEAR_DAYS = 3;

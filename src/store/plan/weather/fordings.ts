@@ -1,8 +1,8 @@
 import sortBy from 'lodash/sortBy';
-import { rainBefore, type RainBefore } from '../rainfall/rainBefore';
-import type { RainfallByFord } from '../rainfall/rainfall';
-import { fordsBetween, type Ford } from '../trail/landmarks';
-import { passesAt, type Walk } from './walk';
+import { rainBefore, type RainBefore } from '../../rainfall/rainBefore';
+import type { RainfallByFord } from '../../rainfall/rainfall';
+import { fordsBetween, type Ford } from '../../trail/landmarks';
+import { passesAt, type Walk } from '../route/walk';
 
 /** A ford on a day's walk, with the rain before it if that is known. Rain does not decide a ferry's river. */
 export type Fording = { ford: Ford; at: number; rain?: RainBefore };

@@ -1,15 +1,15 @@
 // What a walk and its night come to. A day of the plan and a choice beside it are both told from here.
 import compact from 'lodash/compact';
 import min from 'lodash/min';
-import type { ForecastsById } from '../forecasts/forecast';
-import { leftOf, lowDuring, nightAfter } from '../forecasts/night';
-import { readingAt } from '../forecasts/reading';
-import type { RainfallByFord } from '../rainfall/rainfall';
-import { startOfHour } from '../trail/calendar';
+import type { ForecastsById } from '../../forecasts/forecast';
+import { leftOf, lowDuring, nightAfter } from '../../forecasts/night';
+import { readingAt } from '../../forecasts/reading';
+import type { RainfallByFord } from '../../rainfall/rainfall';
+import { startOfHour } from '../../trail/calendar';
 import { fordingsOf } from './fordings';
-import type { Spot } from './spot';
-import { endsAfterDark } from './stops';
-import type { Walk } from './walk';
+import type { Spot } from '../route/spot';
+import { endsAfterDark } from '../route/stops';
+import type { Walk } from '../route/walk';
 import { hoursIn, meetAlong, meetAt, meetStaying } from './weatherMet';
 import { sumUp } from './weatherSum';
 
