@@ -21,8 +21,8 @@ const project = (platform, tests) => ({
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   testEnvironment: '<rootDir>/__tests__/support/environment.js',
   testMatch: [`<rootDir>/__tests__/**/${tests}.test.js`],
-  // A global is slow to reach from inside Jest's sandbox, and the stand-in's weather is all sums.
-  sandboxInjectedGlobals: ['Math'],
+  // A global is slow to reach from inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String'],
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!(${COMPILED.join('|')})/)`],
@@ -30,5 +30,6 @@ const project = (platform, tests) => ({
 
 module.exports = {
   projects: [project('ios', '*'), project('android', ON_BOTH)],
+  maxWorkers: '100%',
   testTimeout: 60_000,
 };

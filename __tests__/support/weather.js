@@ -1,5 +1,4 @@
 // Exact weather for the stand-in's replies.
-import pick from 'lodash/pick';
 
 const FAIR = {
   temp: 60,
@@ -51,7 +50,8 @@ export const weather =
         const clock = parseInt(hour.datetime, 10);
         const during = spells.filter(([on, from, to]) => on === at && clock >= from && clock < to);
         const air = Object.assign({}, FAIR, ...during.map(spell => spell[3]));
-        Object.assign(hour, air, pick(before, FALLING));
+        Object.assign(hour, air);
+        for (const field of FALLING) hour[field] = before[field];
         before = air;
       }
       const all = field => day.hours.map(hour => hour[field]);

@@ -1,10 +1,9 @@
 import groupBy from 'lodash/groupBy';
 import maxBy from 'lodash/maxBy';
 import meanBy from 'lodash/meanBy';
-import pick from 'lodash/pick';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import { airAt, HOUR_MS, localTime, noise, tenth, TIME_ZONE, type Air } from './weather';
+import { airsAt, HOUR_MS, localTime, noise, tenth, TIME_ZONE, type Air } from './weather';
 
 /** Observations come from a station in the valley. */
 const VALLEY_WARMTH_F = 9;
@@ -33,22 +32,19 @@ function localDays(now: number, count: number) {
  * their total at the last of them, 1 or 7 o'clock. Later still, the chance stands only there too.
  */
 function stampedAir(
-  lat: number,
-  lon: number,
+  airAt: (time: number) => Air,
   at: { time: number; hour: number },
   day: number,
 ): Air {
   const length = day < HOURLY_DAYS ? 1 : 6;
   const hoursToEnd = (25 - at.hour) % length;
-  const block = range(length).map(back =>
-    airAt(lat, lon, at.time + (hoursToEnd - back - 1) * HOUR_MS),
-  );
+  const block = range(length).map(back => airAt(at.time + (hoursToEnd - back - 1) * HOUR_MS));
   const { chance, falling, kind, hasThunder } = maxBy(block, 'chance')!;
   const total = (field: 'amount' | 'snow') =>
     hoursToEnd === 0 ? Math.round(sumBy(block, field) * 1000) / 1000 : 0;
   const hasChance = day < DAYS_WITH_EVERY_CHANCE || hoursToEnd === 0;
   return {
-    ...airAt(lat, lon, at.time),
+    ...airAt(at.time),
     chance: hasChance ? chance : 0,
     falling: hasChance ? falling : undefined,
     kind,
@@ -86,13 +82,16 @@ function otherFields(air: Air, time: number, hour: number) {
   };
 }
 
-function describe(air: Air, time: number, hour: number, icons2: boolean) {
+function describe(air: Air, time: number, hour: number, query: URLSearchParams) {
   const cover = air.cloud > 0.62 ? 'Overcast' : air.cloud > 0.32 ? 'Partially cloudy' : 'Clear';
   return {
-    ...pick(air, 'temp', 'windgust', 'windspeed', 'snow'),
+    temp: air.temp,
+    windgust: air.windgust,
+    windspeed: air.windspeed,
+    snow: air.snow,
     // In steps, so that a reply weighs what a real one does.
     winddir: Math.round(air.winddir / 5) * 5,
-    ...otherFields(air, time, hour),
+    ...(!query.has('elements') && otherFields(air, time, hour)),
     dew: tenth(air.temp - 18 * (1 - air.cloud)),
     precip: air.amount,
     precipprob: air.chance,
@@ -100,7 +99,7 @@ function describe(air: Air, time: number, hour: number, icons2: boolean) {
     // No real reply has been seen with a thunder icon, so only this shows a storm.
     severerisk: air.hasThunder ? 60 : 10,
     conditions: air.falling ? `${FALLING_NAMES[air.falling]}, ${cover}` : cover,
-    icon: iconOf(air, hour, icons2),
+    icon: iconOf(air, hour, query.get('iconSet') === 'icons2'),
   };
 }
 
@@ -112,18 +111,17 @@ export function timelineFor(
   now: number,
   dayCount = 15,
 ) {
-  const icons2 = query.get('iconSet') === 'icons2';
+  const airAt = airsAt(lat, lon);
   const elements = query.get('elements')?.split(',');
-  const asked = (fields: Record<string, unknown>) =>
-    elements
-      ? Object.fromEntries(
-          elements.filter(name => name in fields).map(name => [name, fields[name]]),
-        )
-      : fields;
+  function asked(fields: Record<string, unknown>) {
+    const kept: typeof fields = {};
+    for (const name of elements ?? []) if (name in fields) kept[name] = fields[name];
+    return elements ? kept : fields;
+  }
 
   const days = localDays(now, dayCount).map(([date, times], dayIndex) => {
     const hours = times.map(at => {
-      const air = stampedAir(lat, lon, at, dayIndex);
+      const air = stampedAir(airAt, at, dayIndex);
       const isObserved = at.time + HOUR_MS <= now;
       return {
         ...at,
@@ -147,13 +145,13 @@ export function timelineFor(
         datetime: date,
         tempmax: most('temp'),
         tempmin: Math.min(...hours.map(({ temp }) => temp)),
-        ...describe(day, hours[0]!.time, 12, icons2),
+        ...describe(day, hours[0]!.time, 12, query),
         source: hours[0]!.isObserved ? 'comb' : 'fcst',
       }),
       hours: hours.map(hour =>
         asked({
           datetime: hour.clock,
-          ...describe(hour, hour.time, hour.hour, icons2),
+          ...describe(hour, hour.time, hour.hour, query),
           source: hour.isObserved ? 'obs' : 'fcst',
         }),
       ),

@@ -1,12 +1,13 @@
 // Invented weather: smooth in time and along the trail, and the same for the same place and hour.
 import memoize from 'lodash/memoize';
 import { PLACES } from '../../src/store/trail/places';
+import { onceEachValue } from '../../src/store/trail/remember';
 
 export const HOUR_MS = 3_600_000;
 export const TIME_ZONE = 'America/New_York';
 
 // Swedish writes dates as Visual Crossing does: 2027-03-14 01:00:00.
-export const localTime = memoize((time: number) => {
+export const localTime = onceEachValue((time: number) => {
   const [date = '', clock = ''] = new Date(time)
     .toLocaleString('sv-SE', { timeZone: TIME_ZONE })
     .split(' ');
@@ -67,3 +68,7 @@ export function airAt(lat: number, lon: number, time: number) {
     isFoggy: cloud > 0.62 && windspeed < 3,
   };
 }
+
+/** A reply asks for each of a place's hours many times over. */
+export const airsAt = (lat: number, lon: number) =>
+  onceEachValue((time: number) => airAt(lat, lon, time));

@@ -14,7 +14,7 @@ const MAX_HOURS_IN_A_DAY = 25;
 const THUNDER_FROM = { risk: 30, hourlyChance: 15, laterChance: 30 };
 const HOURLY_CHANCES_FOR_MS = 36 * HOUR_MS;
 
-const Hours = listOfValid(v.looseObject({ datetime: v.pipe(v.string(), v.isoTimeSecond()) }));
+const ClockStamp = v.object({ datetime: v.pipe(v.string(), v.isoTimeSecond()) });
 const Days = listOfValid(v.looseObject({ datetime: v.pipe(v.string(), v.check(isCalendarDate)) }));
 const Timeline = v.object({ days: v.array(v.unknown()) });
 
@@ -60,7 +60,11 @@ function readDay(day: Period & { datetime: string }) {
 }
 
 function stampsOn(date: string, listed: unknown) {
-  const periods = Array.isArray(listed) ? v.parse(Hours, listed.slice(0, MAX_HOURS_IN_A_DAY)) : [];
+  const hours: unknown[] = Array.isArray(listed) ? listed.slice(0, MAX_HOURS_IN_A_DAY) : [];
+  // Checked and not copied, since a reply has 360 of them.
+  const periods = hours.filter((hour): hour is Period & { datetime: string } =>
+    v.is(ClockStamp, hour),
+  );
   const stamps: Stamp[] = [];
   for (const period of sortBy(periods, 'datetime')) {
     const clockHour = Number(period.datetime.slice(0, 2));
