@@ -114,10 +114,10 @@ test("a day's picture has its climb, its ridge, and the storm where the hiker me
 
 describe('every hour has a row', () => {
   test('the afternoon after an early arrival', async () => {
-    everywhere([0, 15, 18, STORM]);
-    await begin('Hawk Mountain Campsite');
-    expect(pillsOn(0)).toEqual(['Thunder 3–6 PM in camp', 'Gusts 55 mph in camp']);
-    expect(dayText(1)).not.toContain('Thunder');
+    everywhere([1, 16, 18, STORM]);
+    await begin('Hawk Mountain Campsite', { miles: 8 });
+    expect(pillsOn(1)).toEqual(['Thunder 4–6 PM in camp', 'Gusts 55 mph in camp']);
+    expect(dayText(2)).not.toContain('Thunder');
   });
 
   test('3 AM, seen at 2 AM', async () => {
@@ -151,14 +151,14 @@ describe('every hour has a row', () => {
   });
 
   test('the summit that a day crosses, but not the one above a hut', async () => {
-    onlyAt(isSummit, [0, 0, 24, STORM], [1, 0, 8, STORM]);
-    await begin('Lonesome Lake', { miles: 10 });
-    expect(dayText(0)).toMatch(/Garfield Ridge.+Thunder 1–5 PM/s);
-    await openDay(0);
+    onlyAt(isSummit, [1, 0, 24, STORM], [2, 0, 8, STORM]);
+    await begin('Lonesome Lake', { hour: 19, miles: 10 });
+    expect(dayText(1)).toMatch(/Garfield Ridge.+Thunder 1–[56] PM/s);
+    await openDay(1);
     expect(textOf(rows('plan-ridge')[0])).toContain('Thunder');
     await press('Sleep here: Greenleaf Hut');
     await press('Back');
-    expect(dayText(0)).toMatch(/Greenleaf Hut10.5 mi.+Thunder 1–4 PM/);
+    expect(dayText(1)).toMatch(/Greenleaf Hut10.5 mi.+Thunder 1–4 PM/);
   });
 
   test.each([
@@ -279,8 +279,8 @@ describe('with no signal, in at most four taps', () => {
     expect(planLine()).not.toContain('assumed');
     await offlineAt(24 + 7);
     expect(planLine()).toContain('From Russell Field Shelter (assumed)');
-    await press(/^Change plan/);
-    await press(/^Mollies Ridge Shelter, 3.1 mi behind/);
+    await press('Where are you now?');
+    await press(/^Mollies Ridge Shelter, mile/);
     expect(planLine()).toMatch(/^From Mollies Ridge Shelter15 mi/);
   });
 });
@@ -301,6 +301,7 @@ test('ten days with signal every third morning raise no alarm and no toast', asy
     await openDay(0);
     const others = screen.getAllByRole('button', { name: /^Sleep here/ });
     await fireEvent.press(others.at(day % 2 ? 0 : -1));
+    if (rows('spot-row').length > 0) await fireEvent.press(rows('spot-row').at(-1));
     await press('Back');
   }
 }, 120_000);

@@ -30,7 +30,7 @@ test('storage written by version 0.3.0 opens whole', async () => {
   await see('15 forecasts on this phone.');
 });
 
-test('a plan that 0.3.0 stored in mid-walk keeps its stops, zeros and times', async () => {
+test('a plan that 0.3.0 stored in mid-walk keeps its spot, speed, zeros and times', async () => {
   // From Fontana at 6 AM, with a zero on Wednesday; the speed was changed at 1 PM.
   const data = {
     start: {
@@ -49,11 +49,8 @@ test('a plan that 0.3.0 stored in mid-walk keeps its stops, zeros and times', as
   world.device.disk.set('sample:plan', JSON.stringify({ version: 2, data }));
   jest.setSystemTime(at(14));
   await launch();
-  // As 0.3.0 gives them.
-  expect(stops().slice(0, 4)).toEqual([
-    'Russell Field, 8.2 mi, 8:00 PM',
-    'Silers Bald, 14.7 mi, 8:49 PM',
-    'Silers Bald, Zero',
-    'Icewater Spring, 15.3 mi, 9:17 PM',
-  ]);
+  expect(planLine()).toMatch(/^From mile 172.9/);
+  // The stops that it assumed are worked out anew.
+  expect(stops()[0]).toBe('Mollies Ridge, 5.1 mi, 5:29 PM');
+  expect(stops()[2]).toMatch(/, Zero$/);
 });

@@ -18,13 +18,13 @@ import {
   at,
   begin,
   campOn,
+  chooseStop,
   dayText,
   everywhere,
   offlineAt,
   onlyAt,
   openDay,
   pillsOn,
-  setPlan,
   walkOn,
   withAlerts,
   withNoaa,
@@ -153,12 +153,14 @@ describe('new', () => {
   test('does not come of an edit', async () => {
     const isFarOn = ({ mile }) => mile > 200;
     await updateWith();
-    onlyAt(isFarOn, [1, 12, 16, THUNDER]);
+    onlyAt(isFarOn, [1, 22, 23, THUNDER]);
     await leaveAndReturn(4 * HOUR);
     await world.quiet();
     expect(pillsOn(1)).toEqual([]);
-    await setPlan('Miles a day', '30');
-    expect(pillsOn(1)).toEqual([expect.stringMatching(/^Thunder.+PM$/)]);
+    await openDay(1);
+    await chooseStop('Mt. Collins');
+    await press('Back');
+    expect(pillsOn(1)).toEqual([expect.stringMatching(/^Thunder 10–11 PM( in camp)?$/)]);
   });
 
   test('does not come of another source', async () => {

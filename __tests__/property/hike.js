@@ -152,8 +152,8 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
     checkRequests();
     checkForecasts();
     checkAlerts();
-    const { start, pace } = state().plan;
-    same({ toldAt: start?.toldAt, pace }, user.plan, 'the plan was lost');
+    const { told, pace } = state().plan;
+    same({ toldAt: told?.at, pace }, user.plan, 'the plan was lost');
     checkStatusLine(state(), viewed, known);
     checkSavedRows(state(), known);
     for (const segment of state().segments.items) {

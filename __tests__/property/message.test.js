@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { daysOf } from '../../src/store/plan/weather/days';
-import { messageOf } from '../../src/store/plan/share/message';
+import { typeStart } from '../../src/store/plan/route/answers';
 import { NO_PLAN } from '../../src/store/plan/route/plan';
 import { timelineAt } from '../../src/store/plan/route/settling';
 import { spotOf } from '../../src/store/plan/route/spot';
-import { typeStart } from '../../src/store/plan/route/whereabouts';
+import { messageOf } from '../../src/store/plan/share/message';
+import { daysOf } from '../../src/store/plan/weather/days';
 import { FORDS } from '../../src/store/trail/landmarks';
 import { SITES } from '../../src/store/trail/places';
 import { HOUR } from '../support/world';

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import { daysOf } from '../../src/store/plan/weather/days';
+import { typeStart } from '../../src/store/plan/route/answers';
 import { NO_PLAN } from '../../src/store/plan/route/plan';
 import { timelineAt } from '../../src/store/plan/route/settling';
 import { spotOf } from '../../src/store/plan/route/spot';
-import { typeStart } from '../../src/store/plan/route/whereabouts';
+import { daysOf } from '../../src/store/plan/weather/days';
 import { SITES } from '../../src/store/trail/places';
 import { rowWordsOf } from '../../src/views/ahead/rowWords';
 import { HOUR, MINUTE } from '../support/world';

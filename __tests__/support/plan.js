@@ -46,13 +46,16 @@ export const stopRow = name =>
     .map(textsOf)
     .find(text => text.startsWith(name));
 
-/** From anywhere, by its Detail. */
-export async function sayHere(name) {
+export const chooseStop = name => press(new RegExp(`^(Sleep|Stop) here: ${name}`));
+
+/** From anywhere, by its Detail. On Katahdin, `which` answers the further question. */
+export async function sayHere(name, which) {
   await goToTab('Find');
   await choose('State');
   await fireEvent.changeText(screen.getByLabelText('Shelter name'), name);
   await fireEvent.press(rows('shelter-row')[0]);
   await press("I'm here");
+  if (which) await press(which);
   await world.quiet();
 }
 
@@ -77,12 +80,13 @@ export async function typeStart(text) {
   await world.quiet();
 }
 
-/** A new phone at this hour of Monday, with its plan begun and saved. */
+/** A new phone at this hour of Monday, with its plan begun and saved. `miles` a day are walked at 2 mph. */
 export async function begin(place, { hour = 6, miles, build } = {}) {
   jest.setSystemTime(at(hour));
+  const usualDay = { version: 4, data: { pace: miles, mph: 2 } };
+  if (miles) world.device.disk.set('sample:plan', JSON.stringify(usualDay));
   await launch(build);
   await typeStart(place);
-  if (miles) await setPlan('Miles a day', String(miles));
 }
 
 /** Comes back to the app at this hour, with no signal. */

@@ -15,7 +15,8 @@ interface Props extends Omit<ScrollViewProps, 'children'> {
 export function ShortList({ header, rows, screenful, footer, ...rest }: Props) {
   const drawnCount = useAfterDrawing(rows.length);
   return (
-    <ScrollView {...rest}>
+    // While the keyboard is up, a list takes the first tap, even from a dialog that it holds.
+    <ScrollView keyboardShouldPersistTaps="handled" {...rest}>
       {header}
       {rows.slice(0, Math.max(screenful, drawnCount ?? 0))}
       {drawnCount !== undefined && footer}

@@ -1,15 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { Dialog } from '../components/Dialog';
 import { Pager } from '../components/Pager';
 import { openRange } from '../store/downloads/thunks';
-import { useAppDispatch } from '../store/hooks';
 import { spotOf } from '../store/plan/route/spot';
-import { sayHere } from '../store/plan/thunks';
 import { milesAhead, milesOnFoot } from '../store/trail/miles';
 import type { Place } from '../store/trail/places';
 import { neighboursOf } from '../store/trail/search';
 import { DayList } from '../views/forecast/DayList';
 import { formatTrailMiles } from '../views/format';
+import { useSayHere } from '../views/plan/useSayHere';
+import { WHERE_NOW } from '../views/plan/words';
 import { StarButton } from '../views/saved/StarButton';
 import { UpdateOnceShown } from '../views/status/UpdateOnceShown';
 import { usePlaceUpdates } from '../views/status/useUpdates';
@@ -18,7 +19,6 @@ import { Screen } from './Screen';
 
 export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDetail'>) {
   const { placeId } = route.params;
-  const dispatch = useAppDispatch();
   const returnToTab = useReturnToTab();
   const isVisible = useIsFocused();
   const shown = usePlaceUpdates(placeId, isVisible);
@@ -28,10 +28,7 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
     [navigation, placeId],
   );
 
-  function startHere() {
-    dispatch(sayHere(spotOf(place)));
-    returnToTab('Ahead');
-  }
+  const { say, question, dismiss } = useSayHere(() => returnToTab('Ahead'));
 
   const leadTo = (site?: Place) =>
     site && {
@@ -49,7 +46,12 @@ export function ShelterDetailScreen({ route, navigation }: RouteProps<'ShelterDe
   return (
     <Screen title={place.name} onBack={navigation.goBack} action={star} footer={footer}>
       <UpdateOnceShown range={range} update={openRange} />
-      <DayList key={placeId} {...shown} onOpen={openDay} onStartHere={startHere} />
+      <DayList key={placeId} {...shown} onOpen={openDay} onStartHere={() => say(spotOf(place))} />
+      {question && isVisible && (
+        <Dialog title={WHERE_NOW} onCancel={dismiss}>
+          {question}
+        </Dialog>
+      )}
     </Screen>
   );
 }

@@ -8,7 +8,12 @@ import {
   upgradeSegmentsV2,
 } from './downloads/segments/segment';
 import { PlanSchema } from './plan/route/plan';
-import { upgradePlanV1, upgradePlanV2 } from './plan/route/upgrades';
+import {
+  upgradePlansAsideV1,
+  upgradePlanV1,
+  upgradePlanV2,
+  upgradePlanV3,
+} from './plan/route/upgrades';
 import { RainfallSchema } from './rainfall/rainfall';
 import { SettingsSchema } from './settings/settings';
 import { StarSchema } from './stars/star';
@@ -38,8 +43,12 @@ export const DOCUMENTS = {
     upgrades: [],
     schema: v.object({ byFord: v.record(v.string(), RainfallSchema) }),
   },
-  plan: { key: 'plan', upgrades: [upgradePlanV1, upgradePlanV2], schema: PlanSchema },
+  plan: {
+    key: 'plan',
+    upgrades: [upgradePlanV1, upgradePlanV2, upgradePlanV3],
+    schema: PlanSchema,
+  },
   // These are plans too, so a new format of the plan needs an upgrade here as well.
-  plansAside: { key: 'plansAside', upgrades: [], schema: itemsOf(PlanSchema) },
+  plansAside: { key: 'plansAside', upgrades: [upgradePlansAsideV1], schema: itemsOf(PlanSchema) },
   limits: { key: 'limits', upgrades: [unchanged], schema: LimitsSchema },
 } satisfies Record<string, StoredDocument>;

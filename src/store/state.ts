@@ -6,6 +6,7 @@ import { runSlice } from './downloads/slice';
 import { forecastsSlice } from './forecasts/slice';
 import { locationSlice } from './location/slice';
 import { plansAsideSlice } from './plan/asideSlice';
+import { lastEditSlice } from './plan/lastEditSlice';
 import { newsSlice } from './plan/newsSlice';
 import { planSlice } from './plan/slice';
 import { rainfallSlice } from './rainfall/slice';
@@ -23,6 +24,7 @@ export const reducers = {
   rainfall: rainfallSlice.reducer,
   plan: planSlice.reducer,
   plansAside: plansAsideSlice.reducer,
+  lastEdit: lastEditSlice.reducer,
   news: newsSlice.reducer,
   run: runSlice.reducer,
   location: locationSlice.reducer,

@@ -91,9 +91,11 @@ export const updateIfDue =
   (dispatch, getState) => {
     const { alerts, run, session } = getState();
     const due = placeIds.filter(id => isDue(selectForecastAt(getState(), id), session));
-    const isUnderway =
-      run.latest && isSameRange(run.latest, range) && due.some(id => isPlacePending(run, id));
-    if (due.length > 0 && !isUnderway) dispatch(fetchRange(range, 'unasked'));
+    // The plan's range can have more places than a shelter's over the same miles.
+    const askedIds = run.latest && isSameRange(run.latest, range) ? idsIn(run.latest) : [];
+    const isBeingSaved =
+      difference(due, askedIds).length === 0 && due.some(id => isPlacePending(run, id));
+    if (due.length > 0 && !isBeingSaved) dispatch(fetchRange(range, 'unasked'));
     else if (placeIds.length > 0 && areAlertsDue(range, alerts, session.now))
       dispatch(fetchErrands(range, false));
   };

@@ -8,24 +8,22 @@ import { selectMinute } from '../session/selectors';
 import { unitsOf } from '../settings/settings';
 import type { RootState } from '../state';
 import { trailDate } from '../trail/calendar';
-import { TRAIL_LENGTH_MI } from '../trail/places';
-import { idsIn, rangeAhead } from '../trail/range';
+import { milesAhead } from '../trail/miles';
+import { idsIn } from '../trail/range';
 import { onceEachValue } from '../trail/remember';
-import { placeNearestMile } from '../trail/search';
-import { KATAHDIN_FOOT_MI } from '../trail/way';
-import { alertsMetOn } from './weather/alertsMet';
-import { daysOf, lastStay } from './weather/days';
-import { outlookFrom } from './weather/firstDays';
-import { hasBegun, legOn, timelineOf } from './route/legs';
-import { messageOf } from './share/message';
-import { newsOf } from './weather/news';
 import { optionsOn } from './options/options';
+import { likelySpotsOf, milesBackOf } from './route/likelySpots';
 import { isStarted } from './route/plan';
+import { timelineAt, type Moment } from './route/settling';
+import { whereaboutsAt } from './route/whereabouts';
+import { messageOf } from './share/message';
+import { alertsMetOn } from './weather/alertsMet';
+import { daysOf } from './weather/days';
+import { outlookFrom } from './weather/firstDays';
+import { newsOf } from './weather/news';
 import { keysInPlayFrom, reachOf } from './weather/reach';
-import type { Moment } from './route/settling';
-import { spotAt } from './route/walk';
+import { rangeToSave } from './weather/saving';
 import { waypointsOf } from './weather/waypoints';
-import { isAssumed } from './route/whereabouts';
 
 // The default keeps a result for every minute that it has ever seen.
 const selectLatest = createSelectorCreator({
@@ -44,15 +42,20 @@ export const selectMoment = selectLatest(
 
 const selectTimeline = selectLatest(
   [({ plan }) => plan, selectDirection, ({ session }) => session.today],
-  (plan, direction, today) => (isStarted(plan) ? timelineOf(plan, direction, today) : null),
+  (plan, direction, today) => (isStarted(plan) ? timelineAt(plan, { direction, today }) : null),
 );
 
-export const selectLastStay = selectLatest(
-  [selectTimeline, selectMinute],
-  (timeline, now) => timeline && lastStay(timeline, now),
+export const selectWhereabouts = selectLatest(
+  [selectTimeline, selectMoment],
+  (timeline, moment) => timeline && whereaboutsAt(timeline, moment),
 );
 
-const selectKeysInPlay = selectLatest([state => selectLastStay(state)?.mile ?? 0], keysInPlayFrom);
+/** The last spot given today, or else this morning's. */
+export const selectSpot = (state: RootState) => selectWhereabouts(state)?.spot;
+
+const selectMile = (state: RootState) => selectSpot(state)?.mile ?? 0;
+
+const selectKeysInPlay = selectLatest([selectMile], keysInPlayFrom);
 
 /** Only what the plan could use, so that a save far from it works no day out again. */
 const selectInPlay = <Value>(select: (state: RootState) => Partial<Record<string, Value>>) =>
@@ -76,41 +79,44 @@ const selectDayOn = (state: RootState, date: string) =>
 
 export const selectWaypointsOn = selectLatest(
   [selectDayOn, selectTimeline, selectHeld, selectMinute],
-  (day, timeline, held, now) => (day && timeline ? waypointsOf(day.leg, timeline, held, now) : []),
+  (day, timeline, held, now) => (day && timeline ? waypointsOf(day, timeline, held, now) : []),
 );
 
 /** A forecast that is less certain gives its hazards, but no options. */
 export const selectOptionsOn = selectLatest(
   [selectDayOn, ({ plan }) => plan, selectHeld, selectMoment],
   (day, plan, held, moment) =>
-    day && !day.isLessCertain && isStarted(plan)
+    day && !day.isLessCertain && !day.open?.isOnTheWay && isStarted(plan)
       ? optionsOn(day.leg.date, plan, held, moment)
       : undefined,
 );
 
-/** Where the plan puts the hiker now. In mid-walk that is a guess. */
-export const selectGuess = selectLatest(
-  [selectTimeline, selectMinute],
-  (timeline, now) => timeline && spotAt(timeline.legs, now),
+export const selectLikelySpots = selectLatest(
+  [selectTimeline, selectWhereabouts, ({ plan }) => plan.pace],
+  (timeline, whereabouts, pace) =>
+    timeline && whereabouts && likelySpotsOf(timeline, whereabouts, pace),
 );
 
-/** The 100 miles that Ahead keeps saved. */
+function selectMilesBack(state: RootState) {
+  const timeline = selectTimeline(state);
+  return timeline ? milesBackOf(timeline, { mile: selectMile(state) }) : 0;
+}
+
+/** What Ahead keeps saved. */
 export const selectPlanRange = selectLatest(
-  [state => selectLastStay(state)?.mile ?? 0, selectDirection],
-  (wayMile, direction) => {
-    // From anywhere on Katahdin, a northbound plan ends back at its foot.
-    const mile = Math.min(wayMile, direction === 'SOBO' ? TRAIL_LENGTH_MI : KATAHDIN_FOOT_MI);
-    return rangeAhead(placeNearestMile(mile), direction, mile);
-  },
+  [selectMile, selectMilesBack, selectDirection],
+  rangeToSave,
+);
+
+/** The part of that which lies ahead. */
+export const selectRangeAhead = selectLatest([selectMile, selectDirection], (mile, direction) =>
+  rangeToSave(mile, 0, direction),
 );
 
 export const selectReach = selectLatest(
   [selectDays, selectDirection, ({ session }) => session.now],
   (days, direction, now) => reachOf(days, direction, { now, today: trailDate(now) }),
 );
-
-export const selectIsAssumed = ({ plan, session }: RootState) =>
-  plan.start !== null && isAssumed(plan.start, session);
 
 /** The places and miles whose alerts Ahead shows. */
 const selectPlanArea = selectLatest([selectPlanRange], range => ({
@@ -145,8 +151,16 @@ export const selectFirstDayOutlooks = selectLatest(
     ),
 );
 
+/** It counts only while it lies ahead. */
+export function selectFinish(state: RootState) {
+  const { finish } = state.plan;
+  const end = selectTimeline(state)?.end;
+  const isAhead = finish && milesAhead(selectMile(state), finish.mile, selectDirection(state)) >= 0;
+  return isAhead || finish?.mile === end?.mile ? finish : null;
+}
+
 export const selectHasFinished = (state: RootState) =>
-  state.plan.finish !== null && selectLastStay(state)?.mile === selectTimeline(state)?.end.mile;
+  selectFinish(state) !== null && selectMile(state) === selectTimeline(state)?.end.mile;
 
 export const selectMessage = (state: RootState) =>
   messageOf(
@@ -155,10 +169,3 @@ export const selectMessage = (state: RootState) =>
     unitsOf(state.settings),
     state.session.isSample,
   );
-
-/** A change to the usual day then applies from tomorrow. */
-export function selectHasTodayBegun(state: RootState) {
-  const timeline = selectTimeline(state);
-  const leg = timeline && legOn(timeline, state.session.today);
-  return !!leg && hasBegun(leg, selectMinute(state));
-}

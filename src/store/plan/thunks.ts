@@ -1,20 +1,21 @@
-import type { UnknownAction } from '@reduxjs/toolkit';
 import isEmpty from 'lodash/isEmpty';
 import omit from 'lodash/omit';
 import { forecastEvents } from '../forecasts/slice';
-import { planUndoOffered, toastDismissed } from '../session/slice';
+import { toastDismissed, toastRaised } from '../session/slice';
 import { tick } from '../session/thunks';
 import { settingsChanged } from '../settings/slice';
-import type { Thunk } from '../thunk';
+import type { AppDispatch, Thunk } from '../thunk';
 import type { Direction } from '../trail/range';
 import { planBroughtBack, planSetAside } from './asideSlice';
+import { editNoted } from './lastEditSlice';
 import { newsKept } from './newsSlice';
-import { isStarted, type Plan } from './route/plan';
-import { selectMoment, selectNews } from './selectors';
-import { applyEdit, type Edit, type Moment } from './route/settling';
-import { planEdited } from './slice';
+import { reportHere, reportOffTrail, startHere, turnRound, typeStart } from './route/answers';
+import { isStarted, type Plan, type StartedPlan } from './route/plan';
+import { applyEdit, settled, timelineAt, type Edit, type Moment } from './route/settling';
+import { sideEffectsOf } from './route/sideEffects';
 import type { Spot } from './route/spot';
-import { reportHere, turnRound, typeStart } from './route/whereabouts';
+import { selectMoment, selectNews } from './selectors';
+import { planEdited } from './slice';
 
 /** Fixes what is new by the plan as it stands, so that no edit adds to it. */
 const keepNews =
@@ -32,54 +33,89 @@ export const readNewsOn =
     if (selectNews(getState())[date]) dispatch(keepNews(date));
   };
 
-/** Every change to the plan comes through here, and offers the plan as it was. */
+/** Every change to the plan comes through here, and keeps the plan as it was for Undo. */
 const changePlan =
-  (change: (plan: Plan, moment: Moment) => Plan, alsoUndo: UnknownAction[] = []): Thunk =>
+  (change: Edit, turnTo?: Direction): Thunk =>
   (dispatch, getState) => {
     dispatch(tick());
     dispatch(keepNews());
     const { plan } = getState();
     const moment = selectMoment(getState());
-    const edited = change(plan, moment);
-    dispatch(planEdited(edited));
-    // A first start replaces nothing.
-    if (!isStarted(plan)) return;
-    const [was, is] = [plan, edited].map(({ choices }) => choices[moment.today]?.cutShortAt);
-    const undo = [planEdited(plan), ...alsoUndo];
-    dispatch(planUndoOffered({ undo, cutShortAt: is === was ? undefined : is }));
+    const after = { ...moment, direction: turnTo ?? moment.direction };
+    if (isStarted(plan)) {
+      const edited = change(plan, moment);
+      const sideEffects = sideEffectsOf(
+        timelineAt(plan, moment),
+        timelineAt(edited, after),
+        moment.today,
+      );
+      dispatch(planEdited(edited));
+      dispatch(editNoted({ plan, direction: moment.direction, sideEffects }));
+      dispatch(toastRaised('planEdited'));
+    }
+    if (turnTo) dispatch(settingsChanged({ direction: turnTo }));
   };
 
-export const editPlan = (edit: Edit, alsoUndo?: UnknownAction[]) =>
-  changePlan((plan, moment) => (isStarted(plan) ? applyEdit(edit, plan, moment) : plan), alsoUndo);
+export const editPlan = (edit: Edit) => changePlan((plan, moment) => applyEdit(edit, plan, moment));
 
-export const startAt = (spot: Spot) => changePlan((plan, moment) => typeStart(plan, spot, moment));
+/** An edit that is undone together with the one before it: the answer that it asked for. */
+export const editPlanFurther =
+  (edit: Edit): Thunk =>
+  (dispatch, getState) => {
+    const answered = getState().lastEdit;
+    dispatch(editPlan(edit));
+    const sideEffects = getState().lastEdit?.sideEffects ?? [];
+    if (answered) dispatch(editNoted({ ...answered, sideEffects }));
+  };
 
-export const sayHere = (spot: Spot) => changePlan((plan, moment) => reportHere(plan, spot, moment));
+/** A first start replaces nothing, so it has no Undo. */
+const startOrEdit =
+  (start: (plan: Plan, moment: Moment) => StartedPlan, edit: Edit = start): Thunk =>
+  (dispatch, getState) => {
+    if (isStarted(getState().plan)) return dispatch(editPlan(edit));
+    dispatch(tick());
+    dispatch(keepNews());
+    dispatch(planEdited(start(getState().plan, selectMoment(getState()))));
+  };
+
+export const startAt = (spot: Spot) => startOrEdit((plan, moment) => typeStart(plan, spot, moment));
+
+export const sayHere = (spot: Spot, isOffTrail = false) =>
+  startOrEdit(
+    (plan, moment) => startHere(plan, spot, moment),
+    (isOffTrail ? reportOffTrail : reportHere)(spot),
+  );
 
 /** `then` is a further edit, made facing the new way and undone with the turn. */
 export const changeDirection =
   (direction: Direction, then: Edit = plan => plan): Thunk =>
   (dispatch, getState) => {
-    const before = getState().settings.direction;
-    if (direction === before) return;
-    const turn: Edit = (plan, moment) => then(turnRound(plan, moment), { ...moment, direction });
-    dispatch(editPlan(turn, [settingsChanged({ direction: before })]));
-    dispatch(settingsChanged({ direction }));
+    if (direction === getState().settings.direction) return;
+    const turn: Edit = (plan, moment) =>
+      applyEdit(then, turnRound(settled(plan, moment), moment), { ...moment, direction });
+    dispatch(changePlan(turn, direction));
   };
 
-export const undoPlanEdit = (): Thunk => (dispatch, getState) => {
-  const { toast } = getState().session;
+function forgetEdit(dispatch: AppDispatch) {
   dispatch(toastDismissed());
+  dispatch(editNoted(null));
+}
+
+export const undoPlanEdit = (): Thunk => (dispatch, getState) => {
+  const { lastEdit } = getState();
+  if (!lastEdit) return;
+  forgetEdit(dispatch);
   dispatch(keepNews());
-  if (toast?.kind === 'planEdited') toast.undo.forEach(action => dispatch(action));
+  dispatch(planEdited(lastEdit.plan));
+  dispatch(settingsChanged({ direction: lastEdit.direction }));
 };
 
 /** The usual day stays. Neither of these works anything out, since that may be what threw. */
 export const setPlanAside = (): Thunk => (dispatch, getState) => {
   const { plan } = getState();
-  dispatch(toastDismissed());
+  forgetEdit(dispatch);
   dispatch(planSetAside(plan));
-  dispatch(planEdited({ ...plan, start: null, finish: null, wait: null, choices: {} }));
+  dispatch(planEdited({ ...plan, start: null, told: null, finish: null, wait: null, choices: {} }));
 };
 
 export const bringPlanBack = (): Thunk => (dispatch, getState) => {
@@ -87,7 +123,7 @@ export const bringPlanBack = (): Thunk => (dispatch, getState) => {
   const [latest] = plansAside.items;
   if (!latest) return;
   // To undo an earlier edit now would write over the plan that has come back.
-  dispatch(toastDismissed());
+  forgetEdit(dispatch);
   dispatch(planEdited(latest));
   dispatch(planBroughtBack(plan));
 };

@@ -12,7 +12,8 @@ export type ToastKind =
   | 'clearFailed'
   | 'brokenLink'
   | 'shareFailed'
-  | 'copied';
+  | 'copied'
+  | 'planEdited';
 
 type Offerings = {
   isSample: boolean;
@@ -21,12 +22,7 @@ type Offerings = {
   canOpenSettings: boolean;
 };
 export type Deletion = { name: string; undo: UnknownAction };
-/** `cutShortAt` is where today now ends, if the edit came too late for its stop. */
-type PlanEdit = { undo: UnknownAction[]; cutShortAt?: { mile: number; siteId?: string } };
-export type Toast =
-  | { kind: ToastKind }
-  | { kind: 'deleted'; deletions: Deletion[] }
-  | ({ kind: 'planEdited' } & PlanEdit);
+export type Toast = { kind: ToastKind } | { kind: 'deleted'; deletions: Deletion[] };
 
 /** What lasts only until the app quits. */
 export const sessionSlice = createSlice({
@@ -68,9 +64,6 @@ export const sessionSlice = createSlice({
       const earlier = state.toast?.kind === 'deleted' ? state.toast.deletions : [];
       state.toast = { kind: 'deleted', deletions: [...earlier, deletion] };
     },
-    planUndoOffered(state, { payload }: PayloadAction<PlanEdit>) {
-      state.toast = { kind: 'planEdited', ...payload };
-    },
     screenChanged(state) {
       if (state.toast?.kind !== 'planEdited') state.toast = null;
     },
@@ -87,7 +80,6 @@ export const {
   appReturned,
   toastRaised,
   undoOffered,
-  planUndoOffered,
   screenChanged,
   toastDismissed,
 } = sessionSlice.actions;

@@ -1,6 +1,7 @@
-import once from 'lodash/once';
 import minBy from 'lodash/minBy';
+import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
+import { ROADS } from './landmarks';
 import { PLACES, SITES, toTenths, type Place, type Position } from './places';
 import line from './trailLine.json';
 
@@ -9,6 +10,8 @@ const AT_SITE_MI = 0.1;
 /** How far a side trail may stray from the straight line to its site. */
 const SPUR_WIDTH_MI = 0.3;
 const NEARBY_RESULTS = 10;
+const ROAD_RESULTS = 4;
+const ROADS_WITHIN_MI = 60;
 const EARTH_RADIUS_MI = 3958.8;
 
 const radians = (degrees: number) => (degrees * Math.PI) / 180;
@@ -39,6 +42,16 @@ export const linePoints = once((): Point[] => [
   ...PLACES.slice(-1),
 ]);
 
+const pointNearest = (mile: number) => minBy(linePoints(), point => Math.abs(point.mile - mile));
+
+/** In a straight line, nearest first. */
+export function roadsNear(here: Position & OnTrail) {
+  const measured = ROADS.filter(({ mile }) => Math.abs(mile - here.mile) <= ROADS_WITHIN_MI).map(
+    road => ({ road, distanceMi: straightLineMiles(here, pointNearest(road.mile) ?? here) }),
+  );
+  return sortBy(measured, 'distanceMi').slice(0, ROAD_RESULTS);
+}
+
 /** Flat geometry is exact enough over half a mile. */
 function nearestBetween(a: Point, b: Point, here: Position) {
   const lonScale = Math.cos(radians(here.lat));
@@ -61,7 +74,7 @@ export type OnTrail = { mile: number; offTrailMi: number; spurId?: string };
 
 /** A side trail is taken to run straight from its junction. */
 function nearestOnSpur(site: Place, here: Position) {
-  const junction = minBy(linePoints(), ({ mile }) => Math.abs(mile - site.mile)) ?? site;
+  const junction = pointNearest(site.mile) ?? site;
   const point = nearestBetween(junction, site, here);
   const onTrail = {
     mile: site.mile,

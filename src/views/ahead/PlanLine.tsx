@@ -5,43 +5,43 @@ import { Box, Fill } from '../../components/layout';
 import { Strong, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../store/hooks';
-import { selectHasFinished, selectIsAssumed, selectLastStay } from '../../store/plan/selectors';
 import type { Spot } from '../../store/plan/route/spot';
 import { nameSpot } from '../../store/plan/route/spotName';
+import {
+  selectFinish,
+  selectHasFinished,
+  selectSpot,
+  selectWhereabouts,
+} from '../../store/plan/selectors';
 import { BAR_TEXT, space } from '../../styles/theme';
 import { DIRECTION_NAMES, sentence, withUnit } from '../format';
 import { formatDay, formatTimeOfDay } from '../formatTime';
 import { PlanDialog } from '../plan/PlanDialog';
+import { WhereNowButton } from '../plan/WhereNow';
 import { useUnits } from '../useUnits';
 
 /** Where the plan has the hiker, and the usual day. A tap changes either. */
 export const PlanLine = memo(({ isVisible }: { isVisible: boolean }) => {
   const units = useUnits();
   const [isEditing, setEditing] = useState(false);
-  const { start, pace, leavingHour, finish, wait } = useAppSelector(state => state.plan);
+  const { pace, leavingHour, wait } = useAppSelector(state => state.plan);
+  const finish = useAppSelector(selectFinish);
   const direction = useAppSelector(state => state.settings.direction);
   const today = useAppSelector(state => state.session.today);
-  const isAssumed = useAppSelector(selectIsAssumed);
+  const isAssumed = useAppSelector(state => selectWhereabouts(state)?.isAssumed);
   const hasFinished = useAppSelector(selectHasFinished);
-  const here = useAppSelector(selectLastStay);
+  const here = useAppSelector(selectSpot);
   if (!here) return null;
   const name = (spot: Spot) => nameSpot(spot, units).replace(/^Mile/, 'mile');
   const from = `${hasFinished ? 'At' : 'From'} ${name(here)}`;
   const to = finish && !hasFinished ? ` to ${name(finish)}` : '';
   const firstDay = wait && wait.firstDay > today ? ` on ${formatDay(wait.firstDay)}` : '';
   const usualDay = `${withUnit(pace, 'mi')} a day ${DIRECTION_NAMES[direction]}, from ${formatTimeOfDay(leavingHour)}`;
-  const question = start?.toldAt === null && 'Where are you now?';
   return (
     <Box ground="band" testID="fixed-bar">
       <Touchable
         testID="plan-line"
-        aria-label={sentence(
-          'Change plan',
-          from + to + firstDay,
-          isAssumed && 'assumed',
-          usualDay,
-          question,
-        )}
+        aria-label={sentence('Change plan', from + to + firstDay, isAssumed && 'assumed', usualDay)}
         style={styles.line}
         onPress={() => setEditing(true)}
       >
@@ -56,18 +56,17 @@ export const PlanLine = memo(({ isVisible }: { isVisible: boolean }) => {
           <Text tone="mutedOnBand" {...BAR_TEXT}>
             {usualDay}
           </Text>
-          <Strong tone="blaze" {...BAR_TEXT}>
-            {question}
-          </Strong>
         </Fill>
         <Glyph name="pencil-outline" tone="blaze" />
       </Touchable>
+      {isAssumed && isVisible && <WhereNowButton style={styles.question} />}
       {isEditing && isVisible && <PlanDialog onClose={() => setEditing(false)} />}
     </Box>
   );
 });
 
 const styles = StyleSheet.create({
+  question: { alignSelf: 'flex-start', marginLeft: space.lg, marginBottom: space.sm },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

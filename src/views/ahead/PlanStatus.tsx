@@ -6,8 +6,13 @@ import { selectCoverage, selectHasAlertsFor } from '../../store/downloads/select
 import { lenientFreshnessOf } from '../../store/forecasts/forecast';
 import { selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { selectDays, selectPlanRange, selectReach } from '../../store/plan/selectors';
 import { shortName } from '../../store/plan/route/spotName';
+import {
+  selectDays,
+  selectPlanRange,
+  selectRangeAhead,
+  selectReach,
+} from '../../store/plan/selectors';
 import { markOfPlan } from '../../store/plan/weather/status';
 import type { RootState } from '../../store/state';
 import { MINUTE_MS } from '../../store/trail/calendar';
@@ -40,7 +45,12 @@ function selectPlanStatus(state: RootState) {
   const cause = selectCause(state, ids);
   // Past the finish there are no days to tell it by, but the next 100 miles are still kept.
   if (selectDays(state).every(({ weather }) => weather.hours.length === 0)) {
-    return { mark: markOf(coverage), reach: describeCoverage(coverage, range), isUnsaved, cause };
+    return {
+      mark: markOf(coverage),
+      reach: describeCoverage(coverage, selectRangeAhead(state)),
+      isUnsaved,
+      cause,
+    };
   }
 
   const checkedIds = selectCheckedIds(state);

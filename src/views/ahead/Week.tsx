@@ -38,7 +38,7 @@ function useTopOnChange(subject: string, isVisible: boolean) {
 export function Week({ isVisible, visit, onOpenDay }: Props) {
   const days = useAppSelector(selectDays);
   const today = useAppSelector(state => state.session.today);
-  const toldAt = useAppSelector(state => state.plan.start?.toldAt);
+  const toldAt = useAppSelector(state => state.plan.told?.at);
   const range = useAppSelector(selectPlanRange);
   const update = usePlanUpdates(isVisible);
   const list = useTopOnChange(`${toldAt} ${range.openedId} ${today} ${visit}`, isVisible);
@@ -54,8 +54,6 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
   return (
     <ShortList
       ref={list}
-      // The plan's dialog takes its taps through this list too.
-      keyboardShouldPersistTaps="handled"
       refreshControl={usePullToUpdate(update)}
       header={header}
       rows={days.map(day => (

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Inset } from '../../components/layout';
 import { useAppSelector } from '../../store/hooks';
+import { selectRangeAhead } from '../../store/plan/selectors';
 import { placeWithId } from '../../store/trail/places';
 import { idsIn, type Range } from '../../store/trail/range';
 import { describeCheck } from '../alerts/AlertCheckLine';
@@ -13,9 +14,10 @@ const NOTE = "Hazards are by this app's own thresholds, and do not replace offic
 export const WeekFooter = memo(({ range, hasRain }: { range: Range; hasRain: boolean }) => {
   const places = idsIn(range).map(placeWithId);
   const check = useAppSelector(state => describeCheck(state, selectCheckedIds(state)));
+  const ahead = useAppSelector(selectRangeAhead);
   return (
     <>
-      <DirectionOffer range={range} />
+      <DirectionOffer range={ahead} />
       <Inset>
         <HigherSummits places={places} />
       </Inset>

@@ -102,7 +102,7 @@ export function rowWordsOf(
   const hasWalk = leg.miles > 0 && !walk.isOver;
   const isInCamp = ({ kind, spans }: Hazard) =>
     hasWalk &&
-    !day.walk.hazards.some(one => one.kind === kind) &&
+    !day.hazardsByDay.some(one => one.kind === kind) &&
     spans.every(({ from }) => from >= startOfHour(leg.arrivesAt));
   const pills = [
     ...pillsOf(weather.hazards, leg.date, units, { isInCamp, news }),

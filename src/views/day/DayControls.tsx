@@ -3,30 +3,31 @@ import { Button } from '../../components/buttons';
 import { Dialog } from '../../components/Dialog';
 import { Wrap } from '../../components/layout';
 import { OptionGrid } from '../../components/OptionGrid';
-import { useAppDispatch } from '../../store/hooks';
-import type { PlanDay } from '../../store/plan/weather/days';
-import { chooseLeaving, leaveNow, takeZero } from '../../store/plan/route/edits';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { chooseLeaving, takeZero } from '../../store/plan/route/edits';
 import { hasLeft } from '../../store/plan/route/legs';
 import type { Edit } from '../../store/plan/route/settling';
-import { editPlan } from '../../store/plan/thunks';
 import { isWalk } from '../../store/plan/route/walk';
+import { editPlan } from '../../store/plan/thunks';
+import type { PlanDay } from '../../store/plan/weather/days';
 import { instantOf } from '../../store/trail/calendar';
 import { isOnKatahdin } from '../../store/trail/way';
 import { callSpot } from '../ahead/words';
 import { formatShortClock } from '../formatTime';
 import { LEAVING_OPTIONS } from '../plan/options';
+import { WhereNowButton } from '../plan/WhereNow';
 import { useUnits } from '../useUnits';
 
 type Props = { day: PlanDay; now: number };
 
 function LeavingDialog({ day, now, title, onClose }: Props & { title: string; onClose(): void }) {
   const dispatch = useAppDispatch();
-  const { leg, isToday } = day;
-  // A hiker who has said where they are cannot have left there any earlier.
+  const { leg, open } = day;
+  const usualHour = useAppSelector(state => state.plan.leavingHour);
   const options = LEAVING_OPTIONS.map(({ value, label }) => ({
     value: instantOf(leg.date, value),
     label,
-  })).filter(({ value }) => !hasLeft(leg) || value > now);
+  })).filter(({ value }) => value >= now);
   function pick(edit: Edit) {
     dispatch(editPlan(edit));
     onClose();
@@ -34,8 +35,8 @@ function LeavingDialog({ day, now, title, onClose }: Props & { title: string; on
   return (
     <Dialog title={title} onCancel={onClose}>
       <Wrap>
-        {isToday && <Button label="Now" onPress={() => pick(leaveNow)} />}
-        {!hasLeft(leg) && (
+        {open && <Button label="Now" onPress={() => pick(chooseLeaving(leg.date, now))} />}
+        {!hasLeft(leg) && instantOf(leg.date, usualHour) >= now && (
           <Button
             mode="text"
             label="The usual time"
@@ -60,13 +61,19 @@ export function DayControls({ day, now }: Props) {
   const [isPicking, setPicking] = useState(false);
   const { leg, isToday } = day;
   const isZero = leg.rest === 'zero';
+  if (day.open?.isOnTheWay)
+    return (
+      <Wrap>
+        <WhereNowButton />
+      </Wrap>
+    );
   const hasArrived = hasLeft(leg) && !isWalk(leg) && !isZero;
   if (hasArrived || leg.rest === 'stillWalking' || isOnKatahdin(leg.from.mile)) return null;
 
   const from = callSpot(leg.from, units);
   const leaving = `Leave ${isToday ? `${from} ` : ''}at`;
   const time = isWalk(leg) ? ` ${formatShortClock(leg.departsAt)}` : '…';
-  const staying = isToday ? `Stay at ${from} today` : 'Take a zero';
+  const staying = isToday ? `Take a zero at ${from}` : 'Take a zero';
   return (
     <Wrap>
       {!isZero && (

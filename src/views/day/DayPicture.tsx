@@ -1,10 +1,8 @@
 import { Fragment, memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { useAppSelector } from '../../store/hooks';
 import type { PlanDay } from '../../store/plan/weather/days';
-import { selectMinute } from '../../store/session/selectors';
 import { Lanes, Note, useChartWidth } from '../forecast/chartParts';
 import { SkyMark } from '../forecast/SkyGlyph';
 import { formatFeet, formatTemp } from '../format';
@@ -29,9 +27,8 @@ export const DayPicture = memo(({ day }: { day: PlanDay }) => {
   const { colors } = useTheme();
   const units = useUnits();
   const { width, onLayout } = useChartWidth();
-  const now = useAppSelector(selectMinute);
-  const { height, paths, wet, severe, heights, hiker, ridges, leaving, ticks, glyphs, lanes } =
-    pictureGeometry(day, now, width);
+  const { height, paths, wet, severe, heights, ridges, leaving, ticks, glyphs, lanes } =
+    pictureGeometry(day, width);
   const top = formatFeet(heights.topFt);
   return (
     <View aria-hidden testID="day-picture" onLayout={onLayout}>
@@ -49,16 +46,6 @@ export const DayPicture = memo(({ day }: { day: PlanDay }) => {
         ))}
         <Path d={paths.tent} fill={colors.accent} />
         <Note {...heights.at} textAnchor="end" fontSize={11} text={`top ${top}`} />
-        {hiker && (
-          <Circle
-            cx={hiker.x}
-            cy={hiker.y}
-            r={5}
-            fill={colors.background}
-            stroke={colors.text}
-            strokeWidth={2.5}
-          />
-        )}
         {glyphs.map(({ from, x, y, sky, isNight, tempF }) => (
           <Fragment key={from}>
             {sky && <SkyMark x={x} y={y - TEMP_HEIGHT} sky={sky} isNight={isNight} />}

@@ -4,10 +4,10 @@ import { ShortList } from '../../components/ShortList';
 import { useAfterDrawing } from '../../components/useAfterDrawing';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import type { PlanDay } from '../../store/plan/weather/days';
-import { forecastsOf } from '../../store/plan/weather/reach';
 import { selectWaypointsOn } from '../../store/plan/selectors';
 import { readNewsOn } from '../../store/plan/thunks';
+import type { PlanDay } from '../../store/plan/weather/days';
+import { forecastsOf } from '../../store/plan/weather/reach';
 import type { Waypoint } from '../../store/plan/weather/waypoints';
 import { placeWithId } from '../../store/trail/places';
 import { PlanStatus } from '../ahead/PlanStatus';
@@ -17,7 +17,6 @@ import { usePlanUpdates } from '../status/useUpdates';
 import { DayFacts } from './DayFacts';
 import { DayPicture } from './DayPicture';
 import { FordRow } from './FordRow';
-import { GuessLine } from './GuessLine';
 import { RidgeAdvice } from './RidgeAdvice';
 import { RidgeRow } from './RidgeRow';
 import { StopRow } from './StopRow';
@@ -68,7 +67,6 @@ export function DayView({ day, isVisible }: { day: PlanDay; isVisible: boolean }
           <DayPicture day={day} />
           <DayAlerts date={date} />
           {day.ridges.length > 0 && <RidgeAdvice day={day} />}
-          {day.isToday && <GuessLine />}
           <DayFacts day={day} />
           <Divider />
         </>

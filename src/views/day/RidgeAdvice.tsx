@@ -17,11 +17,11 @@ import { describePutOff, describeWayOff, linesOf, titleOf } from './optionWords'
 import { describeCrossing, describeHazardHours } from './ridgeWords';
 import { wayPillOf } from './StopRow';
 
-function OptionRow({ option, planned, now }: { option: Option; planned: Leg; now: number }) {
+function OptionRow({ option, planned }: { option: Option; planned: Leg }) {
   const dispatch = useAppDispatch();
   const units = useUnits();
   const { backdrop } = useTheme().colors;
-  const title = titleOf(option, planned, now, units);
+  const title = titleOf(option, planned, units);
   const lines = linesOf(option, planned.date, units);
   const pills = wayPillOf(option, units);
   return (
@@ -75,7 +75,7 @@ export function RidgeAdvice({ day }: { day: PlanDay }) {
         </Caption>
       </Block>
       {offered.map(option => (
-        <OptionRow key={option.kind} option={option} planned={leg} now={now} />
+        <OptionRow key={option.kind} option={option} planned={leg} />
       ))}
     </Box>
   );

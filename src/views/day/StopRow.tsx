@@ -1,15 +1,16 @@
-import { use } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Caption, Label, Muted, Text, Title } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useAppDispatch } from '../../store/hooks';
-import type { PlanDay } from '../../store/plan/weather/days';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { chooseStop, takeUsualStop } from '../../store/plan/route/edits';
-import type { Outcome } from '../../store/plan/weather/outcome';
 import type { Edit } from '../../store/plan/route/settling';
 import { roadOf, siteAt, type Spot } from '../../store/plan/route/spot';
 import { nameSpot } from '../../store/plan/route/spotName';
-import { editPlan } from '../../store/plan/thunks';
+import { isWalk } from '../../store/plan/route/walk';
+import { editPlan, editPlanFurther } from '../../store/plan/thunks';
+import type { PlanDay } from '../../store/plan/weather/days';
+import type { Outcome } from '../../store/plan/weather/outcome';
 import type { StopWaypoint } from '../../store/plan/weather/waypoints';
 import type { Units } from '../../store/settings/settings';
 import { space } from '../../styles/theme';
@@ -19,6 +20,7 @@ import { isAtNoSite, NO_SITE } from '../ahead/words';
 import { DOT, formatDistance, formatTemp, joined, sentence, spoken } from '../format';
 import { formatClockOn } from '../formatTime';
 import { OpenPlace } from '../OpenPlace';
+import { WhereNowDialog } from '../plan/WhereNow';
 import { useUnits } from '../useUnits';
 import { WaypointFrame } from './WaypointFrame';
 
@@ -30,16 +32,27 @@ function iconOf(spot: Spot) {
   return siteAt(spot)?.kind === 'shelter' ? 'home-variant' : 'tent';
 }
 
-function Action({ text, subject, edit }: { text: string; subject: string; edit: Edit }) {
+type ActionProps = { text: string; subject: string; edit: Edit; mustAsk?: boolean };
+
+/** Today's stop depends on where the hiker is, so on the way it asks that first. */
+function Action({ text, subject, edit, mustAsk }: ActionProps) {
   const dispatch = useAppDispatch();
+  const [isAsking, setAsking] = useState(false);
+  function answered() {
+    setAsking(false);
+    dispatch(editPlanFurther(edit));
+  }
   return (
-    <Touchable
-      aria-label={`${text}: ${subject}`}
-      style={styles.action}
-      onPress={() => dispatch(editPlan(edit))}
-    >
-      <Label tone="accent">{text}</Label>
-    </Touchable>
+    <>
+      <Touchable
+        aria-label={`${text}: ${subject}`}
+        style={styles.action}
+        onPress={() => (mustAsk ? setAsking(true) : dispatch(editPlan(edit)))}
+      >
+        <Label tone="accent">{text}</Label>
+      </Touchable>
+      {isAsking && <WhereNowDialog onClose={() => setAsking(false)} onAnswered={answered} />}
+    </>
   );
 }
 
@@ -47,7 +60,12 @@ function Action({ text, subject, edit }: { text: string; subject: string; edit: 
 export function StopRow({ waypoint, day }: { waypoint: StopWaypoint; day: PlanDay }) {
   const units = useUnits();
   const open = use(OpenPlace);
-  const { date, isChosen } = day.leg;
+  const { date } = day.leg;
+  const isChosen =
+    useAppSelector(({ plan }) => !!plan.choices[date]?.stop) &&
+    isWalk(day.leg) &&
+    !day.leg.setAside.stop;
+  const mustAsk = day.open?.isOnTheWay;
   const { walk, role, isAfterDark, stay, isStayAsAbove } = waypoint;
   const site = siteAt(walk.to);
   const road = roadOf(walk.to);
@@ -70,13 +88,19 @@ export function StopRow({ waypoint, day }: { waypoint: StopWaypoint; day: PlanDa
   );
   const action = isPlanned
     ? isChosen && (
-        <Action text="Usual stop" subject={`instead of ${name}`} edit={takeUsualStop(date)} />
+        <Action
+          text="Usual stop"
+          subject={`instead of ${name}`}
+          edit={takeUsualStop(date)}
+          mustAsk={mustAsk}
+        />
       )
     : (site || road) && (
         <Action
           text={road ? 'Stop here' : 'Sleep here'}
           subject={name}
           edit={chooseStop(date, walk.to)}
+          mustAsk={mustAsk}
         />
       );
   const otherID = road ? 'plan-road' : 'plan-place';

@@ -1,8 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import { mergeHazards } from '../../store/forecasts/hazards';
-import { isUnderway, type Leg } from '../../store/plan/route/legs';
-import type { Option, Options, Proviso, PutOff } from '../../store/plan/options/options';
-import { ridgeAt } from '../../store/plan/route/spot';
+import type { Option, Options, PutOff } from '../../store/plan/options/options';
+import type { Leg } from '../../store/plan/route/legs';
 import type { Units } from '../../store/settings/settings';
 import { listBriefly } from '../ahead/pillWords';
 import { callRidge, callSpot, describeWalk } from '../ahead/words';
@@ -10,37 +9,14 @@ import { formatDistance, joined, listOf } from '../format';
 import { formatClockOn, formatLength, formatShortClock, formatWeekday } from '../formatTime';
 import { describeNearness } from './ridgeWords';
 
-function describeProviso(
-  { ridge, after, before }: Proviso,
-  { walk }: Option,
-  now: number,
-  units: Units,
-) {
-  const name = callRidge(ridge);
-  const stopsOnIt = ridgeAt(walk.to) === ridge;
-  const done = stopsOnIt ? `at ${callSpot(walk.to, units)}` : `off ${name}`;
-  const doneAlready = stopsOnIt ? `already ${done}` : `already past ${name}`;
-  return [
-    after && after > now && `not on ${name} before ${formatShortClock(after)}`,
-    before && (before > now ? `${done} by ${formatShortClock(before)}` : doneAlready),
-  ].filter(words => typeof words === 'string');
-}
-
-/** In mid-walk nobody knows where the hiker is, so each says for whom it holds. */
-export function titleOf(option: Option, planned: Leg, now: number, units: Units) {
-  const { kind, walk, provisos } = option;
-  const from = callSpot(planned.from, units);
+export function titleOf({ kind, walk }: Option, planned: Leg, units: Units) {
+  if (kind === 'zero') return 'Take a zero';
   const stop = callSpot(walk.to, units);
-  const isGuessing = isUnderway(planned, now);
-  if (kind === 'zero') return isGuessing ? `If you have not left, stay at ${from}` : 'Take a zero';
-  const leaving = `Leave ${from} at ${formatShortClock(walk.departsAt)}`;
+  const leaving = `Leave ${callSpot(planned.from, units)} at ${formatShortClock(walk.departsAt)}`;
   if (kind === 'time') return leaving;
-  if (walk.departsAt !== planned.departsAt) return `${leaving}, and stop at ${stop}`;
-
-  const isPassed = isGuessing && walk.arrivesAt <= now;
-  const ifs = provisos.flatMap(proviso => describeProviso(proviso, option, now, units));
-  if (isPassed) return `If you are ${listOf([...ifs, `not past ${stop}`])}, stop there`;
-  return ifs.length > 0 ? `If you are ${listOf(ifs)}, stop at ${stop}` : `Stop at ${stop}`;
+  return walk.departsAt === planned.departsAt
+    ? `Stop at ${stop}`
+    : `${leaving}, and stop at ${stop}`;
 }
 
 export function describePutOff({ ridge, date, risk }: PutOff, units: Units) {

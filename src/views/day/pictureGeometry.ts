@@ -102,7 +102,7 @@ function topOf({ from, to }: Leg, measuredFt: number) {
 }
 
 /** The picture's paths, and where its glyphs and words go, in points from its top left. */
-export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: number) {
+export function pictureGeometry({ leg, weather }: PlanDay, width: number) {
   const { x, campX, arrivesAt } = timeScale(leg, width);
   const profile = profileOf(leg, arrivesAt);
   const heights = profile.map(({ feet }) => feet);
@@ -149,7 +149,6 @@ export function pictureGeometry({ leg, weather }: PlanDay, now: number, width: n
     wet: showerOf(wet),
     severe: showerOf(severe),
     heights: { topFt: topOf(leg, highestFt), at: { x: width - space.sm, y: FLOOR - 7 } },
-    hiker: now > leg.departsAt && now < leg.endsAt ? pointAt(now) : undefined,
     ridges: crossingsOf(leg).map(({ ridge, onAt, offAt }, at) => {
       const half = (ridge.name.length * NAME_CHARACTER_WIDTH) / 2 + space.xs;
       const middle = clamp(x((onAt + offAt) / 2), half, Math.max(campX, 2 * half) - half);

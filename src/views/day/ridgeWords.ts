@@ -2,7 +2,6 @@ import groupBy from 'lodash/groupBy';
 import upperFirst from 'lodash/upperFirst';
 import type { Hazard } from '../../store/forecasts/hazards';
 import type { PlanDay } from '../../store/plan/weather/days';
-import { isUnderway } from '../../store/plan/route/legs';
 import { missOf, type RidgeConcern, type RidgeRisk } from '../../store/plan/weather/ridgeRisks';
 import type { Units } from '../../store/settings/settings';
 import { callRidge } from '../ahead/words';
@@ -40,9 +39,9 @@ export function describeNearness({ crossing, near }: RidgeRisk) {
 }
 
 /** Today's says how long the crossing takes, which is true wherever the hiker is. */
-export function describeCrossing(risk: RidgeConcern, { leg, isToday }: PlanDay, now: number) {
+export function describeCrossing(risk: RidgeConcern, { leg, isToday, open }: PlanDay, now: number) {
   const { ridge, onAt, offAt } = risk.crossing;
-  const lead = isUnderway(leg, now) ? 'The plan has you on' : 'You are on';
+  const lead = open?.isOnTheWay ? 'The plan has you on' : 'You are on';
   const times = formatClockSpan({ from: onAt, to: offAt }, leg.date);
   // Hours that are over are not kept, so nothing is known of a crossing in them.
   const nearness = offAt > now ? describeNearness(risk) : '';

@@ -3,8 +3,8 @@ import { Button } from '../../components/buttons';
 import { Announced } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import { changeFinish } from '../../store/plan/route/edits';
-import { selectLastStay } from '../../store/plan/selectors';
 import type { Spot } from '../../store/plan/route/spot';
+import { selectSpot } from '../../store/plan/selectors';
 import { changeDirection, editPlan } from '../../store/plan/thunks';
 import type { Thunk } from '../../store/thunk';
 import { milesAhead } from '../../store/trail/miles';
@@ -17,7 +17,7 @@ import { SpotField } from './SpotField';
 /** A finish that lies behind offers to turn round. */
 export function FinishPage({ onApply }: { onApply(change: Thunk): void }) {
   const units = useUnits();
-  const hereMile = useAppSelector(state => selectLastStay(state)?.mile ?? 0);
+  const hereMile = useAppSelector(state => selectSpot(state)?.mile ?? 0);
   const direction = useAppSelector(state => state.settings.direction);
   const hasFinish = useAppSelector(state => state.plan.finish !== null);
   const [refused, setRefused] = useState<Spot>();

@@ -1,18 +1,25 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { Button } from '../../components/buttons';
 import { Choice } from '../../components/Choice';
 import { Dialog } from '../../components/Dialog';
 import { Glyph } from '../../components/Glyph';
 import { Box, Fill } from '../../components/layout';
 import { Row } from '../../components/Row';
-import { Caption, Heading, Title } from '../../components/Text';
+import { Caption, Title } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { changeFirstDay } from '../../store/plan/route/edits';
 import { speedOf } from '../../store/plan/route/plan';
-import { selectIsAssumed, selectLastStay } from '../../store/plan/selectors';
 import type { Spot } from '../../store/plan/route/spot';
 import { nameSpot } from '../../store/plan/route/spotName';
-import { changeDirection, editPlan, startAt, undoPlanEdit } from '../../store/plan/thunks';
+import { selectFinish, selectWhereabouts } from '../../store/plan/selectors';
+import {
+  changeDirection,
+  editPlan,
+  editPlanFurther,
+  startAt,
+  undoPlanEdit,
+} from '../../store/plan/thunks';
 import type { Thunk } from '../../store/thunk';
 import { laterDate } from '../../store/trail/calendar';
 import { DIRECTION_CHOICES, withUnit } from '../format';
@@ -25,9 +32,11 @@ import { nameFirstDay } from './options';
 import { SpotField } from './SpotField';
 import { UsualDayPage } from './UsualDayPage';
 import { WhereNow } from './WhereNow';
+import { WHERE_NOW } from './words';
 
 const TITLES = {
   menu: 'Your plan',
+  where: WHERE_NOW,
   start: 'Start',
   finish: 'Finish',
   firstDay: 'First day',
@@ -57,17 +66,24 @@ export function PlanDialog({ onClose }: { onClose(): void }) {
   const plan = useAppSelector(state => state.plan);
   const today = useAppSelector(state => state.session.today);
   const direction = useAppSelector(state => state.settings.direction);
-  const here = useAppSelector(selectLastStay);
-  // The toast lies under the dialog, out of reach.
-  const canUndo = useAppSelector(state => state.session.toast?.kind === 'planEdited');
-  // As it was on opening, so that a change of direction does not move the rows under the finger.
-  const [isAssumed] = useState(useAppSelector(selectIsAssumed));
+  const whereabouts = useAppSelector(selectWhereabouts);
+  const finish = useAppSelector(selectFinish);
+  const canUndo = useAppSelector(state => state.lastEdit !== null);
   const [page, setPage] = useState<Page>('menu');
+  // The first day depends on where the hiker is, so it may have to ask that first.
+  const [asking, setAsking] = useState<'asked' | 'answered'>();
 
+  function turnTo(next: Page) {
+    const mustAsk = next === 'firstDay' && !whereabouts?.isJustTold && !whereabouts?.isWaiting;
+    setAsking(mustAsk ? 'asked' : undefined);
+    setPage(next);
+  }
   function apply(change: Thunk) {
     dispatch(change);
-    setPage('menu');
+    turnTo('menu');
   }
+  const pickFirstDay = (date: string) =>
+    apply((asking ? editPlanFurther : editPlan)(changeFirstDay(date)));
   function start(spot: Spot) {
     dispatch(startAt(spot));
     onClose();
@@ -75,33 +91,33 @@ export function PlanDialog({ onClose }: { onClose(): void }) {
 
   const firstDay = laterDate(plan.wait?.firstDay ?? today, today);
   const values = {
-    start: here ? nameSpot(here, units) : 'None',
-    finish: plan.finish ? nameSpot(plan.finish, units) : 'None',
+    start: whereabouts ? nameSpot(whereabouts.spot, units) : 'None',
+    finish: finish ? nameSpot(finish, units) : 'None',
     firstDay: nameFirstDay(firstDay, today),
     pace: withUnit(plan.pace, 'mi'),
     mph: withUnit(Number(speedOf(plan).toFixed(2)), 'mph'),
     leavingHour: formatTimeOfDay(plan.leavingHour),
   };
+  const shown = asking === 'asked' ? 'where' : page;
   const isMenu = page === 'menu';
   const undo = { label: 'Undo change', onPress: () => dispatch(undoPlanEdit()) };
   return (
     <Dialog
-      title={TITLES[page]}
+      title={TITLES[shown]}
       cancelLabel={isMenu ? 'Done' : 'Cancel'}
       aside={isMenu && canUndo ? undo : undefined}
-      onCancel={isMenu ? onClose : () => setPage('menu')}
+      onCancel={isMenu ? onClose : () => turnTo('menu')}
     >
       {isMenu && (
         <>
-          {isAssumed && <Heading>Where are you now?</Heading>}
-          {isAssumed && <WhereNow onDone={onClose} />}
+          <Button icon="map-marker" label={WHERE_NOW} onPress={() => turnTo('where')} />
           <Box>
             {(Object.keys(values) as (keyof typeof values)[]).map(key => (
               <Setting
                 key={key}
                 name={TITLES[key]}
                 value={values[key]}
-                onPress={() => setPage(key)}
+                onPress={() => turnTo(key)}
               />
             ))}
           </Box>
@@ -114,17 +130,12 @@ export function PlanDialog({ onClose }: { onClose(): void }) {
           <BringBackPlan />
         </>
       )}
-      {page === 'start' && (
-        <>
-          <SpotField action="Start" onPick={start} />
-          <Heading>Or say where you are now</Heading>
-          <WhereNow onDone={onClose} />
-        </>
+      {shown === 'where' && (
+        <WhereNow onAnswered={asking ? () => setAsking('answered') : onClose} />
       )}
+      {page === 'start' && <SpotField action="Start" onPick={start} />}
       {page === 'finish' && <FinishPage onApply={apply} />}
-      {page === 'firstDay' && (
-        <FirstDays value={firstDay} onPick={date => apply(editPlan(changeFirstDay(date)))} />
-      )}
+      {shown === 'firstDay' && <FirstDays value={firstDay} onPick={pickFirstDay} />}
       {(page === 'pace' || page === 'mph' || page === 'leavingHour') && (
         <UsualDayPage field={page} label={TITLES[page]} onApply={apply} />
       )}

@@ -16,11 +16,12 @@ const MOST_MATCHES = 6;
 
 interface Props {
   action: string;
+  onType?(text: string): void;
   onPick(spot: Spot): void;
 }
 
 /** One field for a name or a mile. */
-export function SpotField({ action, onPick }: Props) {
+export function SpotField({ action, onType, onPick }: Props) {
   const units = useUnits();
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState('');
@@ -32,6 +33,7 @@ export function SpotField({ action, onPick }: Props) {
   function edit(text: string) {
     setTyped(text);
     setProblem('');
+    onType?.(text);
   }
   function pick(spot: Spot) {
     Keyboard.dismiss();

@@ -3,15 +3,17 @@ import { Block } from '../../components/layout';
 import { Headline, Muted } from '../../components/Text';
 import { useAppDispatch } from '../../store/hooks';
 import type { Spot } from '../../store/plan/route/spot';
-import { sayHere, startAt } from '../../store/plan/thunks';
+import { startAt } from '../../store/plan/thunks';
 import { BringBackPlan } from './BringBackPlan';
+import { Locator } from './Locator';
 import { SpotField } from './SpotField';
-import { StartByLocation } from './StartByLocation';
+import { useSayHere } from './useSayHere';
 
 /** Ahead, until there is a plan. The field comes first, where no keyboard covers it. */
 export function StartChooser({ isVisible }: { isVisible: boolean }) {
   const dispatch = useAppDispatch();
   const start = (spot: Spot) => dispatch(startAt(spot));
+  const { say, question } = useSayHere();
   return (
     <ScrollView keyboardShouldPersistTaps="handled">
       <Block>
@@ -20,7 +22,7 @@ export function StartChooser({ isVisible }: { isVisible: boolean }) {
       </Block>
       <Block>
         {/* Otherwise a fix found later for Nearby would become the start. */}
-        {isVisible && <StartByLocation onStart={spot => dispatch(sayHere(spot))} />}
+        {question ?? (isVisible && <Locator onFound={say} onPickRoad={start} />)}
         <BringBackPlan />
       </Block>
       <Block>

@@ -3,7 +3,8 @@ import { Muted } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import { changeUsualDay } from '../../store/plan/route/edits';
 import { speedOf, type UsualDay } from '../../store/plan/route/plan';
-import { selectHasTodayBegun } from '../../store/plan/selectors';
+import { hasSetOut } from '../../store/plan/route/whereabouts';
+import { selectWhereabouts } from '../../store/plan/selectors';
 import { editPlan } from '../../store/plan/thunks';
 import type { Thunk } from '../../store/thunk';
 import { LEAVING_OPTIONS, MILE_OPTIONS, SPEED_OPTIONS } from './options';
@@ -18,14 +19,18 @@ type Props = { field: keyof UsualDay; label: string; onApply(change: Thunk): voi
 
 export function UsualDayPage({ field, label, onApply }: Props) {
   const value = useAppSelector(({ plan }) => (field === 'mph' ? speedOf(plan) : plan[field]));
-  const hasBegun = useAppSelector(selectHasTodayBegun);
+  const whereabouts = useAppSelector(selectWhereabouts);
   return (
     <>
       <Muted>
         {field === 'mph' &&
           'Miles an hour on the level, breaks included. Climbs and descents add to it.'}
       </Muted>
-      <Muted>{hasBegun && 'From tomorrow. Today keeps its stop, time and speed.'}</Muted>
+      <Muted>
+        {whereabouts &&
+          hasSetOut(whereabouts) &&
+          'From tomorrow. Today keeps its stop, time and speed.'}
+      </Muted>
       <OptionGrid
         label={label}
         value={value}

@@ -1,33 +1,89 @@
+import { useState } from 'react';
+import type { ViewProps } from 'react-native';
+import { Button } from '../../components/buttons';
 import { Dialog } from '../../components/Dialog';
-import { useAppDispatch, useAppSelector } from '../../store/hooks';
-import { selectGuess } from '../../store/plan/selectors';
+import { Box } from '../../components/layout';
+import { useAppSelector } from '../../store/hooks';
 import type { Spot } from '../../store/plan/route/spot';
-import { sayHere } from '../../store/plan/thunks';
-import { SitesAround } from './SitesAround';
+import { nameSpot } from '../../store/plan/route/spotName';
+import { selectLikelySpots } from '../../store/plan/selectors';
+import { trailMileOf } from '../../store/trail/way';
+import { callSpot } from '../ahead/words';
+import { formatMile } from '../format';
+import { useUnits } from '../useUnits';
+import { Locator } from './Locator';
 import { SpotField } from './SpotField';
-import { StartByLocation } from './StartByLocation';
+import { SpotRow } from './SpotRow';
+import { useSayHere } from './useSayHere';
+import { WHERE_NOW } from './words';
 
-type Props = { onDone(): void; hasField?: boolean };
+function LikelyRows({ isFirstOnly, onPick }: { isFirstOnly?: boolean; onPick(spot: Spot): void }) {
+  const units = useUnits();
+  const { first = [], between = [] } = useAppSelector(selectLikelySpots) ?? {};
+  const mileOf = (spot: Spot) => `mile ${formatMile(trailMileOf(spot.mile), units)}`;
+  const rows = [
+    ...first.map(({ spot, isStart }) => ({
+      spot,
+      name: isStart ? 'Not started yet' : `Still at ${callSpot(spot, units)}`,
+      detail: isStart ? callSpot(spot, units) : '',
+    })),
+    ...(isFirstOnly ? [] : between).map(spot => ({
+      spot,
+      name: nameSpot(spot, units),
+      detail: mileOf(spot),
+    })),
+  ];
+  return (
+    <Box>
+      {rows.map(({ spot, ...words }) => (
+        <SpotRow key={`${spot.mile} ${spot.siteId}`} {...words} onPress={() => onPick(spot)} />
+      ))}
+    </Box>
+  );
+}
 
-/** The ways to say "I'm here": the sites around the plan's guess, a fix, or a name. */
-export function WhereNow({ onDone, hasField }: Props) {
-  const dispatch = useAppDispatch();
-  const guess = useAppSelector(selectGuess);
-  function pick(spot: Spot) {
-    dispatch(sayHere(spot));
-    onDone();
-  }
+/** The ways to answer: the likely spots, a fix, or a name or a mile. Each gives way to the one in use. */
+export function WhereNow({ onAnswered }: { onAnswered(): void }) {
+  const [way, setWay] = useState<'typing' | 'locating'>();
+  const { say, question } = useSayHere(onAnswered);
+  const pickOffTrail = (spot: Spot) => say(spot, true);
+  if (question) return question;
   return (
     <>
-      {hasField && <SpotField action="I'm here" onPick={pick} />}
-      {guess && <SitesAround here={guess} onPick={pick} />}
-      <StartByLocation onStart={pick} />
+      {!way && <LikelyRows onPick={say} />}
+      {way !== 'typing' && (
+        <Locator onBegin={() => setWay('locating')} onFound={say} onPickRoad={pickOffTrail}>
+          <LikelyRows isFirstOnly onPick={pickOffTrail} />
+        </Locator>
+      )}
+      <SpotField
+        action="I'm here"
+        onType={text => setWay(text ? 'typing' : undefined)}
+        onPick={say}
+      />
     </>
   );
 }
 
-export const WhereNowDialog = ({ onClose }: { onClose(): void }) => (
-  <Dialog title="Where are you now?" onCancel={onClose}>
-    <WhereNow hasField onDone={onClose} />
+export const WhereNowDialog = ({
+  onClose,
+  onAnswered = onClose,
+}: {
+  onClose(): void;
+  onAnswered?(): void;
+}) => (
+  <Dialog title={WHERE_NOW} onCancel={onClose}>
+    <WhereNow onAnswered={onAnswered} />
   </Dialog>
 );
+
+/** The question as a button, wherever the app cannot know. */
+export function WhereNowButton({ style }: Pick<ViewProps, 'style'>) {
+  const [isAsking, setAsking] = useState(false);
+  return (
+    <>
+      <Button style={style} label={WHERE_NOW} onPress={() => setAsking(true)} />
+      {isAsking && <WhereNowDialog onClose={() => setAsking(false)} />}
+    </>
+  );
+}

@@ -6,15 +6,15 @@ import { undoPlanEdit } from '../../store/plan/thunks';
 import {
   screenChanged,
   toastDismissed,
-  type ToastKind,
   type Toast as Raised,
+  type ToastKind,
 } from '../../store/session/slice';
-import type { Units } from '../../store/settings/settings';
 import type { Thunk } from '../../store/thunk';
-import { callSpot } from '../ahead/words';
+import { describeSideEffects } from '../plan/words';
 import { useUnits } from '../useUnits';
 
 const MESSAGES: Record<ToastKind, string> = {
+  planEdited: 'Plan changed',
   brokenLink: "That link doesn't lead to a page of this app.",
   updateFailed: "Couldn't update forecast",
   nothingToUpdate: 'No forecast is over 15 minutes old',
@@ -27,13 +27,7 @@ const MESSAGES: Record<ToastKind, string> = {
   unwritten: "Couldn't save your change yet. This phone may be out of space.",
 };
 
-function messageOf(toast: Raised, units: Units) {
-  if (toast.kind === 'planEdited') {
-    const { cutShortAt } = toast;
-    return cutShortAt
-      ? `Your stop is too far to reach by dark. Today ends at ${callSpot(cutShortAt, units)}.`
-      : 'Plan changed';
-  }
+function messageOf(toast: Raised) {
   if (toast.kind !== 'deleted') return MESSAGES[toast.kind];
   const [first, second] = toast.deletions;
   if (second) return `${toast.deletions.length} deleted`;
@@ -49,6 +43,8 @@ const UNDOS: Partial<Record<Raised['kind'], () => Thunk>> = {
 export function AppToast({ isVisible }: { isVisible: boolean }) {
   const dispatch = useAppDispatch();
   const units = useUnits();
+  const today = useAppSelector(state => state.session.today);
+  const sideEffects = useAppSelector(state => state.lastEdit?.sideEffects) ?? [];
   const toast = useAppSelector(state => state.session.toast);
   // Renewed with each toast, so that each has its full time.
   const dismiss = useCallback(() => toast && dispatch(toastDismissed()), [dispatch, toast]);
@@ -62,7 +58,10 @@ export function AppToast({ isVisible }: { isVisible: boolean }) {
   const undo = UNDOS[toast.kind];
   return (
     <Toast
-      message={messageOf(toast, units)}
+      message={
+        (toast.kind === 'planEdited' && describeSideEffects(sideEffects, today, units)) ||
+        messageOf(toast)
+      }
       onUndo={undo && (() => dispatch(undo()))}
       onDismiss={dismiss}
     />

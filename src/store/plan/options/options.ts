@@ -1,31 +1,21 @@
 import compact from 'lodash/compact';
 import max from 'lodash/max';
-import min from 'lodash/min';
 import { milesAhead } from '../../trail/miles';
 import type { Ridge } from '../../trail/ridges';
 import { isOnKatahdin } from '../../trail/way';
 import { crossingsOf } from '../route/crossings';
-import { chooseWalk, takeZero } from '../route/edits';
-import { hasLeft, isUnderway, legOn } from '../route/legs';
-import { outcomeOf, type Held, type Outcome } from '../weather/outcome';
+import { chooseLeaving, chooseStop, takeZero } from '../route/edits';
+import { hasLeft, legOn } from '../route/legs';
 import type { StartedPlan } from '../route/plan';
-import {
-  MARGIN_MS,
-  risksOf,
-  withWholeDay,
-  type RidgeDay,
-  type RidgeRisk,
-} from '../weather/ridgeRisks';
-import { applyEdit, timelineAt, type Edit, type Moment } from '../route/settling';
+import { applyEdit, inTurn, timelineAt, type Edit, type Moment } from '../route/settling';
 import { isExposed, ridgeAt } from '../route/spot';
-import { isOnTheWay } from '../route/stops';
+import { isBesideTrail } from '../route/stops';
+import { outcomeOf, type Held, type Outcome } from '../weather/outcome';
+import { risksOf, type RidgeRisk } from '../weather/ridgeRisks';
 import { bestTrials, isWorse, wayOffRidge, type Situation } from './trials';
 
 /** A ridge that an option leaves for a later day. Without `risk`, that day is past the plan's end. */
 export type PutOff = { ridge: Ridge; date?: string; risk?: RidgeRisk };
-
-/** A hiker in mid-walk misses a ridge's hazards only by crossing it within these times. */
-export type Proviso = { ridge: Ridge; after?: number; before?: number };
 
 /** One tap, and what the plan says after it. */
 export interface Option extends Outcome {
@@ -33,19 +23,8 @@ export interface Option extends Outcome {
   edit: Edit;
   risks: RidgeRisk[];
   putOff: PutOff[];
-  provisos: Proviso[];
   /** Of the ridge on which it stops. */
   milesOfRidgeLeft?: number;
-}
-
-function provisosOf({ crossing, allDay }: RidgeDay, now: number): Proviso[] {
-  const anyTime = { from: now, to: Infinity };
-  const spans = allDay.flatMap(hazard => (hazard.spans.length > 0 ? hazard.spans : anyTime));
-  const endsAt = max(spans.filter(({ to }) => to <= crossing.onAt).map(({ to }) => to));
-  const beginsAt = min(spans.filter(({ to }) => to > crossing.onAt).map(({ from }) => from));
-  const after = endsAt && Math.min(endsAt + MARGIN_MS, crossing.onAt);
-  const before = beginsAt && Math.min(Math.max(beginsAt - MARGIN_MS, crossing.offAt), beginsAt);
-  return spans.length > 0 ? [{ ridge: crossing.ridge, after, before }] : [];
 }
 
 /** It is read from the plan as edited, so it cannot differ from what the tap gives. */
@@ -69,7 +48,7 @@ function optionOf(
       return { ridge, date: next?.date, risk: risks.find(risk => risk.crossing.ridge === ridge) };
     });
   const risks = risksOf(leg, date, held.forecasts, now);
-  const ridge = leg.miles > 0 && isOnTheWay(leg.to) ? ridgeAt(leg.to) : undefined;
+  const ridge = leg.miles > 0 && isBesideTrail(leg.to) ? ridgeAt(leg.to) : undefined;
   const farEnd = moment.direction === 'NOBO' ? ridge?.toMile : ridge?.fromMile;
   return {
     ...outcomeOf(leg, date, held, now),
@@ -77,9 +56,6 @@ function optionOf(
     edit,
     risks,
     putOff,
-    provisos: isUnderway(planned, now)
-      ? risks.flatMap(risk => provisosOf(withWholeDay(risk, date, held.forecasts, now), now))
-      : [],
     milesOfRidgeLeft: farEnd && milesAhead(leg.to.mile, farEnd, moment.direction),
   };
 }
@@ -99,9 +75,11 @@ export function optionsOn(date: string, plan: StartedPlan, held: Held, moment: M
   const trials = bestTrials(situation);
   const walks = (['time', 'shorter'] as const).map(kind => {
     const walk = trials[kind]?.walk;
-    return (
-      walk && optionOf(kind, chooseWalk(date, walk.departsAt, walk.to), plan, moment, situation)
-    );
+    if (!walk) return undefined;
+    const time = chooseLeaving(date, walk.departsAt);
+    const stop = chooseStop(date, walk.to);
+    const shorter = walk.departsAt === leg.departsAt ? stop : inTurn(time, stop);
+    return optionOf(kind, kind === 'time' ? time : shorter, plan, moment, situation);
   });
   const mayStay = !hasLeft(leg) && !isExposed(leg.from) && !isOnKatahdin(leg.from.mile);
   const zero = mayStay

@@ -3,9 +3,18 @@ import minBy from 'lodash/minBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import { HOUR_MS } from '../../trail/calendar';
-import { milesAhead } from '../../trail/miles';
 import { onceEachValue } from '../../trail/remember';
-import { hasLeft, isUnderway, type Leg } from '../route/legs';
+import { hasLeft, type Leg } from '../route/legs';
+import { isExposed, isSameSpot, roadOf, type Spot } from '../route/spot';
+import {
+  endsAfterDark,
+  isBesideTrail,
+  roadsAhead,
+  sitesAhead,
+  sunAt,
+  type Course,
+} from '../route/stops';
+import { walkTo, type Walk } from '../route/walk';
 import { outcomeOf, type Held } from '../weather/outcome';
 import {
   isRidgeHazard,
@@ -14,16 +23,6 @@ import {
   risksOf,
   type RidgeRisk,
 } from '../weather/ridgeRisks';
-import { isExposed, isSameSpot, roadOf, type Spot } from '../route/spot';
-import {
-  endsAfterDark,
-  isOnTheWay,
-  roadsAhead,
-  sitesAhead,
-  sunAt,
-  type Course,
-} from '../route/stops';
-import { walkTo, type Walk } from '../route/walk';
 
 const STEP_MS = HOUR_MS / 2;
 const MORE_GUSTS_MPH = 10;
@@ -64,7 +63,6 @@ const missOfStorms = (risks: RidgeRisk[]) =>
 
 /** The planned time, and then the other half hours, nearest first. */
 function timesToTry({ leg, now, freeAt }: Situation) {
-  if (isUnderway(leg, now)) return [leg.departsAt];
   const { firstLight, dark } = sunAt(leg.from, leg.date);
   const earliest = Math.max(firstLight - HOUR_MS, now, freeAt);
   const latest = isExposed(leg.from) ? leg.departsAt : dark;
@@ -75,20 +73,14 @@ function timesToTry({ leg, now, freeAt }: Situation) {
 }
 
 /** The sites before the planned stop, furthest first, and then the roads. */
-function stopsToTry({ leg, planned, course, now }: Situation) {
+function stopsToTry({ leg, course }: Situation) {
   const upToStop = { ...course, end: leg.to };
   const here = hasLeft(leg) ? [leg.from] : [];
-  const onTheWay = sitesAhead(leg.from, upToStop).filter(isOnTheWay);
+  const onTheWay = sitesAhead(leg.from, upToStop).filter(isBesideTrail);
   const sites = [...here.filter(({ siteId }) => siteId), ...onTheWay];
   const roads = [...here.filter(roadOf), ...roadsAhead(leg.from, upToStop)];
-  const isLeftBehind = ({ mile }: Spot) =>
-    isUnderway(leg, now) &&
-    planned.some(
-      ({ crossing }) =>
-        crossing.onAt <= now && milesAhead(mile, crossing.onMile, course.direction) >= 0,
-    );
   return [...sites.reverse(), ...roads.reverse()].filter(
-    stop => !isSameSpot(stop, leg.to) && !isExposed(stop) && !isLeftBehind(stop),
+    stop => !isSameSpot(stop, leg.to) && !isExposed(stop),
   );
 }
 
@@ -123,7 +115,7 @@ function createSearch(situation: Situation) {
   }
   function missingStorms(stop: Spot) {
     // With no margin, a time that has already gone by is no use to a hiker who has not left.
-    const usable = times.filter(time => time >= now || isUnderway(leg, now));
+    const usable = times.filter(time => time >= now);
     const better = usable
       .flatMap(time => trialsTo(stop)(time) ?? [])
       .filter(({ risks }) => missOfStorms(risks) > missOfStorms(planned));
@@ -146,8 +138,8 @@ export function bestTrials(situation: Situation): { time?: Trial; shorter?: Tria
 }
 
 /** From a spot on a ridge, the quicker way off it. */
-export function wayOffRidge({ leg, planned, now }: Situation) {
-  const ridge = isExposed(leg.from) && !isUnderway(leg, now) && planned[0]?.crossing.ridge;
+export function wayOffRidge({ leg, planned }: Situation) {
+  const ridge = isExposed(leg.from) && planned[0]?.crossing.ridge;
   if (!ridge) return undefined;
   const ways = [ridge.fromMile, ridge.toMile].map(mile => walkTo(leg, { mile }));
   const walk = minBy(ways, 'arrivesAt');

@@ -1,15 +1,17 @@
+import pick from 'lodash/pick';
 import { addDays, instantOf } from '../../trail/calendar';
-import { hasBegun, hasLeft, isOver, legOn, setoutFor } from './legs';
+import { hasLeft, legOn } from './legs';
 import {
   isWaitingOn,
   usualDayOn,
   withChoices,
-  type Choices,
+  withStop,
   type StartedPlan,
   type UsualDay,
 } from './plan';
-import { endByDark, restarted, timelineAt, todayOf, type Edit } from './settling';
+import { leavingAt, timelineAt, whereaboutsOf, type Edit } from './settling';
 import type { Spot } from './spot';
+import { hasSetOut } from './whereabouts';
 
 /** A day that has begun keeps its stop, time and speed, and a time that is past never applies to today. */
 export const changeUsualDay =
@@ -17,81 +19,53 @@ export const changeUsualDay =
   (plan, moment) => {
     const { now, today } = moment;
     const changed = { ...plan, ...change };
-    const isPast = instantOf(today, changed.leavingHour) < now;
-    const days = timelineAt(plan, moment).legs.filter(({ date }) => date <= today);
-    return days.reduce((edited, leg) => {
-      const usual = usualDayOn(plan, leg.date);
-      if (leg.date < today || hasBegun(leg, now)) return withChoices(edited, leg.date, { usual });
-      return withChoices(edited, today, {
-        usual: isPast ? { leavingHour: usual.leavingHour } : undefined,
-        cutShortAt: undefined,
-      });
-    }, changed);
+    const whereabouts = whereaboutsOf(plan, moment);
+    const date = whereabouts.leg?.date ?? today;
+    const usual = usualDayOn(plan, date);
+    if (hasSetOut(whereabouts)) return withChoices(changed, date, { usual });
+    const isPast = instantOf(date, changed.leavingHour) < now;
+    return withChoices(changed, date, { usual: isPast ? pick(usual, 'leavingHour') : undefined });
   };
 
-/** A later one means staying today too, unless today's walk is over. */
+/** A hiker who has left finishes today's walk, and waits at its stop. */
 export const changeFirstDay =
   (firstDay: string): Edit =>
   (plan, moment) => {
-    const leg = todayOf(plan, moment);
-    const from = leg && isOver(leg, moment.now) ? addDays(moment.today, 1) : moment.today;
-    return { ...plan, wait: firstDay > from ? { from, firstDay } : null };
+    const { leg } = whereaboutsOf(plan, moment);
+    const from = leg && hasLeft(leg) ? addDays(leg.date, 1) : moment.today;
+    return { ...plan, wait: firstDay > moment.today ? { from, firstDay } : null };
   };
 
-/** A hiker who has reached the old finish goes on from it, and not as if they had never stopped. */
 export const changeFinish =
   (finish: Spot | null): Edit =>
-  (plan, moment) => {
-    const { now, today } = moment;
-    const timeline = timelineAt(plan, moment);
-    const leg = legOn(timeline, today);
-    if (leg && isOver(leg, now)) return withChoices({ ...plan, finish }, today, { stop: leg.to });
-    if (leg?.morning.mile !== timeline.end.mile) return { ...plan, finish };
-    const start = { ...leg.morning, at: now, toldAt: plan.start.toldAt };
-    return restarted({ ...plan, finish }, start, moment);
-  };
+  plan => ({ ...plan, finish });
 
 /** A day on which the hiker chooses to walk is no zero, and ends any wait. */
-function walkingOn(plan: StartedPlan, date: string, change: Choices) {
+function walkingOn(plan: StartedPlan, date: string) {
   const wait = plan.wait && isWaitingOn(plan, date) ? { ...plan.wait, firstDay: date } : plan.wait;
-  return withChoices({ ...plan, wait }, date, { ...change, isZero: false });
+  return withChoices({ ...plan, wait }, date, { isZero: false });
 }
 
-/** A stop beyond a walk that has ended says "I am at today's stop, and going on". */
 export const chooseStop =
   (date: string, stop: Spot): Edit =>
-  (plan, moment) => {
-    const leg = legOn(timelineAt(plan, moment), date);
-    const setout = leg && setoutFor(stop, leg, moment.now, moment.direction);
-    if (!setout?.goesOn) return walkingOn(plan, date, { stop });
-    const told = { ...plan, start: { ...plan.start, toldAt: moment.now } };
-    return walkingOn(told, date, { stop, seen: { ...setout.from, at: setout.departsAt } });
-  };
+  plan =>
+    withStop(walkingOn(plan, date), date, stop);
 
 export const takeUsualStop =
   (date: string): Edit =>
   plan =>
-    withChoices(plan, date, { stop: undefined });
+    withStop(plan, date);
 
-/** From where the hiker last said that they are. With no time, it is the usual one. */
+/** With no time, it is the usual one. */
 export const chooseLeaving =
   (date: string, time?: number): Edit =>
   (plan, moment) => {
     const leg = legOn(timelineAt(plan, moment), date);
-    const when: Choices =
-      leg && hasLeft(leg)
-        ? { seen: { ...leg.from, at: time ?? moment.now } }
-        : { leaveAt: time, seen: undefined };
-    return walkingOn(plan, date, { ...when, cutShortAt: undefined });
+    const walking = walkingOn(plan, date);
+    return leg && time
+      ? leavingAt(walking, leg, Math.max(time, moment.now))
+      : withChoices(walking, date, { leaveAt: undefined, leaveFrom: undefined });
   };
-
-export const leaveNow: Edit = (plan, moment) =>
-  endByDark(chooseLeaving(moment.today, moment.now)(plan, moment), moment);
-
-export const chooseWalk =
-  (date: string, leaveAt: number, stop: Spot): Edit =>
-  (plan, moment) =>
-    withChoices(chooseLeaving(date, leaveAt)(plan, moment), date, { stop });
 
 export const takeZero =
   (date: string, isZero: boolean): Edit =>

@@ -1,14 +1,17 @@
-// What every edit shares: the nights behind it are settled first, and only today and later can change.
+// What every edit shares: the nights behind it are settled first, and no walk begins in the past.
 import mapValues from 'lodash/mapValues';
 import omit from 'lodash/omit';
 import pick from 'lodash/pick';
 import type { Clock } from '../../forecasts/forecast';
-import { milesAhead } from '../../trail/miles';
+import { instantOf } from '../../trail/calendar';
 import type { Direction } from '../../trail/range';
-import { legOn, timelineOf } from './legs';
-import { withChoices, type Plan, type Start, type StartedPlan } from './plan';
+import { onceEachKey, onceEachValue } from '../../trail/remember';
+import { hasLeft, timelineOf, type Leg } from './legs';
+import { KNOWN_TIMES, withChoices, type StartedPlan } from './plan';
 import { isSameSpot } from './spot';
-import { endsAfterDark, lastSiteByDark } from './stops';
+import { endsAfterDark } from './stops';
+import { isWalk } from './walk';
+import { whereaboutsAt } from './whereabouts';
 
 /** Counted rather than dated, so that a wrong clock erases none. */
 const MOST_DATES_KEPT = 60;
@@ -18,49 +21,78 @@ export type Moment = Clock & { direction: Direction };
 
 export type Edit = (plan: StartedPlan, moment: Moment) => StartedPlan;
 
-export const timelineAt = (plan: StartedPlan, { direction, today }: Moment) =>
-  timelineOf(plan, direction, today);
+// An edit asks for the same plan's timeline several times.
+const timelines = onceEachKey((plan: StartedPlan, direction: Direction) =>
+  onceEachValue((today: string) => timelineOf(plan, direction, today)),
+);
 
-export const todayOf = (plan: StartedPlan, moment: Moment) =>
-  legOn(timelineAt(plan, moment), moment.today);
+export const timelineAt = (plan: StartedPlan, { direction, today }: Omit<Moment, 'now'>) =>
+  timelines(plan, direction)(today);
+
+export const whereaboutsOf = (plan: StartedPlan, moment: Moment) =>
+  whereaboutsAt(timelineAt(plan, moment), moment);
+
+/** Notes where its day begins, for each stop and time that has just been chosen. */
+function withBeginnings(plan: StartedPlan, moment: Moment) {
+  let noted = plan;
+  for (const leg of timelineAt(plan, moment).legs) {
+    const { date, morning } = leg;
+    const { stop, stopFrom, leaveAt, leaveFrom } = plan.choices[date] ?? {};
+    if (stop && !stopFrom) {
+      noted = withChoices(noted, date, { stopFrom: morning, isStopLate: endsAfterDark(leg, date) });
+    }
+    if (leaveAt && !leaveFrom) noted = withChoices(noted, date, { leaveFrom: morning });
+  }
+  return noted;
+}
 
 /** The same week, with its last night fixed: at midnight, or when its walk ends if that is later. */
 export function settled(plan: StartedPlan, moment: Moment): StartedPlan {
-  const { now, today } = moment;
-  const { legs } = timelineAt(plan, moment);
-  const open = legs.find(({ date, arrivesAt }) => date >= today || arrivesAt > now);
-  const past = legs.filter(({ date }) => date < (open?.date ?? today));
-  const kept = pick(plan.choices, Object.keys(plan.choices).sort().slice(-MOST_DATES_KEPT));
+  const { today } = moment;
+  const { choices: all } = withBeginnings(plan, moment);
+  const kept = pick(all, Object.keys(all).sort().slice(-MOST_DATES_KEPT));
   const choices = mapValues(kept, (day, date) =>
     date > today ? omit(day, 'morning', 'seen') : day,
   );
-  const last = past.at(-1);
-  if (!last) return { ...plan, choices };
-  const morning = { ...last.to, at: Math.max(...past.map(({ arrivesAt }) => arrivesAt)) };
-  return withChoices({ ...plan, choices }, open?.date ?? today, { morning });
+  const isDated = plan.start.at >= KNOWN_TIMES.least;
+  const start = isDated ? plan.start : { ...plan.start, at: instantOf(today, 0) };
+  const openDate = whereaboutsOf(plan, moment).leg?.date ?? today;
+  const last = timelineAt(plan, moment)
+    .legs.filter(({ date }) => date < openDate)
+    .at(-1);
+  const tidied = { ...plan, start, choices };
+  return last
+    ? withChoices(tidied, openDate, { morning: { ...last.to, at: last.arrivesAt } })
+    : tidied;
 }
 
-export const applyEdit = (edit: Edit, plan: StartedPlan, moment: Moment) =>
-  edit(settled(plan, moment), moment);
+/** From where the hiker last said that they are. */
+export const leavingAt = (plan: StartedPlan, leg: Leg, time: number) =>
+  withChoices(
+    plan,
+    leg.date,
+    hasLeft(leg) ? { seen: { ...leg.from, at: time } } : { leaveAt: time, leaveFrom: undefined },
+  );
 
-/** Today begins afresh from a start. A finish that has been reached is done with. */
-export function restarted(plan: Plan, start: Start, moment: Moment): StartedPlan {
-  const { now, today, direction } = moment;
-  const { finish, choices } = plan;
-  const { leaveAt = 0, isZero, stop } = choices[today] ?? {};
-  const others = mapValues(omit(choices, today), day => omit(day, 'morning', 'seen'));
-  const isAhead = finish && milesAhead(start.mile, finish.mile, direction) > 0;
-  const fresh = { ...plan, start, finish: isAhead ? finish : null, choices: others };
-  return withChoices(fresh, today, { stop, isZero, leaveAt: leaveAt > now ? leaveAt : undefined });
+/** A walk that an edit has just begun, or has timed afresh, leaves now at the earliest. */
+function fromNow(plan: StartedPlan, before: Leg | undefined, moment: Moment) {
+  const { leg } = whereaboutsOf(plan, moment);
+  if (!leg || !isWalk(leg) || leg.departsAt >= moment.now) return plan;
+  const isAsBefore =
+    before &&
+    isWalk(before) &&
+    before.departsAt === leg.departsAt &&
+    isSameSpot(before.from, leg.from);
+  return isAsBefore ? plan : leavingAt(plan, leg, moment.now);
 }
 
-/** If today would end after dark, it ends at the last site before, and a chosen stop lapses. */
-export const endByDark: Edit = (plan, moment) => {
-  const timeline = timelineAt(plan, moment);
-  const leg = legOn(timeline, moment.today);
-  if (!leg || !endsAfterDark(leg, leg.date)) return plan;
-  const cutShortAt = lastSiteByDark(leg, leg.date, timeline);
-  return isSameSpot(cutShortAt, leg.to)
-    ? plan
-    : withChoices(plan, leg.date, { stop: undefined, cutShortAt });
-};
+export function applyEdit(edit: Edit, plan: StartedPlan, moment: Moment) {
+  const edited = edit(settled(plan, moment), moment);
+  return withBeginnings(fromNow(edited, whereaboutsOf(plan, moment).leg, moment), moment);
+}
+
+/** Two edits as one, such as an answer and the choice that asked for it. */
+export const inTurn =
+  (first: Edit, second: Edit): Edit =>
+  (plan, moment) =>
+    applyEdit(second, applyEdit(first, plan, moment), moment);

@@ -1,16 +1,18 @@
 import minBy from 'lodash/minBy';
 import * as v from 'valibot';
-import { fordsBetween, roadAt } from '../../trail/landmarks';
+import { fordsBetween, roadAt, ROADS } from '../../trail/landmarks';
 import { milesBetween } from '../../trail/miles';
 import type { Named } from '../../trail/named';
 import { findPlace, isSite, SITES, type Place, type Position } from '../../trail/places';
-import { sitesNear } from '../../trail/position';
+import { sitesNear, type OnTrail } from '../../trail/position';
 import { ridgesBetween, type Ridge } from '../../trail/ridges';
-import { WAY_END_MI } from '../../trail/way';
+import { isOnKatahdin, WAY_END_MI } from '../../trail/way';
 
 /** A mile or a fix this near to a site or a stop is at it. */
 export const SNAP_MI = 0.3;
 const LONG_SPUR_MI = 0.9;
+/** A fix that is further than this from the trail, and from every site, names no mile. */
+const ON_TRAIL_MI = 0.5;
 
 /** Where a hiker can be: a way mile, and the site there if they are at one. */
 export const SpotSchema = v.object({
@@ -40,16 +42,27 @@ function isStaffedHut(spot: Spot) {
 /** No place to wait out a storm. */
 export const isExposed = (spot: Spot) => !!ridgeAt(spot) && !isStaffedHut(spot);
 
+/** On a ridge or on Katahdin, and at no site. Nobody stays there. */
+export const isInTheOpen = (spot: Spot) =>
+  !spot.siteId && (!!ridgeAt(spot) || isOnKatahdin(spot.mile));
+
+export const isSiteOrRoad = (spot: Spot) => !!spot.siteId || !!roadOf(spot);
+
+/** No ford or ridge lies between two miles, so that one may stand for the other. */
+export const isClearBetween = (a: number, b: number) =>
+  a === b || fordsBetween(a, b).length + ridgesBetween(a, b).length === 0;
+
 export const isSameSpot = (a: Spot, b: Spot) => a.mile === b.mile && a.siteId === b.siteId;
 
 /** Nobody is at such a site, or sleeps there, unless they say so. */
 export const isOutOfTheWay = ({ spurMi = 0 }: Place) => spurMi >= LONG_SPUR_MI;
 
 export function spotAtMile(mile: number, withinMi = SNAP_MI): Spot {
-  const isOverAFord = (site: Place) =>
-    site.mile !== mile && fordsBetween(site.mile, mile).length > 0;
   const near = SITES.filter(
-    site => milesBetween(site.mile, mile) <= withinMi && !isOutOfTheWay(site) && !isOverAFord(site),
+    site =>
+      milesBetween(site.mile, mile) <= withinMi &&
+      !isOutOfTheWay(site) &&
+      isClearBetween(site.mile, mile),
   );
   const site = minBy(near, one => milesBetween(one.mile, mile));
   return site ? { mile: site.mile, siteId: site.id } : { mile };
@@ -65,7 +78,16 @@ export function spotOfNamed({ kind, place, mile }: Named): Spot {
 }
 
 /** A site at the end of a spur is far from its mile, so the position itself is tried first. */
-export function spotAtFix(fix: Position & { mile: number }) {
+export function spotAtFix(fix: Position & OnTrail): Spot | undefined {
   const [nearest] = sitesNear(fix);
-  return nearest && nearest.distanceMi <= SNAP_MI ? spotOf(nearest.place) : spotAtMile(fix.mile);
+  const isOffTrail = fix.offTrailMi > ON_TRAIL_MI && !fix.spurId;
+  if (nearest && nearest.distanceMi <= (isOffTrail ? ON_TRAIL_MI : SNAP_MI)) {
+    if (isOffTrail || isClearBetween(nearest.place.mile, fix.mile)) return spotOf(nearest.place);
+  }
+  if (isOffTrail) return undefined;
+  const spot = spotAtMile(fix.mile);
+  const road = ROADS.find(
+    ({ mile }) => milesBetween(mile, fix.mile) <= SNAP_MI && isClearBetween(mile, fix.mile),
+  );
+  return road && !spot.siteId ? { mile: road.mile } : spot;
 }

@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import { sunOn } from '../../forecasts/sun';
@@ -15,7 +16,7 @@ import {
   trailMileOf,
   WAY_END_MI,
 } from '../../trail/way';
-import { isExposed, isOutOfTheWay, siteAt, spotAtMile, spotOf, type Spot } from './spot';
+import { isOutOfTheWay, isSiteOrRoad, roadOf, siteAt, spotAtMile, spotOf, type Spot } from './spot';
 import { walkTo, type Setout, type Walk } from './walk';
 
 export const LONGEST_DAY_MI = 60;
@@ -23,11 +24,15 @@ const LEAST_WALK_MI = 1;
 const ALWAYS_NEAR_ENOUGH_MI = 3;
 const CLEAR_OF_RIDGE_MI = 0.1;
 
-export const BEFORE_KATAHDIN = spotAtMile(KATAHDIN_FOOT_MI);
-export const BEYOND_KATAHDIN = { ...BEFORE_KATAHDIN, mile: WAY_END_MI };
+const BEFORE_KATAHDIN = spotAtMile(KATAHDIN_FOOT_MI);
+const BEYOND_KATAHDIN = { ...BEFORE_KATAHDIN, mile: WAY_END_MI };
 
 const SITE_SPOTS = [...SITES.map(spotOf), BEYOND_KATAHDIN];
 const SITE_MILES = SITE_SPOTS.map(({ mile }) => mile);
+
+/** The foot of Katahdin for a hiker who has yet to climb it, and for one who has. */
+export const footOf = (direction: Direction, hasClimbed: boolean) =>
+  (direction === 'NOBO') === hasClimbed ? BEYOND_KATAHDIN : BEFORE_KATAHDIN;
 
 /** Which way the hike goes, and where it ends. */
 export type Course = { direction: Direction; end: Spot };
@@ -36,8 +41,7 @@ export type Course = { direction: Direction; end: Spot };
 export function endOf(finish: Spot | null, from: Spot, direction: Direction): Spot {
   const trailEnd = direction === 'NOBO' ? BEYOND_KATAHDIN : { mile: 0 };
   if (!finish || milesAhead(from.mile, finish.mile, direction) < 0) return trailEnd;
-  if (!isOnKatahdin(finish.mile)) return finish;
-  return direction === 'NOBO' ? BEYOND_KATAHDIN : BEFORE_KATAHDIN;
+  return isOnKatahdin(finish.mile) ? footOf(direction, true) : finish;
 }
 
 /** The sites that a day from here could reach, nearest first. */
@@ -74,18 +78,17 @@ export const sunAt = ({ mile }: Spot, date: string) =>
 export const endsAfterDark = ({ to, miles, arrivesAt }: Walk, date: string) =>
   miles > 0 && arrivesAt > sunAt(to, date).dark;
 
-export function isOnTheWay(spot: Spot) {
+export function isBesideTrail(spot: Spot) {
   const site = siteAt(spot);
   return !site || !isOutOfTheWay(site);
 }
 
-/** With none, the night is spent where the hiker is, unless that is out on a ridge or on Katahdin. */
+/** With none, the night is spent where the hiker is, or from between sites, at the next one. */
 export function lastSiteByDark(walk: Walk, date: string, course: Course): Spot {
   const { from, to } = walk;
-  const sites = sitesAhead(from, { ...course, end: to }).filter(isOnTheWay);
-  const mustGoOn = isOnKatahdin(from.mile) || (!from.siteId && isExposed(from));
+  const sites = sitesAhead(from, { ...course, end: to }).filter(isBesideTrail);
   const reached = sites.filter(site => !endsAfterDark(walkTo(walk, site), date));
-  return reached.at(-1) ?? (mustGoOn ? (sites[0] ?? to) : from);
+  return reached.at(-1) ?? (isSiteOrRoad(from) ? from : (sites[0] ?? to));
 }
 
 /** A night at no site: at the aim, or at the nearer end of the ridge or the mountain that it is on. */
@@ -100,35 +103,29 @@ function campAt(aimMile: number, from: Spot, { direction, end }: Course): Spot {
   return milesAhead(camp.mile, end.mile, direction) > 0 ? camp : end;
 }
 
-/** A day aims `share` of the usual miles on from `fromMile`. */
-export type Aim = { date: string; fromMile: number; share: number };
+/** A day aims at `share` of the usual miles. */
+export type Aim = { date: string; pace: number; share: number; mustGoOn: boolean };
 
 /** Where a day ends when the hiker has not chosen. */
-export function usualStop(setout: Setout, aim: Aim, pace: number, course: Course): Spot {
+export function usualStop(setout: Setout, aim: Aim, course: Course): Spot {
   const { from } = setout;
+  const { date, pace, share, mustGoOn } = aim;
   const { direction, end } = course;
-  const isShortened = aim.share < 1;
-  const mustGoOn = isOnKatahdin(from.mile);
-  const isUnderway = aim.fromMile !== from.mile;
-  if (pace * aim.share < LEAST_WALK_MI && !mustGoOn && !isUnderway) return from;
+  if (from.mile === end.mile || (pace * share < LEAST_WALK_MI && !mustGoOn)) return from;
 
-  const wanted = pace * aim.share - milesAhead(aim.fromMile, from.mile, direction);
-  const aimMiles = Math.min(Math.max(wanted, 0), milesAhead(from.mile, end.mile, direction));
+  const aimMiles = Math.min(pace * share, milesAhead(from.mile, end.mile, direction));
   // In whole thousandths of a mile, so that a tie is one: the first, the shorter day, wins it.
   const miss = ({ mile }: Spot) =>
     Math.round(Math.abs(milesAhead(from.mile, mile, direction) - aimMiles) * 1000);
   const isNear = (spot: Spot) => miss(spot) <= Math.max(pace / 2, ALWAYS_NEAR_ENOUGH_MI) * 1000;
-  const isInTime = (spot: Spot) =>
-    !isShortened || walkTo(setout, spot).arrivesAt <= sunAt(spot, aim.date).dark;
+  const nearestFirst = (spots: Spot[]) => sortBy(spots.filter(isNear), miss);
+  const isByDark = (spot: Spot) => !endsAfterDark(walkTo(setout, spot), date);
 
-  const mayStay = from.siteId !== undefined && (isShortened || isUnderway);
-  const sites = [...sitesAhead(from, course).filter(isOnTheWay), end];
-  const choices = [...(mayStay ? [from] : []), ...sites.filter(isNear).filter(isInTime)];
-  const nearest = minBy(choices.filter(isNear), miss);
-  if (nearest) return nearest.mile === end.mile ? end : nearest;
-
-  const aimMile = roundMile(from.mile + signOf(direction) * aimMiles);
-  const isTooLateToClimb = isShortened && !mustGoOn && isOnKatahdin(aimMile) && from.siteId;
-  const camp = campAt(aimMile, from, course);
-  return isTooLateToClimb && !isInTime(camp) ? from : camp;
+  const mayStay = from.siteId !== undefined && share < 1;
+  const ahead = sitesAhead(from, course).filter(isBesideTrail);
+  const sites = nearestFirst([...(mayStay ? [from] : []), ...ahead, end]);
+  const towns = () => nearestFirst(roadsAhead(from, course).filter(road => roadOf(road)?.town));
+  const stop = sites.find(isByDark) ?? towns().find(isByDark) ?? sites[0];
+  if (stop) return stop.mile === end.mile ? end : stop;
+  return campAt(roundMile(from.mile + signOf(direction) * aimMiles), from, course);
 }

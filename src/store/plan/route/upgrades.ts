@@ -1,3 +1,6 @@
+import compact from 'lodash/compact';
+import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import * as v from 'valibot';
 import { addDays, HOUR_MS, instantOf, trailDate } from '../../trail/calendar';
 import { DAY_ENDS, WALKING_HOURS } from './legs';
@@ -68,3 +71,25 @@ export function upgradePlanV2(older: unknown) {
     choices: { ...rest.choices, [date]: { ...chosen, ...day.choices } },
   };
 }
+
+const PlanV3 = v.looseObject({
+  start: v.nullish(v.looseObject({ toldAt: v.nullish(v.number()) })),
+  choices: v.optional(v.record(v.string(), v.looseObject({ seen: v.optional(v.looseObject({})) }))),
+});
+
+/** Version 3 kept only the time of the hiker's last word, and stored where dark cut a day short. */
+export function upgradePlanV3(older: unknown) {
+  const { start, choices = {}, ...rest } = v.parse(PlanV3, older);
+  const kept = { ...rest, choices: mapValues(choices, day => omit(day, 'cutShortAt')) };
+  if (!start) return { ...kept, start: null };
+  const { toldAt = null, ...given } = start;
+  // A start clears every sighting, so any that is left came after it.
+  const sightings = Object.keys(choices)
+    .sort()
+    .map(date => choices[date]?.seen);
+  return { ...kept, start: given, told: { ...(compact(sightings).at(-1) ?? given), at: toldAt } };
+}
+
+export const upgradePlansAsideV1 = (older: unknown) => ({
+  items: v.parse(v.object({ items: v.array(v.unknown()) }), older).items.map(upgradePlanV3),
+});

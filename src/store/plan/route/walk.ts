@@ -1,7 +1,6 @@
 import { HOUR_MS } from '../../trail/calendar';
 import { milesBetween } from '../../trail/miles';
 import { levelMiles } from '../../trail/profile';
-import type { Span } from '../../trail/spans';
 import { roundMile } from '../../trail/way';
 import { isSameSpot, spurOf, type Spot } from './spot';
 
@@ -51,18 +50,3 @@ export function mileAt(walk: Walk, time: number) {
 }
 
 export const isWalk = ({ from, to }: Walk) => !isSameSpot(from, to);
-
-/** The walk that is under way, or else the last to have begun. */
-export const latestWalk = <Some extends Walk>(walks: Some[], time: number) =>
-  walks.filter(walk => walk.departsAt <= time && isWalk(walk)).at(-1);
-
-/** Before the first of these walks, the hiker is where it begins. */
-export function spotAt(walks: Walk[], time: number): Spot {
-  const walk = latestWalk(walks, time);
-  if (!walk) return walks[0]?.from ?? { mile: 0 };
-  if (time === walk.departsAt) return walk.from;
-  return time >= walk.arrivesAt ? walk.to : { mile: mileAt(walk, time) };
-}
-
-export const walksDuring = (walks: Walk[], span: Span) =>
-  walks.some(walk => walk.departsAt < span.to && walk.arrivesAt > span.from && isWalk(walk));

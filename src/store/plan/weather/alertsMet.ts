@@ -4,10 +4,10 @@ import { footprintOf } from '../../alerts/footprint';
 import type { Notice } from '../../alerts/notices';
 import { overlap, type Span } from '../../trail/spans';
 import { acrossSummit, trailMileOf } from '../../trail/way';
-import type { PlanDay } from './days';
-import { isUnderway, type Leg } from '../route/legs';
+import type { Leg } from '../route/legs';
 import type { Spot } from '../route/spot';
-import { passesAt } from '../route/walk';
+import { isWalk, passesAt } from '../route/walk';
+import type { PlanDay } from './days';
 
 /** An alert, and the days on which it covers the hiker, where and when they are there. */
 export type AlertMet = Notice & { days: { date: string; isOnlyInCamp: boolean }[] };
@@ -19,8 +19,8 @@ function coversSpot({ placeIds, miles }: Footprint, { mile, siteId }: Spot) {
     : miles.some(({ from, to }) => from <= here && here <= to);
 }
 
-/** When the walk is within these miles. Once it is under way, that could be at any time. */
-function timesWithin(miles: Span[], leg: Leg, now: number): Span[] {
+/** When the timetable has the walk within these miles. */
+function timesWithin(miles: Span[], leg: Leg): Span[] {
   const ends = [leg.from.mile, leg.to.mile];
   const [south, north] = [Math.min(...ends), Math.max(...ends)];
   const downKatahdin = miles.map(({ from, to }) => ({
@@ -33,24 +33,24 @@ function timesWithin(miles: Span[], leg: Leg, now: number): Span[] {
   }
   return [...miles, ...downKatahdin]
     .filter(span => leg.miles > 0 && overlap(span, { from: south, to: north }))
-    .map(({ from, to }) => (isUnderway(leg, now) ? ends : [from, to]))
-    .map(edges => edges.map(mile => timeAt(clamp(mile, south, north))))
+    .map(({ from, to }) => [from, to].map(mile => timeAt(clamp(mile, south, north))))
     .map(times => ({ from: Math.min(...times), to: Math.max(...times) }));
 }
 
-function partsCovered(alert: Alert, { leg, camp, before }: PlanDay, now: number) {
+function partsCovered(alert: Alert, { leg, camp, open }: PlanDay, now: number) {
   const footprint = footprintOf(alert);
   const inForce = { from: Math.max(alert.onset ?? 0, now), to: shownUntil(alert) };
   const isMet = (span: Span) => span.from < span.to && overlap(span, inForce);
   const isMetAt = (spot: Spot, from: number, to: number) =>
     coversSpot(footprint, spot) && isMet({ from, to });
+  const times = timesWithin(footprint.miles, leg);
+  const isOnAWalk = times.length > 0 || [leg.from, leg.to].some(end => coversSpot(footprint, end));
+  const leavesAt = isWalk(leg) ? leg.departsAt : camp.beginsAt;
   return {
     byDay:
-      isMetAt(
-        leg.from,
-        before ? now : leg.departsAt,
-        leg.miles > 0 ? leg.departsAt : camp.beginsAt,
-      ) || timesWithin(footprint.miles, leg, now).some(isMet),
+      isMetAt(leg.from, open ? now : leg.departsAt, leavesAt) ||
+      times.some(isMet) ||
+      (!!open && isWalk(leg) && isOnAWalk && isMet(open)),
     inCamp: isMetAt(leg.to, camp.beginsAt, leg.endsAt),
   };
 }

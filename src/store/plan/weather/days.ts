@@ -1,21 +1,24 @@
 import dropWhile from 'lodash/dropWhile';
 import minBy from 'lodash/minBy';
 import { isLessCertain, type Clock } from '../../forecasts/forecast';
+import { isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
 import { MORNING_BEGINS } from '../../forecasts/night';
 import { instantOf, startOfHour } from '../../trail/calendar';
 import { fordsBetween } from '../../trail/landmarks';
 import { milesBetween } from '../../trail/miles';
 import { REACH_MI } from '../../trail/range';
 import { onceEachKey, untilChanged } from '../../trail/remember';
-import type { Fording } from './fordings';
+import { covers, type Span } from '../../trail/spans';
 import { hasLeft, type Leg, type Timeline } from '../route/legs';
-import { campAfter, outcomeOf, toCome, type Camp, type Held } from './outcome';
-import { ridgesConcerned, risksOf, withWholeDay, type RidgeConcern } from './ridgeRisks';
-import { isSameSpot, roadOf, type Spot } from '../route/spot';
-import { sunAt } from '../route/stops';
-import { isWalk, latestWalk, spotAt } from '../route/walk';
-import { meetAlong } from './weatherMet';
-import { hasForecast, sumUp, type WeatherMet } from './weatherSum';
+import { isSameSpot, roadOf } from '../route/spot';
+import { endsAfterDark } from '../route/stops';
+import { isWalk } from '../route/walk';
+import { whereaboutsAt, type Whereabouts } from '../route/whereabouts';
+import { fordingsOf, type Fording } from './fordings';
+import { campAfter, toCome, type Camp, type Held } from './outcome';
+import { ridgesConcerned, type RidgeConcern } from './ridgeRisks';
+import { meetAlong, meetAnywhere, meetStaying, type HourMet } from './weatherMet';
+import { hasForecast, sumUp, withAllOf, type WeatherMet } from './weatherSum';
 
 const COLD_NIGHT_F = 45;
 
@@ -23,11 +26,15 @@ const COLD_NIGHT_F = 45;
 export interface PlanDay {
   leg: Leg;
   isToday: boolean;
+  /** Its miles are open: the hiker may be on any of them in these hours. */
+  open?: Span & { isOnTheWay: boolean };
   /** From departure to arrival, or on a day with no walk, until 6 PM. */
   walk: WeatherMet;
   /** From then until the next day's departure. */
   camp: Camp;
-  /** Both together. */
+  /** The walk's hazards, and those of its open miles. */
+  hazardsByDay: Hazard[];
+  /** The timetable's hours, with all that the open miles have or lack too. */
   weather: WeatherMet;
   /** What is left before today's departure. */
   before?: WeatherMet & { isStillNight: boolean };
@@ -40,70 +47,77 @@ export interface PlanDay {
   endsHike: boolean;
 }
 
-/** Where the hiker is staying, or last stayed. */
-export function lastStay({ legs }: Timeline, now: number): Spot {
-  const walk = latestWalk(legs, now);
-  return walk && now < walk.arrivesAt ? walk.from : spotAt(legs, now);
-}
-
 /** All that a day depends on, apart from what is on the phone. */
 interface Terms {
   leg: Leg;
-  /** A walk of an earlier day that runs on into it. */
-  earlier?: Leg;
   /** This hour. For a day to come it matters only to a ford, and is otherwise 0. */
   now: number;
   isToday: boolean;
+  open: PlanDay['open'];
   hasYetToLeave: boolean;
   endMile: number;
 }
 
-function termsOf(leg: Leg, { legs, end }: Timeline, { now, today }: Clock): Terms {
-  const midnight = instantOf(leg.date, 0);
+function termsOf(leg: Leg, { end }: Timeline, whereabouts: Whereabouts, clock: Clock): Terms {
+  const { isOnTheWay, openUntil } = whereabouts;
+  const now = startOfHour(clock.now);
   const hasFord = fordsBetween(leg.from.mile, leg.to.mile).length > 0;
+  const isOpen = leg === whereabouts.leg;
   return {
     leg,
-    earlier: legs.find(one => one.date < leg.date && isWalk(one) && one.arrivesAt > midnight),
-    now: leg.date <= today || hasFord ? startOfHour(now) : 0,
-    isToday: leg.date === today,
-    hasYetToLeave: now < leg.departsAt,
+    now: leg.date <= clock.today || hasFord ? now : 0,
+    isToday: leg.date === clock.today,
+    open: isOpen ? { from: now, to: openUntil, isOnTheWay } : undefined,
+    hasYetToLeave: isOpen && clock.now < leg.departsAt,
     endMile: end.mile,
   };
 }
 
-function dayOf(held: Held, { leg, earlier, now, isToday, ...terms }: Terms): PlanDay {
-  const { date, departsAt } = leg;
-  const meet = (from: number, to: number) =>
-    sumUp(meetAlong(earlier ? [earlier, leg] : [leg], toCome(from, to, now), held.forecasts));
-  const outcome = outcomeOf(leg, date, held, now);
-  const isStillWalking = earlier && leg.rest === 'stillWalking';
-  const camp = campAfter(
-    isStillWalking ? earlier : leg,
-    leg,
-    held,
-    Math.max(now, isStillWalking ? departsAt : 0),
-  );
-  // A walk that runs past the next departure is told on the next day from then on.
-  const isOwnWalk = leg.miles > 0 && leg.arrivesAt <= leg.endsAt;
-  const walk = isOwnWalk ? outcome.onTheWay : meet(departsAt, Math.min(camp.beginsAt, leg.endsAt));
-  const weather = sumUp([...walk.hours, ...camp.hours]);
-  const risks = risksOf(leg, date, held.forecasts, now)
-    .filter(({ near }) => isToday || near.length > 0)
-    .map(risk => withWholeDay(risk, date, held.forecasts, now));
+/** An hour before leaving whose hazards the hiker has, as bad or worse, where they are. */
+function isToldBy(before: WeatherMet, { time, readings }: HourMet) {
+  const hazards = readings.flatMap(reading => reading.hazards);
+  const isTold = (hazard: Hazard) =>
+    before.hazards.some(
+      told =>
+        told.kind === hazard.kind &&
+        covers(told.spans, time) &&
+        (isOfSum(told) || mergeHazards([told, hazard])[0]?.figure === told.figure),
+    );
+  const isWhollyBefore = before.hours.some(hour => hour.time === time && hour.share === 1);
+  return isWhollyBefore && hazards.length > 0 && hazards.every(isTold);
+}
+
+function dayOf(held: Held, { leg, now, isToday, open, ...terms }: Terms): PlanDay {
+  const { date, departsAt, arrivesAt } = leg;
+  const { forecasts } = held;
+  const stay = (to: number, from = now) => meetStaying(leg.from, toCome(from, to, now), forecasts);
+  const camp = campAfter(leg, leg, held, now);
   const isStillNight = now < instantOf(date, MORNING_BEGINS);
-  const { dark } = sunAt(leg.to, date);
+  const before = terms.hasYetToLeave ? { ...sumUp(stay(departsAt)), isStillNight } : undefined;
+
+  function hoursOfWalk() {
+    if (!isWalk(leg)) return stay(Math.min(camp.beginsAt, leg.endsAt), departsAt);
+    const span = toCome(departsAt, arrivesAt, now);
+    return (open?.isOnTheWay ? meetAnywhere : meetAlong)(leg, span, forecasts);
+  }
+  const walk = sumUp(hoursOfWalk());
+  const openHours = open && isWalk(leg) ? meetAnywhere(leg, open, forecasts) : [];
+  const anywhere = sumUp(openHours.filter(hour => !before || !isToldBy(before, hour)));
+  const weather = withAllOf(sumUp([...walk.hours, ...camp.hours]), anywhere);
   return {
     leg,
     isToday,
+    open,
     walk,
     camp,
+    hazardsByDay: mergeHazards([...walk.hazards, ...anywhere.hazards]),
     weather,
-    before: isToday && terms.hasYetToLeave ? { ...meet(now, departsAt), isStillNight } : undefined,
-    ridges: ridgesConcerned(risks, isToday && now < dark ? dark : undefined),
-    fordings: outcome.fordings,
+    before,
+    ridges: ridgesConcerned(leg, forecasts, now, open),
+    fordings: fordingsOf(leg, held.rainfall, now, open),
     isLessCertain:
       hasForecast(weather) && weather.forecasts.some(forecast => isLessCertain(forecast, date)),
-    arrivesAfterDark: outcome.isAfterDark,
+    arrivesAfterDark: endsAfterDark(leg, date),
     endsHike: leg.to.mile === terms.endMile,
   };
 }
@@ -142,19 +156,22 @@ const isAtTheCar = (leg: Leg, { end }: Timeline) =>
   !hasLeft(leg) &&
   (leg.rest === 'waiting' || isSameSpot(leg.morning, end));
 
-/** From today, within 100 miles. The last night of a hike that has ended stays until its morning. */
+/** From the open day, within 100 miles. The last night of a hike that has ended stays until its morning. */
 export function daysOf(timeline: Timeline, held: Held, clock: Clock): PlanDay[] {
-  const here = lastStay(timeline, clock.now);
-  const last = timeline.legs.at(-1);
-  const legs = timeline.legs
-    .filter(leg => leg.date >= clock.today || (leg === last && clock.now < leg.endsAt))
-    .filter(({ to }) => milesBetween(here.mile, to.mile) <= REACH_MI);
+  const whereabouts = whereaboutsAt(timeline, clock);
+  const { leg: open, spot } = whereabouts;
+  const left = open
+    ? timeline.legs.filter(({ date }) => date >= open.date)
+    : timeline.legs.slice(-1).filter(({ endsAt }) => clock.now < endsAt);
+  const legs = left.filter(({ to }) => milesBetween(spot.mile, to.mile) <= REACH_MI);
   const days = dropWhile(legs, leg => isAtTheCar(leg, timeline)).map(leg =>
-    dayOn(held, leg.date)(termsOf(leg, timeline, clock)),
+    dayOn(held, leg.date)(termsOf(leg, timeline, whereabouts, clock)),
   );
   return markColdest(days);
 }
 
 /** For a plan that is only being considered, whose days must not push the real ones out of memory. */
-export const previewDays = (legs: Leg[], timeline: Timeline, held: Held, clock: Clock) =>
-  legs.map(leg => dayOf(held, termsOf(leg, timeline, clock)));
+export function previewDays(legs: Leg[], timeline: Timeline, held: Held, clock: Clock) {
+  const whereabouts = whereaboutsAt(timeline, clock);
+  return legs.map(leg => dayOf(held, termsOf(leg, timeline, whereabouts, clock)));
+}

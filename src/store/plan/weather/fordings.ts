@@ -2,16 +2,35 @@ import sortBy from 'lodash/sortBy';
 import { rainBefore, type RainBefore } from '../../rainfall/rainBefore';
 import type { RainfallByFord } from '../../rainfall/rainfall';
 import { fordsBetween, type Ford } from '../../trail/landmarks';
+import type { Span } from '../../trail/spans';
 import { passesAt, type Walk } from '../route/walk';
+import { hoursIn } from './weatherMet';
 
 /** A ford on a day's walk, with the rain before it if that is known. Rain does not decide a ferry's river. */
 export type Fording = { ford: Ford; at: number; rain?: RainBefore };
 
-export function fordingsOf(walk: Walk, rainfall: RainfallByFord, now: number): Fording[] {
+/** A ford whose mile is open takes the worst of the open hours. */
+export function fordingsOf(
+  walk: Walk,
+  rainfall: RainfallByFord,
+  now: number,
+  open?: Span,
+): Fording[] {
   if (walk.miles === 0) return [];
   const fordings = fordsBetween(walk.from.mile, walk.to.mile).map(ford => {
     const at = passesAt(walk, ford.mile);
-    return { ford, at, rain: ford.ferry ? undefined : rainBefore(rainfall[ford.name], at, now) };
+    if (ford.ferry) return { ford, at };
+    const times = [Math.max(at, now), ...(open ? hoursIn(open) : [])];
+    const each = times.map(time => ({
+      ford,
+      at,
+      rain: rainBefore(rainfall[ford.name], time, now),
+    }));
+    return (
+      each.find(({ rain }) => rain?.mayBeHigh) ??
+      each.find(isRainUnknown) ??
+      each[0] ?? { ford, at }
+    );
   });
   return sortBy(fordings, 'at');
 }

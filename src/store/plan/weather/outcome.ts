@@ -25,7 +25,7 @@ export const toCome = (from: number, to: number, now: number) => ({
 export type Outcome = ReturnType<typeof outcomeOf>;
 
 export function outcomeOf(walk: Walk, date: string, { forecasts, rainfall }: Held, now: number) {
-  const hours = meetAlong([walk], toCome(walk.departsAt, walk.arrivesAt, now), forecasts);
+  const hours = meetAlong(walk, toCome(walk.departsAt, walk.arrivesAt, now), forecasts);
   return {
     walk,
     onTheWay: sumUp(hours),

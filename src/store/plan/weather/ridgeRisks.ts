@@ -5,8 +5,9 @@ import { HOUR_MS, instantOf } from '../../trail/calendar';
 import { onceEachKey, onceEachValue } from '../../trail/remember';
 import type { Span } from '../../trail/spans';
 import { crossingsOf, type Crossing } from '../route/crossings';
-import { toCome } from './outcome';
+import type { Leg } from '../route/legs';
 import type { Walk } from '../route/walk';
+import { toCome } from './outcome';
 import { hoursIn, meetBetween, type HourMet } from './weatherMet';
 
 // These margins are the app's own.
@@ -91,17 +92,15 @@ export function missOf({ onAt, offAt }: Crossing, hazards: Hazard[]) {
   return { ms: Math.max(Math.min(before, after), 0), isBefore: before <= after };
 }
 
-/**
- * The ridges to speak of, each with its hazards' hours. Today that is any with a hazard before
- * dark, since the hiker may be hours off the plan.
- */
-export function ridgesConcerned(risks: RidgeDay[], darkToday = -Infinity) {
-  return risks.flatMap(risk => {
-    const isBeforeDark = ({ spans }: Hazard) => (spans[0]?.from ?? 0) < darkToday;
-    const hazards = risk.allDay.filter(
-      hazard => isBeforeDark(hazard) || risk.near.some(({ kind }) => kind === hazard.kind),
-    );
-    return hazards.length > 0 ? [{ ...risk, hazards }] : [];
+/** The ridges with thunder, ice or strong gusts during the crossing or its margins, or in the open hours. */
+export function ridgesConcerned(leg: Leg, forecasts: ForecastsById, now: number, open?: Span) {
+  return risksOf(leg, leg.date, forecasts, now).flatMap(risk => {
+    const whileOpen = open ? hazardsIn(hoursOnRidge(risk.crossing, open, forecasts)) : [];
+    const kinds = [...risk.near, ...whileOpen].filter(isRidgeHazard).map(({ kind }) => kind);
+    if (kinds.length === 0) return [];
+    const clearAt = Math.max(risk.clearAt, open?.to ?? 0);
+    const { allDay } = withWholeDay({ ...risk, clearAt }, leg.date, forecasts, now);
+    return [{ ...risk, hazards: allDay.filter(({ kind }) => kinds.includes(kind)) }];
   });
 }
 

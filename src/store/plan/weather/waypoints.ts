@@ -4,13 +4,14 @@ import { instantOf } from '../../trail/calendar';
 import { milesAhead } from '../../trail/miles';
 import { isOnKatahdin } from '../../trail/way';
 import { crossingsOf } from '../route/crossings';
-import { fordingsOf, type Fording } from './fordings';
 import { endOfStay, setoutFor, type Leg } from '../route/legs';
-import { campAfter, outcomeOf, toCome, type Camp, type Held, type Outcome } from './outcome';
-import { ridgeWeatherOf, type RidgeWeather } from './ridgeWeather';
 import { isSameSpot, type Spot } from '../route/spot';
 import { roadsAhead, sitesAhead, type Course } from '../route/stops';
 import { passesAt, walkTo, type Walk } from '../route/walk';
+import type { PlanDay } from './days';
+import { fordingsOf, type Fording } from './fordings';
+import { campAfter, outcomeOf, toCome, type Camp, type Held, type Outcome } from './outcome';
+import { ridgeWeatherOf, type RidgeWeather } from './ridgeWeather';
 import { meetStaying } from './weatherMet';
 import { sumUp, type WeatherMet } from './weatherSum';
 
@@ -56,7 +57,12 @@ const gistOf = ({ hazards, unknown, gaps }: WeatherMet) =>
   [hazards.map(({ kind }) => kind), unknown, gaps.length > 0].join(' ');
 
 /** All that lies on a day's walk and within reach beyond it, in walking order. */
-export function waypointsOf(leg: Leg, course: Course, held: Held, now: number): Waypoint[] {
+export function waypointsOf(
+  { leg, open }: PlanDay,
+  course: Course,
+  held: Held,
+  now: number,
+): Waypoint[] {
   const { direction } = course;
   const { date } = leg;
   const walkThere = (stop: Spot) => walkTo(setoutFor(stop, leg, now, direction), stop);
@@ -103,11 +109,13 @@ export function waypointsOf(leg: Leg, course: Course, held: Held, now: number): 
     ),
   ];
   const fordsOf = (walk: Walk) =>
-    fordingsOf(walk, held.rainfall, now).map((fording): FordWaypoint => ({
-      ...fording,
-      kind: 'ford',
-      miles: walkTo(walk, { mile: fording.ford.mile }).miles,
-    }));
+    fordingsOf(walk, held.rainfall, now, walk === leg ? open : undefined).map(
+      (fording): FordWaypoint => ({
+        ...fording,
+        kind: 'ford',
+        miles: walkTo(walk, { mile: fording.ford.mile }).miles,
+      }),
+    );
   const all: Waypoint[] = [
     ...stops,
     ...crossings.map(crossing => ({

@@ -8,9 +8,9 @@ import { TRAIL_LENGTH_MI } from '../../trail/places';
 import { ridgesBetween } from '../../trail/ridges';
 import type { Span } from '../../trail/spans';
 import { crossesSummit, trailMileOf } from '../../trail/way';
-import { nearestPlaces } from './nearestPlaces';
 import type { Spot } from '../route/spot';
-import { spotAt, walksDuring, type Walk } from '../route/walk';
+import { mileAt, type Walk } from '../route/walk';
+import { nearestPlaces } from './nearestPlaces';
 
 /** The weather of every place that stands for where the hiker is during one hour. */
 export interface HourMet {
@@ -69,14 +69,20 @@ export const meetStaying = (spot: Spot, span: Span, forecasts: ForecastsById): H
     share: shareOf(partOf(span, time)),
   }));
 
-export function meetAlong(walks: Walk[], span: Span, forecasts: ForecastsById): HourMet[] {
-  let spot = spotAt(walks, span.from);
+/** By the timetable, for hours in which the hiker is walking. */
+export function meetAlong(walk: Walk, span: Span, forecasts: ForecastsById): HourMet[] {
+  let mile = mileAt(walk, span.from);
   return hoursIn(span).map(time => {
     const part = partOf(span, time);
-    const share = shareOf(part);
-    if (!walksDuring(walks, part)) return { ...meetAt(spot, time, forecasts), share };
-    const { mile } = spot;
-    spot = spotAt(walks, part.to);
-    return { ...meetBetween(mile, spot.mile, time, forecasts), share };
+    const behind = mile;
+    mile = mileAt(walk, part.to);
+    return { ...meetBetween(behind, mile, time, forecasts), share: shareOf(part) };
   });
 }
+
+/** For a hiker who may be on any mile of a walk in each of these hours. */
+export const meetAnywhere = ({ from, to }: Walk, span: Span, forecasts: ForecastsById) =>
+  hoursIn(span).map((time): HourMet => ({
+    ...meetBetween(from.mile, to.mile, time, forecasts),
+    share: shareOf(partOf(span, time)),
+  }));

@@ -5,6 +5,7 @@ import { likelySnowInchesOf, rainInchesOf } from '../../forecasts/falls';
 import type { Hour } from '../../forecasts/forecast';
 import { HEAVY_IN, isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
 import { outlookOf, usualCover } from '../../forecasts/outlook';
+import { unknownsAmong } from '../../forecasts/unknowns';
 import { sumOfInches } from '../../trail/inches';
 import { spansOf } from '../../trail/spans';
 import type { HourMet } from './weatherMet';
@@ -79,3 +80,12 @@ export function sumUp(hours: HourMet[]) {
 }
 
 export const hasForecast = ({ hours }: WeatherMet) => hours.some(({ hasGap }) => !hasGap);
+
+/** The same hours and figures, which also name whatever some other hours have or lack. */
+export const withAllOf = (met: WeatherMet, other: WeatherMet): WeatherMet => ({
+  ...met,
+  hazards: mergeHazards([...met.hazards, ...other.hazards]),
+  unknown: unknownsAmong([met, other]),
+  gaps: met.gaps.length > 0 ? met.gaps : other.gaps,
+  forecasts: uniq([...met.forecasts, ...other.forecasts]),
+});
