@@ -48,7 +48,7 @@ describe("NOAA's thunder", () => {
       build: withNoaa(),
     });
     await openDay(Math.floor(first / 24));
-    expect(textOf(rows('plan-ridge')[0])).toContain(words);
+    expect(textOf(rows('ridge-advice')[0])).toContain(words);
   });
 
   test('past its reach is not forecast, on Detail and on Ahead', async () => {

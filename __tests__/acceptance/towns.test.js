@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import {
   choose,
   goToTab,
@@ -38,11 +38,11 @@ test('sleep in Erwin and zero there, in four taps with no signal', async () => {
   await begin('Bald Mountain Shelter');
   await offlineAt(7);
   await openDay(0);
-  expect(textOf(rows('plan-road').at(-1))).toMatch(/1[67]\.\d mi.+trail's night 40°.*Erwin/);
-  await fireEvent.press(screen.getAllByRole('button', { name: /^Stop here/ }).at(-1));
+  expect(textOf(rows('plan-road').at(-1))).toMatch(/to Erwin1[67]\.\d mi.+40°/);
+  await fireEvent.press(within(rows('plan-road').at(-1)).getByRole('radio'));
   await press('Back');
   await openDay(1);
-  await press('Take a zero');
+  await press(/^Take a zero/);
   await press('Back');
   expect(dayText(0)).toContain("The night is the trail's weather, not Erwin's");
   expect(stops()[1]).toBe(`${stopNames()[0]}, Zero`);
@@ -54,9 +54,9 @@ test("roads stand in a day's list, in walking order", async () => {
   await begin('Double Spring Gap', { miles: 14 });
   await openDay(0);
   expect(labelsOf('plan-road')).toContainEqual(
-    expect.stringMatching(/^Newfound Gap.+, road, 10\.\d mi, \d+:\d\d PM, To Gatlinburg/),
+    expect.stringMatching(/^Newfound Gap.+, road, 10\.\d mi, \d+:\d\d PM, to Gatlinburg/),
   );
-  expect(textOf(screen.root)).toMatch(/Mt. Collins Shelter.+Newfound Gap.+Icewater Spring Shelter/);
+  expect(textOf(screen.root)).toMatch(/Mt. Collins.+Newfound Gap.+Icewater Spring/);
 });
 
 describe('a weekend between two roads, planned on Wednesday', () => {

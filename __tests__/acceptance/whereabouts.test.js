@@ -154,7 +154,7 @@ test('"Now" ends by dark, and the toast says where', async () => {
   await openDay(0);
   await press(/^Take a zero/);
   await offlineAt(15);
-  await press('Walk this day');
+  await press(/^Walk this day/);
   expect(toast()).toMatch(/^Today ends at Birch Spring: the stop is too far by dark/);
 });
 
@@ -221,7 +221,7 @@ describe('a bad time costs only itself', () => {
   test('"I\'m here" with the clock at 1970', async () => {
     await begin(FONTANA);
     await openDay(2);
-    await press('Take a zero');
+    await press(/^Take a zero/);
     await offlineAt(-at(0) / HOUR + 15);
     await sayHere('Mollies Ridge');
     await openDay(0);
@@ -239,7 +239,7 @@ describe('a bad time costs only itself', () => {
   ])('a stored time %s of 1.8e16', async (_, damage) => {
     await begin(FONTANA);
     await openDay(2);
-    await press('Take a zero');
+    await press(/^Take a zero/);
     await world.pass(100);
     const stored = JSON.parse(world.device.disk.get('sample:plan'));
     damage(stored.data);

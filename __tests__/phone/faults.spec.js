@@ -24,7 +24,7 @@ test.describe('a throw in Ahead', () => {
     await phone.launch(at(6));
     await startAt(phone, 'Liberty Springs');
     await phone.tap({ id: 'plan-day' });
-    await phone.tap(/^Sleep here: Galehead/);
+    await phone.tap('Stop at Galehead Hut');
     phone.world.hasSignal = false;
     await phone.launch(at(7.5));
   });

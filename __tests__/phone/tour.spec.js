@@ -34,7 +34,7 @@ async function findAndSave(phone, look, isStormy) {
   await look('name', /Liberty Springs Campsite/);
   await phone.tap({ id: 'shelter-row' });
   await phone.wait(SAVE_MS);
-  await look('detail', /Saved next 100 mi northbound · 29 of 29 places/);
+  await look('detail', /Saved next 100 mi northbound · 30 of 30 places/);
   expect(/Thunderstorms/.test(phone.text({ id: 'day-row' }))).toBe(isStormy);
   await phone.tap('Save shelter');
   await phone.tap({ id: 'day-row' });
@@ -48,6 +48,9 @@ async function plan(phone, look, isStormy) {
   expect(/Thunder/.test(phone.text({ id: 'plan-day' }))).toBe(isStormy);
   await phone.tap({ id: 'plan-line' });
   await look('plan', /Your plan/);
+  await phone.tap('Where are you now?');
+  await look('where', /Still at Liberty Springs[^]+Use my location/);
+  await phone.tap('Cancel');
   await phone.tap(/^Miles a day/);
   await look('plan-miles', /Miles a day/);
   await phone.tap('14');
@@ -61,19 +64,16 @@ async function plan(phone, look, isStormy) {
   expect(phone.seen().shared).toEqual([expect.stringMatching(/^SAMPLE/)]);
 
   await phone.tap({ id: 'plan-day' });
-  await look('day', /Liberty Springs to Guyot/);
+  await look('day', /to Guyot/);
   expect(phone.has({ id: 'ridge-advice' })).toBe(isStormy);
   if (isStormy) {
     await phone.reveal({ id: 'ridge-advice' }, { toTop: true });
-    await look('day-options', /Leave Liberty Springs at 7:30 AM, and stop at Galehead Hut/);
+    await look('day-options', /Leave at 5:30 AM, and stop at Galehead Hut/);
     await phone.doubleTap({ id: 'ridge-option' });
-    expect(phone.text()).toMatch(/Liberty Springs to Galehead Hut · 10.2 mi · arrive 2:40 PM/);
+    expect(phone.text()).toMatch(/to Galehead Hut · 10.2 mi · arrive 12:40 PM/);
     await phone.tap('Undo');
-    expect(phone.text()).toMatch(/Liberty Springs to Guyot · 13.6 mi · arrive 5:36 PM/);
+    expect(phone.text()).toMatch(/to Guyot · 13.6 mi · arrive 5:36 PM/);
   }
-  await phone.tap(/^Where are you now/);
-  await look('where', /Use my location/);
-  await phone.tap('Cancel');
   await phone.tap(/^Leave Liberty Springs at 8/);
   await look('leaving', /The usual time/);
   await phone.tap('Cancel');

@@ -80,9 +80,9 @@ for (const handset of HANDSETS) {
           await phone.reveal({ id: 'plan-day', at: 2 }, { toTop: true });
           await look(`week-${name}-later`, /Walk\nCamp/);
           await phone.tap({ id: 'plan-day', at: name === 'thundery' ? 1 : 2 });
-          await look(`day-${name}`, /Sunset/);
+          await look(`day-${name}`, /Dark/);
           await phone.reveal({ id: 'plan-place' }, { toTop: true });
-          await look(`day-${name}-stops`, /Sleep here/);
+          await look(`day-${name}-stops`, / mi\n/);
         });
       }
     });

@@ -121,7 +121,7 @@ describe('no edit to one day makes a double day of another', () => {
       midnight: JULY_13,
       weather: onSummits([36, 42, STORM]),
     });
-    const [time] = hiker.select(selectOptionsOn, hiker.dateOf(1)).offered;
+    const [time] = hiker.select(selectOptionsOn, hiker.dateOf(1));
     const today = hiker.walks()[0];
     hiker.edits(time.edit).edits(edits.takeZero(hiker.dateOf(0), true));
     expect([hiker.walks()[1], hiker.leavesAt(1)]).toEqual([today, 32]);

@@ -174,8 +174,8 @@ test('what a hiker could meet today is named, wherever they are, and no edit mov
 
       const keyOf = ({ date, morning, to }) => JSON.stringify([date, morning.mile, to.mile]);
       const edited = after.find(({ date }) => date === before[day].date);
-      if (deed === 'stop' && edited)
-        chosen.add(keyOf({ ...edited, to: plan.choices[edited.date].stop }));
+      const stop = deed === 'stop' && plan.choices[edited?.date]?.stop;
+      if (stop) chosen.add(keyOf({ ...edited, to: stop }));
       // Spurs and a night off a ridge can add to the usual day, and Katahdin is a day of its own.
       const longest = Math.max(1.5 * plan.pace, plan.pace + 3) + 2.5;
       const doubled = after.filter(

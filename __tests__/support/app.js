@@ -56,9 +56,11 @@ export const rows = testID => screen.queryAllByTestId(testID);
 
 const labelOf = ({ props }) => props['aria-label'] ?? props.accessibilityLabel;
 
+const speaks = node => labelOf(node) && node.props.role !== 'radio';
+
 /** What a screen reader says for each row, or for the first part of it that speaks. */
 export const labelsOf = testID =>
-  rows(testID).map(row => labelOf(row) ?? labelOf(row.queryAll(labelOf)[0]));
+  rows(testID).map(row => labelOf(row) ?? labelOf(row.queryAll(speaks)[0]));
 
 /** Starts the app without waiting for it. */
 export async function boot(options) {

@@ -46,7 +46,7 @@ export const stopRow = name =>
     .map(textsOf)
     .find(text => text.startsWith(name));
 
-export const chooseStop = name => press(new RegExp(`^(Sleep|Stop) here: ${name}`));
+export const chooseStop = name => choose(new RegExp(`^Stop at ${name}`));
 
 /** From anywhere, by its Detail. On Katahdin, `which` answers the further question. */
 export async function sayHere(name, which) {

@@ -20,9 +20,9 @@ const checkLive = variables =>
 test('it prints what each of the three services accepted, and the sizes', async () => {
   const { code, output } = await checkLive();
   expect(output).toMatch(
-    /^Visual Crossing: of 30 places, 30 accepted with 15 days; 30 requests, \d+\.\d KB/m,
+    /^Visual Crossing: of 31 places, 31 accepted with 15 days; 31 requests, \d+\.\d KB/m,
   );
-  expect(output).toMatch(/^NOAA: of 30 places, 30 accepted with (9|10) days; \d requests/m);
+  expect(output).toMatch(/^NOAA: of 31 places, 31 accepted with (9|10) days; \d requests/m);
   expect(output).toMatch(/^National Weather Service: (\d+) of \1 areas accepted/m);
   expect(output).toMatch(/^Rain at fords: 19 of 19 fords accepted; 1 requests/m);
   expect(code).toBe(0);
@@ -33,10 +33,10 @@ test('it counts the values of each field, so that one left out in silence shows'
   standIn.noaa.behaviour.edit = places =>
     places.forEach(({ hourly }) => hourly.ice_pellets_probability.fill(null, 10));
   const { output } = await checkLive();
-  expect(output).toContain('tempmax: 450 of 450 not null');
+  expect(output).toContain('tempmax: 465 of 465 not null');
   expect(output).toMatch(/ temp: (\d{5}) of \1 not null/);
   expect(output).toMatch(/severerisk: 0 of \d{5} not null/);
-  expect(output).toContain('ice_pellets_probability: 300 of 7200 not null');
+  expect(output).toContain('ice_pellets_probability: 310 of 7440 not null');
 });
 
 test('it prints a refusal without the key, and stops asking', async () => {

@@ -22,8 +22,8 @@ test('a site exactly 100.0 miles away is in range, in both directions', () => {
   }
 });
 
-test('with the 32 high points, every place has a zone and a county for alerts', () => {
-  expect(PLACES).toHaveLength(329 + 32);
+test('with the 36 high points, every place has a zone and a county for alerts', () => {
+  expect(PLACES).toHaveLength(329 + 36);
   expect(
     PLACES.filter(({ id }) => !/..Z\d.+..C\d|..C\d.+..Z\d/.test(codesOf([id]).join())),
   ).toEqual([]);

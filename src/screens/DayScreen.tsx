@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import upperFirst from 'lodash/upperFirst';
 import { EmptyState } from '../components/EmptyState';
 import { Pager } from '../components/Pager';
 import { useAppSelector } from '../store/hooks';
-import type { PlanDay } from '../store/plan/weather/days';
 import { selectDays } from '../store/plan/selectors';
-import { isWalk } from '../store/plan/route/walk';
-import { callSpot, describeWalk } from '../views/ahead/words';
+import type { PlanDay } from '../store/plan/weather/days';
+import { describeLeg } from '../views/ahead/words';
 import { DayView } from '../views/day/DayView';
 import { joined } from '../views/format';
 import { formatDay } from '../views/formatTime';
@@ -30,8 +28,7 @@ export function DayScreen({ route: { params }, navigation }: RouteProps<'Day'>) 
   }
 
   const { leg } = day;
-  const from = upperFirst(callSpot(leg.from, units));
-  const to = callSpot(leg.to, units);
+  const { title, detail } = describeLeg(leg, units);
   const leadTo = (other?: PlanDay) =>
     other && {
       title: formatDay(other.leg.date),
@@ -39,8 +36,8 @@ export function DayScreen({ route: { params }, navigation }: RouteProps<'Day'>) 
     };
   return (
     <Screen
-      title={formatDay(leg.date)}
-      subtitle={isWalk(leg) ? joined(`${from} to ${to}`, describeWalk(leg, leg.date)) : `At ${to}`}
+      title={day.isToday ? 'Today' : formatDay(leg.date)}
+      subtitle={joined(title, detail)}
       onBack={navigation.goBack}
       footer={<Pager previous={leadTo(days[at - 1])} next={leadTo(days[at + 1])} />}
     >

@@ -100,10 +100,10 @@ export function formatSpans(spans: Span[], date: string) {
   return spans.length === 1 ? when : `on and off ${when}`;
 }
 
-/** How long something takes: "50 minutes" or "1 h 41 min". */
+/** How long something takes: "50 min" or "1 h 41 min". */
 export function formatLength(ms: number) {
   const minutes = Math.max(Math.round(ms / MINUTE_MS), 1);
-  if (minutes < 60) return withUnit(minutes, minutes === 1 ? 'minute' : 'minutes');
+  if (minutes < 60) return withUnit(minutes, 'min');
   const hours = withUnit(Math.floor(minutes / 60), 'h');
   return minutes % 60 === 0 ? hours : `${hours}\u00A0${withUnit(minutes % 60, 'min')}`;
 }

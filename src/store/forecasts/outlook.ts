@@ -1,9 +1,10 @@
 import maxBy from 'lodash/maxBy';
+import sortBy from 'lodash/sortBy';
+import { joinSpans, spansOf, type Span } from '../trail/spans';
 import { FALLS, skyOf, type Fall, type Sky } from './falls';
 import { COVERS, type Cover } from './forecast';
 import { FALL_DURING, type Hazard } from './hazards';
 import { unknownsAmong, type HourFacts, type Unknown } from './unknowns';
-import { spansOf, type Span } from '../trail/spans';
 
 /** One kind that falls. It has no spans if only a daily figure shows it. */
 export type Spell = { kind: Fall; spans: Span[] };
@@ -39,4 +40,21 @@ export function outlookOf(
     ...hazards.flatMap(({ kind }) => FALL_DURING[kind] ?? []),
   ];
   return { sky: skyOf(falling, cover), spells, hazards, unknown: unknownsAmong(hours) };
+}
+
+const says = ({ kind }: Hazard, fall: Fall) =>
+  FALL_DURING[kind] === fall || (kind === 'thunder' && fall === 'rain');
+
+/** The kinds that fall in hours that no hazard speaks for, earliest first. */
+export function spellsBeside({ spells, hazards }: Outlook) {
+  function isSaid({ kind, spans }: Spell) {
+    const saying = hazards.filter(hazard => says(hazard, kind));
+    const said = joinSpans(saying.flatMap(hazard => hazard.spans));
+    const isWithin = ({ from, to }: Span) => said.some(span => span.from <= from && span.to >= to);
+    return saying.length > 0 && spans.every(isWithin);
+  }
+  return sortBy(
+    spells.filter(spell => !isSaid(spell)),
+    ({ spans }) => spans[0]?.from,
+  );
 }

@@ -11,6 +11,7 @@ import { trailDate } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
 import { idsIn } from '../trail/range';
 import { onceEachValue } from '../trail/remember';
+import { ridgeFactsOf } from './options/facts';
 import { optionsOn } from './options/options';
 import { likelySpotsOf, milesBackOf } from './route/likelySpots';
 import { isStarted } from './route/plan';
@@ -78,17 +79,26 @@ const selectDayOn = (state: RootState, date: string) =>
   selectDays(state).find(({ leg }) => leg.date === date);
 
 export const selectWaypointsOn = selectLatest(
-  [selectDayOn, selectTimeline, selectHeld, selectMinute],
-  (day, timeline, held, now) => (day && timeline ? waypointsOf(day, timeline, held, now) : []),
+  [
+    selectDayOn,
+    selectTimeline,
+    selectHeld,
+    selectMinute,
+    (_, __: string, goesFurther: boolean) => goesFurther,
+  ],
+  (day, timeline, held, now, goesFurther) =>
+    day && timeline ? waypointsOf(day, timeline, held, now, goesFurther) : undefined,
 );
 
-/** A forecast that is less certain gives its hazards, but no options. */
 export const selectOptionsOn = selectLatest(
   [selectDayOn, ({ plan }) => plan, selectHeld, selectMoment],
   (day, plan, held, moment) =>
-    day && !day.isLessCertain && !day.open?.isOnTheWay && isStarted(plan)
-      ? optionsOn(day.leg.date, plan, held, moment)
-      : undefined,
+    day?.ridges.length && isStarted(plan) ? optionsOn(day.leg.date, plan, held, moment) : [],
+);
+
+export const selectRidgeFacts = selectLatest(
+  [selectDayOn, selectDirection],
+  (day, direction) => day && ridgeFactsOf(day, direction),
 );
 
 export const selectLikelySpots = selectLatest(

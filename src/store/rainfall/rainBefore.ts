@@ -1,74 +1,69 @@
 import compact from 'lodash/compact';
-import partition from 'lodash/partition';
+import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import { HOUR_MS, startOfHour } from '../trail/calendar';
 import { sumOfInches } from '../trail/inches';
+import type { Span } from '../trail/spans';
 import { RAIN_HOURS, rainAt, type Rainfall } from './rainfall';
 
 // These thresholds are the app's own.
-export const HIGH_WATER = [
-  { hours: 24, inches: 1 },
-  { hours: 72, inches: 2 },
-];
-const SHARE_THAT_ENDS_IT = 0.9;
+export const HIGH_WATER_IN = { lastDay: 1, threeDays: 2 };
+const DAY_HOURS = 24;
 /** With so many hours gone by that were only ever forecast, nobody knows what fell. */
 const MOST_UNSEEN_HOURS = 12;
 
-type RainHour = NonNullable<ReturnType<typeof rainAt>>;
-
 export interface RainBefore {
-  /** In the hours that were over when they were fetched, if there are any. */
-  fellIn: number | null;
-  /** In the others. */
-  forecastIn: number | null;
-  /** When the first hour began that was only forecast and is now over. */
-  unseenSince: number | null;
+  /** In the three days before a crossing, and its own hour. */
+  inches: number;
+  lastDayIn: number;
+  /** The part of `inches` that had not yet fallen when it was fetched. */
+  forecastIn: number;
+  /** Some hours were only ever forecast, and are now over. */
+  hasUnseen: boolean;
   /** Too many such hours to say what fell. */
   isOutdated: boolean;
-  /** When nine tenths of it will have fallen. Null if it goes on until the crossing. */
-  endsAt: number | null;
   hasGaps: boolean;
   mayBeHigh: boolean;
   /** Of the oldest reply that it uses. */
   fetchedAt: number;
 }
 
-const sumOf = (hours: RainHour[]) => sumOfInches(hours.map(({ inches }) => inches));
+type RainHour = ReturnType<typeof rainAt>;
 
-function endOf(hours: RainHour[]) {
-  const most = sumOf(hours) * SHARE_THAT_ENDS_IT;
-  let soFar = 0;
-  const last = hours.findIndex(({ inches }) => (soFar = sumOfInches([soFar, inches])) >= most);
-  const goesOn = hours.slice(last).every(({ inches }) => inches > 0);
-  return goesOn ? null : (hours[last]?.time ?? 0) + HOUR_MS;
-}
+const sumOf = (hours: RainHour[]) => sumOfInches(hours.map(hour => hour?.inches ?? 0));
 
-/** The three days before a crossing, and its own hour. With gaps it is unknown, unless the rest are enough. */
+/** How near these hours come to either threshold. From 1, the ford may be high. */
+const levelOf = (hours: RainHour[]) =>
+  Math.max(
+    sumOf(hours) / HIGH_WATER_IN.threeDays,
+    sumOf(hours.slice(-DAY_HOURS - 1)) / HIGH_WATER_IN.lastDay,
+  );
+
+/** For the worst of the hours in which it may be crossed. With gaps it is unknown, unless the rest are enough. */
 export function rainBefore(
   rainfall: Rainfall | undefined,
-  crossingAt: number,
+  crossed: Span,
   now: number,
 ): RainBefore | undefined {
   if (!rainfall) return undefined;
-  const hoursBack = (count: number) => startOfHour(crossingAt) - count * HOUR_MS;
-  const times = range(hoursBack(RAIN_HOURS), hoursBack(-1), HOUR_MS);
-  const hours = compact(times.map(time => rainAt(rainfall, time)));
-  const mayBeHigh = HIGH_WATER.some(
-    limit => sumOf(hours.filter(({ time }) => time >= hoursBack(limit.hours))) >= limit.inches,
-  );
-  const hasGaps = hours.length < times.length;
-  if (hasGaps && !mayBeHigh) return undefined;
+  const times = range(startOfHour(crossed.from) - RAIN_HOURS * HOUR_MS, crossed.to, HOUR_MS);
+  const all = times.map(time => rainAt(rainfall, time));
+  const crossings = range(all.length - RAIN_HOURS).map(at => all.slice(at, at + RAIN_HOURS + 1));
+  const worst = maxBy(crossings, levelOf) ?? [];
+  const mayBeHigh = levelOf(worst) >= 1;
+  if (all.includes(undefined) && !mayBeHigh) return undefined;
 
-  const [fell, forecast] = partition(hours, ({ time, fetchedAt }) => time + HOUR_MS <= fetchedAt);
+  const known = compact(worst);
+  const forecast = known.filter(({ time, fetchedAt }) => time + HOUR_MS > fetchedAt);
   const unseen = forecast.filter(({ time }) => time + HOUR_MS <= now);
   return {
-    fellIn: fell.length > 0 ? sumOf(fell) : null,
-    forecastIn: forecast.length > 0 ? sumOf(forecast) : null,
-    unseenSince: unseen[0]?.time ?? null,
+    inches: sumOf(known),
+    lastDayIn: sumOf(worst.slice(-DAY_HOURS - 1)),
+    forecastIn: sumOf(forecast),
+    hasUnseen: unseen.length > 0,
     isOutdated: unseen.length > MOST_UNSEEN_HOURS,
-    endsAt: endOf(hours),
-    hasGaps,
+    hasGaps: known.length < worst.length,
     mayBeHigh,
-    fetchedAt: Math.min(...hours.map(({ fetchedAt }) => fetchedAt)),
+    fetchedAt: Math.min(...known.map(({ fetchedAt }) => fetchedAt)),
   };
 }

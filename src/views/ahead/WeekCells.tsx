@@ -20,19 +20,22 @@ export function ColumnHeads() {
   );
 }
 
+export function toneOfTemp(tempF: number | null, isNight?: boolean) {
+  if (tempF !== null && Math.round(tempF) <= FREEZING_F) return 'rain';
+  return isNight ? 'mutedText' : 'text';
+}
+
 type CellProps = CellWords & { isNight?: boolean; isColdest?: boolean };
 
 function Cell({ isOver, sky, tempF, temp, wet, isNight, isColdest }: CellProps) {
   const styles = useStyles();
   if (isOver) return <View style={styles.cell} />;
-  const usualTone = isNight ? 'mutedText' : 'text';
-  const tone = tempF !== null && Math.round(tempF) <= FREEZING_F ? 'rain' : usualTone;
   return (
     <View testID={isNight ? 'camp-cell' : 'walk-cell'} style={styles.cell}>
       <Line style={styles.figure}>
         {sky && <SkyGlyph sky={sky} isNight={isNight} />}
         <Headline
-          tone={isColdest ? 'cold' : tone}
+          tone={isColdest ? 'cold' : toneOfTemp(tempF, isNight)}
           heavy={!isNight || isColdest}
           style={styles.temp}
         >

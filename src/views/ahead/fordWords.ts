@@ -1,58 +1,43 @@
-import upperFirst from 'lodash/upperFirst';
+import compact from 'lodash/compact';
 import type { PlanDay } from '../../store/plan/weather/days';
 import { isRainUnknown, type Fording } from '../../store/plan/weather/fordings';
-import { HIGH_WATER, type RainBefore } from '../../store/rainfall/rainBefore';
+import { HIGH_WATER_IN, type RainBefore } from '../../store/rainfall/rainBefore';
 import type { Units } from '../../store/settings/settings';
 import type { PillWords } from '../forecast/words';
 import { formatRain } from '../format';
-import { formatHourOn } from '../formatTime';
 
 const LEAST_RAIN_IN = 0.05;
-/** An estimate this large is given in whole inches. */
-const ROUND_FROM_IN = 3;
 
 export const usesRain = ({ fordings }: PlanDay) => fordings.some(({ rain }) => rain);
 
-/** Never rounded up to a threshold that it has not reached. */
-function roughly(inches: number) {
-  const rounded = Number(inches.toFixed(inches < ROUND_FROM_IN ? 1 : 0));
-  const crossesOne = HIGH_WATER.some(limit => inches < limit.inches && rounded >= limit.inches);
-  return crossesOne ? rounded - 0.1 : rounded;
+/** To a tenth of an inch, but never rounded up to a threshold that it has not reached. */
+function roughly(inches: number, threshold: number) {
+  const rounded = Number(inches.toFixed(1));
+  return inches < threshold && rounded >= threshold ? rounded - 0.1 : rounded;
 }
 
-function describeEnd({ endsAt, fetchedAt }: RainBefore, date: string, now: number) {
-  if (endsAt === null) return 'Still raining when you cross.';
-  const verb = endsAt <= fetchedAt ? 'Ended' : endsAt <= now ? 'Was due to end' : 'Due to end';
-  return `${verb} ${formatHourOn(date, endsAt)}.`;
-}
-
-/** What fell and what was only forecast are told apart. */
-export function describeRain(rain: RainBefore, date: string, now: number, units: Units) {
-  const { fellIn, forecastIn, unseenSince } = rain;
-  const hasFallen = (fellIn ?? 0) >= LEAST_RAIN_IN;
-  const isDue = (forecastIn ?? 0) >= LEAST_RAIN_IN;
-  // The two figures together must not cross a threshold either.
-  const shownFell = roughly(fellIn ?? 0);
-  const shownDue = Math.max(roughly((fellIn ?? 0) + (forecastIn ?? 0)) - shownFell, 0.1);
-  const amount = (inches: number) =>
-    `${rain.hasGaps ? 'at least' : 'about'} ${formatRain(inches, units)}`;
-  const was = unseenSince === null ? 'is' : 'was';
-  const fell = hasFallen ? `${amount(shownFell)} fell` : 'little or none fell';
-  const due = isDue
-    ? `${amount(shownDue)}${hasFallen ? ' more' : ''}`
-    : hasFallen
-      ? 'no more'
-      : 'none';
-  const parts = [fellIn !== null && fell, forecastIn !== null && `${due} ${was} forecast`];
-  return [
-    `Rain in the 3 days before: ${parts.filter(Boolean).join(', and ')}.`,
-    (hasFallen || isDue) && describeEnd(rain, date, now),
-    rain.isOutdated &&
-      unseenSince &&
-      `what fell since ${formatHourOn(date, unseenSince)} is unknown.`,
-  ]
-    .flatMap(text => (text ? upperFirst(text) : []))
-    .join(' ');
+/** "2.4 in over 3 days, 1.1 in over the last 24 h, partly forecast". */
+export function describeRain(rain: RainBefore, units: Units) {
+  const { inches, lastDayIn, forecastIn } = rain;
+  if (inches < LEAST_RAIN_IN) {
+    return rain.hasUnseen
+      ? 'little was forecast, and what fell is unknown'
+      : 'little or none in 3 days';
+  }
+  const isAllOf = (part: number) => inches - part < LEAST_RAIN_IN;
+  const isAllRecent = isAllOf(lastDayIn);
+  const total = roughly(
+    inches,
+    isAllRecent && inches < HIGH_WATER_IN.lastDay ? HIGH_WATER_IN.lastDay : HIGH_WATER_IN.threeDays,
+  );
+  const recent = isAllRecent
+    ? 'all in'
+    : `${formatRain(roughly(lastDayIn, HIGH_WATER_IN.lastDay), units)} over`;
+  return compact([
+    `${rain.hasGaps ? 'at least ' : ''}${formatRain(total, units)} over 3 days`,
+    lastDayIn >= LEAST_RAIN_IN && `${recent} the last 24\u00A0h`,
+    forecastIn >= LEAST_RAIN_IN && (isAllOf(forecastIn) ? 'forecast' : 'partly forecast'),
+  ]).join(', ');
 }
 
 /** For the week's row. */

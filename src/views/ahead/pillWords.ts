@@ -8,7 +8,7 @@ import { describeUnknown, HAZARDS, type PillWords } from '../forecast/words';
 import { formatSpeed, formatTemp, joined } from '../format';
 import { formatSpans } from '../formatTime';
 
-function nameBriefly({ kind, figure, isFelt }: Hazard, units: Units) {
+export function nameBriefly({ kind, figure, isFelt }: Hazard, units: Units) {
   if (kind === 'thunder') return 'Thunder';
   if (kind === 'gusts') return `Gusts ${formatSpeed(figure, units)}`;
   if (kind === 'bitterCold') return `Feels ${formatTemp(figure, units)}`;

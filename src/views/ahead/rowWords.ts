@@ -1,18 +1,27 @@
 import uniq from 'lodash/uniq';
 import upperFirst from 'lodash/upperFirst';
 import { isOfSum, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
+import { spellsBeside } from '../../store/forecasts/outlook';
+import { mayBeClosed } from '../../store/plan/route/spot';
 import type { AlertMet } from '../../store/plan/weather/alertsMet';
 import type { PlanDay } from '../../store/plan/weather/days';
 import { hasForecast, type WeatherMet } from '../../store/plan/weather/weatherSum';
 import type { Units } from '../../store/settings/settings';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { nameNotice, officialPillsOf } from '../alerts/words';
-import { LEAST_CHANCE, LEAST_SNOW_IN, SKY_NAMES, spellsBeside } from '../forecast/words';
+import { LEAST_CHANCE, LEAST_SNOW_IN, SKY_NAMES } from '../forecast/words';
 import { formatRain, formatSnow, formatTemp, joined, listOf, sentence, spoken } from '../format';
 import { formatDate, formatShortClock } from '../formatTime';
 import { fordPillsOf } from './fordWords';
 import { describeMissing, pillsOf } from './pillWords';
-import { callRidge, describeLeg, describeRoadNight, isAtNoSite, NO_SITE } from './words';
+import {
+  callRidge,
+  describeLeg,
+  describeRoadNight,
+  isAtNoSite,
+  MAY_BE_CLOSED,
+  NO_SITE,
+} from './words';
 
 /** Any less rounds to nothing. */
 const LEAST_RAIN_IN = 0.005;
@@ -36,7 +45,7 @@ function amountsOf({ snowIn, rainIn, amountIn, sky }: WeatherMet, units: Units) 
 
 export type CellWords = ReturnType<typeof cellOf>;
 
-function cellOf(met: WeatherMet, tempF: number | null, units: Units) {
+export function cellOf(met: WeatherMet, tempF: number | null, units: Units) {
   const isLikely = (met.chance ?? 0) >= LEAST_CHANCE;
   const chance = isLikely && `${Math.round(met.chance ?? 0)}%`;
   // A late chance can be small beside a great deal of snow.
@@ -61,7 +70,7 @@ function cellOf(met: WeatherMet, tempF: number | null, units: Units) {
 }
 
 /** The hours before today's departure, if they have anything to say. */
-function earlyWordsOf(
+export function earlyWordsOf(
   { before, leg, coldest, weather }: PlanDay,
   units: Units,
   news?: HazardKind[],
@@ -76,14 +85,14 @@ function earlyWordsOf(
   return { text: `Until ${formatShortClock(leg.departsAt)}: ${parts.join(', ')}`.trim(), pills };
 }
 
-function describeRidges({ ridges, isLessCertain }: PlanDay) {
+function describeRidges({ ridges, open }: PlanDay) {
   if (ridges.length === 0) return '';
   const kinds = uniq(ridges.flatMap(({ hazards }) => hazards.map(({ kind }) => kind)));
   const names = ridges.map(({ crossing }) => callRidge(crossing.ridge));
   const isMet = ridges.some(({ near }) => near.length > 0);
   return joined(
     `${upperFirst(listOf(kinds))} on ${listOf(names)}`,
-    isMet && !isLessCertain ? 'see\u00A0options' : 'see\u00A0when',
+    isMet && !open?.isOnTheWay ? 'see\u00A0options' : 'see\u00A0when',
   );
 }
 
@@ -115,6 +124,7 @@ export function rowWordsOf(
     day.endsHike && 'The end',
     day.isLessCertain && 'Less certain',
     isAtNoSite(day) && NO_SITE,
+    mayBeClosed(leg.to, leg.date) && `The hut ${MAY_BE_CLOSED}`,
     describeRoadNight(day),
   );
   const speak = (some: typeof pills) =>

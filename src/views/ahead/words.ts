@@ -1,12 +1,14 @@
-import type { PlanDay } from '../../store/plan/weather/days';
+import compact from 'lodash/compact';
 import { hasLeft, type Leg } from '../../store/plan/route/legs';
 import { roadOf, type Spot } from '../../store/plan/route/spot';
 import { nameSpot, shortName } from '../../store/plan/route/spotName';
 import { isWalk, walkTo, type Walk } from '../../store/plan/route/walk';
+import type { PlanDay } from '../../store/plan/weather/days';
+import type { RidgeAir } from '../../store/plan/weather/ridgeAir';
 import type { Units } from '../../store/settings/settings';
 import type { Ridge } from '../../store/trail/ridges';
 import { crossesSummit } from '../../store/trail/way';
-import { formatDistance, joined } from '../format';
+import { formatDistance, formatSpeed, formatTemp, joined } from '../format';
 import { formatClockOn } from '../formatTime';
 
 export const NO_SITE = 'No listed site; camping may not be allowed';
@@ -40,6 +42,8 @@ export function describeLeg(leg: Leg, units: Units) {
   return { title: `At ${stop}`, detail: `${formatDistance(walked)} walked` };
 }
 
+export const MAY_BE_CLOSED = 'may be closed';
+
 export const isAtNoSite = ({ leg, endsHike }: PlanDay) =>
   !leg.to.siteId && !roadOf(leg.to) && !endsHike;
 
@@ -47,4 +51,19 @@ export const isAtNoSite = ({ leg, endsHike }: PlanDay) =>
 export function describeRoadNight({ leg, endsHike }: PlanDay) {
   const road = !endsHike && roadOf(leg.to);
   return road && `The night is the trail's weather${road.town ? `, not ${road.town}'s` : ''}`;
+}
+
+/** Today's names its spot, since the hiker may not be where the app has them. */
+export function nameZero(leg: Leg, isToday: boolean, units: Units) {
+  if (!isToday) return 'Take a zero';
+  return `${hasLeft(leg) ? 'Stay' : 'Take a zero'} at ${callSpot(leg.from, units)}`;
+}
+
+export function describeAir({ feelsF, gustMph, isFoggy, isOfNow }: RidgeAir, units: Units) {
+  if (feelsF === null) return ['no hourly forecast'];
+  return compact([
+    `${isOfNow ? 'now ' : ''}feels\u00A0${formatTemp(feelsF, units)}`,
+    gustMph === null ? 'gusts unknown' : `gusts\u00A0${formatSpeed(gustMph, units)}`,
+    isFoggy && 'fog',
+  ]);
 }

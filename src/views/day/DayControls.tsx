@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons';
 import { Dialog } from '../../components/Dialog';
 import { Wrap } from '../../components/layout';
@@ -7,20 +8,26 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { chooseLeaving, takeZero } from '../../store/plan/route/edits';
 import { hasLeft } from '../../store/plan/route/legs';
 import type { Edit } from '../../store/plan/route/settling';
+import { isInTheOpen } from '../../store/plan/route/spot';
 import { isWalk } from '../../store/plan/route/walk';
+import { selectOptionsOn } from '../../store/plan/selectors';
 import { editPlan } from '../../store/plan/thunks';
 import type { PlanDay } from '../../store/plan/weather/days';
+import { selectMinute } from '../../store/session/selectors';
 import { instantOf } from '../../store/trail/calendar';
-import { isOnKatahdin } from '../../store/trail/way';
-import { callSpot } from '../ahead/words';
+import { space } from '../../styles/theme';
+import { callSpot, nameZero } from '../ahead/words';
 import { formatShortClock } from '../formatTime';
 import { LEAVING_OPTIONS } from '../plan/options';
 import { WhereNowButton } from '../plan/WhereNow';
 import { useUnits } from '../useUnits';
+import { ActionRow } from './ActionRow';
 
-type Props = { day: PlanDay; now: number };
+type DialogProps = { day: PlanDay; title: string; onClose(): void };
 
-function LeavingDialog({ day, now, title, onClose }: Props & { title: string; onClose(): void }) {
+/** Times that have gone are not offered. */
+function LeavingDialog({ day, title, onClose }: DialogProps) {
+  const now = useAppSelector(selectMinute);
   const dispatch = useAppDispatch();
   const { leg, open } = day;
   const usualHour = useAppSelector(state => state.plan.leavingHour);
@@ -54,46 +61,41 @@ function LeavingDialog({ day, now, title, onClose }: Props & { title: string; on
   );
 }
 
-/** Today's name the place that they mean, since the hiker may be far from it by now. */
-export function DayControls({ day, now }: Props) {
+/** The time of leaving and a zero, or on the way, the question in their place. Today's name their spot. */
+export function DayControls({ day }: { day: PlanDay }) {
   const dispatch = useAppDispatch();
   const units = useUnits();
   const [isPicking, setPicking] = useState(false);
-  const { leg, isToday } = day;
-  const isZero = leg.rest === 'zero';
-  if (day.open?.isOnTheWay)
-    return (
-      <Wrap>
-        <WhereNowButton />
-      </Wrap>
-    );
-  const hasArrived = hasLeft(leg) && !isWalk(leg) && !isZero;
-  if (hasArrived || leg.rest === 'stillWalking' || isOnKatahdin(leg.from.mile)) return null;
+  const { leg, open } = day;
+  const offersZero = useAppSelector(state => selectOptionsOn(state, leg.date).length > 0);
+  if (open && isWalk(leg) && (open.isOnTheWay || isInTheOpen(leg.from))) {
+    return <WhereNowButton style={styles.question} />;
+  }
+  const setZero = (isZero: boolean) => dispatch(editPlan(takeZero(leg.date, isZero)));
+  if (leg.rest === 'zero')
+    return <ActionRow title="Walk this day" action="Choose" onPress={() => setZero(false)} />;
+  const hasArrived = hasLeft(leg) && !isWalk(leg) && !leg.isCutShort;
+  if (hasArrived || leg.rest === 'stillWalking' || (day.endsHike && !isWalk(leg))) return null;
 
-  const from = callSpot(leg.from, units);
-  const leaving = `Leave ${isToday ? `${from} ` : ''}at`;
+  const leaving = `Leave ${open ? `${callSpot(leg.from, units)} ` : ''}at`;
   const time = isWalk(leg) ? ` ${formatShortClock(leg.departsAt)}` : '…';
-  const staying = isToday ? `Take a zero at ${from}` : 'Take a zero';
   return (
-    <Wrap>
-      {!isZero && (
-        <Button icon="clock-outline" label={leaving + time} onPress={() => setPicking(true)} />
-      )}
-      {(isZero || isWalk(leg)) && (
-        <Button
-          mode="text"
-          label={isZero ? 'Walk this day' : staying}
-          onPress={() => dispatch(editPlan(takeZero(leg.date, !isZero)))}
+    <>
+      <ActionRow title={leaving + time} action="Change" onPress={() => setPicking(true)} />
+      {isWalk(leg) && !offersZero && !isInTheOpen(leg.from) && (
+        <ActionRow
+          title={nameZero(leg, !!open, units)}
+          action="Choose"
+          onPress={() => setZero(true)}
         />
       )}
       {isPicking && (
-        <LeavingDialog
-          day={day}
-          now={now}
-          title={`${leaving}…`}
-          onClose={() => setPicking(false)}
-        />
+        <LeavingDialog day={day} title={`${leaving}…`} onClose={() => setPicking(false)} />
       )}
-    </Wrap>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { alignSelf: 'flex-start', marginHorizontal: space.lg, marginVertical: space.sm },
+});

@@ -1,58 +1,85 @@
-import { Caption, Muted, Title } from '../../components/Text';
+import min from 'lodash/min';
+import uniq from 'lodash/uniq';
+import { StyleSheet } from 'react-native';
+import { Glyph } from '../../components/Glyph';
+import { Block } from '../../components/layout';
+import { Caption, Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import { isRainUnknown } from '../../store/plan/weather/fordings';
 import type { FordWaypoint } from '../../store/plan/weather/waypoints';
-import { selectMinute } from '../../store/session/selectors';
-import { HOUR_MS, startOfHour } from '../../store/trail/calendar';
+import type { Units } from '../../store/settings/settings';
 import { describeRain } from '../ahead/fordWords';
 import type { PillWords } from '../forecast/words';
-import { formatDistance, joined, sentence } from '../format';
-import { formatAge, formatHourOn } from '../formatTime';
+import { formatDistance, sentence } from '../format';
+import { formatAge, formatClockOn } from '../formatTime';
 import { useUnits } from '../useUnits';
-import { WaypointFrame } from './WaypointFrame';
+import { Columns, ListLine } from './ListLine';
 
 function warningsOf(waypoint: FordWaypoint) {
-  const { ford, rain } = waypoint;
+  const { ford } = waypoint;
   const pills: PillWords[] = [];
   // Dams raise it without any rain.
   if (ford.ferry) pills.push({ text: 'Take the ferry. Never wade', tone: 'error' });
-  if (rain?.mayBeHigh) pills.push({ text: 'May be high', tone: 'error' });
   if (isRainUnknown(waypoint)) pills.push({ text: 'Recent rain is unknown', tone: 'warning' });
   if (ford.lostBridge) pills.push({ text: 'Its bridge was reported out', tone: 'warning' });
   return pills;
 }
 
-export function FordRow({ waypoint, date }: { waypoint: FordWaypoint; date: string }) {
+/** The words for the rain at these fords, if they are several and all have the same. */
+export function sharedRainOf(fords: FordWaypoint[], units: Units) {
+  const waded = fords.filter(({ ford }) => !ford.ferry);
+  const words = uniq(waded.map(({ rain }) => rain && describeRain(rain, units)));
+  return waded.length > 1 && words.length === 1 ? words[0] : undefined;
+}
+
+type Props = { waypoint: FordWaypoint; date: string; isRainShared: boolean };
+
+export function FordRow({ waypoint, date, isRainShared }: Props) {
   const units = useUnits();
-  const { ford, at, miles, rain } = waypoint;
-  const age = useAppSelector(({ session }) => rain && formatAge(session.now - rain.fetchedAt));
-  const now = useAppSelector(selectMinute);
-  const when = joined(
-    formatDistance(miles),
-    `about ${formatHourOn(date, startOfHour(at + HOUR_MS / 2))}`,
-  );
-  const fallen = rain && describeRain(rain, date, now, units);
-  const basis = rain && `A model's estimate, without snowmelt, updated ${age}`;
+  const { ford, at, rain } = waypoint;
+  const miles = formatDistance(waypoint.miles);
+  const time = formatClockOn(date, at);
+  const fallen = rain && !isRainShared && `Rain: ${describeRain(rain, units)}`;
+  const high = rain?.mayBeHigh && 'May be high';
   const pills = warningsOf(waypoint);
   return (
-    <WaypointFrame
+    <ListLine
       testID="plan-ford"
       label={sentence(
-        ford.name,
-        'ford',
-        when,
+        [ford.name, ford.ferry ? 'ferry' : 'ford', miles, time, high],
         pills.map(({ text }) => text),
         fallen,
-        basis,
       )}
-      icon="waves"
-      tone="rain"
+      lead={<Glyph name="waves" size={20} tone="rain" />}
+      figures={
+        <Columns miles={miles} time={time}>
+          <Caption tone="error" heavy style={styles.high}>
+            {high}
+          </Caption>
+        </Columns>
+      }
+      detail={fallen}
       pills={pills}
     >
-      <Title>{ford.name}</Title>
-      <Muted>{when}</Muted>
-      <Muted tone="text">{fallen}</Muted>
-      <Caption>{basis}</Caption>
-    </WaypointFrame>
+      <Text>{ford.name}</Text>
+    </ListLine>
   );
 }
+
+/** What the day's fords have in common. */
+export function FordsNote({ fords, sharedRain }: { fords: FordWaypoint[]; sharedRain?: string }) {
+  const fetchedAt = min(fords.map(({ rain }) => rain?.fetchedAt));
+  const age = useAppSelector(({ session }) => fetchedAt && formatAge(session.now - fetchedAt));
+  if (!age) return null;
+  return (
+    <Block style={styles.note}>
+      <Text>{sharedRain && `Rain at each ford: ${sharedRain}.`}</Text>
+      <Caption>{`A model's estimate of rain, without snowmelt, updated ${age}.`}</Caption>
+    </Block>
+  );
+}
+
+const styles = StyleSheet.create({
+  high: { letterSpacing: -0.3 },
+  note: { gap: 0, paddingBottom: 0 },
+});

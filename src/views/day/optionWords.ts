@@ -1,58 +1,67 @@
+import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
+import union from 'lodash/union';
 import upperFirst from 'lodash/upperFirst';
 import { mergeHazards } from '../../store/forecasts/hazards';
-import type { Option, Options, PutOff } from '../../store/plan/options/options';
-import type { Leg } from '../../store/plan/route/legs';
+import type { Option } from '../../store/plan/options/options';
+import { crossingsOf } from '../../store/plan/route/crossings';
+import { mayBeClosed, ridgeAt } from '../../store/plan/route/spot';
+import { isWalk } from '../../store/plan/route/walk';
+import type { PlanDay } from '../../store/plan/weather/days';
+import type { RidgeRisk } from '../../store/plan/weather/ridgeRisks';
 import type { Units } from '../../store/settings/settings';
+import type { Ridge } from '../../store/trail/ridges';
+import { listFords } from '../ahead/fordWords';
 import { listBriefly } from '../ahead/pillWords';
-import { callRidge, callSpot, describeWalk } from '../ahead/words';
+import { callRidge, callSpot, MAY_BE_CLOSED, nameZero } from '../ahead/words';
 import { formatDistance, joined, listOf } from '../format';
-import { formatClockOn, formatLength, formatShortClock, formatWeekday } from '../formatTime';
-import { describeNearness } from './ridgeWords';
+import { formatClockOn, formatShortClock, formatWeekday } from '../formatTime';
 
-export function titleOf({ kind, walk }: Option, planned: Leg, units: Units) {
-  if (kind === 'zero') return 'Take a zero';
-  const stop = callSpot(walk.to, units);
-  const leaving = `Leave ${callSpot(planned.from, units)} at ${formatShortClock(walk.departsAt)}`;
+function titleOf({ kind, leg, leavesNow }: Option, { leg: planned, open }: PlanDay, units: Units) {
+  if (kind === 'zero') return nameZero(planned, !!open, units);
+  const leaving = leavesNow ? 'Leave now' : `Leave at ${formatShortClock(leg.departsAt)}`;
+  const stop = callSpot(leg.to, units);
   if (kind === 'time') return leaving;
-  return walk.departsAt === planned.departsAt
+  return leg.departsAt === planned.departsAt
     ? `Stop at ${stop}`
     : `${leaving}, and stop at ${stop}`;
 }
 
-export function describePutOff({ ridge, date, risk }: PutOff, units: Units) {
-  const name = upperFirst(callRidge(ridge));
-  if (!date || !risk)
-    return `${name} moves past the days that are planned: its weather is not known.`;
-  const hazards = listBriefly(mergeHazards([...risk.inIt, ...risk.near]), units);
-  if (risk.isSnowing && !hazards.includes('snow')) hazards.push('snow');
-  const known = hazards.length > 0 ? `${listOf(hazards)} then` : 'no hazard forecast then';
-  const unsure =
-    hazards.length > 0 ? `${known}, and the rest is not known` : 'its weather then is not known';
-  return `${name} moves to ${formatWeekday(date)}: ${risk.isSure ? known : unsure}.`;
+function describeWeatherOn({ inIt, near, isSnowing, isKnown }: RidgeRisk, units: Units) {
+  const hazards = listBriefly(mergeHazards([...inIt, ...near]), units);
+  const names = isSnowing ? union(hazards, ['snow']) : hazards;
+  if (names.length > 0) return listOf(names);
+  return isKnown ? 'no hazard forecast' : 'weather not known';
 }
 
-/** Its miles and times, how near it still comes, and what it puts off. */
-export function linesOf(option: Option, date: string, units: Units) {
-  const { walk, risks, milesOfRidgeLeft } = option;
-  const last = risks.at(-1)?.crossing;
-  const isStillOn = last && milesOfRidgeLeft !== undefined;
-  return [
-    walk.miles > 0 &&
-      joined(
-        describeWalk(walk, date) + (option.isAfterDark ? ', after\u00A0dark' : ''),
-        last && !isStillOn && `off ${callRidge(last.ridge)} by ${formatClockOn(date, last.offAt)}`,
-      ),
-    isStillOn &&
-      `Still on ${callRidge(last.ridge)}, with ${formatDistance(milesOfRidgeLeft)} of it left.`,
-    ...risks.map(
-      risk =>
-        risk.near.length > 0 && `On ${callRidge(risk.crossing.ridge)} ${describeNearness(risk)}.`,
+/** Its title, and what the plan says after the tap: the walk, and then the later ridges. */
+export function optionWordsOf(option: Option, day: PlanDay, units: Units) {
+  const { kind, leg, onTheWay, fordings, later, unplanned } = option;
+  const [only, other] = day.ridges.map(({ crossing }) => crossing.ridge);
+  const call = (ridge: Ridge) => (ridge === only && !other ? 'it' : callRidge(ridge));
+  // A walk that ends on a ridge does not get off it.
+  const last = crossingsOf(leg)
+    .filter(({ ridge }) => ridge !== ridgeAt(leg.to))
+    .at(-1);
+  const met = [...listBriefly(onTheWay.hazards, units), ...listFords(fordings)];
+  const walk = joined(
+    last && `off ${call(last.ridge)} by ${formatClockOn(leg.date, last.offAt)}`,
+    kind === 'shorter' && formatDistance(leg.miles),
+    `arrive\u00A0${formatClockOn(leg.date, leg.arrivesAt)}`,
+    met.length > 0 && `${listOf(met)} on the way`,
+  );
+  const byDay = groupBy(
+    later,
+    risk => `${formatWeekday(risk.date)}: ${describeWeatherOn(risk, units)}`,
+  );
+  const lines = [
+    isWalk(leg) && upperFirst(walk),
+    mayBeClosed(leg.to, leg.date) && `The hut ${MAY_BE_CLOSED}`,
+    ...Object.entries(byDay).map(
+      ([words, risks]) =>
+        `${words} on ${listOf(risks.map(({ crossing }) => call(crossing.ridge)))}`,
     ),
-    ...option.putOff.map(one => describePutOff(one, units)),
-  ].filter(line => typeof line === 'string');
-}
-
-export function describeWayOff({ ridge, walk }: NonNullable<Options['wayOff']>, isAhead: boolean) {
-  const way = `${formatDistance(walk.miles)} ${isAhead ? 'ahead' : 'back'}`;
-  return `The nearer end of ${callRidge(ridge)} is ${way}, about ${formatLength(walk.arrivesAt - walk.departsAt)}.`;
+    unplanned.length > 0 && `Weather not known on ${listOf(unplanned.map(call))}`,
+  ];
+  return { title: titleOf(option, day, units), lines: compact(lines) };
 }

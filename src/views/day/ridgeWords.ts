@@ -1,50 +1,93 @@
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
-import upperFirst from 'lodash/upperFirst';
-import type { Hazard } from '../../store/forecasts/hazards';
+import lowerFirst from 'lodash/lowerFirst';
+import type { RidgeFacts, SiteByRidge, WayOut } from '../../store/plan/options/facts';
+import { mayBeClosed, spurOf } from '../../store/plan/route/spot';
+import { nameSpot } from '../../store/plan/route/spotName';
 import type { PlanDay } from '../../store/plan/weather/days';
-import { missOf, type RidgeConcern, type RidgeRisk } from '../../store/plan/weather/ridgeRisks';
+import type { RidgeConcern } from '../../store/plan/weather/ridgeRisks';
 import type { Units } from '../../store/settings/settings';
-import { callRidge } from '../ahead/words';
-import { formatSpeed, listOf } from '../format';
+import { nameBriefly } from '../ahead/pillWords';
+import { callRidge, MAY_BE_CLOSED } from '../ahead/words';
+import { formatDistance, listOf } from '../format';
 import { formatClockSpan, formatLength, formatSpans } from '../formatTime';
 
-const kindsOf = (hazards: Hazard[]) => `the ${listOf(hazards.map(({ kind }) => kind))}`;
+/** Ridges with the same hazards and hours: those, then the hiker's times or the crossing's, then the facts. */
+export type RidgeWords = { title: string; timing: string; notes: string[] };
 
-/** "Thunder on Franconia Ridge 12–6 PM, about 50%." Ridges with the same hours share a sentence. */
-export function describeHazardHours(ridges: RidgeConcern[], date: string, units: Units) {
-  const parts = ridges.flatMap(({ crossing, hazards }) =>
-    hazards.map(({ kind, spans, figure }) => ({
-      what: kind === 'gusts' ? `Gusts to ${formatSpeed(figure, units)}` : upperFirst(kind),
-      where: callRidge(crossing.ridge),
-      when:
-        (formatSpans(spans, date) || 'at some time of the day') +
-        (kind === 'thunder' && figure ? `, about ${figure}%` : ''),
-    })),
-  );
-  return Object.values(groupBy(parts, ({ what, when }) => what + when)).map(
-    alike => `${alike[0]?.what} on ${listOf(alike.map(({ where }) => where))} ${alike[0]?.when}.`,
-  );
-}
+const nameOf = ({ crossing }: RidgeConcern) => crossing.ridge.name;
 
-/** Tells "in the thunder" from "only 50 minutes before the thunder". */
-export function describeNearness({ crossing, near }: RidgeRisk) {
-  const byWords = groupBy(near, hazard => {
-    const { ms, isBefore } = missOf(crossing, [hazard]);
-    if (hazard.spans.length === 0) return 'perhaps in';
-    return ms === 0 ? 'in' : `only ${formatLength(ms)} ${isBefore ? 'before' : 'after'}`;
+function describeHazards({ hazards }: RidgeConcern, date: string, units: Units) {
+  const each = hazards.map(hazard => {
+    const { kind, spans, figure } = hazard;
+    const chance = kind === 'thunder' && figure ? `, about\u00A0${figure}%` : '';
+    return `${lowerFirst(nameBriefly(hazard, units))} ${formatSpans(spans, date) || 'at some time'}${chance}`;
   });
-  return Object.entries(byWords)
-    .map(([words, hazards]) => `${words} ${kindsOf(hazards)}`)
-    .join(', and ');
+  return each.join('; ');
 }
 
-/** Today's says how long the crossing takes, which is true wherever the hiker is. */
-export function describeCrossing(risk: RidgeConcern, { leg, isToday, open }: PlanDay, now: number) {
-  const { ridge, onAt, offAt } = risk.crossing;
-  const lead = open?.isOnTheWay ? 'The plan has you on' : 'You are on';
-  const times = formatClockSpan({ from: onAt, to: offAt }, leg.date);
-  // Hours that are over are not kept, so nothing is known of a crossing in them.
-  const nearness = offAt > now ? describeNearness(risk) : '';
-  const length = isToday ? ` Crossing takes ${formatLength(offAt - onAt)}.` : '';
-  return `${lead} ${callRidge(ridge)} ${times}${nearness && `, ${nearness}`}.${length}`;
+function describeTimetable(ridges: RidgeConcern[], date: string) {
+  const from = Math.min(...ridges.map(({ crossing }) => crossing.onAt));
+  const to = Math.max(...ridges.map(({ crossing }) => crossing.offAt));
+  const times = `You: ${formatClockSpan({ from, to }, date)}`;
+  const inIt = ridges.filter(risk =>
+    risk.inIt.some(
+      ({ kind, spans }) => spans.length > 0 && risk.hazards.some(one => one.kind === kind),
+    ),
+  );
+  if (inIt.length === ridges.length) return `${times}, in it`;
+  if (inIt.length > 0) return `${times}, in it on ${listOf(inIt.map(nameOf))}`;
+  const isClose = ridges.some(({ near }) => near.some(({ spans }) => spans.length > 0));
+  return isClose ? `${times}, close to it` : times;
+}
+
+function describeCrossings(ridges: RidgeConcern[]) {
+  const lengths = ridges.map(risk => {
+    const length = formatLength(risk.crossing.offAt - risk.crossing.onAt);
+    return ridges.length > 1 ? `${length} on ${nameOf(risk)}` : length;
+  });
+  return `Crossing takes ${listOf(lengths)}.`;
+}
+
+function describeSite(
+  { site, side, miles }: SiteByRidge,
+  ridge: string,
+  date: string,
+  units: Units,
+) {
+  const spur = spurOf(site) > 0 ? `, and ${formatDistance(spurOf(site))} off the trail` : '';
+  const closed = mayBeClosed(site, date) ? ` It ${MAY_BE_CLOSED}.` : '';
+  return `${nameSpot(site, units)} is ${formatDistance(miles)} ${side} ${ridge}${spur}.${closed}`;
+}
+
+function describeWay({ walk, isAhead }: WayOut, date: string, units: Units) {
+  const { from, to, miles, departsAt, arrivesAt } = walk;
+  const way = isAhead ? 'ahead' : 'back';
+  return compact([
+    `${to.siteId ? nameSpot(to, units) : 'End of the ridge'}: ${formatDistance(miles)} ${to.mile === from.mile ? 'down its spur' : way}`,
+    formatLength(arrivesAt - departsAt),
+    mayBeClosed(to, date) && MAY_BE_CLOSED,
+  ]).join(', ');
+}
+
+export function ridgeWordsOf(
+  { leg, open, ridges }: PlanDay,
+  facts: RidgeFacts,
+  units: Units,
+): RidgeWords[] {
+  const { date } = leg;
+  const groups = Object.entries(groupBy(ridges, risk => describeHazards(risk, date, units)));
+  const ways = facts.ways.map(way => describeWay(way, date, units));
+  const sitesBy = (alike: RidgeConcern[]) =>
+    alike.flatMap(({ crossing: { ridge } }) =>
+      (facts.sitesByRidge.get(ridge) ?? []).map(site =>
+        describeSite(site, alike.length > 1 ? callRidge(ridge) : 'it', date, units),
+      ),
+    );
+  return groups.map(([hazards, alike], at) => ({
+    title: `${listOf(alike.map(nameOf))}: ${hazards}`,
+    timing: open?.isOnTheWay ? describeCrossings(alike) : describeTimetable(alike, date),
+    notes:
+      at === 0 && ways.length > 0 ? [...ways, 'The app knows no side trails.'] : sitesBy(alike),
+  }));
 }

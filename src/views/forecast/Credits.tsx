@@ -34,7 +34,7 @@ export const HigherSummits = ({ places }: { places: Place[] }) =>
   places.some(isInWhites) && (
     <WebLink
       url="https://mountwashington.org/weather/higher-summits-forecast/"
-      text="Wind here runs above this forecast: see the Mount Washington Observatory's Higher Summits forecast"
+      text="Wind here runs higher: see the Mount Washington Observatory"
     />
   );
 

@@ -1,13 +1,11 @@
-import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
 import type { DaySummary } from '../../store/forecasts/daySummary';
-import type { Fall, Sky } from '../../store/forecasts/falls';
+import type { Sky } from '../../store/forecasts/falls';
 import type { Figures } from '../../store/forecasts/forecast';
 import { FALL_DURING, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
-import type { Outlook, Spell } from '../../store/forecasts/outlook';
+import { spellsBeside, type Outlook } from '../../store/forecasts/outlook';
 import type { Unknown } from '../../store/forecasts/unknowns';
 import type { Units } from '../../store/settings/settings';
-import { joinSpans, type Span } from '../../store/trail/spans';
 import { formatRain, formatSnow, formatSpeed, formatTemp, joined, listOf, spoken } from '../format';
 import { formatSpans } from '../formatTime';
 
@@ -82,23 +80,6 @@ export function describeWet(figures: Figures & { rainIn: number }, outlook: Outl
     describeChance(figures),
     hasDepth && !hasFigure('snow') && `${formatSnow(snowIn, units)} snow`,
     !hasFigure('heavyRain') && water,
-  );
-}
-
-const says = ({ kind }: Hazard, fall: Fall) =>
-  FALL_DURING[kind] === fall || (kind === 'thunder' && fall === 'rain');
-
-/** The kinds that fall in hours that no hazard speaks for, earliest first. */
-export function spellsBeside({ spells, hazards }: Outlook) {
-  function isSaid({ kind, spans }: Spell) {
-    const saying = hazards.filter(hazard => says(hazard, kind));
-    const said = joinSpans(saying.flatMap(hazard => hazard.spans));
-    const isWithin = ({ from, to }: Span) => said.some(span => span.from <= from && span.to >= to);
-    return saying.length > 0 && spans.every(isWithin);
-  }
-  return sortBy(
-    spells.filter(spell => !isSaid(spell)),
-    ({ spans }) => spans[0]?.from,
   );
 }
 

@@ -7,11 +7,11 @@ import { Caption, Label, Text, Title } from '../../components/Text';
 import { isInForceDuring } from '../../store/alerts/notices';
 import { selectNoticesAt } from '../../store/alerts/selectors';
 import { rainInchesOf } from '../../store/forecasts/falls';
-import { hazardsAt } from '../../store/forecasts/sums';
-import type { Forecast, Hour } from '../../store/forecasts/forecast';
 import { notableFeelF } from '../../store/forecasts/feelsLike';
+import type { Forecast, Hour } from '../../store/forecasts/forecast';
 import { mergeHazards, type Hazard } from '../../store/forecasts/hazards';
-import { outlookOf, type Outlook } from '../../store/forecasts/outlook';
+import { outlookOf, spellsBeside, type Outlook } from '../../store/forecasts/outlook';
+import { hazardsAt } from '../../store/forecasts/sums';
 import { isDaylight, type Sun } from '../../store/forecasts/sun';
 import { factsAt } from '../../store/forecasts/unknowns';
 import { useAppSelector } from '../../store/hooks';
@@ -31,7 +31,6 @@ import {
   isTagged,
   isWet,
   SKY_NAMES,
-  spellsBeside,
 } from '../forecast/words';
 import { DASH, formatTemp, formatWind, joined, sentence, speakWind, spoken } from '../format';
 import { formatClock, formatRowHour } from '../formatTime';

@@ -10,7 +10,7 @@ import {
   type UsualDay,
 } from './plan';
 import { leavingAt, timelineAt, whereaboutsOf, type Edit } from './settling';
-import type { Spot } from './spot';
+import { isSameSpot, type Spot } from './spot';
 import { hasSetOut } from './whereabouts';
 
 /** A day that has begun keeps its stop, time and speed, and a time that is past never applies to today. */
@@ -46,15 +46,16 @@ function walkingOn(plan: StartedPlan, date: string) {
   return withChoices({ ...plan, wait }, date, { isZero: false });
 }
 
+/** To choose the usual stop takes the choice back. */
 export const chooseStop =
   (date: string, stop: Spot): Edit =>
-  plan =>
-    withStop(walkingOn(plan, date), date, stop);
-
-export const takeUsualStop =
-  (date: string): Edit =>
-  plan =>
-    withStop(plan, date);
+  (plan, moment) => {
+    const unchosen = withStop(walkingOn(plan, date), date);
+    const usual = legOn(timelineAt(unchosen, moment), date);
+    const isUsual =
+      usual && isSameSpot(usual.to, stop) && !usual.isCutShort && usual.departsAt >= moment.now;
+    return isUsual ? unchosen : withStop(unchosen, date, stop);
+  };
 
 /** With no time, it is the usual one. */
 export const chooseLeaving =

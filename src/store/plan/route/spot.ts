@@ -11,6 +11,7 @@ import { isOnKatahdin, WAY_END_MI } from '../../trail/way';
 /** A mile or a fix this near to a site or a stop is at it. */
 export const SNAP_MI = 0.3;
 const LONG_SPUR_MI = 0.9;
+const HUT_SEASON = { first: '06-01', last: '09-15' };
 /** A fix that is further than this from the trail, and from every site, names no mile. */
 const ON_TRAIL_MI = 0.5;
 
@@ -34,13 +35,15 @@ export const bareSpot = ({ mile, siteId }: Spot): Spot => (siteId ? { mile, site
 export const ridgeAt = ({ mile }: Spot): Ridge | undefined => ridgesBetween(mile, mile)[0];
 
 /** The White Mountains' huts have crews and stone walls. Elsewhere "Hut" is a word for a shelter. */
-function isStaffedHut(spot: Spot) {
+export function isHutOnRidge(spot: Spot) {
   const site = siteAt(spot);
-  return site?.state === 'NH' && site.name.endsWith(' Hut');
+  return site?.state === 'NH' && site.name.endsWith(' Hut') && !!ridgeAt(spot);
 }
 
-/** No place to wait out a storm. */
-export const isExposed = (spot: Spot) => !!ridgeAt(spot) && !isStaffedHut(spot);
+export function mayBeClosed(spot: Spot, date: string) {
+  const day = date.slice('YYYY-'.length);
+  return isHutOnRidge(spot) && (day < HUT_SEASON.first || day > HUT_SEASON.last);
+}
 
 /** On a ridge or on Katahdin, and at no site. Nobody stays there. */
 export const isInTheOpen = (spot: Spot) =>

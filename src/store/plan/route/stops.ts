@@ -27,7 +27,7 @@ const CLEAR_OF_RIDGE_MI = 0.1;
 const BEFORE_KATAHDIN = spotAtMile(KATAHDIN_FOOT_MI);
 const BEYOND_KATAHDIN = { ...BEFORE_KATAHDIN, mile: WAY_END_MI };
 
-const SITE_SPOTS = [...SITES.map(spotOf), BEYOND_KATAHDIN];
+export const SITE_SPOTS = [...SITES.map(spotOf), BEYOND_KATAHDIN];
 const SITE_MILES = SITE_SPOTS.map(({ mile }) => mile);
 
 /** The foot of Katahdin for a hiker who has yet to climb it, and for one who has. */
@@ -78,7 +78,7 @@ export const sunAt = ({ mile }: Spot, date: string) =>
 export const endsAfterDark = ({ to, miles, arrivesAt }: Walk, date: string) =>
   miles > 0 && arrivesAt > sunAt(to, date).dark;
 
-export function isBesideTrail(spot: Spot) {
+function isBesideTrail(spot: Spot) {
   const site = siteAt(spot);
   return !site || !isOutOfTheWay(site);
 }

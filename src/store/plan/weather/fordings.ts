@@ -4,7 +4,6 @@ import type { RainfallByFord } from '../../rainfall/rainfall';
 import { fordsBetween, type Ford } from '../../trail/landmarks';
 import type { Span } from '../../trail/spans';
 import { passesAt, type Walk } from '../route/walk';
-import { hoursIn } from './weatherMet';
 
 /** A ford on a day's walk, with the rain before it if that is known. Rain does not decide a ferry's river. */
 export type Fording = { ford: Ford; at: number; rain?: RainBefore };
@@ -19,18 +18,12 @@ export function fordingsOf(
   if (walk.miles === 0) return [];
   const fordings = fordsBetween(walk.from.mile, walk.to.mile).map(ford => {
     const at = passesAt(walk, ford.mile);
-    if (ford.ferry) return { ford, at };
-    const times = [Math.max(at, now), ...(open ? hoursIn(open) : [])];
-    const each = times.map(time => ({
+    const crossed = open ?? { from: at, to: at + 1 };
+    return {
       ford,
       at,
-      rain: rainBefore(rainfall[ford.name], time, now),
-    }));
-    return (
-      each.find(({ rain }) => rain?.mayBeHigh) ??
-      each.find(isRainUnknown) ??
-      each[0] ?? { ford, at }
-    );
+      rain: ford.ferry ? undefined : rainBefore(rainfall[ford.name], crossed, now),
+    };
   });
   return sortBy(fordings, 'at');
 }

@@ -1,4 +1,4 @@
-// What a walk and its night come to. A day of the plan and a choice beside it are both told from here.
+// What a night comes to. A day of the plan and a stop that could be chosen are both told from here.
 import compact from 'lodash/compact';
 import min from 'lodash/min';
 import type { ForecastsById } from '../../forecasts/forecast';
@@ -6,12 +6,10 @@ import { leftOf, lowDuring, nightAfter } from '../../forecasts/night';
 import { readingAt } from '../../forecasts/reading';
 import type { RainfallByFord } from '../../rainfall/rainfall';
 import { startOfHour } from '../../trail/calendar';
-import { fordingsOf } from './fordings';
 import type { Spot } from '../route/spot';
-import { endsAfterDark } from '../route/stops';
 import type { Walk } from '../route/walk';
 import { hoursIn, meetAlong, meetAt, meetStaying } from './weatherMet';
-import { sumUp } from './weatherSum';
+import { sumUp, type WeatherMet } from './weatherSum';
 
 /** What is on the phone. */
 export type Held = { forecasts: ForecastsById; rainfall: RainfallByFord };
@@ -21,18 +19,6 @@ export const toCome = (from: number, to: number, now: number) => ({
   from: Math.max(from, startOfHour(now)),
   to,
 });
-
-export type Outcome = ReturnType<typeof outcomeOf>;
-
-export function outcomeOf(walk: Walk, date: string, { forecasts, rainfall }: Held, now: number) {
-  const hours = meetAlong(walk, toCome(walk.departsAt, walk.arrivesAt, now), forecasts);
-  return {
-    walk,
-    onTheWay: sumUp(hours),
-    fordings: fordingsOf(walk, rainfall, now),
-    isAfterDark: endsAfterDark(walk, date),
-  };
-}
 
 /** As on its place's Detail. A site's is only ever its own. */
 function nightLowAt(spot: Spot, date: string, now: number, forecasts: ForecastsById) {
@@ -46,7 +32,11 @@ function nightLowAt(spot: Spot, date: string, now: number, forecasts: ForecastsB
   return min(lows) ?? null;
 }
 
-export type Camp = ReturnType<typeof campAfter>;
+export interface Camp extends WeatherMet {
+  beginsAt: number;
+  /** Of the whole night, which may go on after the hiker has left. */
+  lowF: number | null;
+}
 
 /** From arriving until `endsAt`. With no walk, the day is spent there too, and camp begins at 6 PM. */
 export function campAfter(
@@ -54,10 +44,14 @@ export function campAfter(
   { date, endsAt }: { date: string; endsAt: number },
   { forecasts }: Held,
   now: number,
-) {
+): Camp {
   const beginsAt = miles > 0 ? arrivesAt : Math.max(arrivesAt, nightAfter(date).from);
   const weather = sumUp(meetStaying(to, toCome(beginsAt, endsAt, now), forecasts));
   const nightLowF = endsAt > beginsAt ? nightLowAt(to, date, now, forecasts) : null;
   const lowF = nightLowF === null ? null : Math.min(nightLowF, weather.lowestF ?? Infinity);
   return { ...weather, beginsAt, lowF };
 }
+
+/** By the timetable. */
+export const weatherOfWalk = (walk: Walk, forecasts: ForecastsById, now: number) =>
+  sumUp(meetAlong(walk, toCome(walk.departsAt, walk.arrivesAt, now), forecasts));

@@ -1,5 +1,4 @@
-import min from 'lodash/min';
-import { isLessCertain, type ForecastsById } from '../../forecasts/forecast';
+import type { ForecastsById } from '../../forecasts/forecast';
 import { mergeHazards, type Hazard, type HazardKind } from '../../forecasts/hazards';
 import { HOUR_MS, instantOf } from '../../trail/calendar';
 import { onceEachKey, onceEachValue } from '../../trail/remember';
@@ -11,14 +10,13 @@ import { toCome } from './outcome';
 import { hoursIn, meetBetween, type HourMet } from './weatherMet';
 
 // These margins are the app's own.
-export const MARGIN_MS = HOUR_MS;
+const LEAST_MARGIN_MS = HOUR_MS;
 /** The later in the day, the further out the timing can be. */
 const SHARE_OF_TIME_WALKED = 0.25;
 
 const RIDGE_HAZARDS: HazardKind[] = ['thunder', 'ice', 'gusts'];
 
-export const isRidgeHazard = ({ kind }: Hazard) => RIDGE_HAZARDS.includes(kind);
-export const isThunderOrIce = ({ kind }: Hazard) => kind === 'thunder' || kind === 'ice';
+const isRidgeHazard = ({ kind }: Hazard) => RIDGE_HAZARDS.includes(kind);
 
 // Many times of leaving are tried against the same hours.
 const weatherOn = onceEachKey((forecasts: ForecastsById, miles: string) => {
@@ -42,66 +40,56 @@ export interface RidgeRisk {
   near: Hazard[];
   /** When the margin after it ends. */
   clearAt: number;
-  /** Every hour within the margins has a forecast that an option can rest on. */
-  isSure: boolean;
+  /** Nothing is missing from any hour within the margins. */
+  isKnown: boolean;
 }
 
-const isSure = ({ readings, hasGap }: HourMet, date: string) =>
-  !hasGap &&
-  readings.every(
-    ({ isHourly, unknown, forecast }) =>
-      isHourly && unknown.length === 0 && !isLessCertain(forecast, date),
-  );
+const isWhole = ({ readings, hasGap }: HourMet) =>
+  !hasGap && readings.every(({ isHourly, unknown }) => isHourly && unknown.length === 0);
 
-export function risksOf(walk: Walk, date: string, forecasts: ForecastsById, now: number) {
-  return crossingsOf(walk).map((crossing): RidgeRisk => {
+export function risksOf(walk: Walk, forecasts: ForecastsById, now: number): RidgeRisk[] {
+  const marginAt = (time: number) =>
+    Math.max(LEAST_MARGIN_MS, (time - walk.departsAt) * SHARE_OF_TIME_WALKED);
+  return crossingsOf(walk).map(crossing => {
     const { onAt, offAt } = crossing;
     const during = (from: number, to: number) =>
       hoursOnRidge(crossing, toCome(from, to, now), forecasts);
-    const after = Math.max(MARGIN_MS, (offAt - walk.departsAt) * SHARE_OF_TIME_WALKED);
+    const clearAt = offAt + marginAt(offAt);
     const onIt = during(onAt, offAt);
-    const withMargins = during(onAt - MARGIN_MS, offAt + after);
+    const withMargins = during(onAt - marginAt(onAt), clearAt);
+    const inIt = hazardsIn(onIt);
     return {
       crossing,
-      inIt: hazardsIn(onIt),
-      isSnowing: onIt.some(({ readings }) => readings.some(({ falls }) => falls.includes('snow'))),
+      inIt,
+      isSnowing:
+        inIt.some(({ kind }) => kind === 'snow') ||
+        onIt.some(({ readings }) => readings.some(({ falls }) => falls.includes('snow'))),
       near: hazardsIn(withMargins).filter(isRidgeHazard),
-      clearAt: offAt + after,
-      isSure: withMargins.every(hour => isSure(hour, date)),
+      clearAt,
+      isKnown: withMargins.every(isWhole),
     };
   });
 }
 
-/** With the ridge's thunder, ice and strong gusts over the whole day. */
-export function withWholeDay(risk: RidgeRisk, date: string, forecasts: ForecastsById, now: number) {
-  const day = toCome(instantOf(date, 0), Math.max(instantOf(date, 24), risk.clearAt), now);
-  const allDay = hazardsIn(hoursOnRidge(risk.crossing, day, forecasts)).filter(isRidgeHazard);
-  return { ...risk, allDay };
-}
-
-export type RidgeDay = ReturnType<typeof withWholeDay>;
-
-/** How narrowly a crossing misses these hazards, and whether it is over before them. Zero is in them. */
-export function missOf({ onAt, offAt }: Crossing, hazards: Hazard[]) {
-  const spans = hazards.flatMap(one =>
-    one.spans.length > 0 ? one.spans : { from: onAt, to: offAt },
-  );
-  const before =
-    min(spans.filter(({ to }) => to > onAt).map(({ from }) => from - offAt)) ?? Infinity;
-  const after = min(spans.filter(({ to }) => to <= onAt).map(({ to }) => onAt - to)) ?? Infinity;
-  return { ms: Math.max(Math.min(before, after), 0), isBefore: before <= after };
+export interface RidgeConcern extends RidgeRisk {
+  /** Each kind that concerns it, with all its hours on that day. */
+  hazards: Hazard[];
 }
 
 /** The ridges with thunder, ice or strong gusts during the crossing or its margins, or in the open hours. */
-export function ridgesConcerned(leg: Leg, forecasts: ForecastsById, now: number, open?: Span) {
-  return risksOf(leg, leg.date, forecasts, now).flatMap(risk => {
-    const whileOpen = open ? hazardsIn(hoursOnRidge(risk.crossing, open, forecasts)) : [];
-    const kinds = [...risk.near, ...whileOpen].filter(isRidgeHazard).map(({ kind }) => kind);
+export function ridgesConcerned(
+  leg: Leg,
+  forecasts: ForecastsById,
+  now: number,
+  open?: Span,
+): RidgeConcern[] {
+  return risksOf(leg, forecasts, now).flatMap(risk => {
+    const during = (span: Span) => hazardsIn(hoursOnRidge(risk.crossing, span, forecasts));
+    const whileOpen = open ? during(open).filter(isRidgeHazard) : [];
+    const kinds = [...risk.near, ...whileOpen].map(({ kind }) => kind);
     if (kinds.length === 0) return [];
-    const clearAt = Math.max(risk.clearAt, open?.to ?? 0);
-    const { allDay } = withWholeDay({ ...risk, clearAt }, leg.date, forecasts, now);
+    const dayEnds = Math.max(instantOf(leg.date, 24), risk.clearAt, open?.to ?? 0);
+    const allDay = during(toCome(instantOf(leg.date, 0), dayEnds, now));
     return [{ ...risk, hazards: allDay.filter(({ kind }) => kinds.includes(kind)) }];
   });
 }
-
-export type RidgeConcern = ReturnType<typeof ridgesConcerned>[number];

@@ -1,129 +1,178 @@
+import difference from 'lodash/difference';
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
+import takeWhile from 'lodash/takeWhile';
 import uniqWith from 'lodash/uniqWith';
-import { instantOf } from '../../trail/calendar';
+import type { Fall } from '../../forecasts/falls';
+import type { Hazard } from '../../forecasts/hazards';
+import { nightAfter } from '../../forecasts/night';
+import { spellsBeside } from '../../forecasts/outlook';
 import { milesAhead } from '../../trail/miles';
-import { isOnKatahdin } from '../../trail/way';
+import type { Span } from '../../trail/spans';
 import { crossingsOf } from '../route/crossings';
 import { endOfStay, setoutFor, type Leg } from '../route/legs';
-import { isSameSpot, type Spot } from '../route/spot';
-import { roadsAhead, sitesAhead, type Course } from '../route/stops';
-import { passesAt, walkTo, type Walk } from '../route/walk';
+import { isSameSpot, roadOf, type Spot } from '../route/spot';
+import { endsAfterDark, roadsAhead, sitesAhead, type Course } from '../route/stops';
+import { isWalk, passesAt, walkTo, type Walk } from '../route/walk';
 import type { PlanDay } from './days';
 import { fordingsOf, type Fording } from './fordings';
-import { campAfter, outcomeOf, toCome, type Camp, type Held, type Outcome } from './outcome';
-import { ridgeWeatherOf, type RidgeWeather } from './ridgeWeather';
-import { meetStaying } from './weatherMet';
+import { campAfter, toCome, type Held } from './outcome';
+import { airOn, type RidgeAir } from './ridgeAir';
+import { meetAlong, meetAnywhere, type HourMet } from './weatherMet';
 import { sumUp, type WeatherMet } from './weatherSum';
 
-const LATEST_ARRIVAL_HOUR = 22;
-
 /** A site or a road at which the day could end, and what that would mean. */
-export interface StopWaypoint extends Outcome {
+export interface StopWaypoint {
   kind: 'stop';
-  role: 'start' | 'passed' | 'planned' | 'beyond';
-  /** All the hours there, from arriving until the next day's departure. */
-  stay: WeatherMet;
-  lowF: Camp['lowF'];
-  /** Its stay has the same kinds of hazard, and the same gaps, as the stop's above it. */
-  isStayAsAbove: boolean;
+  walk: Walk;
+  isPlanned: boolean;
+  isAfterDark: boolean;
+  /** From 6 PM, or a later arrival, until the next day's departure. */
+  night: WeatherMet;
+  lowF: number | null;
+  /** Those of the night, and any before it that no mark has told of. Worst first. */
+  hazards: Hazard[];
 }
 
-export type RidgeWaypoint = RidgeWeather & { kind: 'ridge' };
+export type RidgeWaypoint = RidgeAir & { kind: 'ridge' };
 export type FordWaypoint = Fording & { kind: 'ford'; miles: number };
 
-export type Waypoint = StopWaypoint | RidgeWaypoint | FordWaypoint;
-
-function mileOf(waypoint: Waypoint) {
-  if (waypoint.kind === 'ridge') return waypoint.crossing.onMile;
-  return waypoint.kind === 'ford' ? waypoint.ford.mile : waypoint.walk.to.mile;
+/** What the walk first meets on the way to the next waypoint. */
+export interface Mark {
+  kind: 'mark';
+  hazards: Hazard[];
+  falls: Fall[];
+  hasGap: boolean;
 }
 
-/** Those on the walk; and beyond it, what is reached by 10 PM, with the next site and the next road. */
+export type Waypoint = StopWaypoint | RidgeWaypoint | FordWaypoint | Mark;
+
+/** One of these before its marks are known, and the walk that reaches it. */
+type Reached = { waypoint: Exclude<Waypoint, Mark>; walk: Walk };
+
+/** Those on the walk, and those beyond it that are reached by dark. Further on are the next site and town. */
 function stopsOf(leg: Leg, course: Course, walkThere: (stop: Spot) => Walk) {
-  const beyondStop = ({ mile }: Spot) => milesAhead(leg.to.mile, mile, course.direction);
-  const latest = instantOf(leg.date, LATEST_ARRIVAL_HOUR);
-  const listed = [sitesAhead, roadsAhead].flatMap(ahead => {
-    const spots = ahead(leg.from, course);
-    const next = spots.find(spot => beyondStop(spot) > 0);
-    const isListed = (spot: Spot) =>
-      beyondStop(spot) <= 0 || spot === next || walkThere(spot).arrivesAt <= latest;
-    return spots.filter(isListed);
-  });
-  const start = isOnKatahdin(leg.from.mile) ? [] : [leg.from];
-  return sortBy(uniqWith([...start, ...listed, leg.to], isSameSpot), beyondStop);
+  const milesPast = ({ mile }: Spot) => milesAhead(leg.to.mile, mile, course.direction);
+  const isByDark = (spot: Spot) =>
+    milesPast(spot) <= 0 || !endsAfterDark(walkThere(spot), leg.date);
+  const [sites = [], roads = []] = [sitesAhead, roadsAhead].map(ahead =>
+    leg.rest === 'stillWalking' ? [] : ahead(leg.from, course),
+  );
+  const byDark = [...takeWhile(sites, isByDark), ...takeWhile(roads, isByDark), leg.to];
+  const next = [sites, roads.filter(road => roadOf(road)?.town)].flatMap(
+    spots => spots.find(spot => milesPast(spot) > 0) ?? [],
+  );
+  return { byDark: uniqWith(byDark, isSameSpot), furtherOn: difference(next, byDark) };
 }
 
-const gistOf = ({ hazards, unknown, gaps }: WeatherMet) =>
-  [hazards.map(({ kind }) => kind), unknown, gaps.length > 0].join(' ');
+function stopAfter(walk: Walk, leg: Leg, course: Course, held: Held, now: number): StopWaypoint {
+  const { date } = leg;
+  const endsAt = endOfStay(walk, leg.nextDeparture, course);
+  const camp = campAfter(walk, { date, endsAt }, held, now);
+  const nightFalls = nightAfter(date).from;
+  return {
+    kind: 'stop',
+    walk,
+    isPlanned: isSameSpot(walk.to, leg.to),
+    isAfterDark: endsAfterDark(walk, date),
+    night:
+      camp.beginsAt >= nightFalls
+        ? camp
+        : sumUp(camp.hours.filter(({ time }) => time >= nightFalls)),
+    lowF: camp.lowF,
+    hazards: camp.hazards,
+  };
+}
 
-/** All that lies on a day's walk and within reach beyond it, in walking order. */
-export function waypointsOf(
+/** The ridges and fords of one walk. */
+function passedOn(walk: Walk, { forecasts, rainfall }: Held, now: number, open?: Span): Reached[] {
+  const ridges = crossingsOf(walk).map((crossing): Reached => ({
+    waypoint: { ...airOn(crossing, forecasts, now), kind: 'ridge' },
+    walk: walkTo(walk, { mile: crossing.onMile }),
+  }));
+  const fords = fordingsOf(walk, rainfall, now, open).map((fording): Reached => {
+    const toFord = walkTo(walk, { mile: fording.ford.mile });
+    return { waypoint: { ...fording, kind: 'ford', miles: toFord.miles }, walk: toFord };
+  });
+  return [...ridges, ...fords];
+}
+
+/** Each thing that the walk meets is marked once, so every stop below its mark meets it. */
+function withMarks(
+  all: Reached[],
   { leg, open }: PlanDay,
   course: Course,
   held: Held,
   now: number,
-): Waypoint[] {
+) {
+  const marked = new Set<string>();
+  const isNew = (name: string) => !marked.has(name) && !!marked.add(name);
+  let hours: HourMet[] = [];
+  let behind = leg.from;
+  return all.flatMap(({ waypoint, walk }): Waypoint[] => {
+    const isOpen = open?.isOnTheWay && milesAhead(walk.to.mile, leg.to.mile, course.direction) >= 0;
+    const departsAt = behind === leg.from ? walk.departsAt : passesAt(walk, behind.mile);
+    const step = walkTo({ from: behind, departsAt, mph: leg.mph }, walk.to);
+    hours = isOpen
+      ? meetAnywhere(walk, open, held.forecasts)
+      : [...hours, ...meetAlong(step, toCome(departsAt, step.arrivesAt, now), held.forecasts)];
+    if (isWalk(walk)) behind = { mile: walk.to.mile };
+
+    const met = sumUp(hours);
+    const hazards = met.hazards.filter(({ kind }) => isNew(kind));
+    const falls = spellsBeside(met).flatMap(({ kind }) => (isNew(kind) ? kind : []));
+    const hasGap = met.gaps.length > 0 && isNew('gap');
+    const marks: Mark[] =
+      hazards.length + falls.length > 0 || hasGap ? [{ kind: 'mark', hazards, falls, hasGap }] : [];
+    if (waypoint.kind !== 'stop') return [...marks, waypoint];
+    const isUntold = ({ kind }: Hazard) =>
+      !marked.has(kind) || waypoint.night.hazards.some(one => one.kind === kind);
+    return [...marks, { ...waypoint, hazards: waypoint.hazards.filter(isUntold) }];
+  });
+}
+
+export interface Waypoints {
+  /** In walking order. */
+  waypoints: Waypoint[];
+  hasFurtherOn: boolean;
+}
+
+/** All that lies on a day's walk, and beyond it until dark; or with `goesFurther`, to the next site and town. */
+export function waypointsOf(
+  day: PlanDay,
+  course: Course,
+  held: Held,
+  now: number,
+  goesFurther: boolean,
+): Waypoints {
+  const { leg, open } = day;
   const { direction } = course;
-  const { date } = leg;
   const walkThere = (stop: Spot) => walkTo(setoutFor(stop, leg, now, direction), stop);
-  const isBeyond = (mile: number) => milesAhead(leg.to.mile, mile, direction) > 0;
-
-  function roleOf(spot: Spot): StopWaypoint['role'] {
-    if (isSameSpot(spot, leg.to)) return 'planned';
-    if (isSameSpot(spot, leg.from)) return 'start';
-    return isBeyond(spot.mile) ? 'beyond' : 'passed';
-  }
-  const spots = leg.rest === 'stillWalking' ? [leg.to] : stopsOf(leg, course, walkThere);
-  const stops = spots
-    .map(spot => {
-      const walk = walkThere(spot);
-      const endsAt = endOfStay(walk, leg.nextDeparture, course);
-      const camp = campAfter(walk, { date, endsAt }, held, now);
-      // With no walk, camp begins at 6 PM, but the stay has the daytime too.
-      const stay =
-        camp.beginsAt === walk.arrivesAt
-          ? camp
-          : sumUp(meetStaying(spot, toCome(walk.arrivesAt, endsAt, now), held.forecasts));
-      return {
-        ...outcomeOf(walk, date, held, now),
-        kind: 'stop' as const,
-        role: roleOf(spot),
-        stay,
-        lowF: camp.lowF,
-      };
-    })
-    .map((stop, at, all): StopWaypoint => {
-      const above = all[at - 1];
-      return { ...stop, isStayAsAbove: !!above && gistOf(above.stay) === gistOf(stop.stay) };
-    });
-
-  const furthest = stops.at(-1)?.walk ?? leg;
-  const onward = crossingsOf(furthest).filter(({ offMile }) => isBeyond(offMile));
+  const milesTo = ({ to }: Walk) => milesAhead(leg.from.mile, to.mile, direction);
+  const { byDark, furtherOn } = stopsOf(leg, course, walkThere);
+  const walks = [...byDark, ...(goesFurther ? furtherOn : [])].map(walkThere);
+  const furthest = maxBy(walks, milesTo) ?? leg;
+  const stop = { mile: leg.to.mile };
   // A ridge on which the day ends is told once as planned, and once more for what is left of it.
-  const crossings = [
-    ...crossingsOf(leg),
-    ...onward.map(crossing =>
-      isBeyond(crossing.onMile)
-        ? crossing
-        : { ...crossing, onMile: leg.to.mile, onAt: passesAt(furthest, leg.to.mile) },
-    ),
+  const onward = walkTo(
+    { ...leg, from: stop, departsAt: passesAt(furthest, stop.mile) },
+    furthest.to,
+  );
+  const beyond = milesTo(furthest) > milesTo(leg) ? passedOn(onward, held, now) : [];
+  const all: Reached[] = [
+    ...passedOn(leg, held, now, open),
+    ...walks.map(walk => ({ waypoint: stopAfter(walk, leg, course, held, now), walk })),
+    ...beyond.map(({ waypoint, walk }) => {
+      const whole = walkTo(furthest, walk.to);
+      return {
+        waypoint: waypoint.kind === 'ford' ? { ...waypoint, miles: whole.miles } : waypoint,
+        walk: whole,
+      };
+    }),
   ];
-  const fordsOf = (walk: Walk) =>
-    fordingsOf(walk, held.rainfall, now, walk === leg ? open : undefined).map(
-      (fording): FordWaypoint => ({
-        ...fording,
-        kind: 'ford',
-        miles: walkTo(walk, { mile: fording.ford.mile }).miles,
-      }),
-    );
-  const all: Waypoint[] = [
-    ...stops,
-    ...crossings.map(crossing => ({
-      ...ridgeWeatherOf(crossing, date, held.forecasts, now),
-      kind: 'ridge' as const,
-    })),
-    ...fordsOf(leg),
-    ...fordsOf(furthest).filter(({ ford }) => isBeyond(ford.mile)),
-  ];
-  return sortBy(all, waypoint => milesAhead(leg.from.mile, mileOf(waypoint), direction));
+  const inOrder = sortBy(all, ({ walk }) => milesTo(walk));
+  return {
+    waypoints: withMarks(inOrder, day, course, held, now),
+    hasFurtherOn: !goesFurther && furtherOn.length > 0,
+  };
 }

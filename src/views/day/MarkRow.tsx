@@ -1,0 +1,28 @@
+import upperFirst from 'lodash/upperFirst';
+import { StyleSheet } from 'react-native';
+import { Box } from '../../components/layout';
+import type { Mark } from '../../store/plan/weather/waypoints';
+import { space, TOUCH_TARGET } from '../../styles/theme';
+import { Pills } from '../forecast/Pills';
+import { HAZARDS } from '../forecast/words';
+import { listOf } from '../format';
+
+/** "Thunder from here". It gives no figure, since a worse one may lie further on. */
+export function MarkRow({ mark: { hazards, falls, hasGap } }: { mark: Mark }) {
+  const names = [
+    ...hazards.map(({ kind }) => (kind === 'thunder' ? kind : HAZARDS[kind].name.toLowerCase())),
+    ...falls,
+    ...(hasGap ? ['hours with no forecast'] : []),
+  ];
+  const [worst] = hazards;
+  const tone = worst ? HAZARDS[worst.kind].tone : falls.length > 0 ? 'rain' : 'warning';
+  return (
+    <Box testID="plan-mark" style={styles.mark}>
+      <Pills pills={[{ text: `${upperFirst(listOf(names))} from here`, tone }]} />
+    </Box>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { paddingLeft: TOUCH_TARGET, paddingRight: space.lg },
+});
