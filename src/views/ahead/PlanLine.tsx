@@ -17,7 +17,6 @@ import { BAR_TEXT, space } from '../../styles/theme';
 import { DIRECTION_NAMES, sentence, withUnit } from '../format';
 import { formatDay, formatTimeOfDay } from '../formatTime';
 import { PlanDialog } from '../plan/PlanDialog';
-import { WhereNowButton } from '../plan/WhereNow';
 import { useUnits } from '../useUnits';
 
 /** Where the plan has the hiker, and the usual day. A tap changes either. */
@@ -59,14 +58,12 @@ export const PlanLine = memo(({ isVisible }: { isVisible: boolean }) => {
         </Fill>
         <Glyph name="pencil-outline" tone="blaze" />
       </Touchable>
-      {isAssumed && isVisible && <WhereNowButton style={styles.question} />}
       {isEditing && isVisible && <PlanDialog onClose={() => setEditing(false)} />}
     </Box>
   );
 });
 
 const styles = StyleSheet.create({
-  question: { alignSelf: 'flex-start', marginLeft: space.lg, marginBottom: space.sm },
   line: {
     flexDirection: 'row',
     alignItems: 'center',

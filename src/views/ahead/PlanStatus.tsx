@@ -12,6 +12,7 @@ import {
   selectPlanRange,
   selectRangeAhead,
   selectReach,
+  selectWhereabouts,
 } from '../../store/plan/selectors';
 import { markOfPlan } from '../../store/plan/weather/status';
 import type { RootState } from '../../store/state';
@@ -21,6 +22,7 @@ import { BAR_TEXT } from '../../styles/theme';
 import { describeCheck } from '../alerts/AlertCheckLine';
 import { countOf, DOT, joined } from '../format';
 import { formatAge, formatDate, formatOldness, formatWeekday } from '../formatTime';
+import { WhereNowButton } from '../plan/WhereNow';
 import { selectCause } from '../status/selectors';
 import { AGE_TONES, StatusLine } from '../status/StatusLine';
 import { describeCoverage } from '../status/words';
@@ -80,7 +82,8 @@ function selectPlanStatus(state: RootState) {
 }
 
 /** One line: up to when every day is whole, and how old. A second is for something wrong. */
-export const PlanStatus = memo(({ onUpdate }: { onUpdate(): void }) => {
+export const PlanStatus = memo(({ mayAsk, onUpdate }: { mayAsk?: boolean; onUpdate(): void }) => {
+  const asks = useAppSelector(state => mayAsk && selectWhereabouts(state)?.isAssumed);
   const { reach, oldness, ageTone, summary, ...status } = useAppSelector(
     selectPlanStatus,
     shallowEqual,
@@ -90,7 +93,12 @@ export const PlanStatus = memo(({ onUpdate }: { onUpdate(): void }) => {
     { text: oldness, tone: ageTone },
   ];
   return (
-    <StatusLine {...status} summary={summary} onUpdate={onUpdate}>
+    <StatusLine
+      {...status}
+      summary={summary}
+      action={asks && <WhereNowButton isInBar />}
+      onUpdate={onUpdate}
+    >
       <Label tone="mutedText" {...BAR_TEXT}>
         {parts
           .filter(({ text }) => text)

@@ -46,7 +46,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
     <>
       {isVisible && <UpdateOnceShown range={range} update={updateIfDue} />}
       <PlanLine isVisible={isVisible} />
-      <PlanStatus onUpdate={update} />
+      <PlanStatus mayAsk={isVisible} onUpdate={update} />
       <WeekAlerts />
       {days.length > 0 && <ColumnHeads />}
     </>

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons';
 import { Dialog } from '../../components/Dialog';
 import { Wrap } from '../../components/layout';
@@ -15,7 +14,6 @@ import { editPlan } from '../../store/plan/thunks';
 import type { PlanDay } from '../../store/plan/weather/days';
 import { selectMinute } from '../../store/session/selectors';
 import { instantOf } from '../../store/trail/calendar';
-import { space } from '../../styles/theme';
 import { callSpot, nameZero } from '../ahead/words';
 import { formatShortClock } from '../formatTime';
 import { LEAVING_OPTIONS } from '../plan/options';
@@ -69,7 +67,7 @@ export function DayControls({ day }: { day: PlanDay }) {
   const { leg, open } = day;
   const offersZero = useAppSelector(state => selectOptionsOn(state, leg.date).length > 0);
   if (open && isWalk(leg) && (open.isOnTheWay || isInTheOpen(leg.from))) {
-    return <WhereNowButton style={styles.question} />;
+    return <WhereNowButton />;
   }
   const setZero = (isZero: boolean) => dispatch(editPlan(takeZero(leg.date, isZero)));
   if (leg.rest === 'zero')
@@ -95,7 +93,3 @@ export function DayControls({ day }: { day: PlanDay }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { alignSelf: 'flex-start', marginHorizontal: space.lg, marginVertical: space.sm },
-});

@@ -1,13 +1,16 @@
 import { useState } from 'react';
-import type { ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons';
 import { Dialog } from '../../components/Dialog';
 import { Box } from '../../components/layout';
+import { Strong } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import type { Spot } from '../../store/plan/route/spot';
 import { nameSpot } from '../../store/plan/route/spotName';
 import { selectLikelySpots } from '../../store/plan/selectors';
 import { trailMileOf } from '../../store/trail/way';
+import { BAR_TEXT, space } from '../../styles/theme';
 import { callSpot } from '../ahead/words';
 import { formatMile } from '../format';
 import { useUnits } from '../useUnits';
@@ -78,12 +81,26 @@ export const WhereNowDialog = ({
 );
 
 /** The question as a button, wherever the app cannot know. */
-export function WhereNowButton({ style }: Pick<ViewProps, 'style'>) {
+export function WhereNowButton({ isInBar }: { isInBar?: boolean }) {
   const [isAsking, setAsking] = useState(false);
+  const ask = () => setAsking(true);
   return (
     <>
-      <Button style={style} label={WHERE_NOW} onPress={() => setAsking(true)} />
+      {isInBar ? (
+        <Touchable testID="fixed-bar" aria-label={WHERE_NOW} style={styles.inBar} onPress={ask}>
+          <Strong tone="accent" {...BAR_TEXT}>
+            {WHERE_NOW}
+          </Strong>
+        </Touchable>
+      ) : (
+        <Button label={WHERE_NOW} style={styles.button} onPress={ask} />
+      )}
       {isAsking && <WhereNowDialog onClose={() => setAsking(false)} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  inBar: { maxWidth: '40%', marginRight: -space.md },
+  button: { alignSelf: 'flex-start', marginHorizontal: space.lg, marginVertical: space.sm },
+});

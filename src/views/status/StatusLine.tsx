@@ -26,11 +26,13 @@ interface Props extends PropsWithChildren {
   isUnsaved: boolean;
   summary?: ReactNode;
   cause?: string;
+  /** A further control, before Update. */
+  action?: ReactNode;
   onUpdate(): void;
 }
 
 /** Signal, age and the save's progress, with the Update control. Its children lead. */
-export function StatusLine({ mark, isUnsaved, summary, cause, onUpdate, children }: Props) {
+export function StatusLine({ mark, isUnsaved, summary, cause, action, onUpdate, children }: Props) {
   const offline = useAppSelector(state => state.run.offline);
   return (
     <Line testID="status-line" ground="raised" style={styles.frame}>
@@ -51,6 +53,7 @@ export function StatusLine({ mark, isUnsaved, summary, cause, onUpdate, children
           {cause}
         </Announced>
       </Fill>
+      {action}
       <IconButton icon="refresh" label="Update" tone="accent" onPress={onUpdate} />
     </Line>
   );
