@@ -12,7 +12,8 @@ const FEATURE_ORDER = [
   ['plan'],
   ['downloads'],
   ['sources'],
-  ['forecasts', 'alerts', 'rainfall', 'stars', 'settings', 'location'],
+  ['rainfall'],
+  ['forecasts', 'alerts', 'stars', 'settings', 'location'],
   ['session', 'storage'],
   ['trail'],
 ];

@@ -8,7 +8,7 @@ import { checkReplacement } from '../src/store/forecasts/replacement';
 import { createClients } from '../src/store/sources/clients';
 import type { Source } from '../src/store/sources/source';
 import { FORDS } from '../src/store/trail/landmarks';
-import { placeWithId, SITES } from '../src/store/trail/places';
+import { placeWithId, SITES, type Position } from '../src/store/trail/places';
 import { idsIn, rangeAhead } from '../src/store/trail/range';
 import { describeFields } from './fieldCounts';
 import { createNodeHttp } from './nodeHttp';
@@ -21,7 +21,7 @@ const build = {
   apiKey,
 };
 const { http, exchanges } = createNodeHttp();
-const { sources, fetchAlerts, fetchRain, isSample } = createClients(http, 'node', build);
+const { sources, fetchAlerts, fetchFallen, isSample } = createClients(http, 'node', build);
 
 const densest = SITES.find(({ name }) => name === 'Liberty Springs Campsite')!;
 const places = idsIn(rangeAhead(densest, 'NOBO')).map(placeWithId);
@@ -74,22 +74,23 @@ async function checkSource(source: Source) {
   console.log(`  hours read as: ${wetHours.join(', ') || 'all dry'}`);
 }
 
+async function checkFallen(name: string, fall: 'rain' | 'snow', positions: Position[]) {
+  const reply = await fetchFallen?.(fall, positions, Date.now(), never);
+  if (!reply) return;
+  const result =
+    reply.kind === 'ok'
+      ? `${reply.rainfall.filter(Boolean).length} of ${positions.length} accepted`
+      : reply.kind;
+  report(name, result, reply.kind === 'ok');
+}
+
 async function main() {
   console.log(
     `${densest.name} and the 100 miles north of it${isSample ? ' (sample weather)' : ''}`,
   );
   for (const source of sources) await checkSource(source);
-  if (fetchRain) {
-    const rain = await fetchRain(FORDS, Date.now(), never);
-    const isGood = rain.kind === 'ok';
-    report(
-      'Rain at fords',
-      isGood
-        ? `${rain.rainfall.filter(Boolean).length} of ${FORDS.length} fords accepted`
-        : rain.kind,
-      isGood,
-    );
-  }
+  await checkFallen('Rain at fords', 'rain', FORDS);
+  await checkFallen('Snow that has fallen', 'snow', places);
   if (!fetchAlerts) return;
   const codes = codesOf(places.map(({ id }) => id));
   const reply = await fetchAlerts(codes, Date.now(), never);

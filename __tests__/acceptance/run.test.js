@@ -126,7 +126,7 @@ describe('with every service', () => {
       expect(hasTick()).toBe(false);
     }
     expect([...words]).toEqual([
-      expect.stringMatching(/Offline.*Updated 8 of 29 places; the rest are/),
+      expect.stringMatching(/Offline.*Updated 8 of 30 places; the rest are/),
     ]);
     expect(longestWait).toBeLessThanOrEqual(8);
     await world.endure(40_000);
@@ -142,12 +142,12 @@ describe('with one source', () => {
     await world.skip(15 * MINUTE);
     await press('Update');
     await see('No forecast is over 15 minutes old');
-    expect(sent()).toBe(30);
+    expect(sent()).toBe(31);
     await world.skip(2.5 * HOUR);
     await press('Update');
-    await see('Updating 0 of 29 places · next 100 mi northbound');
-    await see('Saved next 100 mi northbound · 29 of 29 places');
-    expect(sent()).toBe(60);
+    await see('Updating 0 of 30 places · next 100 mi northbound');
+    await see('Saved next 100 mi northbound · 30 of 30 places');
+    expect(sent()).toBe(62);
   });
 
   test('an update that is cut short resumes at the next launch', async () => {
@@ -155,13 +155,13 @@ describe('with one source', () => {
     await world.skip(HOUR);
     world.standIn.behaviour.fault = after(8, 'drop');
     await press('Update');
-    await see(/^Updated 7 of 29 places/);
+    await see(/^Updated 7 of 30 places/);
     expect(hasTick()).toBe(false);
     world.quit();
     world.standIn.reset();
     await restart();
     await world.quiet();
-    expect(new Set(world.standIn.requests.map(siteOf)).size).toBe(22);
+    expect(new Set(world.standIn.requests.map(siteOf)).size).toBe(23);
   });
 
   test('a full disk gives up the forecasts that have no day left, and no others', async () => {

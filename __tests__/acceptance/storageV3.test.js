@@ -18,7 +18,7 @@ test('storage written by version 0.3.0 opens whole', async () => {
     'Cooper Brook Falls, Zero',
   ]);
   expect(dayText(1)).toMatch(
-    /−4°.+3 cm.+Thunder 1–5 PM in campSnow in campEast Branch Pleasant River may be high/,
+    /−4°.+3 cm.+Thunder 1–5 PM in campSnow in campEast Branch Pleasant River may be high/s,
   );
   expect(labelsOf('alert-row')).toEqual([expect.stringContaining('Wind Advisory until Tue 2 AM')]);
 

@@ -205,7 +205,7 @@ test.each([
 ])('%s links the Higher Summits forecast: %s', async (name, isLinked) => {
   await world.standIn.stop();
   await open(site(name));
-  const link = screen.queryByRole('link', { name: /Higher Summits/ });
+  const link = screen.queryByRole('link', { name: /Observatory/ });
   expect(link !== null).toBe(isLinked);
   if (!link) return;
   await fireEvent.press(link);

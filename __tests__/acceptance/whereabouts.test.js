@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import {
   choose,
+  goToTab,
   labelsOf,
   launch,
   leaveAndReturn,
@@ -25,6 +26,7 @@ import {
   pillsOn,
   planLine,
   sayHere,
+  setPlan,
   stopNames,
   stops,
   typeStart,
@@ -259,4 +261,16 @@ test('a change to the usual day in mid-walk says that it applies from tomorrow',
   await choose('4');
   await press('Done');
   expect(stopNames().slice(0, 2)).toEqual(['Russell Field', 'Spence Field']);
+});
+
+test("at the day's stop, a first day of tomorrow reads so, and the speed is in the wind's unit", async () => {
+  await begin(FONTANA, { miles: 15 });
+  await offlineAt(18);
+  await sayHere('Russell Field');
+  await setSetting('km/h');
+  await goToTab('Ahead');
+  await setPlan('First day', 'Tomorrow');
+  await press(/^Change plan/);
+  expect(screen.getByRole('button', { name: 'First day: Tomorrow' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Speed: 3.2.km\/h$/ })).toBeOnTheScreen();
 });

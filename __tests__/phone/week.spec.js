@@ -35,7 +35,40 @@ const WEEKS = {
       [4, 11, 17, { temp: 88, dew: 78 }],
     );
     standIn.noaa.behaviour.edit = noaaWeather([38, 44, { thunderstorm_probability: 30 }]);
-    return { start: 'Kinsman Notch', shows: /Thunder on Franconia Ridge · see options/ };
+    return { start: 'Kinsman Notch', shows: /Franconia Ridge.*: thunder/ };
+  },
+  smokiesInMarch(standIn) {
+    standIn.behaviour.edit = weather(
+      [0, 0, 24, { temp: 22 }],
+      [0, 8, 16, { ...SNOW, snow: 0.6, temp: 22 }],
+      ...nightsOf(7, 11, 19, 35, 34),
+    );
+    standIn.noaa.behaviour.edit = noaaWeather(
+      [0, 120, { temperature_2m: 20 }],
+      [9, 17, { snowfall: 0.6 }],
+      [12, 16, { wind_gusts_10m: 69 }],
+    );
+    standIn.snow.behaviour.edit = places =>
+      places.forEach(({ daily }) => (daily.snowfall_sum = [0, 0, 7, 4.8]));
+    return {
+      start: 'Derrick Knob',
+      day: -110,
+      shows:
+        /7 in of recent snow\n[^]*Kuwohi: gusts 69 mph[^]+12 in of recent snow\n[^]*Road to Gatlinburg/,
+    };
+  },
+  whitesInAugust(standIn) {
+    standIn.behaviour.edit = weather(...nightsOf(48, 46, 52, 50, 47), [1, 10, 18, { temp: 73 }]);
+    standIn.noaa.behaviour.edit = noaaWeather([
+      0,
+      200,
+      { temperature_2m: 44, wind_speed_10m: 28, wind_gusts_10m: 38 },
+    ]);
+    return {
+      start: 'Ethan Pond',
+      day: 24,
+      shows: /Presidential Range: feels 3[34]°, gusts 38 mph/,
+    };
   },
   fine(standIn) {
     standIn.behaviour.edit = weather(...nightsOf(48, 46, 52, 50, 47));
@@ -64,8 +97,8 @@ for (const handset of HANDSETS) {
       for (const [name, brew] of Object.entries(WEEKS)) {
         test(`the ${name} week`, async ({ phone, standIn, look }) => {
           standIn.alerts.behaviour.edit = reply => (reply.features = []);
-          const { start, readAt, shows } = brew(standIn);
-          await phone.launch(at(6));
+          const { start, day = 0, readAt, shows } = brew(standIn);
+          await phone.launch(at(24 * day + 6));
           await startAt(phone, start);
           if (readAt) {
             phone.world.hasSignal = false;

@@ -36,7 +36,7 @@ test.each([
   ['Jeffers Brook', /^Leave at 6:30 AM\|Off it by 10:4[4-6] AM · arrive 6:1\d PM$/],
   [
     'Lonesome Lake',
-    /^Stop at Liberty Springs\|5.7 mi · arrive 12:2[4-6] PM · a ford with unknown rain/,
+    /^Stop at Liberty Springs\|5.7 mi · arrive 12:2[4-6] PM · ford: recent rain unknown/,
   ],
   [
     'Liberty Springs',

@@ -48,7 +48,12 @@ export function heldFor(start, midnight, dayCount, spellsAt, daily = () => ({}))
     const origin = { placeId: place.id, sourceId: 'visualcrossing', fetchedAt: midnight };
     return [place.id, { ...origin, days, packedHours: packed.get(spells) }];
   });
-  return { forecasts: Object.fromEntries(forecasts), rainfall: {} };
+  return {
+    forecasts: Object.fromEntries(forecasts),
+    byFord: {},
+    snowByPlace: {},
+    pastSnowByPlace: {},
+  };
 }
 
 /** The same rain at every ford in every hour, from four days before. */

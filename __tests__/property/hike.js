@@ -85,7 +85,8 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
     dayCount: 1,
     fault: request =>
       new Promise(answer => {
-        const ids = request.places.flatMap(place => siteAt(place)?.id ?? []);
+        const places = request.query.has('daily') ? [] : request.places;
+        const ids = places.flatMap(place => siteAt(place)?.id ?? []);
         held.set(request.headers['x-request'], { ids, request, answer });
       }),
   });
@@ -137,6 +138,7 @@ export async function startHike(world, { cacheCap, apiKey, services }) {
     // The stand-in's own limits have their own test.
     standIn.noaa.requests.length = 0;
     standIn.rain.requests.length = 0;
+    standIn.snow.requests.length = 0;
     assert(state().run.queue.length <= 30 + 25, 'the queue is too long');
   }
 

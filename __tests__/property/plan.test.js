@@ -85,7 +85,6 @@ const edit = fc.record({
     'turn',
     'firstDay',
     'stop',
-    'usualStop',
     'leave',
     'zero',
     'unzero',
@@ -112,7 +111,6 @@ function editOf(hike, { name, usual, day, pick }) {
   if (name === 'now') return edits.chooseLeaving(dateAt(hike.now), hike.now);
   if (!leg) return undefined;
   if (name === 'firstDay') return edits.changeFirstDay(leg.date);
-  if (name === 'usualStop') return edits.takeUsualStop(leg.date);
   if (name === 'zero' || name === 'unzero') return edits.takeZero(leg.date, name === 'zero');
   if (name === 'leave') {
     const time = leg.departsAt + (pick - 3) * HOUR;
@@ -152,7 +150,12 @@ function begin({ spot, midnight, minute, direction, usual }) {
 }
 
 // One object for every hike and edit, so that a day that is wrongly remembered is caught.
-const heldFrom = memoize(midnight => ({ forecasts: forecastsFrom(midnight), rainfall: {} }));
+const heldFrom = memoize(midnight => ({
+  forecasts: forecastsFrom(midnight),
+  byFord: {},
+  snowByPlace: {},
+  pastSnowByPlace: {},
+}));
 
 function checkHike(hike, midnight, tally) {
   const { now } = hike;

@@ -1,13 +1,15 @@
 import fc from 'fast-check';
 import range from 'lodash/range';
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { typeStart } from '../../src/store/plan/route/answers';
 import { NO_PLAN } from '../../src/store/plan/route/plan';
 import { timelineAt } from '../../src/store/plan/route/settling';
 import { spotOf } from '../../src/store/plan/route/spot';
 import { daysOf } from '../../src/store/plan/weather/days';
-import { SITES } from '../../src/store/trail/places';
+import { PLACES, SITES } from '../../src/store/trail/places';
 import { rowWordsOf } from '../../src/views/ahead/rowWords';
+import { hikerFrom } from '../support/hiker';
 import { HOUR, MINUTE } from '../support/world';
 import { airIn, heldFor, momentAt, settingsFor } from './held';
 
@@ -101,4 +103,43 @@ test("a cell's chance is its highest hour's, and its amount adds up to its hours
     }
   });
   expect(wetCells).toBeGreaterThan(100);
+});
+
+test('a walk has the snow of the 3 days before it, by the greater of two accounts, whatever is missing', () => {
+  const inches = fc.constantFrom(null, 0, 0, 0.5, 1.5, 4);
+  let pills = 0;
+  const property = fc.property(
+    fc.constantFrom(...SITES.filter(({ mile }) => mile < 2100)),
+    fc.option(fc.array(inches, { minLength: 3, maxLength: 3 }), { freq: 4 }),
+    fc.array(inches, { minLength: 5, maxLength: 5 }),
+    (start, estimates, forecast) => {
+      // The estimates are of the three dates before today, and each forecast fall is at 3 PM.
+      const series = estimates && {
+        fetchedAt: MIDNIGHT,
+        from: Date.parse('2027-06-11T12:00Z'),
+        stepMs: 24 * HOUR,
+        inches: estimates,
+      };
+      const hiker = hikerFrom(
+        { mile: start.mile, siteId: start.id },
+        {
+          midnight: MIDNIGHT,
+          weather: forecast.map((snowIn, day) => [24 * day + 15, 24 * day + 16, { snowIn }]),
+          snow: Object.fromEntries(PLACES.map(({ id }) => [id, series ?? undefined])),
+        },
+      );
+      const byDate = [...(estimates ?? [null, null, null]), ...forecast];
+      hiker
+        .days()
+        .slice(0, 5)
+        .forEach((_, index) => {
+          const fallen = sum(byDate.slice(index, index + 3)) ?? 0;
+          const expected = fallen >= 3 ? [`${Math.round(fallen)} in of recent snow`] : [];
+          expect(hiker.pills(index).filter(pill => /recent snow/.test(pill))).toEqual(expected);
+          pills += expected.length;
+        });
+    },
+  );
+  fc.assert(property, settingsFor(60));
+  expect(pills).toBeGreaterThan(30);
 });

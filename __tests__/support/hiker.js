@@ -61,7 +61,15 @@ export const alertOver = ([from, to], onset, ends, event = 'Tornado Warning') =>
  */
 export function hikerFrom(where, options = {}) {
   const { midnight = MAY_10, hour = 6, weather = FAIR, dayCount = 9, ...given } = options;
-  const { direction = 'NOBO', units, alerts = [], rainfall = {}, daily, ...usualDay } = given;
+  const {
+    direction = 'NOBO',
+    units,
+    alerts = [],
+    rainfall = {},
+    snow = {},
+    daily,
+    ...usualDay
+  } = given;
   const start = typeof where === 'object' ? where : spot(where);
   const timeAt = hours => midnight + Math.round(hours * 60) * 60_000;
   const forecastsOf = some =>
@@ -74,7 +82,7 @@ export function hikerFrom(where, options = {}) {
       plan: { ...NO_PLAN, ...usualDay },
       forecasts: { stored: forecastsOf(weather), unsaved: {}, replaced: {} },
       alerts: { items: alerts, checkedAt: {} },
-      rainfall: { byFord: rainfall },
+      rainfall: { byFord: rainfall, snowByPlace: snow, pastSnowByPlace: {} },
     },
     middleware: defaults =>
       defaults({

@@ -98,7 +98,7 @@ export async function createWorld({ step = work => work() } = {}) {
     /** Waits until every open request is one that the stand-in will never answer. */
     settled: () =>
       world.until(() => {
-        const hung = [standIn, standIn.noaa, standIn.rain, standIn.alerts]
+        const hung = [standIn, standIn.noaa, standIn.rain, standIn.snow, standIn.alerts]
           .flatMap(({ requests }) => requests.filter(({ fault }) => fault === 'hang'))
           .map(({ headers }) => headers['x-request']);
         if ([...device.network.open].some(({ id }) => !hung.includes(id)))

@@ -24,7 +24,8 @@ test('it prints what each of the three services accepted, and the sizes', async 
   );
   expect(output).toMatch(/^NOAA: of 31 places, 31 accepted with (9|10) days; \d requests/m);
   expect(output).toMatch(/^National Weather Service: (\d+) of \1 areas accepted/m);
-  expect(output).toMatch(/^Rain at fords: 19 of 19 fords accepted; 1 requests/m);
+  expect(output).toMatch(/^Rain at fords: 19 of 19 accepted; 1 requests/m);
+  expect(output).toMatch(/^Snow that has fallen: 31 of 31 accepted; 1 requests/m);
   expect(code).toBe(0);
 });
 

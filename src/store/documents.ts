@@ -14,7 +14,7 @@ import {
   upgradePlanV2,
   upgradePlanV3,
 } from './plan/route/upgrades';
-import { RainfallSchema } from './rainfall/rainfall';
+import { FallenSchema } from './rainfall/rainfall';
 import { SettingsSchema } from './settings/settings';
 import { StarSchema } from './stars/star';
 import type { StoredDocument } from './storage/documentStorage';
@@ -38,11 +38,7 @@ export const DOCUMENTS = {
     upgrades: [upgradeAlertsV1],
     schema: HeldAlertsSchema,
   },
-  rainfall: {
-    key: 'rainfall',
-    upgrades: [],
-    schema: v.object({ byFord: v.record(v.string(), RainfallSchema) }),
-  },
+  rainfall: { key: 'rainfall', upgrades: [unchanged], schema: FallenSchema },
   plan: {
     key: 'plan',
     upgrades: [upgradePlanV1, upgradePlanV2, upgradePlanV3],

@@ -1,6 +1,12 @@
 import type { Figures } from '../store/forecasts/forecast';
 import type { Units } from '../store/settings/settings';
-import { degreesIn, rainAmountIn, snowDepthIn, speedIn } from '../store/settings/units';
+import {
+  degreesIn,
+  fallenSnowIn,
+  rainAmountIn,
+  snowDepthIn,
+  speedIn,
+} from '../store/settings/units';
 import { recount } from '../store/trail/miles';
 import { isSite, type Place } from '../store/trail/places';
 
@@ -71,6 +77,9 @@ export const formatRain = (inches: number, units: Units) =>
   formatAmount(rainAmountIn(units, inches));
 export const formatSnow = (inches: number, units: Units) =>
   formatAmount(snowDepthIn(units, inches));
+
+export const formatFallenSnow = (inches: number, units: Units) =>
+  formatAmount(fallenSnowIn(units, inches));
 
 /** A stored mile, counted from the end that the user chose. */
 export const formatMile = (mile: number, units: Units) => recount(mile, units.origin).toFixed(1);

@@ -1,5 +1,7 @@
 import mapValues from 'lodash/mapValues';
+import omit from 'lodash/omit';
 import range from 'lodash/range';
+import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { ok, type Protocol, type SeenRequest } from './service';
 import { airAt, HOUR_MS, localTime, noise, tenth, type Air } from './weather';
@@ -110,6 +112,19 @@ function forecastFor(
   };
 }
 
+/** The same as daily sums of snow. */
+function snowFor(forecast: ReturnType<typeof forecastFor>) {
+  const { time = [], snowfall = [] } = forecast.hourly;
+  const days = range(0, time.length, 24);
+  const daily = {
+    // By its noon, since the reply keeps one offset.
+    time: days.map(at => localTime(time[at + 12]! * 1000).date),
+    snowfall_sum: days.map(at => Math.round(sum(snowfall.slice(at, at + 24)) * 1000) / 1000),
+  };
+  const daily_units = { time: 'iso8601', snowfall_sum: 'inch' };
+  return { ...omit(forecast, 'hourly', 'hourly_units'), daily_units, daily };
+}
+
 type Forecasts = ReturnType<typeof forecastFor>[];
 
 /** One place gives an object, and several an array. */
@@ -185,4 +200,21 @@ export const openMeteo: Protocol<Forecasts> = {
     nullTemperatures: blanking(name => name === 'temperature_2m'),
     nullFields: blanking(name => name !== 'temperature_2m'),
   },
+};
+
+export const openMeteoSnow: Protocol<ReturnType<typeof snowFor>[]> = {
+  ...openMeteo,
+  reply: ({ places, query }, now) =>
+    places.map(place =>
+      snowFor(
+        forecastFor(
+          place,
+          ['snowfall'],
+          now,
+          Number(query.get('forecast_days')),
+          Number(query.get('past_days')),
+        ),
+      ),
+    ),
+  faults: omit(openMeteo.faults, 'onePlaceBad', 'nullTemperatures', 'nullFields') as object,
 };

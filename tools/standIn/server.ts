@@ -3,7 +3,7 @@ import { createServer, type IncomingMessage, type ServerResponse } from 'node:ht
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { COMMON_FAULTS } from './commonFaults';
-import { openMeteo } from './openMeteo';
+import { openMeteo, openMeteoSnow } from './openMeteo';
 import { send, sendEndlessly } from './send';
 import { ok, type Behaviour, type Protocol, type SeenRequest } from './service';
 import { visualCrossing } from './visualCrossing';
@@ -63,14 +63,15 @@ function createService<Reply>(url: string, protocol: Protocol<Reply>, now: () =>
   return service;
 }
 
-/** A stand-in on loopback for Visual Crossing, with Open-Meteo as `noaa` and `rain`, and the alerts as `alerts`. */
+/** A stand-in on loopback for Visual Crossing, with Open-Meteo as `noaa`, `rain` and `snow`, and the alerts as `alerts`. */
 export async function startStandIn({ port = 0, now = Date.now } = {}) {
   const server = createServer((request, response) => {
     const named = [standIn.noaa, standIn.alerts].find(({ url }) =>
       request.url?.startsWith(new URL(url).pathname),
     );
-    const isForRain = named === standIn.noaa && request.url?.includes('past_days=');
-    (isForRain ? standIn.rain : (named ?? standIn)).handle(request, response);
+    const isForFallen = named === standIn.noaa && request.url?.includes('past_days=');
+    const fallen = request.url?.includes('daily=') ? standIn.snow : standIn.rain;
+    (isForFallen ? fallen : (named ?? standIn)).handle(request, response);
   });
   const listen = (on: number) => once(server.listen(on, '127.0.0.1'), 'listening');
   await listen(port);
@@ -80,6 +81,7 @@ export async function startStandIn({ port = 0, now = Date.now } = {}) {
   const standIn = Object.assign(createService(`${origin}/timeline`, visualCrossing, now), {
     noaa: createService(`${origin}/open-meteo`, openMeteo, now),
     rain: createService(`${origin}/open-meteo`, openMeteo, now),
+    snow: createService(`${origin}/open-meteo`, openMeteoSnow, now),
     alerts: createService(`${origin}/alerts`, weatherService, now),
     /** What points a build at all three. */
     variables: {
@@ -89,7 +91,7 @@ export async function startStandIn({ port = 0, now = Date.now } = {}) {
     },
     /** Forgets the requests so far, and gives all three services this behaviour. */
     reset(behaviour: Omit<Behaviour<unknown>, 'edit'> = {}) {
-      for (const service of [standIn, standIn.noaa, standIn.rain, standIn.alerts]) {
+      for (const service of [standIn, standIn.noaa, standIn.rain, standIn.snow, standIn.alerts]) {
         Object.assign(service, { behaviour: { ...behaviour }, requests: [] });
       }
     },

@@ -95,7 +95,7 @@ function bookAnswer(run: Run, flight: Flight, at: number) {
   run.answeredAt = at;
   run.offline = false;
   if (at - flight.sentAt < QUICK_REPLY_MS) run.isSlow = false;
-  if (run.awaited.some(({ openedId }) => flight.subjects.includes(openedId)))
+  if (isForPlaces(flight) && run.awaited.some(({ openedId }) => flight.subjects.includes(openedId)))
     run.isWeak = at - flight.sentAt > WEAK_REPLY_MS;
 }
 

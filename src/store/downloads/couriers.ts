@@ -1,15 +1,17 @@
 import zipObject from 'lodash/zipObject';
 import { alertsChecked } from '../alerts/slice';
-import type { ForecastCache } from './cache/cache';
 import type { Forecast } from '../forecasts/forecast';
 import { checkReplacement } from '../forecasts/replacement';
 import { selectForecasts } from '../forecasts/selectors';
-import { rainfallFetched } from '../rainfall/slice';
+import { pastSnowOf } from '../rainfall/recentSnow';
+import { pastSnowKept, rainfallFetched } from '../rainfall/slice';
 import type { Services } from '../services';
 import type { Outcome, Source, Watch } from '../sources/source';
 import type { StoreAccess } from '../state';
 import { FORDS } from '../trail/landmarks';
-import { placeWithId } from '../trail/places';
+import { placeWithId, type Position } from '../trail/places';
+import type { ForecastCache } from './cache/cache';
+import { FALLEN_TABLES } from './errands';
 import type { ServiceId } from './health';
 import type { Flight } from './run';
 import { runEvents } from './slice';
@@ -27,7 +29,15 @@ export function createCouriers(
   cache: ForecastCache,
   { dispatch, getState }: StoreAccess,
 ): Couriers {
+  function keepPastSnow({ placeId, fetchedAt }: Forecast) {
+    const held = selectForecasts(getState())[placeId];
+    const past = getState().rainfall.pastSnowByPlace[placeId];
+    const snow = held && pastSnowOf(held, past, fetchedAt);
+    if (snow || past) dispatch(pastSnowKept({ placeId, snow }));
+  }
+
   async function save(forecast: Forecast) {
+    keepPastSnow(forecast);
     const isSaved = await cache.save(forecast);
     dispatch(runEvents.writeEnded({ placeId: forecast.placeId, isSaved }));
   }
@@ -52,7 +62,7 @@ export function createCouriers(
       return { outcomes, keep };
     };
 
-  const { fetchAlerts, fetchRain, now } = services;
+  const { fetchAlerts, fetchFallen, now } = services;
   const alerts: Courier | undefined =
     fetchAlerts &&
     (async ({ subjects: codes, sentAt }, watch) => {
@@ -64,24 +74,22 @@ export function createCouriers(
       };
     });
 
-  const rain: Courier | undefined =
-    fetchRain &&
-    (async ({ subjects: names, sentAt }, watch) => {
-      const reply = await fetchRain(
-        FORDS.filter(({ name }) => names.includes(name)),
-        sentAt,
-        watch,
-      );
+  const forFallen = (
+    fall: 'rain' | 'snow',
+    locate: (keys: string[]) => Position[],
+  ): Courier | undefined =>
+    fetchFallen &&
+    (async ({ subjects: keys, sentAt }, watch) => {
+      const reply = await fetchFallen(fall, locate(keys), sentAt, watch);
       if (reply.kind !== 'ok') return { outcomes: [reply] };
-      return {
-        outcomes: [{ kind: 'ok' }],
-        keep: () => dispatch(rainfallFetched(zipObject(names, reply.rainfall))),
-      };
+      const fetched = { table: FALLEN_TABLES[fall], replies: zipObject(keys, reply.rainfall) };
+      return { outcomes: [{ kind: 'ok' }], keep: () => dispatch(rainfallFetched(fetched)) };
     });
 
   return {
     alerts,
-    rain,
+    rain: forFallen('rain', names => FORDS.filter(({ name }) => names.includes(name))),
+    snow: forFallen('snow', ids => ids.map(placeWithId)),
     ...Object.fromEntries(services.sources.map(source => [source.id, forForecasts(source)])),
   };
 }

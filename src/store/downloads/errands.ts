@@ -1,8 +1,9 @@
 import { codesToAsk } from '../alerts/areas';
 import { lastCheckOf, type HeldAlerts } from '../alerts/held';
-import type { RainfallByFord } from '../rainfall/rainfall';
-import { MINUTE_MS } from '../trail/calendar';
+import type { Fallen } from '../rainfall/rainfall';
+import { MINUTE_MS, monthOf } from '../trail/calendar';
 import { fordsBetween } from '../trail/landmarks';
+import { findPlace } from '../trail/places';
 import { idsIn, type Range } from '../trail/range';
 import { newErrand, type Errand } from './run';
 
@@ -21,19 +22,27 @@ export function hasAlertsAsOf(time: number, alerts: HeldAlerts, placeIds: string
 export const areAlertsDue = (range: Range, alerts: HeldAlerts, now: number) =>
   !hasAlertsAsOf(now, alerts, idsIn(range)) || (lastCheckOf(alerts, idsIn(range)) ?? 0) > now;
 
-/** None for a range with no ford. */
-export function rainErrandsFor({ fromMile, toMile }: Range) {
-  const names = fordsBetween(fromMile, toMile).map(({ name }) => name);
-  return names.length > 0 ? [newErrand('rain', names)] : [];
+const MONTHS_WITHOUT_SNOW = ['Jun', 'Jul', 'Aug', 'Sep'];
+
+/** Where each errand's replies are kept. */
+export const FALLEN_TABLES = { rain: 'byFord', snow: 'snowByPlace' } as const;
+
+/** The rain at a range's fords, if it has any, and from October to May the snow at its places. */
+export function fallenErrandsFor(range: Range, today: string) {
+  const names = fordsBetween(range.fromMile, range.toMile).map(({ name }) => name);
+  const ids = MONTHS_WITHOUT_SNOW.includes(monthOf(today)) ? [] : idsIn(range).filter(findPlace);
+  return [newErrand('rain', names), newErrand('snow', ids)].filter(
+    ({ subjects }) => subjects.length > 0,
+  );
 }
 
-export const isRainDue = (
-  { subjects }: Errand,
-  rainfall: RainfallByFord,
+export const isFallenDue = (
+  { serviceId, subjects }: Errand,
+  fallen: Fallen,
   dueBefore: number,
   now: number,
 ) =>
-  subjects.some(name => {
-    const fetchedAt = rainfall[name]?.fetchedAt;
+  subjects.some(key => {
+    const fetchedAt = fallen[FALLEN_TABLES[serviceId === 'snow' ? 'snow' : 'rain']][key]?.fetchedAt;
     return fetchedAt === undefined || fetchedAt < dueBefore || fetchedAt > now;
   });

@@ -12,7 +12,7 @@ const FIRST_PAUSE_MS = 1000;
 export const LONGEST_PAUSE_MS = 7500;
 const GIVE_UP_AFTER_MS = 5 * MINUTE_MS;
 
-export type ServiceId = SourceId | 'alerts' | 'rain';
+export type ServiceId = SourceId | 'alerts' | 'rain' | 'snow';
 
 /** What one service has done since it last answered. */
 export interface Health {

@@ -3,7 +3,7 @@ import { wasAnswered, wasRefused } from '../sources/source';
 import type { RootState, StoreAccess } from '../state';
 import { idsIn, isSameRange, type Range } from '../trail/range';
 import type { Ending } from './bookkeeping';
-import { alertsErrandFor, hasAlertsAsOf, isRainDue, rainErrandsFor } from './errands';
+import { alertsErrandFor, fallenErrandsFor, hasAlertsAsOf, isFallenDue } from './errands';
 import { sourcesLeft } from './routing';
 import { dueBeforeOf, wasCrowdedOut } from './run';
 import type { Segment } from './segments/segment';
@@ -16,11 +16,15 @@ const MOST_LEFT_OVER = 6;
 export const alertsErrandsFor = ({ session }: RootState, range: Range) =>
   session.hasAlerts ? [alertsErrandFor(range)] : [];
 
-export const rainErrandsDue = ({ session, rainfall }: RootState, range: Range, dueBefore: number) =>
-  rainErrandsFor(range).filter(
+export const fallenErrandsDue = (
+  { session, rainfall }: RootState,
+  range: Range,
+  dueBefore: number,
+) =>
+  fallenErrandsFor(range, session.today).filter(
     errand =>
       session.sourceIds.includes(RAIN_SOURCE) &&
-      isRainDue(errand, rainfall.byFord, dueBefore, session.now),
+      isFallenDue(errand, rainfall, dueBefore, session.now),
   );
 
 /** What the recent segments need beside their forecasts and have not got, newest first. */
@@ -32,7 +36,7 @@ export function errandsLeftOver(state: RootState) {
     .reverse()
     .flatMap(segment => [
       ...(lacksAlerts(segment) ? alertsErrandsFor(state, segment) : []),
-      ...rainErrandsDue(state, segment, dueBeforeOf(segment, session.now)),
+      ...fallenErrandsDue(state, segment, dueBeforeOf(segment, session.now)),
     ])
     .slice(0, MOST_LEFT_OVER);
 }

@@ -10,12 +10,14 @@ import {
   turnsTaken,
   usualSources,
 } from './routing';
-import type { Errand, Run } from './run';
+import { isForPlaces, type Errand, type Run } from './run';
 
 // What the run has to say for itself. A probe is not progress, so that the words stay steady.
 
-const isInEarnestFlight = ({ inFlight }: Run, subject?: string) =>
-  inFlight.some(({ subjects, isProbe }) => !isProbe && subjects.includes(subject ?? ''));
+const isInEarnestFlight = ({ inFlight }: Run, placeId: string) =>
+  inFlight.some(
+    flight => isForPlaces(flight) && !flight.isProbe && flight.subjects.includes(placeId),
+  );
 
 export function isPlacePending(run: Run, placeId: string) {
   const stage = run.jobs[placeId]?.stage;
@@ -27,7 +29,7 @@ export function isPlacePending(run: Run, placeId: string) {
 export const isErrandPending = (run: Run, { serviceId, stage }: Errand) =>
   stage !== 'failed' &&
   !run.health[serviceId].isDown &&
-  !(serviceId === 'rain' && run.health[RAIN_SOURCE].stoppedBy);
+  !(serviceId !== 'alerts' && run.health[RAIN_SOURCE].stoppedBy);
 
 export const isAnythingPending = (run: Run) =>
   run.queue.some(id => isPlacePending(run, id)) ||

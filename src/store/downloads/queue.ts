@@ -137,6 +137,8 @@ function stepForErrands(
 export const nextSteps = (run: Run, circumstances: Circumstances): Step[] => [
   ...run.sourceIds.map(sourceId => stepForSource(run, sourceId, circumstances)),
   stepForErrands(run, 'alerts', circumstances),
-  // The rain comes from NOAA's server, and counts against the same limits.
-  run.health[RAIN_SOURCE].stoppedBy ? HOLD : stepForErrands(run, 'rain', circumstances),
+  // These come from NOAA's server, and count against the same limits.
+  ...(['rain', 'snow'] as const).map(fall =>
+    run.health[RAIN_SOURCE].stoppedBy ? HOLD : stepForErrands(run, fall, circumstances),
+  ),
 ];

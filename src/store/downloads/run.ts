@@ -22,8 +22,8 @@ export interface Job {
 
 /** One request for a whole stretch. It has no backup. */
 export interface Errand {
-  serviceId: 'alerts' | 'rain';
-  /** What it asks about: zone and county codes, or the names of fords. */
+  serviceId: Exclude<ServiceId, SourceId>;
+  /** What it asks about: zone and county codes, the names of fords, or the ids of places. */
   subjects: string[];
   stage: 'waiting' | 'sent' | 'failed';
   serverErrors: number;
@@ -85,7 +85,7 @@ export const IDLE_RUN: Run = {
   errands: [],
   inFlight: [],
   sourceIds: [],
-  health: { visualcrossing: SOUND, noaa: SOUND, alerts: SOUND, rain: SOUND },
+  health: { visualcrossing: SOUND, noaa: SOUND, alerts: SOUND, rain: SOUND, snow: SOUND },
   wokenAt: 0,
   answeredAt: null,
   refusedAt: null,

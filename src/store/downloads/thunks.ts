@@ -4,15 +4,15 @@ import sortBy from 'lodash/sortBy';
 import { DUE_AFTER_MS, isDue } from '../forecasts/forecast';
 import { selectForecastAt } from '../forecasts/selectors';
 import { offlineDataCleared } from '../session/events';
-import { appReturned, toastRaised, toastDismissed, undoOffered } from '../session/slice';
+import { appReturned, toastDismissed, toastRaised, undoOffered } from '../session/slice';
 import { tick } from '../session/thunks';
 import type { RootState } from '../state';
 import type { Thunk } from '../thunk';
 import { MINUTE_MS } from '../trail/calendar';
 import { findPlace } from '../trail/places';
 import { idsIn, isSameRange, type Range } from '../trail/range';
-import { areAlertsDue, rainErrandsFor } from './errands';
-import { alertsErrandsFor, errandsLeftOver, planQueue, rainErrandsDue } from './planning';
+import { areAlertsDue, fallenErrandsFor } from './errands';
+import { alertsErrandsFor, errandsLeftOver, fallenErrandsDue, planQueue } from './planning';
 import { isPlacePending } from './progress';
 import { dueBeforeOf, type OpenCause } from './run';
 import { partsOutside, type SavedRow } from './segments/savedRows';
@@ -58,7 +58,7 @@ const fetchErrands =
     dispatch(
       runEvents.errandsPlanned([
         ...alertsErrandsFor(state, range),
-        ...rainErrandsDue(state, range, dueBefore),
+        ...fallenErrandsDue(state, range, dueBefore),
       ]),
     );
     downloader.advance();
@@ -141,7 +141,7 @@ export const deleteSavedRow =
     const ownIds = difference(placeIdsOf(gone), placeIdsOf(after));
     const ownErrands = row.segments.flatMap(segment => [
       ...alertsErrandsFor(getState(), segment),
-      ...rainErrandsFor(segment),
+      ...fallenErrandsFor(segment, getState().session.today),
     ]);
     dispatch(runEvents.segmentsDeleted({ segments: row.segments, ownIds, ownErrands }));
     dispatch(segmentsReplaced({ old: gone, by: cut }));

@@ -58,3 +58,6 @@ export function spellsBeside({ spells, hazards }: Outlook) {
     ({ spans }) => spans[0]?.from,
   );
 }
+
+export const isWet = ({ spells, hazards }: Outlook) =>
+  spells.length > 0 || hazards.some(({ kind }) => FALL_DURING[kind]);

@@ -7,17 +7,13 @@ const initialState = {
   stored: {} as ForecastsById,
   /** Newer forecasts that the disk refused. They are shown, but never count as saved. */
   unsaved: {} as ForecastsById,
-  /** What the same source said before its updates, until those have been compared with it. */
+  /** What was held before each place's latest update, until that has been compared with it. */
   replaced: {} as ForecastsById,
 };
 
-function noteReplaced(
-  { stored, unsaved, replaced }: typeof initialState,
-  { placeId, sourceId }: Forecast,
-) {
+function noteReplaced({ stored, unsaved, replaced }: typeof initialState, { placeId }: Forecast) {
   const held = unsaved[placeId] ?? stored[placeId];
-  if (held?.sourceId === sourceId) replaced[placeId] ??= held;
-  else delete replaced[placeId];
+  if (held) replaced[placeId] = held;
 }
 
 export const forecastsSlice = createSlice({

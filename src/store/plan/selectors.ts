@@ -1,5 +1,5 @@
 import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
-import isEmpty from 'lodash/isEmpty';
+import min from 'lodash/min';
 import pickBy from 'lodash/pickBy';
 import { shallowEqual } from 'react-redux';
 import { noticesOver } from '../alerts/notices';
@@ -7,7 +7,7 @@ import { selectForecasts } from '../forecasts/selectors';
 import { selectMinute } from '../session/selectors';
 import { unitsOf } from '../settings/settings';
 import type { RootState } from '../state';
-import { trailDate } from '../trail/calendar';
+import { instantOf, trailDate } from '../trail/calendar';
 import { milesAhead } from '../trail/miles';
 import { idsIn } from '../trail/range';
 import { onceEachValue } from '../trail/remember';
@@ -22,6 +22,7 @@ import { alertsMetOn } from './weather/alertsMet';
 import { daysOf } from './weather/days';
 import { outlookFrom } from './weather/firstDays';
 import { newsOf } from './weather/news';
+import type { Held } from './weather/outcome';
 import { keysInPlayFrom, reachOf } from './weather/reach';
 import { rangeToSave } from './weather/saving';
 import { waypointsOf } from './weather/waypoints';
@@ -65,8 +66,18 @@ const selectInPlay = <Value>(select: (state: RootState) => Partial<Record<string
   });
 
 const selectHeld = selectLatest(
-  [selectInPlay(selectForecasts), selectInPlay(({ rainfall }) => rainfall.byFord)],
-  (forecasts, rainfall) => ({ forecasts, rainfall }),
+  [
+    selectInPlay(selectForecasts),
+    selectInPlay(({ rainfall }) => rainfall.byFord),
+    selectInPlay(({ rainfall }) => rainfall.snowByPlace),
+    selectInPlay(({ rainfall }) => rainfall.pastSnowByPlace),
+  ],
+  (forecasts, byFord, snowByPlace, pastSnowByPlace): Held => ({
+    forecasts,
+    byFord,
+    snowByPlace,
+    pastSnowByPlace,
+  }),
 );
 
 /** The one account of the days ahead. Rows only format it. */
@@ -134,30 +145,39 @@ const selectPlanArea = selectLatest([selectPlanRange], range => ({
   miles: [{ from: range.fromMile, to: range.toMile }],
 }));
 
+const selectNotices = selectLatest(
+  [({ alerts }) => alerts.items, selectPlanArea, selectMinute],
+  noticesOver,
+);
+
 /** Worst first. */
-export const selectAlertsMet = selectLatest(
-  [selectDays, ({ alerts }) => alerts.items, selectPlanArea, selectMinute],
-  (days, alerts, area, now) => alertsMetOn(days, noticesOver(alerts, area, now), now),
+export const selectAlertsMet = selectLatest([selectDays, selectNotices, selectMinute], alertsMetOn);
+
+const selectReplaced = selectInPlay(({ forecasts }) => forecasts.replaced);
+
+const selectHeldEarlier = selectLatest([selectHeld, selectReplaced], (held, replaced) => ({
+  ...held,
+  forecasts: { ...held.forecasts, ...replaced },
+}));
+
+/** The days as they were shown, from when today began or the replaced forecasts came. */
+const selectDaysEarlier = selectLatest(
+  [selectTimeline, selectHeldEarlier, selectReplaced, ({ session }) => session.today],
+  (timeline, held, replaced, today) => {
+    const fetchedAt = min(Object.values(replaced).map(forecast => forecast?.fetchedAt));
+    if (!timeline || !fetchedAt) return [];
+    return daysOf(timeline, held, { now: Math.max(fetchedAt, instantOf(today, 0)), today });
+  },
 );
 
-const selectHeldEarlier = selectLatest(
-  [selectHeld, selectInPlay(({ forecasts }) => forecasts.replaced)],
-  (held, replaced) =>
-    isEmpty(replaced) ? held : { ...held, forecasts: { ...held.forecasts, ...replaced } },
-);
-
-export const selectNews = selectLatest(
-  [selectDays, selectTimeline, selectHeldEarlier, selectMoment, ({ news }) => news],
-  (days, timeline, held, moment, kept) =>
-    newsOf(days, timeline ? daysOf(timeline, held, moment) : [], kept),
-);
+export const selectNews = selectLatest([selectDays, selectDaysEarlier, ({ news }) => news], newsOf);
 
 /** Each date's outlook is worked out when it is first asked for. */
 export const selectFirstDayOutlooks = selectLatest(
-  [({ plan }) => plan, selectHeld, selectMoment],
-  (plan, held, moment) =>
+  [({ plan }) => plan, selectHeld, selectNotices, selectMoment],
+  (plan, held, notices, moment) =>
     onceEachValue((date: string) =>
-      isStarted(plan) ? outlookFrom(date, plan, held, moment) : undefined,
+      isStarted(plan) ? outlookFrom(date, plan, held, notices, moment) : undefined,
     ),
 );
 
@@ -174,6 +194,7 @@ export const selectHasFinished = (state: RootState) =>
 
 export const selectMessage = (state: RootState) =>
   messageOf(
+    selectSpot(state) ?? { mile: 0 },
     selectDays(state),
     selectAlertsMet(state),
     unitsOf(state.settings),

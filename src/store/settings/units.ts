@@ -2,7 +2,7 @@ import type { Units } from './settings';
 
 // Values are stored in °F, mph and inches, and each is rounded once: here.
 
-const KMH_PER_MPH = 1.609;
+export const KMH_PER_MPH = 1.609;
 const MM_PER_IN = 25.4;
 
 const toPlaces = (value: number, places: number) => Number(value.toFixed(places));
@@ -23,3 +23,9 @@ export const snowDepthIn = (units: Units, inches: number) =>
   units.temp === 'F'
     ? { figure: toPlaces(inches, 1), unit: 'in' }
     : { figure: toPlaces((inches * MM_PER_IN) / 10, 1), unit: 'cm' };
+
+/** It is only an estimate, so it is given whole. */
+export function fallenSnowIn(units: Units, inches: number) {
+  const { figure, unit } = snowDepthIn(units, inches);
+  return { figure: Math.round(figure), unit };
+}

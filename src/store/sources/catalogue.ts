@@ -41,5 +41,5 @@ export const SOURCES: Record<SourceId, SourceInfo> = {
   },
 };
 
-/** Whose server gives the rain at fords, and is credited for it. */
+/** Whose server gives the rain at fords and the snow that has fallen, and is credited for it. */
 export const RAIN_SOURCE: SourceId = 'noaa';

@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import type { Http } from './http';
-import { createOpenMeteo, createRainService, OPEN_METEO_URL } from './openMeteo/client';
+import { createOpenMeteo, createFallenService, OPEN_METEO_URL } from './openMeteo/client';
 import { createVisualCrossing, VISUAL_CROSSING_URL } from './visualCrossing/client';
 import { ALERTS_URL, createAlertService } from './weatherService/client';
 
@@ -25,7 +25,7 @@ export function createClients(http: Http, os: string, build: Build) {
       timeline && createVisualCrossing(http, timeline, build.apiKey),
       openMeteo && createOpenMeteo(http, openMeteo),
     ]),
-    fetchRain: openMeteo ? createRainService(http, openMeteo) : undefined,
+    fetchFallen: openMeteo ? createFallenService(http, openMeteo) : undefined,
     fetchAlerts: alerts ? createAlertService(http, alerts, os) : undefined,
   };
 }

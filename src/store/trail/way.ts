@@ -19,3 +19,9 @@ export const isOnKatahdin = (wayMile: number) => wayMile > KATAHDIN_FOOT_MI && w
 
 export const crossesSummit = (a: number, b: number) =>
   Math.min(a, b) < TRAIL_LENGTH_MI && Math.max(a, b) > TRAIL_LENGTH_MI;
+
+/** The south and north ends of the trail that lies between two way miles. */
+export function trailMilesOf(a: number, b: number): [number, number] {
+  const ends = [trailMileOf(a), trailMileOf(b)];
+  return [Math.min(...ends), crossesSummit(a, b) ? TRAIL_LENGTH_MI : Math.max(...ends)];
+}

@@ -11,7 +11,7 @@ import { usePlanUpdates } from '../status/useUpdates';
 import { PlanEnd } from './PlanEnd';
 import { PlanLine } from './PlanLine';
 import { PlanStatus } from './PlanStatus';
-import { usesRain } from './fordWords';
+import { usesFallen } from './fordWords';
 import { ColumnHeads } from './WeekCells';
 import { WeekFooter } from './WeekFooter';
 import { WeekRow } from './WeekRow';
@@ -63,7 +63,7 @@ export function Week({ isVisible, visit, onOpenDay }: Props) {
       footer={
         <>
           <PlanEnd hasDays={days.length > 0} />
-          <WeekFooter range={range} hasRain={days.some(usesRain)} />
+          <WeekFooter range={range} hasFallen={days.some(usesFallen)} />
         </>
       }
     />

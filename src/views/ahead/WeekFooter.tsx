@@ -11,7 +11,7 @@ import { selectCheckedIds } from './PlanStatus';
 
 const NOTE = "Hazards are by this app's own thresholds, and do not replace official warnings.";
 
-export const WeekFooter = memo(({ range, hasRain }: { range: Range; hasRain: boolean }) => {
+export const WeekFooter = memo(({ range, hasFallen }: { range: Range; hasFallen: boolean }) => {
   const places = idsIn(range).map(placeWithId);
   const check = useAppSelector(state => describeCheck(state, selectCheckedIds(state)));
   const ahead = useAppSelector(selectRangeAhead);
@@ -21,7 +21,7 @@ export const WeekFooter = memo(({ range, hasRain }: { range: Range; hasRain: boo
       <Inset>
         <HigherSummits places={places} />
       </Inset>
-      <Credits places={places} note={`${check} ${NOTE}`.trim()} hasRain={hasRain} />
+      <Credits places={places} note={`${check} ${NOTE}`.trim()} hasFallen={hasFallen} />
     </>
   );
 });

@@ -1,6 +1,7 @@
 import compact from 'lodash/compact';
+import upperFirst from 'lodash/upperFirst';
 import type { PlanDay } from '../../store/plan/weather/days';
-import { isRainUnknown, type Fording } from '../../store/plan/weather/fordings';
+import { warningsOfFords, type Fording } from '../../store/plan/weather/fordings';
 import { HIGH_WATER_IN, type RainBefore } from '../../store/rainfall/rainBefore';
 import type { Units } from '../../store/settings/settings';
 import type { PillWords } from '../forecast/words';
@@ -8,7 +9,8 @@ import { formatRain } from '../format';
 
 const LEAST_RAIN_IN = 0.05;
 
-export const usesRain = ({ fordings }: PlanDay) => fordings.some(({ rain }) => rain);
+export const usesFallen = ({ fordings, recentSnowIn }: PlanDay) =>
+  recentSnowIn !== null || fordings.some(({ rain }) => rain);
 
 /** To a tenth of an inch, but never rounded up to a threshold that it has not reached. */
 function roughly(inches: number, threshold: number) {
@@ -40,25 +42,8 @@ export function describeRain(rain: RainBefore, units: Units) {
   ]).join(', ');
 }
 
-/** For the week's row. */
-export function fordPillsOf(fordings: Fording[]): PillWords[] {
-  const high = fordings.filter(({ rain }) => rain?.mayBeHigh).map(({ ford }) => ford.name);
-  const pills: PillWords[] = fordings
-    .filter(({ ford }) => ford.ferry)
-    .map(({ ford }) => ({ text: `${ford.name}: take the ferry`, tone: 'warning' }));
-  if (high.length > 0) {
-    const fords = high.length > 1 ? `${high.length} fords` : high[0];
-    pills.unshift({ text: `${fords} may be high`, tone: 'error' });
-  }
-  if (fordings.some(isRainUnknown))
-    pills.push({ text: 'Ford: recent rain unknown', tone: 'warning' });
-  return pills;
-}
-
-/** For a list of what a walk meets. */
-export const listFords = (fordings: Fording[]) =>
-  [
-    fordings.some(({ rain }) => rain?.mayBeHigh) && 'a ford that may be high',
-    fordings.some(isRainUnknown) && 'a ford with unknown rain',
-    fordings.some(({ ford }) => ford.ferry) && 'a ferry',
-  ].filter(words => words !== false);
+export const fordPillsOf = (fordings: Fording[]) =>
+  warningsOfFords(fordings, true).map(({ kind, text }): PillWords => ({
+    text: upperFirst(text),
+    tone: kind === 'high' ? 'error' : 'warning',
+  }));

@@ -2,19 +2,15 @@
 import lowerFirst from 'lodash/lowerFirst';
 import upperFirst from 'lodash/upperFirst';
 import type { Hazard, HazardKind } from '../../store/forecasts/hazards';
+import { wordHazard } from '../../store/forecasts/hazardWords';
 import { hasForecast, type WeatherMet } from '../../store/plan/weather/weatherSum';
 import type { Units } from '../../store/settings/settings';
-import { describeUnknown, HAZARDS, type PillWords } from '../forecast/words';
-import { formatSpeed, formatTemp, joined } from '../format';
+import { describeUnknown, HAZARD_TONES, writersFor, type PillWords } from '../forecast/words';
+import { joined } from '../format';
 import { formatSpans } from '../formatTime';
 
-export function nameBriefly({ kind, figure, isFelt }: Hazard, units: Units) {
-  if (kind === 'thunder') return 'Thunder';
-  if (kind === 'gusts') return `Gusts ${formatSpeed(figure, units)}`;
-  if (kind === 'bitterCold') return `Feels ${formatTemp(figure, units)}`;
-  if (kind === 'heat') return `Heat${isFelt ? ', feels' : ''} ${formatTemp(figure, units)}`;
-  return HAZARDS[kind].name;
-}
+export const nameBriefly = (hazard: Hazard, units: Units) =>
+  upperFirst(wordHazard(hazard, { writers: writersFor(units), isBrief: true }));
 
 type Marks = { isInCamp?(hazard: Hazard): boolean; news?: HazardKind[] };
 
@@ -26,33 +22,13 @@ export const pillsOf = (hazards: Hazard[], date: string, units: Units, marks: Ma
     const words = [nameBriefly(hazard, units), hours, marks.isInCamp?.(hazard) && 'in camp'];
     return {
       text: words.filter(Boolean).join(' '),
-      tone: HAZARDS[kind].tone,
+      tone: HAZARD_TONES[kind],
       isNew: marks.news?.includes(kind),
     };
   });
 
 export const listBriefly = (hazards: Hazard[], units: Units) =>
   hazards.map(hazard => lowerFirst(nameBriefly(hazard, units)));
-
-type Known = Pick<WeatherMet, 'hazards' | 'gaps' | 'unknown'>;
-
-/** Every kind in one pill, with whatever is not known. There is none if all is known and fair. */
-export function onePillOf(
-  lead: string,
-  met: Known,
-  units: Units,
-  more: string[] = [],
-): PillWords[] {
-  const names = [
-    ...listBriefly(met.hazards, units),
-    ...more,
-    met.gaps.length > 0 && 'hours with no forecast',
-    lowerFirst(describeUnknown(met)),
-  ].filter(Boolean);
-  const [worst] = met.hazards;
-  const tone = worst ? HAZARDS[worst.kind].tone : 'warning';
-  return names.length > 0 ? [{ text: upperFirst(lead + names.join(', ')), tone }] : [];
-}
 
 /** The hours that have no forecast, and the figures that are missing from the rest. */
 export function describeMissing(met: WeatherMet, date: string) {

@@ -1,5 +1,9 @@
+import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
+import max from 'lodash/max';
+import min from 'lodash/min';
+import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import upperFirst from 'lodash/upperFirst';
 import { isOfSum, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
 import { spellsBeside } from '../../store/forecasts/outlook';
 import { mayBeClosed } from '../../store/plan/route/spot';
@@ -8,20 +12,23 @@ import type { PlanDay } from '../../store/plan/weather/days';
 import { hasForecast, type WeatherMet } from '../../store/plan/weather/weatherSum';
 import type { Units } from '../../store/settings/settings';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
+import { ROADS } from '../../store/trail/landmarks';
 import { nameNotice, officialPillsOf } from '../alerts/words';
-import { LEAST_CHANCE, LEAST_SNOW_IN, SKY_NAMES } from '../forecast/words';
-import { formatRain, formatSnow, formatTemp, joined, listOf, sentence, spoken } from '../format';
+import { LEAST_CHANCE, LEAST_SNOW_IN, recentSnowPillsOf, SKY_NAMES } from '../forecast/words';
+import {
+  formatRain,
+  formatSnow,
+  formatTemp,
+  joined,
+  listOf,
+  sentence,
+  spoken,
+  withUnit,
+} from '../format';
 import { formatDate, formatShortClock } from '../formatTime';
 import { fordPillsOf } from './fordWords';
-import { describeMissing, pillsOf } from './pillWords';
-import {
-  callRidge,
-  describeLeg,
-  describeRoadNight,
-  isAtNoSite,
-  MAY_BE_CLOSED,
-  NO_SITE,
-} from './words';
+import { describeMissing, listBriefly, pillsOf } from './pillWords';
+import { describeAir, describeLeg, isAtNoSite, MAY_BE_CLOSED, NO_SITE } from './words';
 
 /** Any less rounds to nothing. */
 const LEAST_RAIN_IN = 0.005;
@@ -36,11 +43,13 @@ function amountsOf({ snowIn, rainIn, amountIn, sky }: WeatherMet, units: Units) 
   const hasRain = rainIn >= RAIN_BESIDE_SNOW_IN;
   if (snowIn >= LEAST_SNOW_IN) {
     const depth = formatSnow(snowIn, units);
-    if (hasRain) return [`${depth} snow`, `${roughRain(rainIn, units)} rain`];
-    return [sky === 'snow' ? depth : `${depth} snow`];
+    if (hasRain) return [withUnit(depth, 'snow'), withUnit(roughRain(rainIn, units), 'rain')];
+    return [sky === 'snow' ? depth : withUnit(depth, 'snow')];
   }
   if (amountIn < LEAST_RAIN_IN) return [];
-  return [roughRain(amountIn, units) + (sky === 'snow' || sky === 'rainAndSnow' ? ' melted' : '')];
+  return [
+    roughRain(amountIn, units) + (sky === 'snow' || sky === 'rainAndSnow' ? '\u00A0melted' : ''),
+  ];
 }
 
 export type CellWords = ReturnType<typeof cellOf>;
@@ -59,7 +68,10 @@ export function cellOf(met: WeatherMet, tempF: number | null, units: Units) {
     sky: met.sky,
     tempF,
     temp,
-    wet: joined(chance, ...amounts),
+    // Only a bare amount fits beside the chance.
+    wet: amounts.some(one => /(snow|rain|melted)$/.test(one))
+      ? compact([chance, ...amounts]).join('\n')
+      : joined(chance, ...amounts),
     spoken: (name: string) => [
       met.sky && SKY_NAMES[met.sky],
       `${name} ${spoken(temp)}`,
@@ -79,21 +91,40 @@ export function earlyWordsOf(
   const pills = pillsOf(before.hazards, leg.date, units, { news });
   const falls = spellsBeside(before).map(({ kind }) => kind);
   const missing = hasForecast(weather) && before.gaps.length > 0 && 'no forecast';
-  const low = before.isStillNight && `low\u00A0${formatTemp(before.lowestF, units)}`;
+  const low = before.lowF !== null && `low\u00A0${formatTemp(before.lowF, units)}`;
   const parts = [low, coldest === 'before' && 'coldest', ...falls, missing].filter(Boolean);
   if (parts.length + pills.length === 0) return undefined;
   return { text: `Until ${formatShortClock(leg.departsAt)}: ${parts.join(', ')}`.trim(), pills };
 }
 
-function describeRidges({ ridges, open }: PlanDay) {
-  if (ridges.length === 0) return '';
-  const kinds = uniq(ridges.flatMap(({ hazards }) => hazards.map(({ kind }) => kind)));
-  const names = ridges.map(({ crossing }) => callRidge(crossing.ridge));
-  const isMet = ridges.some(({ near }) => near.length > 0);
-  return joined(
-    `${upperFirst(listOf(kinds))} on ${listOf(names)}`,
-    isMet && !open?.isOnTheWay ? 'see\u00A0options' : 'see\u00A0when',
+/** "Franconia Ridge and Mount Garfield: thunder". */
+function describeConcerns({ ridges }: PlanDay, units: Units) {
+  const byWords = groupBy(ridges, ({ hazards }) => listBriefly(hazards, units).join(', '));
+  const lines = Object.entries(byWords).map(
+    ([words, alike]) => `${listOf(alike.map(({ crossing }) => crossing.ridge.name))}: ${words}`,
   );
+  return joined(...lines);
+}
+
+/** All of them together, by their harshest figures. */
+function describeOtherRidges({ otherRidges }: PlanDay, units: Units) {
+  const [first] = otherRidges;
+  if (!first) return '';
+  const allOf = (figure: 'feelsF' | 'gustMph') => otherRidges.map(air => air[figure]);
+  const feelsF = min(allOf('feelsF')) ?? null;
+  const gustMph = max(allOf('gustMph')) ?? null;
+  const air = describeAir({ ...first, feelsF, gustMph, isFoggy: false }, units);
+  return `${listOf(otherRidges.map(({ crossing }) => crossing.ridge.name))}: ${air.join(', ')}`;
+}
+
+/** A stop that bears its town's name has said it. */
+function describeTowns({ leg }: PlanDay, title: string) {
+  const passed = ROADS.filter(
+    ({ mile }) => mile !== leg.from.mile && (mile - leg.from.mile) * (mile - leg.to.mile) <= 0,
+  );
+  const inOrder = sortBy(passed, ({ mile }) => Math.abs(mile - leg.from.mile));
+  const towns = uniq(inOrder.flatMap(({ town }) => (town && !title.includes(town) ? town : [])));
+  return towns.length > 0 && `${towns.length > 1 ? 'Roads' : 'Road'} to ${listOf(towns)}`;
 }
 
 /** What a day's row in the week says, to the eye and to a screen reader. */
@@ -115,17 +146,19 @@ export function rowWordsOf(
     spans.every(({ from }) => from >= startOfHour(leg.arrivesAt));
   const pills = [
     ...pillsOf(weather.hazards, leg.date, units, { isInCamp, news }),
+    ...recentSnowPillsOf(day.recentSnowIn, units),
     ...fordPillsOf(day.fordings),
   ];
   const early = earlyWordsOf(day, units, news);
   const missing = describeMissing(weather, leg.date);
-  const ridges = describeRidges(day);
+  const ridges = describeConcerns(day, units);
   const notes = joined(
+    describeOtherRidges(day, units),
+    describeTowns(day, title),
     day.endsHike && 'The end',
     day.isLessCertain && 'Less certain',
     isAtNoSite(day) && NO_SITE,
     mayBeClosed(leg.to, leg.date) && `The hut ${MAY_BE_CLOSED}`,
-    describeRoadNight(day),
   );
   const speak = (some: typeof pills) =>
     some.map(({ text, isNew }) => (isNew ? `new: ${text}` : text));

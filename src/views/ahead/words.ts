@@ -47,12 +47,6 @@ export const MAY_BE_CLOSED = 'may be closed';
 export const isAtNoSite = ({ leg, endsHike }: PlanDay) =>
   !leg.to.siteId && !roadOf(leg.to) && !endsHike;
 
-/** A town can lie far below its road. */
-export function describeRoadNight({ leg, endsHike }: PlanDay) {
-  const road = !endsHike && roadOf(leg.to);
-  return road && `The night is the trail's weather${road.town ? `, not ${road.town}'s` : ''}`;
-}
-
 /** Today's names its spot, since the hiker may not be where the app has them. */
 export function nameZero(leg: Leg, isToday: boolean, units: Units) {
   if (!isToday) return 'Take a zero';

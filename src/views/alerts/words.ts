@@ -10,13 +10,15 @@ export const alertTone = (notice: Notice) => (isSevere(notice) ? 'error' : 'warn
 export const nameNotice = ({ event, isByCounty }: Notice) =>
   isByCounty ? `${event} in this county` : event;
 
+export const officialPillOf = (notice: Notice): PillWords => ({
+  text: nameNotice(notice),
+  tone: alertTone(notice),
+  isOfficial: true,
+});
+
 /** One for each level of alert, in the tone of its worst. */
 export const officialPillsOf = (notices: Notice[]) =>
-  uniqBy(notices, levelOf).map((notice): PillWords => ({
-    text: levelOf(notice),
-    tone: alertTone(notice),
-    isOfficial: true,
-  }));
+  uniqBy(notices, levelOf).map(notice => ({ ...officialPillOf(notice), text: levelOf(notice) }));
 
 export function describeNotice(notice: Notice, now: number) {
   const { onset, ends, mayHaveEnded } = notice;

@@ -12,7 +12,7 @@ import { cellOf, earlyWordsOf, type CellWords } from '../ahead/rowWords';
 import { toneOfTemp } from '../ahead/WeekCells';
 import { Pills } from '../forecast/Pills';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeSpells, HAZARDS, type PillWords } from '../forecast/words';
+import { describeSpells, HAZARD_TONES, recentSnowPillsOf, type PillWords } from '../forecast/words';
 import { joined, sentence } from '../format';
 import { formatClock, formatSpans } from '../formatTime';
 import { useUnits } from '../useUnits';
@@ -30,7 +30,7 @@ function Cell({ name, words, isNight }: { name: string; words: CellWords; isNigh
       <Headline tone={toneOfTemp(words.tempF, isNight)} heavy={!isNight} style={styles.temp}>
         {words.temp}
       </Headline>
-      <Caption tone="rain">{words.wet}</Caption>
+      <Caption tone="rain">{joined(...words.wet.split('\n'))}</Caption>
     </Wrap>
   );
 }
@@ -44,7 +44,7 @@ function pillsOn({ leg: { date }, weather, ridges }: PlanDay, units: Units) {
       ({ kind, spans }) => kind === hazard.kind && formatSpans(spans, date) !== hours,
     );
     const text = `${nameBriefly(hazard, units)}${differs && hours ? ', for you' : ''} ${hours}`;
-    return { text: text.trim(), tone: HAZARDS[hazard.kind].tone };
+    return { text: text.trim(), tone: HAZARD_TONES[hazard.kind] };
   });
 }
 
@@ -72,12 +72,22 @@ export function DayWeather({ day }: { day: PlanDay }) {
         <Cell name="Camp" words={cellOf(day.camp, day.camp.lowF, units)} isNight />
       </Wrap>
       <Wrap>
-        <Pills pills={[...pillsOn(day, units), ...fordPillsOf(day.fordings)]} />
+        <Pills
+          pills={[
+            ...pillsOn(day, units),
+            ...recentSnowPillsOf(day.recentSnowIn, units),
+            ...fordPillsOf(day.fordings),
+          ]}
+        />
         <Text>{joined(...describeSpells(weather, date))}</Text>
         <Caption
           style={styles.last}
         >{`Dark\u00A0${formatClock(sunAt(leg.to, date).dark)}`}</Caption>
       </Wrap>
+      <Caption>
+        {day.recentSnowIn !== null &&
+          'Recent snow is an estimate of what fell. These times do not allow for it.'}
+      </Caption>
       <Text tone="warning">{warnings}</Text>
     </Block>
   );

@@ -1,11 +1,13 @@
+import compact from 'lodash/compact';
 import min from 'lodash/min';
 import uniq from 'lodash/uniq';
+import upperFirst from 'lodash/upperFirst';
 import { StyleSheet } from 'react-native';
 import { Glyph } from '../../components/Glyph';
 import { Block } from '../../components/layout';
 import { Caption, Text } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { isRainUnknown } from '../../store/plan/weather/fordings';
+import { warningsOfFords } from '../../store/plan/weather/fordings';
 import type { FordWaypoint } from '../../store/plan/weather/waypoints';
 import type { Units } from '../../store/settings/settings';
 import { describeRain } from '../ahead/fordWords';
@@ -14,16 +16,6 @@ import { formatDistance, sentence } from '../format';
 import { formatAge, formatClockOn } from '../formatTime';
 import { useUnits } from '../useUnits';
 import { Columns, ListLine } from './ListLine';
-
-function warningsOf(waypoint: FordWaypoint) {
-  const { ford } = waypoint;
-  const pills: PillWords[] = [];
-  // Dams raise it without any rain.
-  if (ford.ferry) pills.push({ text: 'Take the ferry. Never wade', tone: 'error' });
-  if (isRainUnknown(waypoint)) pills.push({ text: 'Recent rain is unknown', tone: 'warning' });
-  if (ford.lostBridge) pills.push({ text: 'Its bridge was reported out', tone: 'warning' });
-  return pills;
-}
 
 /** The words for the rain at these fords, if they are several and all have the same. */
 export function sharedRainOf(fords: FordWaypoint[], units: Units) {
@@ -39,9 +31,16 @@ export function FordRow({ waypoint, date, isRainShared }: Props) {
   const { ford, at, rain } = waypoint;
   const miles = formatDistance(waypoint.miles);
   const time = formatClockOn(date, at);
-  const fallen = rain && !isRainShared && `Rain: ${describeRain(rain, units)}`;
-  const high = rain?.mayBeHigh && 'May be high';
-  const pills = warningsOf(waypoint);
+  const fallen = ford.ferry
+    ? 'Never wade: dams raise it without rain'
+    : rain && !isRainShared && `Rain: ${describeRain(rain, units)}`;
+  const [warning] = warningsOfFords([waypoint]);
+  const high = warning?.kind === 'high' && upperFirst(warning.predicate);
+  const pills = compact<PillWords>([
+    warning &&
+      !high && { text: upperFirst(warning.predicate), tone: ford.ferry ? 'error' : 'warning' },
+    ford.lostBridge && { text: 'Its bridge was reported out', tone: 'warning' },
+  ]);
   return (
     <ListLine
       testID="plan-ford"

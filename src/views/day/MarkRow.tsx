@@ -1,21 +1,22 @@
 import upperFirst from 'lodash/upperFirst';
 import { StyleSheet } from 'react-native';
 import { Box } from '../../components/layout';
+import { wordHazard } from '../../store/forecasts/hazardWords';
 import type { Mark } from '../../store/plan/weather/waypoints';
 import { space, TOUCH_TARGET } from '../../styles/theme';
 import { Pills } from '../forecast/Pills';
-import { HAZARDS } from '../forecast/words';
+import { HAZARD_TONES } from '../forecast/words';
 import { listOf } from '../format';
 
 /** "Thunder from here". It gives no figure, since a worse one may lie further on. */
 export function MarkRow({ mark: { hazards, falls, hasGap } }: { mark: Mark }) {
   const names = [
-    ...hazards.map(({ kind }) => (kind === 'thunder' ? kind : HAZARDS[kind].name.toLowerCase())),
+    ...hazards.map(({ kind }) => wordHazard({ kind }, { isBrief: true })),
     ...falls,
     ...(hasGap ? ['hours with no forecast'] : []),
   ];
   const [worst] = hazards;
-  const tone = worst ? HAZARDS[worst.kind].tone : falls.length > 0 ? 'rain' : 'warning';
+  const tone = worst ? HAZARD_TONES[worst.kind] : falls.length > 0 ? 'rain' : 'warning';
   return (
     <Box testID="plan-mark" style={styles.mark}>
       <Pills pills={[{ text: `${upperFirst(listOf(names))} from here`, tone }]} />

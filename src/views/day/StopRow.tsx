@@ -50,6 +50,8 @@ export function StopRow({ waypoint, day, onChoose }: Props) {
   const pills = pillOf(waypoint, date, units);
   const notes = joined(
     road?.town && `to ${road.town}`,
+    // A town can lie far below its road.
+    road && isPlanned && low && "the trail's night",
     !!site?.spurMi && `${formatDistance(site.spurMi)} off the trail`,
     mayBeClosed(walk.to, date) && MAY_BE_CLOSED,
     isPlanned && isAtNoSite(day) && NO_SITE,

@@ -12,6 +12,7 @@ import { forecastsOf } from '../../store/plan/weather/reach';
 import type { Waypoint } from '../../store/plan/weather/waypoints';
 import { placeWithId } from '../../store/trail/places';
 import { TOUCH_TARGET } from '../../styles/theme';
+import { usesFallen } from '../ahead/fordWords';
 import { Credits, HigherSummits } from '../forecast/Credits';
 import { WhereNowDialog } from '../plan/WhereNow';
 import { useUnits } from '../useUnits';
@@ -81,7 +82,7 @@ export function WaypointList({ day }: { day: PlanDay }) {
       <Credits
         places={forecastsOf([day]).map(({ placeId }) => placeWithId(placeId))}
         note="Times are estimates, in US Eastern."
-        hasRain={fords.some(({ rain }) => rain)}
+        hasFallen={usesFallen(day) || fords.some(({ rain }) => rain)}
       />
       {wanted && (
         <WhereNowDialog onClose={() => setWanted(undefined)} onAnswered={chooseOnceAnswered} />

@@ -8,10 +8,10 @@ import { crossingsOf } from '../../store/plan/route/crossings';
 import { mayBeClosed, ridgeAt } from '../../store/plan/route/spot';
 import { isWalk } from '../../store/plan/route/walk';
 import type { PlanDay } from '../../store/plan/weather/days';
+import { warningsOfFords } from '../../store/plan/weather/fordings';
 import type { RidgeRisk } from '../../store/plan/weather/ridgeRisks';
 import type { Units } from '../../store/settings/settings';
 import type { Ridge } from '../../store/trail/ridges';
-import { listFords } from '../ahead/fordWords';
 import { listBriefly } from '../ahead/pillWords';
 import { callRidge, callSpot, MAY_BE_CLOSED, nameZero } from '../ahead/words';
 import { formatDistance, joined, listOf } from '../format';
@@ -43,12 +43,14 @@ export function optionWordsOf(option: Option, day: PlanDay, units: Units) {
   const last = crossingsOf(leg)
     .filter(({ ridge }) => ridge !== ridgeAt(leg.to))
     .at(-1);
-  const met = [...listBriefly(onTheWay.hazards, units), ...listFords(fordings)];
+  const met = listBriefly(onTheWay.hazards, units);
+  const fords = warningsOfFords(fordings, true).map(({ text }) => text);
   const walk = joined(
     last && `off ${call(last.ridge)} by ${formatClockOn(leg.date, last.offAt)}`,
     kind === 'shorter' && formatDistance(leg.miles),
     `arrive\u00A0${formatClockOn(leg.date, leg.arrivesAt)}`,
     met.length > 0 && `${listOf(met)} on the way`,
+    ...fords,
   );
   const byDay = groupBy(
     later,

@@ -1,7 +1,7 @@
 import { memo, use } from 'react';
 import { StyleSheet, type PressableProps } from 'react-native';
 import { shallowEqual } from 'react-redux';
-import { Box, Line, Grow } from '../../components/layout';
+import { Box, Grow, Line } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
 import { selectNoticesAt } from '../../store/alerts/selectors';
@@ -17,7 +17,13 @@ import { alertTone, nameNotice } from '../alerts/words';
 import { nameNight } from '../forecast/headlineWords';
 import { Pills } from '../forecast/Pills';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeChance, describeUnknown, HAZARDS, SKY_NAMES } from '../forecast/words';
+import {
+  describeChance,
+  describeUnknown,
+  HAZARD_TONES,
+  nameHazard,
+  SKY_NAMES,
+} from '../forecast/words';
 import { DASH, formatMile, formatTemp, joined, KIND_NAMES, sentence, spoken } from '../format';
 import { OpenPlace } from '../OpenPlace';
 import { selectOldnessAt } from '../status/selectors';
@@ -47,7 +53,7 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
   const today = glance?.today;
   const night = nameNight(!!glance?.isNightEnding);
   const pillOf = (kind?: HazardKind, when = '') =>
-    kind ? [{ text: HAZARDS[kind].name + when, tone: HAZARDS[kind].tone }] : [];
+    kind ? [{ text: nameHazard(kind) + when, tone: HAZARD_TONES[kind] }] : [];
   const hazards = [...pillOf(glance?.worstToday), ...pillOf(glance?.worstTonight, ` ${night}`)];
   const official = alert
     ? [{ text: nameNotice(alert), tone: alertTone(alert), isOfficial: true } as const]

@@ -12,18 +12,19 @@ import type { Place } from '../../store/trail/places';
 import { isInWhites } from '../../store/trail/search';
 import { space } from '../../styles/theme';
 
-type Props = { places: Place[]; note?: string; hasRain?: boolean };
+type Props = { places: Place[]; note?: string; hasFallen?: boolean };
 
 /** The sources' terms want their credit beside their data, and linked. */
-export function Credits({ places, note, hasRain }: Props) {
+export function Credits({ places, note, hasFallen }: Props) {
   const sourceIds = useAppSelector(
     state => uniq(places.flatMap(({ id }) => selectForecastAt(state, id)?.sourceId ?? [])),
     shallowEqual,
   );
+  const isAsked = useAppSelector(({ session }) => session.sourceIds.includes(RAIN_SOURCE));
   return (
     <Inset>
       <Caption style={styles.apart}>{note}</Caption>
-      {union(sourceIds, hasRain ? [RAIN_SOURCE] : []).map(id => (
+      {union(sourceIds, hasFallen && isAsked ? [RAIN_SOURCE] : []).map(id => (
         <WebLink key={id} {...SOURCES[id].credit} />
       ))}
     </Inset>

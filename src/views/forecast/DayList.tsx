@@ -14,13 +14,14 @@ import { AlertCheckLine } from '../alerts/AlertCheckLine';
 import { PlaceAlerts } from '../alerts/AlertList';
 import { nounOf } from '../format';
 import { formatDate } from '../formatTime';
-import { selectCause } from '../status/selectors';
 import { DirectionOffer } from '../status/DirectionOffer';
 import { PlaceStatus } from '../status/PlaceStatus';
+import { selectCause } from '../status/selectors';
 import type { ShownPlace } from '../status/useUpdates';
 import { Credits, HigherSummits } from './Credits';
 import { DayRow } from './DayRow';
 import { PlaceSign } from './PlaceSign';
+import { RecentSnow, selectRecentSnowAt } from './RecentSnow';
 
 const NOTE =
   'A night runs from 6 PM to 9 AM, and the mark on a bar is freezing. High ground can be colder ' +
@@ -55,6 +56,7 @@ type Props = ShownPlace & { onOpen(date: string): void; onStartHere(): void };
 export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) {
   const forecast = useAppSelector(state => selectForecastAt(state, place.id));
   const today = useAppSelector(state => state.session.today);
+  const recentSnowIn = useAppSelector(state => selectRecentSnowAt(state, place.id));
   const days = daysFrom(forecast, today);
   const temps = days.flatMap(({ lowF, highF }) => [lowF, highF]).filter(temp => temp !== null);
   const scale = { leastF: Math.min(...temps), mostF: Math.max(...temps) };
@@ -70,6 +72,7 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
           <DirectionOffer range={range} />
           <PlaceAlerts place={place} />
           <AlertCheckLine placeId={place.id} />
+          <RecentSnow inches={recentSnowIn} />
           <Inset>
             <HigherSummits places={[place]} />
           </Inset>
@@ -95,7 +98,11 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
         </Fragment>
       ))}
       screenful={6}
-      footer={days.length > 0 && <Credits places={[place]} note={NOTE} />}
+      footer={
+        days.length > 0 && (
+          <Credits places={[place]} note={NOTE} hasFallen={recentSnowIn !== null} />
+        )
+      }
     />
   );
 }

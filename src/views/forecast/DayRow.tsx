@@ -5,6 +5,7 @@ import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
 import { summaryAsOf } from '../../store/forecasts/daySummary';
 import type { Forecast } from '../../store/forecasts/forecast';
+import { isWet } from '../../store/forecasts/outlook';
 import { useAppSelector } from '../../store/hooks';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { stylesForText } from '../../styles/forText';
@@ -22,7 +23,6 @@ import {
   describeWet,
   hazardPillsOf,
   isTagged,
-  isWet,
   speakHighLow,
 } from './words';
 

@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import type { Tone } from '../../styles/theme';
 import { FONT_FAMILY } from '../../styles/type';
 import type { Lane } from './lanes';
-import { HAZARDS } from './words';
+import { HAZARD_TONES, nameHazard } from './words';
 
 /** The window's, until the chart has been laid out. */
 export function useChartWidth() {
@@ -31,11 +31,11 @@ export function Note({ text, tone = 'mutedText', heavy, ...rest }: NoteProps) {
 export function Lanes({ lanes }: { lanes: Lane[] }) {
   const { colors } = useTheme();
   return lanes.map(({ kind, path, at }) => {
-    const { name, tone } = HAZARDS[kind];
+    const tone = HAZARD_TONES[kind];
     return (
       <Fragment key={kind}>
         <Path d={path} stroke={colors[tone]} strokeWidth={4} />
-        <Note {...at} heavy textAnchor="start" tone={tone} text={name} />
+        <Note {...at} heavy textAnchor="start" tone={tone} text={nameHazard(kind)} />
       </Fragment>
     );
   });

@@ -2,11 +2,21 @@ import upperFirst from 'lodash/upperFirst';
 import type { DaySummary } from '../../store/forecasts/daySummary';
 import type { Sky } from '../../store/forecasts/falls';
 import type { Figures } from '../../store/forecasts/forecast';
-import { FALL_DURING, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
-import { spellsBeside, type Outlook } from '../../store/forecasts/outlook';
+import type { Hazard, HazardKind } from '../../store/forecasts/hazards';
+import { wordHazard, type FigureWriters } from '../../store/forecasts/hazardWords';
+import { isWet, spellsBeside, type Outlook } from '../../store/forecasts/outlook';
 import type { Unknown } from '../../store/forecasts/unknowns';
 import type { Units } from '../../store/settings/settings';
-import { formatRain, formatSnow, formatSpeed, formatTemp, joined, listOf, spoken } from '../format';
+import {
+  formatFallenSnow,
+  formatRain,
+  formatSnow,
+  formatSpeed,
+  formatTemp,
+  joined,
+  listOf,
+  spoken,
+} from '../format';
 import { formatSpans } from '../formatTime';
 
 export const LEAST_CHANCE = 15;
@@ -26,18 +36,27 @@ export const SKY_NAMES: Record<Sky, string> = {
 };
 
 export type HazardTone = 'error' | 'warning' | 'rain' | 'cold';
-type HazardLook = { name: string; tone: HazardTone; format?(figure: number, units: Units): string };
 
-export const HAZARDS: Record<HazardKind, HazardLook> = {
-  thunder: { name: 'Thunderstorms', tone: 'error' },
-  ice: { name: 'Ice', tone: 'error' },
-  snow: { name: 'Snow', tone: 'rain', format: formatSnow },
-  heavyRain: { name: 'Heavy rain', tone: 'rain', format: formatRain },
-  coldRain: { name: 'Cold rain', tone: 'rain' },
-  gusts: { name: 'Strong gusts', tone: 'warning', format: formatSpeed },
-  bitterCold: { name: 'Bitter cold', tone: 'cold', format: formatTemp },
-  heat: { name: 'Heat', tone: 'warning', format: formatTemp },
+export const HAZARD_TONES: Record<HazardKind, HazardTone> = {
+  thunder: 'error',
+  ice: 'error',
+  snow: 'rain',
+  heavyRain: 'rain',
+  coldRain: 'rain',
+  gusts: 'warning',
+  bitterCold: 'cold',
+  heat: 'warning',
 };
+
+/** With no figure. */
+export const nameHazard = (kind: HazardKind) => upperFirst(wordHazard({ kind }));
+
+export const writersFor = (units: Units): FigureWriters => ({
+  snow: inches => formatSnow(inches, units),
+  rain: inches => formatRain(inches, units),
+  speed: mph => formatSpeed(mph, units),
+  temp: tempF => formatTemp(tempF, units),
+});
 
 /** What one of its hazards says is not said again beside it. */
 export const isTagged = ({ hazards }: Outlook, kind: HazardKind) =>
@@ -45,12 +64,10 @@ export const isTagged = ({ hazards }: Outlook, kind: HazardKind) =>
 
 /** Its hours are as read on `date`. */
 function describeHazard(hazard: Hazard, date: string, units: Units) {
-  const { kind, spans, figure } = hazard;
-  const { name, format } = HAZARDS[kind];
-  const when = formatSpans(spans, date);
-  if (figure === null || !format) return `${name} ${when}`.trim();
-  const lead = kind === 'bitterCold' || hazard.isFelt ? `${name}, feels` : name;
-  return joined(`${lead} ${format(figure, units)}${hazard.isOfNight ? ' overnight' : ''}`, when);
+  const words = upperFirst(wordHazard(hazard, { writers: writersFor(units) }));
+  const when = formatSpans(hazard.spans, date);
+  if (words === nameHazard(hazard.kind)) return `${words} ${when}`.trim();
+  return joined(hazard.isOfNight ? `${words} overnight` : words, when);
 }
 
 export type PillWords = { text: string; tone: HazardTone; isNew?: boolean; isOfficial?: boolean };
@@ -58,7 +75,7 @@ export type PillWords = { text: string; tone: HazardTone; isNew?: boolean; isOff
 export const hazardPillsOf = (hazards: Hazard[], date: string, units: Units) =>
   hazards.map((hazard): PillWords => ({
     text: describeHazard(hazard, date, units),
-    tone: HAZARDS[hazard.kind].tone,
+    tone: HAZARD_TONES[hazard.kind],
   }));
 
 export const describeChance = ({ chance }: Pick<Figures, 'chance'>) =>
@@ -87,9 +104,6 @@ export const describeSpells = (outlook: Outlook, date: string) =>
   spellsBeside(outlook).map(({ kind, spans }) =>
     `${SKY_NAMES[kind]} ${formatSpans(spans, date)}`.trim(),
   );
-
-export const isWet = ({ spells, hazards }: Outlook) =>
-  spells.length > 0 || hazards.some(({ kind }) => FALL_DURING[kind]);
 
 /** "Rain 1–4 AM · Snow 4–8 AM", or if nothing falls, the cover. */
 export function describeSky(outlook: Outlook, date: string) {
@@ -122,3 +136,8 @@ export const describeGusts = ({ gustMph }: Figures, units: Units) =>
 
 export const speakHighLow = ({ highF, lowF, lowOf }: DaySummary, units: Units) =>
   `high ${spoken(formatTemp(highF, units))}, ${lowOf}'s low ${spoken(formatTemp(lowF, units))}`;
+
+export const recentSnowPillsOf = (inches: number | null, units: Units): PillWords[] =>
+  inches === null
+    ? []
+    : [{ text: `${formatFallenSnow(inches, units)} of recent snow`, tone: 'rain' }];

@@ -10,7 +10,7 @@ import { rainInchesOf } from '../../store/forecasts/falls';
 import { notableFeelF } from '../../store/forecasts/feelsLike';
 import type { Forecast, Hour } from '../../store/forecasts/forecast';
 import { mergeHazards, type Hazard } from '../../store/forecasts/hazards';
-import { outlookOf, spellsBeside, type Outlook } from '../../store/forecasts/outlook';
+import { isWet, outlookOf, spellsBeside, type Outlook } from '../../store/forecasts/outlook';
 import { hazardsAt } from '../../store/forecasts/sums';
 import { isDaylight, type Sun } from '../../store/forecasts/sun';
 import { factsAt } from '../../store/forecasts/unknowns';
@@ -27,9 +27,9 @@ import {
   describeGusts,
   describeUnknown,
   describeWet,
-  HAZARDS,
+  HAZARD_TONES,
   isTagged,
-  isWet,
+  nameHazard,
   SKY_NAMES,
 } from '../forecast/words';
 import { DASH, formatTemp, formatWind, joined, sentence, speakWind, spoken } from '../format';
@@ -62,11 +62,11 @@ function outlookAt(forecast: Forecast, hour: Hour) {
 function nameWeather(outlook: Outlook, { gustMph }: Hour) {
   const hazards = outlook.hazards.filter(({ kind }) => kind !== 'gusts' || gustMph === null);
   const names = [
-    ...hazards.map(({ kind }) => HAZARDS[kind].name),
+    ...hazards.map(({ kind }) => nameHazard(kind)),
     ...spellsBeside(outlook).map(({ kind }) => SKY_NAMES[kind]),
   ];
   const cover = !isWet(outlook) && outlook.sky && SKY_NAMES[outlook.sky];
-  return { sky: joined(cover, ...names), worst: hazards[0] && HAZARDS[hazards[0].kind] };
+  return { sky: joined(cover, ...names), worst: hazards[0] && HAZARD_TONES[hazards[0].kind] };
 }
 
 type Props = { place: Place; forecast: Forecast; hour: Hour; isNow: boolean; sun: Sun };
@@ -112,7 +112,7 @@ export const HourRow = memo(({ place, forecast, hour, isNow, sun }: Props) => {
         </Title>
         <Grow>
           <Wrap style={styles.sky}>
-            <Text tone={worst?.tone ?? tone} heavy={!!worst}>
+            <Text tone={worst ?? tone} heavy={!!worst}>
               {sky || DASH}
             </Text>
             <Caption style={styles.wind}>{formatWind(hour, units)}</Caption>

@@ -5,30 +5,34 @@ import { Box, Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Label, Muted, Title } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import type { FirstDayOutlook } from '../../store/plan/weather/firstDays';
 import { selectFirstDayOutlooks } from '../../store/plan/selectors';
+import type { FirstDayOutlook } from '../../store/plan/weather/firstDays';
 import { space } from '../../styles/theme';
-import { listFords } from '../ahead/fordWords';
-import { onePillOf } from '../ahead/pillWords';
 import { Pills } from '../forecast/Pills';
-import { formatTemp, sentence, spoken } from '../format';
+import { sentence } from '../format';
 import { useUnits } from '../useUnits';
 import { firstDayOptions } from './options';
+import { firstDayWordsOf } from './words';
+
+const WAITING = { pills: [], facts: '', note: 'Working it out…' };
 
 type DateProps = { name: string; isChosen: boolean; outlook?: FirstDayOutlook; onPress(): void };
 
 function FirstDay({ name, isChosen, outlook, onPress }: DateProps) {
   const units = useUnits();
   const { grounds } = useTheme();
-  const low = outlook && formatTemp(outlook.coldestF, units);
-  const pills = outlook ? onePillOf('', outlook, units, listFords(outlook.fordings)) : [];
-  const note = outlook ? outlook.isLessCertain && 'Less certain' : 'Working it out…';
+  const { pills, facts, note } = outlook ? firstDayWordsOf(outlook, units) : WAITING;
   return (
     <Row
       testID="first-day"
       role="radio"
       aria-checked={isChosen}
-      aria-label={sentence(name, low && `coldest night ${spoken(low)}`, pills[0]?.text, note)}
+      aria-label={sentence(
+        name,
+        pills.map(({ text }) => text),
+        facts,
+        note,
+      )}
       style={[styles.row, isChosen && grounds.background]}
       onPress={onPress}
     >
@@ -37,7 +41,7 @@ function FirstDay({ name, isChosen, outlook, onPress }: DateProps) {
           {name}
         </Title>
       </Grow>
-      <Label>{low && `coldest ${low}`}</Label>
+      <Label>{facts}</Label>
       <Pills pills={pills} style={styles.under} />
       <Caption style={styles.under}>{note}</Caption>
     </Row>

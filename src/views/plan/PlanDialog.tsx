@@ -22,13 +22,13 @@ import {
 } from '../../store/plan/thunks';
 import type { Thunk } from '../../store/thunk';
 import { laterDate } from '../../store/trail/calendar';
-import { DIRECTION_CHOICES, withUnit } from '../format';
+import { DIRECTION_CHOICES, WIND_UNIT_NAMES, withUnit } from '../format';
 import { formatTimeOfDay } from '../formatTime';
 import { useUnits } from '../useUnits';
 import { BringBackPlan } from './BringBackPlan';
 import { FinishPage } from './FinishPage';
 import { FirstDays } from './FirstDays';
-import { nameFirstDay } from './options';
+import { figureOfSpeed, nameFirstDay } from './options';
 import { SpotField } from './SpotField';
 import { UsualDayPage } from './UsualDayPage';
 import { WhereNow } from './WhereNow';
@@ -95,7 +95,7 @@ export function PlanDialog({ onClose }: { onClose(): void }) {
     finish: finish ? nameSpot(finish, units) : 'None',
     firstDay: nameFirstDay(firstDay, today),
     pace: withUnit(plan.pace, 'mi'),
-    mph: withUnit(Number(speedOf(plan).toFixed(2)), 'mph'),
+    mph: withUnit(figureOfSpeed(speedOf(plan), units), WIND_UNIT_NAMES[units.wind]),
     leavingHour: formatTimeOfDay(plan.leavingHour),
   };
   const shown = asking === 'asked' ? 'where' : page;

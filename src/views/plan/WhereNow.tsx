@@ -101,6 +101,6 @@ export function WhereNowButton({ isInBar }: { isInBar?: boolean }) {
 }
 
 const styles = StyleSheet.create({
-  inBar: { maxWidth: '40%', marginRight: -space.md },
+  inBar: { maxWidth: '28%', marginRight: -space.md },
   button: { alignSelf: 'flex-start', marginHorizontal: space.lg, marginVertical: space.sm },
 });

@@ -1,5 +1,7 @@
 import range from 'lodash/range';
 import { LONGEST_WAIT_DAYS, MILES_A_DAY, SPEEDS_MPH } from '../../store/plan/route/plan';
+import type { Units } from '../../store/settings/settings';
+import { KMH_PER_MPH } from '../../store/settings/units';
 import { addDays } from '../../store/trail/calendar';
 import { formatDay, formatTimeOfDay } from '../formatTime';
 
@@ -11,10 +13,12 @@ const upTo = ({ least, most }: { least: number; most: number }, step: number) =>
 
 export const MILE_OPTIONS = upTo(MILES_A_DAY, 1).map(value => ({ value, label: String(value) }));
 
-export const SPEED_OPTIONS = upTo(SPEEDS_MPH, SPEED_STEP_MPH).map(value => ({
-  value,
-  label: String(value),
-}));
+/** In the unit of the wind. */
+export const figureOfSpeed = (mph: number, units: Units) =>
+  String(Number(units.wind === 'mph' ? mph.toFixed(2) : (mph * KMH_PER_MPH).toFixed(1)));
+
+export const speedOptionsIn = (units: Units) =>
+  upTo(SPEEDS_MPH, SPEED_STEP_MPH).map(value => ({ value, label: figureOfSpeed(value, units) }));
 
 export const LEAVING_OPTIONS = upTo(LEAVING_HOURS, 0.5).map(value => ({
   value,

@@ -1,8 +1,15 @@
 import compact from 'lodash/compact';
+import uniqBy from 'lodash/uniqBy';
+import without from 'lodash/without';
 import type { SideEffect } from '../../store/plan/route/sideEffects';
+import type { FirstDayOutlook } from '../../store/plan/weather/firstDays';
 import type { Units } from '../../store/settings/settings';
+import { fordPillsOf } from '../ahead/fordWords';
+import { pillsOf } from '../ahead/pillWords';
 import { callSpot } from '../ahead/words';
-import { listOf } from '../format';
+import { nameNotice, officialPillOf } from '../alerts/words';
+import { describeUnknown, recentSnowPillsOf } from '../forecast/words';
+import { countOf, formatTemp, joined, listOf } from '../format';
 import { formatShortClock, formatWeekday } from '../formatTime';
 
 export const WHERE_NOW = 'Where are you now?';
@@ -25,4 +32,31 @@ export function describeSideEffects(effects: SideEffect[], today: string, units:
   return compact([...cuts, setAside.length > 0 && `${listOf(setAside)} ${verb} set aside.`]).join(
     ' ',
   );
+}
+
+/** What a first day leads to: its pills, its wet walks and coldest night, and what is not known. */
+export function firstDayWordsOf(outlook: FirstDayOutlook, units: Units) {
+  const { alerts, hazards, wetWalks, coldestF, unknown } = outlook;
+  const pills = [
+    ...uniqBy(alerts, nameNotice).map(officialPillOf),
+    ...pillsOf(
+      hazards.map(hazard => ({ ...hazard, spans: [] })),
+      '',
+      units,
+    ),
+    ...recentSnowPillsOf(outlook.recentSnowIn, units),
+    ...fordPillsOf(outlook.fordings),
+  ];
+  const facts = joined(
+    wetWalks > 0 && countOf(wetWalks, 'wet walk'),
+    `coldest\u00A0${formatTemp(coldestF, units)}`,
+  );
+  const note = joined(
+    outlook.gaps.length > 0 && 'Some hours have no forecast',
+    describeUnknown({ unknown: without(unknown, 'farThunder') }),
+    unknown.includes('farThunder')
+      ? 'Its last days are less certain, and their thunder unknown'
+      : outlook.isLessCertain && 'Less certain',
+  );
+  return { pills, facts, note };
 }

@@ -84,7 +84,7 @@ export function optionsOn(date: string, plan: StartedPlan, held: Held, moment: M
         leg: after,
         leavesNow: after.departsAt === now,
         onTheWay: weatherOfWalk(after, held.forecasts, now),
-        fordings: fordingsOf(after, held.rainfall, now),
+        fordings: fordingsOf(after, held.byFord, now),
         later,
         unplanned: difference(
           putOff,

@@ -1,19 +1,39 @@
 // The words of a satellite message, which its reader must understand with no key.
+import compact from 'lodash/compact';
 import deburr from 'lodash/deburr';
+import range from 'lodash/range';
 import uniq from 'lodash/uniq';
-import { FALL_DURING, mergeHazards, type Hazard } from '../../forecasts/hazards';
+import {
+  FALL_DURING,
+  HAZARD_KINDS,
+  mergeHazards,
+  type Hazard,
+  type HazardKind,
+} from '../../forecasts/hazards';
+import { wordHazard, type FigureWriters } from '../../forecasts/hazardWords';
 import type { Units } from '../../settings/settings';
-import { degreesIn, rainAmountIn, snowDepthIn, speedIn } from '../../settings/units';
-import { dayOfMonth, monthOf, trailDate, trailHour, weekdayOf } from '../../trail/calendar';
-import type { PlanDay } from '../weather/days';
-import { isRainUnknown } from '../weather/fordings';
+import { degreesIn, fallenSnowIn, rainAmountIn, snowDepthIn, speedIn } from '../../settings/units';
+import {
+  dayOfMonth,
+  HOUR_MS,
+  monthOf,
+  trailDate,
+  trailHour,
+  weekdayOf,
+} from '../../trail/calendar';
+import type { Span } from '../../trail/spans';
+import type { Spot } from '../route/spot';
 import { nameSpot, shortName } from '../route/spotName';
+import type { PlanDay } from '../weather/days';
+import { warningsOfFords } from '../weather/fordings';
 import { hasForecast } from '../weather/weatherSum';
 
 const LONGEST_STOP = 14;
 const LONGEST_EVENT = 40;
-/** Any less rounds to nothing. */
-const LEAST_INCHES = 0.05;
+const LEAST_TOTAL_IN = 0.5;
+const HALF_A_DAY_MS = 12 * HOUR_MS;
+/** "Lakes of the", "Carl A." and "Smarts Mtn Fire" name nothing. */
+const CANNOT_END_A_NAME = /^(of|the|and|Mt\.?|Mount|Fire|[A-Z]\.)$/;
 
 /** Well inside the GSM basic set, outside which a message holds only 70. */
 const plain = (text: string) =>
@@ -33,57 +53,99 @@ export const nameLow = (lowF: number, units: Units) => `lo${degrees(lowF, units)
 export const nameEvent = (event: string) =>
   plain(event).replace('Advisory', 'Adv').slice(0, LONGEST_EVENT).trim() || 'Alert';
 
-export function nameStop({ leg }: PlanDay, units: Units) {
-  const words = plain(shortName(nameSpot(leg.to, units)))
+/** It is cut only after a word that can end a name. */
+export function nameStop(spot: Spot, units: Units) {
+  const words = plain(shortName(nameSpot(spot, units)))
     .replace('Mountain', 'Mtn')
     .split(' ');
-  while (words.length > 2 && words.join(' ').length > LONGEST_STOP) words.pop();
-  return words.join(' ');
+  const isCutAfter = (count: number) =>
+    count >= 2 && !CANNOT_END_A_NAME.test(words[count - 1] ?? '');
+  const cuts = range(1, words.length).filter(isCutAfter);
+  const names = [...cuts, words.length].map(count => words.slice(0, count).join(' '));
+  return names.filter(name => name.length <= LONGEST_STOP).at(-1) ?? names[0] ?? '';
 }
 
+/** Up to two spells each have their hours. */
 function when({ spans }: Hazard, date: string) {
-  const first = spans[0];
-  const last = spans.at(-1);
-  if (!first || !last) return '';
   const dayOf = (time: number) => (trailDate(time) === date ? '' : `${weekday(trailDate(time))} `);
-  // An end on the next day needs no name if it is earlier on the clock.
-  const endDay =
-    trailHour(last.to) < trailHour(first.from) || dayOf(first.from) ? '' : dayOf(last.to);
-  return ` ${dayOf(first.from)}${hour(first.from)}-${endDay}${hour(last.to)}`;
+  // A short spell's end needs no day.
+  const write = ({ from, to }: Span) =>
+    `${dayOf(from)}${hour(from)}-${to - from > HALF_A_DAY_MS && !dayOf(from) ? dayOf(to) : ''}${hour(to)}`;
+  const [first, , third] = spans;
+  const last = spans.at(-1);
+  if (first && last && third) return `at times ${write({ from: first.from, to: last.to })}`;
+  return spans.map(write).join(' & ');
 }
 
-/** Every hazard, worst first; then the fords, whatever else falls, and what is not known. */
-export function namesOn(day: PlanDay, units: Units) {
-  const parts = day.before ? [day.before, day.weather] : [day.weather];
-  function nameSum(name: string, field: 'snowIn' | 'rainIn', convert: typeof rainAmountIn) {
-    const inches = day.weather[field] + (day.before?.[field] ?? 0);
-    const { figure, unit } = convert(units, Math.round(inches * 10) / 10);
-    return inches >= LEAST_INCHES ? `${name} ${figure}${unit}` : name;
-  }
-  function nameHazard(hazard: Hazard) {
-    const { kind } = hazard;
-    const figure = hazard.figure ?? 0;
-    if (kind === 'thunder' || kind === 'ice') return `${kind}${when(hazard, day.leg.date)}`;
-    if (kind === 'snow') return nameSum('snow', 'snowIn', snowDepthIn);
-    if (kind === 'heavyRain') return nameSum('heavy rain', 'rainIn', rainAmountIn);
-    if (kind === 'coldRain') return 'cold rain';
-    if (kind === 'gusts') return `gusts ${speedIn(units, figure)}${units.wind}`;
-    return `${kind === 'heat' ? 'heat' : 'feels'} ${degrees(figure, units)}`;
-  }
+const amount = ({ figure, unit }: { figure: number; unit: string }) => `${figure}${unit}`;
 
-  const hazards = mergeHazards(parts.flatMap(part => part.hazards));
+const writersIn = (units: Units): FigureWriters => ({
+  snow: inches => amount(snowDepthIn(units, inches)),
+  rain: inches => amount(rainAmountIn(units, Math.round(inches * 10) / 10)),
+  speed: mph => `${speedIn(units, mph)}${units.wind}`,
+  temp: tempF => degrees(tempF, units),
+});
+
+/** One thing that a day has. */
+export interface Item {
+  /** The same for any two that differ only in figure or hours. */
+  kind: string;
+  words: string;
+  hours?: string;
+  /** Among those of its kind, more is worse. One with none is no hazard, and goes with its day. */
+  severity?: number;
+}
+
+/** Worst first. */
+export const ITEM_KINDS = [...HAZARD_KINDS, 'recentSnow', 'high', 'ferry', 'unknown'];
+
+function hazardItemsOn({ before, weather, ridges, leg }: PlanDay, units: Units): Item[] {
+  const met = mergeHazards([...(before?.hazards ?? []), ...weather.hazards]);
+  const sums: Partial<Record<HazardKind, number>> = {
+    snow: weather.snowIn + (before?.snowIn ?? 0),
+    heavyRain: weather.rainIn + (before?.rainIn ?? 0),
+  };
+  return mergeHazards([...met, ...ridges.flatMap(({ hazards }) => hazards)]).map(worst => {
+    const { kind } = worst;
+    const own = met.find(hazard => hazard.kind === kind);
+    const isOfRidge = !own || (kind === 'gusts' && own.figure !== worst.figure);
+    // A day's total is given only if it is the hazard's, and not a trace beside it.
+    const total = (sums[kind] ?? 0) >= LEAST_TOTAL_IN ? sums[kind] : undefined;
+    const figure = total ?? worst.figure;
+    const words = wordHazard({ ...worst, figure }, { writers: writersIn(units), isBrief: true });
+    const isTimed = kind === 'thunder' || kind === 'ice';
+    return {
+      kind,
+      words: (isOfRidge ? 'ridge ' : '') + words.replace(',', ''),
+      hours: isTimed ? when(own ?? worst, leg.date) : undefined,
+      severity: isTimed ? 0 : (figure ?? 0) * (kind === 'bitterCold' ? -1 : 1),
+    };
+  });
+}
+
+/** Every hazard, worst first; then the snow and the fords, what is not known, and whatever else falls. */
+export function itemsOn(day: PlanDay, units: Units): Item[] {
+  const parts = compact([day.before, day.weather]);
+  const { recentSnowIn: snowIn } = day;
+  const hazards = parts.flatMap(part => part.hazards);
   const said = hazards.flatMap(({ kind }) =>
     kind === 'thunder' ? [kind, 'rain'] : FALL_DURING[kind],
   );
   const falls = uniq(parts.flatMap(({ spells }) => spells.map(({ kind }) => kind)));
-  const isBlank = !parts.some(hasForecast);
-  return [
-    ...hazards.map(nameHazard),
-    day.fordings.some(({ rain }) => rain?.mayBeHigh) && 'ford may be high',
-    day.fordings.some(isRainUnknown) && 'ford unknown',
-    day.fordings.some(({ ford }) => ford.ferry) && 'Kennebec by ferry',
-    parts.some(({ gaps }) => gaps.length > 0) && (isBlank ? 'no fcst' : 'part no fcst'),
+  const notes = compact([
+    parts.some(({ gaps }) => gaps.length > 0) &&
+      (parts.some(hasForecast) ? 'part no fcst' : 'no fcst'),
     parts.some(({ unknown }) => unknown.length > 0) && 'part unknown',
     ...falls.filter(fall => !said.includes(fall)),
-  ].filter(name => name !== false);
+  ]);
+  return compact([
+    ...hazardItemsOn(day, units),
+    snowIn !== null && {
+      kind: 'recentSnow',
+      words: `${amount(fallenSnowIn(units, snowIn))} recent snow`,
+      severity: snowIn,
+    },
+    ...warningsOfFords(day.fordings).map(({ kind, text }) => ({ kind, words: text, severity: 0 })),
+    ...notes.map(words => ({ kind: `note ${words}`, words })),
+  ]);
 }

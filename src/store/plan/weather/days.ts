@@ -1,14 +1,18 @@
 import dropWhile from 'lodash/dropWhile';
+import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 import { isLessCertain, type Clock } from '../../forecasts/forecast';
 import { isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
 import { MORNING_BEGINS } from '../../forecasts/night';
+import { recentSnowAt } from '../../rainfall/recentSnow';
 import { instantOf, startOfHour } from '../../trail/calendar';
 import { fordsBetween } from '../../trail/landmarks';
 import { milesBetween } from '../../trail/miles';
 import { REACH_MI } from '../../trail/range';
 import { onceEachKey, untilChanged } from '../../trail/remember';
 import { covers, type Span } from '../../trail/spans';
+import { trailMilesOf } from '../../trail/way';
+import { crossingsOf, type Crossing } from '../route/crossings';
 import { hasLeft, type Leg, type Timeline } from '../route/legs';
 import { isSameSpot, roadOf } from '../route/spot';
 import { endsAfterDark } from '../route/stops';
@@ -16,11 +20,14 @@ import { isWalk } from '../route/walk';
 import { whereaboutsAt, type Whereabouts } from '../route/whereabouts';
 import { fordingsOf, type Fording } from './fordings';
 import { campAfter, toCome, type Camp, type Held } from './outcome';
+import { airOn, type RidgeAir } from './ridgeAir';
 import { ridgesConcerned, type RidgeConcern } from './ridgeRisks';
+import { idsServing } from './saving';
 import { meetAlong, meetAnywhere, meetStaying, type HourMet } from './weatherMet';
 import { hasForecast, sumUp, withAllOf, type WeatherMet } from './weatherSum';
 
 const COLD_NIGHT_F = 45;
+const LONG_RIDGE_MI = 0.8;
 
 /** All its weather is of the hours still to come. */
 export interface PlanDay {
@@ -37,9 +44,16 @@ export interface PlanDay {
   /** The timetable's hours, with all that the open miles have or lack too. */
   weather: WeatherMet;
   /** What is left before today's departure. */
-  before?: WeatherMet & { isStillNight: boolean };
+  before?: WeatherMet & {
+    /** Its low, while it is still night or it is cold. */
+    lowF: number | null;
+  };
   ridges: RidgeConcern[];
+  /** The long ones that are not concerned. */
+  otherRidges: RidgeAir[];
   fordings: Fording[];
+  /** The most that any place of the walk has had in the 3 days before it, from 3 in. */
+  recentSnowIn: number | null;
   /** Which of its nights is the week's coldest: its own, or the one that is ending. */
   coldest?: 'camp' | 'before';
   isLessCertain: boolean;
@@ -87,13 +101,28 @@ function isToldBy(before: WeatherMet, { time, readings }: HourMet) {
   return isWhollyBefore && hazards.length > 0 && hazards.every(isTold);
 }
 
+function withLow(met: WeatherMet, date: string, now: number) {
+  const isStillNight = now < instantOf(date, MORNING_BEGINS);
+  return {
+    ...met,
+    lowF: isStillNight || (met.lowestF ?? Infinity) <= COLD_NIGHT_F ? met.lowestF : null,
+  };
+}
+
+const isLong = ({ ridge }: Crossing) => milesBetween(ridge.fromMile, ridge.toMile) >= LONG_RIDGE_MI;
+
+function recentSnowOn(leg: Leg, held: Held, now: number) {
+  const ids = isWalk(leg) ? idsServing(...trailMilesOf(leg.from.mile, leg.to.mile)) : [];
+  const until = Math.max(leg.departsAt, now);
+  return max(ids.map(id => recentSnowAt(id, until, held.forecasts, held))) ?? null;
+}
+
 function dayOf(held: Held, { leg, now, isToday, open, ...terms }: Terms): PlanDay {
   const { date, departsAt, arrivesAt } = leg;
   const { forecasts } = held;
   const stay = (to: number, from = now) => meetStaying(leg.from, toCome(from, to, now), forecasts);
   const camp = campAfter(leg, leg, held, now);
-  const isStillNight = now < instantOf(date, MORNING_BEGINS);
-  const before = terms.hasYetToLeave ? { ...sumUp(stay(departsAt)), isStillNight } : undefined;
+  const before = terms.hasYetToLeave ? withLow(sumUp(stay(departsAt)), date, now) : undefined;
 
   function hoursOfWalk() {
     if (!isWalk(leg)) return stay(Math.min(camp.beginsAt, leg.endsAt), departsAt);
@@ -104,6 +133,9 @@ function dayOf(held: Held, { leg, now, isToday, open, ...terms }: Terms): PlanDa
   const openHours = open && isWalk(leg) ? meetAnywhere(leg, open, forecasts) : [];
   const anywhere = sumUp(openHours.filter(hour => !before || !isToldBy(before, hour)));
   const weather = withAllOf(sumUp([...walk.hours, ...camp.hours]), anywhere);
+  const ridges = ridgesConcerned(leg, forecasts, now, open);
+  const isConcerned = ({ ridge }: Crossing) =>
+    ridges.some(({ crossing }) => crossing.ridge === ridge);
   return {
     leg,
     isToday,
@@ -113,8 +145,12 @@ function dayOf(held: Held, { leg, now, isToday, open, ...terms }: Terms): PlanDa
     hazardsByDay: mergeHazards([...walk.hazards, ...anywhere.hazards]),
     weather,
     before,
-    ridges: ridgesConcerned(leg, forecasts, now, open),
-    fordings: fordingsOf(leg, held.rainfall, now, open),
+    ridges,
+    otherRidges: crossingsOf(leg)
+      .filter(one => isLong(one) && !isConcerned(one))
+      .map(one => airOn(one, forecasts, now)),
+    recentSnowIn: recentSnowOn(leg, held, now),
+    fordings: fordingsOf(leg, held.byFord, now, open),
     isLessCertain:
       hasForecast(weather) && weather.forecasts.some(forecast => isLessCertain(forecast, date)),
     arrivesAfterDark: endsAfterDark(leg, date),
@@ -139,7 +175,7 @@ function markColdest(days: PlanDay[]) {
       day,
       part: 'before' as const,
       spot: day.leg.from,
-      lowF: day.before?.isStillNight ? day.before.lowestF : null,
+      lowF: day.before?.lowF ?? null,
     },
     { day, part: 'camp' as const, spot: day.leg.to, lowF: day.camp.lowF },
   ]);

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import { rainBefore, type RainBefore } from '../../rainfall/rainBefore';
-import type { RainfallByFord } from '../../rainfall/rainfall';
+import type { RainfallByKey } from '../../rainfall/rainfall';
 import { fordsBetween, type Ford } from '../../trail/landmarks';
 import type { Span } from '../../trail/spans';
 import { passesAt, type Walk } from '../route/walk';
@@ -11,7 +11,7 @@ export type Fording = { ford: Ford; at: number; rain?: RainBefore };
 /** A ford whose mile is open takes the worst of the open hours. */
 export function fordingsOf(
   walk: Walk,
-  rainfall: RainfallByFord,
+  rainfall: RainfallByKey,
   now: number,
   open?: Span,
 ): Fording[] {
@@ -29,5 +29,27 @@ export function fordingsOf(
 }
 
 /** It is waded, and nothing says that it may be high, but nothing says what fell either. */
-export const isRainUnknown = ({ ford, rain }: Fording) =>
+const isRainUnknown = ({ ford, rain }: Fording) =>
   !ford.ferry && (!rain || (rain.isOutdated && !rain.mayBeHigh));
+
+const WARNINGS = [
+  { kind: 'high', words: ' may be high', applies: ({ rain }: Fording) => !!rain?.mayBeHigh },
+  { kind: 'ferry', words: ': take the ferry', applies: ({ ford }: Fording) => !!ford.ferry },
+  { kind: 'unknown', words: ': recent rain unknown', applies: isRainUnknown },
+] as const;
+
+export type FordWarning = {
+  kind: (typeof WARNINGS)[number]['kind'];
+  text: string;
+  predicate: string;
+};
+
+/** The one wording of each warning, worst first. Unless `isNamed`, any that is waded is just "ford". */
+export const warningsOfFords = (fordings: Fording[], isNamed = false): FordWarning[] =>
+  WARNINGS.flatMap(({ kind, words, applies }) => {
+    const [first, ...more] = fordings.filter(applies);
+    if (!first) return [];
+    const named = more.length > 0 ? `${more.length + 1} fords` : first.ford.name;
+    const subject = kind === 'ferry' || (isNamed && kind === 'high') ? named : 'ford';
+    return [{ kind, text: subject + words, predicate: words.replace(/^:? /, '') }];
+  });

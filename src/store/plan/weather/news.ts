@@ -12,8 +12,8 @@ const kindsOn = ({ before, weather }: PlanDay) =>
 
 /** `earlier` is the same days by the forecasts that have since been replaced. */
 export function newsOf(days: PlanDay[], earlier: PlanDay[], kept: News): News {
-  const entries = days.map((day, at) => {
-    const was = earlier[at];
+  const entries = days.map(day => {
+    const was = earlier.find(({ leg }) => leg.date === day.leg.date);
     const hadForecast = was && hasForecast(was.weather);
     const added = hadForecast ? difference(kindsOn(day), kindsOn(was)) : [];
     const stillThere = kept[day.leg.date]?.filter(kind => kindsOn(day).includes(kind)) ?? [];

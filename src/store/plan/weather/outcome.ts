@@ -4,7 +4,7 @@ import min from 'lodash/min';
 import type { ForecastsById } from '../../forecasts/forecast';
 import { leftOf, lowDuring, nightAfter } from '../../forecasts/night';
 import { readingAt } from '../../forecasts/reading';
-import type { RainfallByFord } from '../../rainfall/rainfall';
+import type { Fallen } from '../../rainfall/rainfall';
 import { startOfHour } from '../../trail/calendar';
 import type { Spot } from '../route/spot';
 import type { Walk } from '../route/walk';
@@ -12,7 +12,7 @@ import { hoursIn, meetAlong, meetAt, meetStaying } from './weatherMet';
 import { sumUp, type WeatherMet } from './weatherSum';
 
 /** What is on the phone. */
-export type Held = { forecasts: ForecastsById; rainfall: RainfallByFord };
+export type Held = Fallen & { forecasts: ForecastsById };
 
 /** The hours still to come, of which the one under way counts whole. */
 export const toCome = (from: number, to: number, now: number) => ({

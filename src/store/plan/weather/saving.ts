@@ -11,7 +11,7 @@ import { KATAHDIN_FOOT_MI, roundMile } from '../../trail/way';
 import { nearestPlaces } from './nearestPlaces';
 
 /** Every place that stands for some point between two trail miles, or for a ridge there. */
-const idsServing = (south: number, north: number) => [
+export const idsServing = (south: number, north: number) => [
   ...nearestPlaces(south, north, () => true).places.map(({ id }) => id),
   ...ridgesBetween(south, north).flatMap(ridge => ridge.highPointIds),
 ];

@@ -85,12 +85,12 @@ function stopAfter(walk: Walk, leg: Leg, course: Course, held: Held, now: number
 }
 
 /** The ridges and fords of one walk. */
-function passedOn(walk: Walk, { forecasts, rainfall }: Held, now: number, open?: Span): Reached[] {
+function passedOn(walk: Walk, { forecasts, byFord }: Held, now: number, open?: Span): Reached[] {
   const ridges = crossingsOf(walk).map((crossing): Reached => ({
     waypoint: { ...airOn(crossing, forecasts, now), kind: 'ridge' },
     walk: walkTo(walk, { mile: crossing.onMile }),
   }));
-  const fords = fordingsOf(walk, rainfall, now, open).map((fording): Reached => {
+  const fords = fordingsOf(walk, byFord, now, open).map((fording): Reached => {
     const toFord = walkTo(walk, { mile: fording.ford.mile });
     return { waypoint: { ...fording, kind: 'ford', miles: toFord.miles }, walk: toFord };
   });

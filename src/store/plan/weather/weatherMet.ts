@@ -4,10 +4,9 @@ import uniq from 'lodash/uniq';
 import type { ForecastsById } from '../../forecasts/forecast';
 import { readingAt, type Reading } from '../../forecasts/reading';
 import { HOUR_MS, startOfHour } from '../../trail/calendar';
-import { TRAIL_LENGTH_MI } from '../../trail/places';
 import { ridgesBetween } from '../../trail/ridges';
 import type { Span } from '../../trail/spans';
-import { crossesSummit, trailMileOf } from '../../trail/way';
+import { trailMilesOf } from '../../trail/way';
 import type { Spot } from '../route/spot';
 import { mileAt, type Walk } from '../route/walk';
 import { nearestPlaces } from './nearestPlaces';
@@ -31,14 +30,8 @@ export function meetBetween(
   forecasts: ForecastsById,
   isExposed = true,
 ): HourMet {
-  const ends = [trailMileOf(a), trailMileOf(b)];
-  const north = crossesSummit(a, b) ? TRAIL_LENGTH_MI : Math.max(...ends);
   const readingOf = (id: string) => readingAt(forecasts[id], time);
-  const { places, isCovered } = nearestPlaces(
-    Math.min(...ends),
-    north,
-    ({ id }) => !!readingOf(id),
-  );
+  const { places, isCovered } = nearestPlaces(...trailMilesOf(a, b), ({ id }) => !!readingOf(id));
   const ridges = isExposed ? ridgesBetween(a, b) : [];
   const ids = [...places.map(({ id }) => id), ...ridges.flatMap(ridge => ridge.highPointIds)];
   // A valley's forecast says too little of the ridge above it.

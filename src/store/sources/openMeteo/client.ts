@@ -2,17 +2,21 @@ import type { Series } from '../../rainfall/rainfall';
 import type { Position } from '../../trail/places';
 import { SOURCES } from '../catalogue';
 import type { Http } from '../http';
-import { rejectedWith, refusalOf, type Failure, type Source, type Watch } from '../source';
+import { refusalOf, rejectedWith, type Failure, type Source, type Watch } from '../source';
 import { parseForecasts, VARIABLES } from './parser';
-import { parseRainfall } from './rainParser';
+import { parseRainfall, readRain, readSnow } from './rainParser';
 
 export const OPEN_METEO_URL = 'https://api.open-meteo.com/v1/forecast';
 
-const COMMON_QUERY =
-  'models=ncep_nbm_conus&precipitation_unit=inch' +
-  '&timezone=America%2FNew_York&timeformat=unixtime&forecast_days=10';
+const MODEL_QUERY = 'models=ncep_nbm_conus&precipitation_unit=inch&timezone=America%2FNew_York';
+const COMMON_QUERY = `${MODEL_QUERY}&timeformat=unixtime&forecast_days=10`;
 const QUERY = `${COMMON_QUERY}&hourly=${VARIABLES.join()}&temperature_unit=fahrenheit&wind_speed_unit=mph`;
-const RAIN_QUERY = `${COMMON_QUERY}&hourly=precipitation&past_days=3`;
+
+/** The rain of the last three days and the next ten; the snow of the last three and today. */
+const FALLS = {
+  rain: { query: `${COMMON_QUERY}&hourly=precipitation&past_days=3`, read: readRain },
+  snow: { query: `${MODEL_QUERY}&daily=snowfall_sum&past_days=3&forecast_days=1`, read: readSnow },
+};
 
 /** `nan` turns off the server's correction for height, which has measured worse on a summit. */
 const queryOf = (places: Position[]) =>
@@ -35,13 +39,19 @@ export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
 
 type RainReply = { kind: 'ok'; rainfall: (Series | undefined)[] } | Failure;
 
-/** The rain of the last three days and the next ten, at each ford. Never rejects. */
-export const createRainService =
+/** What has fallen at each of these fords or places. Never rejects. */
+export const createFallenService =
   (http: Http, baseUrl: string) =>
-  async (fords: Position[], askedAt: number, watch: Watch): Promise<RainReply> => {
-    const response = await http(`${baseUrl}?${queryOf(fords)}&${RAIN_QUERY}`, watch);
+  async (
+    fall: keyof typeof FALLS,
+    places: Position[],
+    askedAt: number,
+    watch: Watch,
+  ): Promise<RainReply> => {
+    const { query, read } = FALLS[fall];
+    const response = await http(`${baseUrl}?${queryOf(places)}&${query}`, watch);
     if (response.kind !== 'answered') return response;
     if (response.status !== 200) return rejectedWith(response.status);
-    const rainfall = parseRainfall(response.body, fords.length, askedAt);
+    const rainfall = parseRainfall(response.body, places.length, askedAt, read);
     return rainfall ? { kind: 'ok', rainfall } : { kind: 'unusable' };
   };
