@@ -64,7 +64,7 @@ describe('a worse thing hides no lesser one', () => {
     const heavy = { ...SNOW, snow: 0.5 };
     await saveAt(10, [0, 17, 24, heavy], [1, 0, 8, heavy], [1, 8, 9, ICE]);
     expect(headline()).toContain('Snow from 5 PM · Ice from Tue 8 AM');
-    expect(dayText(1)).toContain('Ice 8–9 AMSnow 4 in · 12–8 AM');
+    expect(dayText(1)).toContain('Ice 0.05 in · 8–9 AMSnow 4 in · 12–8 AM');
   });
 
   test('the chart has a lane for each of five hazards', async () => {
@@ -168,7 +168,7 @@ describe('the headline', () => {
     await world.standIn.stop();
     await leaveAndReturn(15 * HOUR);
     expect(dayText(0)).not.toContain('Thunder');
-    expect(await listRow()).toMatch(/404\.3Ice tonight/);
+    expect(await listRow()).toMatch(/404\.3Ice 0.05 in tonight/);
   });
 
   test('"heavy" is said of a total, and not of its light hours', async () => {
@@ -240,8 +240,8 @@ describe("Visual Crossing's hours", () => {
   test("sum a night of snow across midnight, and label it as the night's on both its days", async () => {
     const light = { ...SNOW, snow: 0.2, precip: 0.02 };
     await saveAt(10, [0, 20, 24, light], [1, 0, 4, light]);
-    expect(dayText(0)).toContain('Snow 1.6 in overnight · 8 PM–4 AM90% chance · 0.8 in snow');
-    expect(dayText(1)).toContain('Snow 1.6 in overnight · Mon 8 PM–4 AM90% chance · 0.8 in snow');
+    expect(dayText(0)).toContain('Snow 1.6 in overnight · 90% · 8 PM–4 AM0.8 in snow');
+    expect(dayText(1)).toContain('Snow 1.6 in overnight · 90% · Mon 8 PM–4 AM0.8 in snow');
   });
 
   test('spread a later total over its six hours, and at 25° it is not rain', async () => {
@@ -390,7 +390,7 @@ describe('words', () => {
 
   test('three spells from midnight to midnight are "on and off all day"', async () => {
     await saveAt(10, [1, 0, 2, ICE], [1, 10, 12, ICE], [1, 22, 24, ICE]);
-    expect(dayText(1)).toContain('Ice on and off all day');
+    expect(dayText(1)).toContain('Ice 0.3 in · on and off all day');
   });
 
   test('a day with holes in its hours says so', async () => {

@@ -25,13 +25,13 @@ describe("NOAA's thunder", () => {
   test('is named from 6 up to 35 hours after the request, and from 15 later', async () => {
     fromNoaa(
       ...thunderFrom(13, [5, 6, 11, 5]),
-      ...thunderFrom(41, [6, 14]),
+      ...thunderFrom(40, [6, 6, 14]),
       ...thunderFrom(62, [14, 15]),
     );
     await saveAt6('NOAA');
     expect([0, 1, 2].map(day => /Thunderstorms ([^A-Z]+.M)/.exec(detailDay(day))?.[1])).toEqual([
       '1–3 PM',
-      '4–5 PM',
+      '3–5 PM',
       '2–3 PM',
     ]);
   });
@@ -77,7 +77,7 @@ describe("Visual Crossing's stamps", () => {
   test('are the end of the hour in which it falls, and the instant of its gusts', async () => {
     await stamping([1, 15, { ...RAIN, windgust: 50 }], [2, 0, RAIN]);
     expect(detailDay(1)).toContain('Strong gusts 50 mph · 3–4 PM');
-    expect(detailDay(1)).toContain('Rain on and off 2 PM–midnight');
+    expect(detailDay(1)).toContain('Rain 2–3 PM and 11 PM–midnight');
     expect(detailDay(2)).not.toContain('Rain');
   });
 

@@ -99,7 +99,7 @@ describe('a day', () => {
         [1, 2, 4, RAIN],
         [1, 20, 24, RAIN],
       ],
-      ['Rain on and off all day'],
+      ['Rain 2–4 AM and 8 PM–midnight'],
     ],
     [
       'a windy icon over an overcast sky',

@@ -13,6 +13,7 @@ const RANGE = rangeAhead(OPENED, 'NOBO');
 const GOOD_ALERTS = [
   'healthy',
   'badLocation',
+  'minutely',
   'nullFields',
   'nullTemperatures',
   'specFields',
@@ -31,7 +32,7 @@ async function runOpen(faults) {
   jest.clearAllTimers();
   jest.setSystemTime(START);
   device.disk.clear();
-  standIn.reset({ dayCount: 1 });
+  standIn.reset({ dayCount: 3 });
   [standIn, standIn.noaa, standIn.alerts].forEach(
     (service, at) => (service.behaviour.fault = faults[at]),
   );

@@ -27,7 +27,7 @@ import { forecastsOn } from './disk';
 function savedBy(fault, { places, query }, ids) {
   const harmless = ['healthy', 'nullFields', 'specFields'];
   if (places.length === 0) harmless.push('nullTemperatures', 'badLocation');
-  if (!query.has('models')) harmless.push('streamError', 'wrongLength', 'onePlaceBad');
+  if (!query.has('models')) harmless.push('minutely', 'streamError', 'wrongLength', 'onePlaceBad');
   if (harmless.includes(fault)) return ids;
   return fault === 'onePlaceBad' ? ids.slice(1) : undefined;
 }

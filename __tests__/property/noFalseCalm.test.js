@@ -51,16 +51,20 @@ const hoursOf = spells =>
   );
 
 // The oracle: docs/weather.md's tables, written out apart from the app.
+const isFreezing = ({ temp, water, snow, ice }) =>
+  temp <= 30 || (temp <= 32 && (ice || snow > 0 || water === 0));
+
 function factsOf({ temp, chance, water, snow, wind, gust, ...says }, source, hoursAhead) {
   const wet = chance >= 30;
   const ice = says.ice && chance >= 20;
   const chill =
     temp <= 50 && wind > 3 ? 35.74 + 0.6215 * temp + (0.4275 * temp - 35.75) * wind ** 0.16 : temp;
-  const rain = wet && temp > 32 && !(snow > 0 && snow / 10 >= 0.75 * water);
+  const freezing = isFreezing({ temp, water, snow, ice: says.ice });
+  const rain = wet && !freezing && !(snow > 0 && snow / 10 >= 0.75 * water);
   return {
     Thunder: says.thunder && (source === 'NOAA' || chance >= (hoursAhead <= 36 ? 15 : 30)),
     Ice: ice,
-    Snow: wet && ((temp <= 32 && !ice) || (snow > 0 && snow / 10 >= water / 4)),
+    Snow: wet && ((freezing && !ice) || (snow > 0 && snow / 10 >= water / 4)),
     // Thunder speaks for the rain of its own hours.
     '(Rain|rain|Thunder)': rain,
     'Cold rain': rain && temp <= 45 && chance >= 50,
@@ -72,7 +76,7 @@ function factsOf({ temp, chance, water, snow, wind, gust, ...says }, source, hou
 
 const SUMS = {
   '^Snow': hour => hour.snow,
-  'Heavy rain': ({ temp, water, snow }) => (temp > 32 ? Math.max(water - snow / 10, 0) : 0),
+  'Heavy rain': hour => (isFreezing(hour) ? 0 : Math.max(hour.water - hour.snow / 10, 0)),
 };
 
 const EDITS = {

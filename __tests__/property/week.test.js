@@ -91,8 +91,8 @@ test("a cell's chance is its highest hour's, and its amount adds up to its hours
       const share = hour => Math.min(hour + 1, to) - Math.max(hour, from);
       const inches = sumBy(hours, hour => airIn(spells, hour).amountIn * share(hour));
       const chance = Math.max(0, ...hours.map(hour => airIn(spells, hour).chance));
-      const [, shownChance = 0, shownInches = 0] =
-        /^(\d+)%(?:.· ([\d.]+).in)?/.exec(cell.wet) ?? [];
+      const [, shownChance = 0] = /^(\d+)%/.exec(cell.wet) ?? [];
+      const [, shownInches = 0] = /([\d.]+).in/.exec(cell.wet) ?? [];
       expect(Number(shownChance)).toBe(chance);
       expect(Math.abs(shownInches - inches)).toBeLessThan(inches < 0.1 ? 0.006 : 0.051);
       if (inches > 0) wetCells += 1;

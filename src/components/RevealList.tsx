@@ -1,5 +1,13 @@
 import clamp from 'lodash/clamp';
-import { createContext, use, useLayoutEffect, useRef, useState, type RefObject } from 'react';
+import {
+  createContext,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type RefObject,
+} from 'react';
 import {
   FlatList,
   View,
@@ -47,6 +55,10 @@ function createAnchor(reveal: number, list: RefObject<Scroller | null>) {
       heldTop = topOf(at);
       gap = heldTop - (list.current?.getNativeScrollRef()?.scrollTop ?? 0);
     },
+    /** What is touched above the rows keeps its own place as it grows. */
+    release() {
+      index = -1;
+    },
     /** A row that the user has scrolled out of view is let go. */
     scrolled(to: number, viewHeight: number) {
       if (viewHeight === 0) return;
@@ -82,10 +94,10 @@ function Cell({ index, onLayout, style, children }: ViewProps & { index: number 
   );
 }
 
-type Props<Item> = FlatListProps<Item> & { reveal?: number };
+type Props<Item> = FlatListProps<Item> & { reveal?: number; header?: ReactNode };
 
 /** A list that may open at one row, and that keeps that row, or the one last touched, in view. */
-export function RevealList<Item>({ reveal = -1, ...rest }: Props<Item>) {
+export function RevealList<Item>({ reveal = -1, header, ...rest }: Props<Item>) {
   const list = useRef<FlatList<Item>>(null);
   const [anchor] = useState(() => createAnchor(reveal, list));
   // Before the first frame, and again once laid out: a phone may not have mounted the rows yet.
@@ -94,6 +106,11 @@ export function RevealList<Item>({ reveal = -1, ...rest }: Props<Item>) {
     <Anchor value={anchor}>
       <FlatList
         ref={list}
+        ListHeaderComponent={
+          <View onTouchStart={anchor.release} onPointerDown={anchor.release}>
+            {header}
+          </View>
+        }
         CellRendererComponent={Cell}
         initialNumToRender={Math.max(reveal, 0) + SCREENFUL}
         onContentSizeChange={() => anchor.holdAt()}

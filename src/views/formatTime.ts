@@ -14,6 +14,7 @@ import {
 import { withUnit } from './format';
 
 const ALL_DAY_MS = 20 * HOUR_MS;
+const FAR_APART_MS = 6 * HOUR_MS;
 const MOST_AGE_IN_HOURS = 71;
 
 export const formatWeekday = (date: string) => weekdayOf(date).slice(0, 3);
@@ -88,11 +89,13 @@ function formatSpan({ from, to }: Span, date: string) {
   return `${day}${start}${TO}${endDay}${formatRowHour(to)}`;
 }
 
-/** One range, as read on `date`: "4–8 AM", "on and off 4 AM–5 PM" or "all day". */
+/** One range, as read on `date`: "4–8 AM", "on and off 4 AM–5 PM" or "all day". Two far apart each have their own. */
 export function formatSpans(spans: Span[], date: string) {
   const first = spans[0];
   const last = spans.at(-1);
   if (!first || !last) return '';
+  const isTwoApart = spans.length === 2 && last.from - first.to >= FAR_APART_MS;
+  if (isTwoApart) return spans.map(span => formatSpan(span, date)).join(' and ');
   const whole = { from: first.from, to: last.to };
   const isWithinDate = whole.from >= instantOf(date, 0) && whole.to <= instantOf(date, 24);
   const isAllDay = isWithinDate && whole.to - whole.from >= ALL_DAY_MS;

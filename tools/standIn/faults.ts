@@ -1,7 +1,7 @@
 export const FAULTS = [
   'healthy',
   // Error statuses.
-  ...(['badLocation', 'badKey', 'busy', 'quota', 'serverError'] as const),
+  ...(['badLocation', 'badKey', 'busy', 'quota', 'minutely', 'serverError'] as const),
   // Status 200.
   ...(['loginPage', 'cutOff', 'noDays', 'oversized', 'nullFields', 'nullTemperatures'] as const),
   ...(['specFields', 'streamError', 'wrongLength', 'onePlaceBad'] as const),

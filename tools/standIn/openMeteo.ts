@@ -189,6 +189,7 @@ export const openMeteo: Protocol<Forecasts> = {
     badKey: error(401, 'Unauthorized'),
     busy: error(429, 'Too many concurrent requests'),
     quota: error(429, LIMITS[2]!.reason),
+    minutely: error(429, LIMITS[0]!.reason),
     serverError: error(503, 'The service is overloaded'),
     noDays: () => ({ status: 200, body: STREAM_ERROR }),
     streamError: places => ({

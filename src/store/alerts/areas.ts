@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import uniq from 'lodash/uniq';
 import { PLACES } from '../trail/places';
 import { idsIn, type Range } from '../trail/range';
@@ -16,3 +17,7 @@ export function codesToAsk(range: Range) {
   const north = PLACES.filter(({ mile }) => mile >= range.toMile).slice(0, 1);
   return codesOf([...idsIn(range), ...[...south, ...north].map(({ id }) => id)]);
 }
+
+const trailCodes = once(() => new Set(Object.values(AREAS).flat()));
+
+export const isTrailCode = (code: string) => trailCodes().has(code);

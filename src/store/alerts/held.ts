@@ -29,7 +29,7 @@ export interface AlertReport {
   unplacedEvents: string[];
 }
 
-/** `asked` is all of `codes`, or only their counties if the zones were refused. */
+/** `asked` is all of `codes`, or only their counties if the zones were refused. A county's reply has its zones' alerts too. */
 export type AlertCheck = AlertReport & { codes: string[]; asked: string[]; at: number };
 
 /** A whole reply replaces what was held for the codes asked, and only those. */
@@ -40,7 +40,7 @@ export function withCheck(held: HeldAlerts, check: AlertCheck, now: number): Hel
     const last = held.checkedAt[code] ?? 0;
     return isWhole && (last <= at || last > now);
   };
-  const replaced = check.asked.filter(isNews);
+  const replaced = check.codes.filter(isNews);
   const left = held.items
     .map(alert =>
       unplacedEvents.includes(alert.event)
@@ -58,7 +58,7 @@ export function withCheck(held: HeldAlerts, check: AlertCheck, now: number): Hel
     ...alert,
     codes: union(alert.codes, keptById[alert.id]?.codes),
   }));
-  const checked = Object.fromEntries(check.codes.filter(isNews).map(code => [code, at]));
+  const checked = Object.fromEntries(replaced.map(code => [code, at]));
   return { items: unionBy(fresh, kept, 'id'), checkedAt: { ...held.checkedAt, ...checked } };
 }
 

@@ -22,6 +22,8 @@ export interface Notice extends Pick<Alert, 'id' | 'event' | 'severity' | 'isByC
   onset: number;
   /** Null is until further notice. */
   ends: number | null;
+  /** One with no end goes some days after its message has expired. */
+  shownUntil: number;
   mayHaveEnded: boolean;
   miles: Span[];
   alerts: Alert[];
@@ -68,6 +70,7 @@ function noticeOf(alerts: Alert[], area: Footprint, now: number): Notice {
     isByCounty,
     onset: Math.min(...alerts.map(({ onset }) => onset ?? 0)),
     ends: ends.length > 0 && ends.length === sure.length ? Math.max(...ends) : null,
+    shownUntil: Math.max(...alerts.map(shownUntil)),
     mayHaveEnded: sure.length === 0,
     miles: joinSpans([...covered.flatMap(({ miles }) => miles), ...atPlaces]),
     alerts,
@@ -104,5 +107,5 @@ export function fold<Some extends Notice>(notices: Some[]) {
   return { shown, folded };
 }
 
-export const isInForceDuring = ({ onset, ends }: Notice, span: Span) =>
-  overlap(span, { from: onset, to: ends ?? Infinity });
+export const isInForceDuring = (notice: Notice, span: Span) =>
+  overlap(span, { from: notice.onset, to: notice.ends ?? notice.shownUntil });

@@ -1,7 +1,18 @@
+import difference from 'lodash/difference';
 import mapValues from 'lodash/mapValues';
+import uniq from 'lodash/uniq';
 import type { SourceId } from '../session/sourceIds';
+import { RAIN_SOURCE } from '../sources/catalogue';
 import { stopsSource, wasAnswered, type Failure, type Outcome } from '../sources/source';
-import { hasGoneDown, SILENCE_WHEN_DOWN_MS, withoutMisses, type Health } from './health';
+import {
+  hasGoneDown,
+  SILENCE_WHEN_DOWN_MS,
+  SOUND,
+  withoutMisses,
+  type Health,
+  type ServiceId,
+} from './health';
+import { bookSpeed, shareOutLink } from './linkSpeed';
 import { isAnythingPending } from './progress';
 import { STRIKES_A_TURN } from './routing';
 import {
@@ -18,8 +29,6 @@ import {
 
 const ERRORS_THAT_FAIL = 3;
 const QUICK_REPLY_MS = 4000;
-/** An opened place that takes longer shows a weak link. */
-const WEAK_REPLY_MS = 2000;
 /** Before an errand's second and third tries. */
 const SERVER_ERROR_PAUSES_MS = [2000, 6000];
 
@@ -47,7 +56,22 @@ export function forgetMisses(run: Run) {
   }
 }
 
-function bookRefusal(health: Health, failure: Failure) {
+/** A source whose rest is over is asked again for the places that it turned away. */
+export function endRests(run: Run, now: number) {
+  for (const sourceId of run.sourceIds) {
+    const health = run.health[sourceId];
+    if ((health.restsUntil ?? Infinity) > now) continue;
+    run.health[sourceId] = { ...SOUND, answeredAt: health.answeredAt, hasRested: true };
+    for (const job of Object.values(run.jobs)) {
+      if (job?.refusals[sourceId]?.kind === 'limited') delete job.refusals[sourceId];
+    }
+  }
+}
+
+function bookRefusal(health: Health, failure: Failure, at: number) {
+  if (failure.kind === 'outranked') return;
+  if (failure.kind === 'limited' && failure.restMs && !health.hasRested)
+    health.restsUntil = at + failure.restMs;
   health.errorsInARow += 1;
   const isFailing = health.errorsInARow >= ERRORS_THAT_FAIL;
   if (isFailing) health.failingBy = failure;
@@ -56,7 +80,7 @@ function bookRefusal(health: Health, failure: Failure) {
   if (stopsSource(failure) || isHopeless) health.stoppedBy = failure;
 }
 
-function bookPlace(job: Job, sourceId: SourceId, health: Health, outcome: Outcome) {
+function bookPlace(job: Job, sourceId: SourceId, health: Health, outcome: Outcome, at: number) {
   if (outcome.kind === 'ok') {
     job.stage = 'writing';
     job.failure = undefined;
@@ -67,18 +91,25 @@ function bookPlace(job: Job, sourceId: SourceId, health: Health, outcome: Outcom
   job.failure = outcome;
   if (wasAnswered(outcome)) {
     job.refusals[sourceId] = outcome;
-    bookRefusal(health, outcome);
+    bookRefusal(health, outcome, at);
   } else {
     const strikes = outcome.kind === 'timeout' ? STRIKES_A_TURN : 1;
     job.strikes[sourceId] = (job.strikes[sourceId] ?? 0) + strikes;
   }
 }
 
+/** An errand has no backup, so an error that may pass is worth two more tries. */
+function pauseAfter(outcome: Outcome, errorsSoFar: number) {
+  const pause = SERVER_ERROR_PAUSES_MS[errorsSoFar];
+  if (outcome.kind === 'rejected') return outcome.isServerError ? pause : undefined;
+  if (outcome.kind !== 'limited' || !pause) return undefined;
+  return outcome.isQuota ? outcome.restMs : pause;
+}
+
 function bookErrand(run: Run, flight: Flight, outcome: Outcome, at: number) {
   const errand = run.errands.find(one => isSameErrand(one, flight));
   if (!errand || !wasAnswered(outcome)) return;
-  const isServerError = outcome.kind === 'rejected' && outcome.isServerError;
-  const pause = isServerError ? SERVER_ERROR_PAUSES_MS[errand.serverErrors] : undefined;
+  const pause = pauseAfter(outcome, errand.serverErrors);
   if (outcome.kind === 'ok') {
     run.errands = run.errands.filter(one => one !== errand);
   } else if (pause) {
@@ -95,8 +126,6 @@ function bookAnswer(run: Run, flight: Flight, at: number) {
   run.answeredAt = at;
   run.offline = false;
   if (at - flight.sentAt < QUICK_REPLY_MS) run.isSlow = false;
-  if (isForPlaces(flight) && run.awaited.some(({ openedId }) => flight.subjects.includes(openedId)))
-    run.isWeak = at - flight.sentAt > WEAK_REPLY_MS;
 }
 
 /** A request that vanishes says nothing of the link's speed. One that starves beside another does. */
@@ -110,16 +139,30 @@ function bookMiss(run: Run, flight: Flight, failure: Outcome, wasHeard: boolean,
     one.isDown ||= hasGoneDown(one, Math.abs(at - hopeOf(run)), wasHeard);
 }
 
-/** A service that has never answered is itself to blame, but only while others still do. */
+/** While just one server is silent and another has answered in this run, it is to blame and not the signal. */
 export function judgeSignal(run: Run, at: number) {
-  const down = Object.values(run.health).filter(({ isDown }) => isDown);
+  const services = Object.entries(run.health) as [ServiceId, Health][];
+  const serversThat = (applies: (health: Health) => boolean) =>
+    uniq(
+      services
+        .filter(([, health]) => applies(health))
+        .map(([id]) => (id === 'rain' || id === 'snow' ? RAIN_SOURCE : id)),
+    );
+  const silent = serversThat(({ isDown, timeouts }) => isDown || timeouts > 0);
+  const answered = serversThat(({ answeredAt }) => answeredAt !== null);
+  if (silent.length === 1 && difference(answered, silent).length > 0) return;
+  // A service that has never answered is itself to blame, but only while others still do.
   const isAllQuiet = run.answeredAt === null || at - run.answeredAt >= SILENCE_WHEN_DOWN_MS;
-  const isBlameless = ({ answeredAt }: Health) => isAllQuiet || answeredAt !== null;
-  run.offline ||= down.some(isBlameless) && !isAnythingPending(run);
+  const isBlameless = ({ isDown, answeredAt }: Health) =>
+    isDown && (isAllQuiet || answeredAt !== null);
+  run.offline ||= Object.values(run.health).some(isBlameless) && !isAnythingPending(run);
 }
 
 export function bookEnding(run: Run, { flight, outcomes, at }: Ending) {
-  const wasHeard = run.inFlight.some(({ id, isHeard }) => id === flight.id && isHeard);
+  shareOutLink(run, at);
+  const flown = run.inFlight.find(({ id }) => id === flight.id);
+  const wasHeard = !!flown?.isHeard;
+  if (flown && outcomes[0]?.kind === 'ok') bookSpeed(run, flown);
   takeOutOfFlight(run, flight);
   const miss = outcomes.find(outcome => !wasAnswered(outcome));
   if (miss) bookMiss(run, flight, miss, wasHeard, at);
@@ -130,7 +173,7 @@ export function bookEnding(run: Run, { flight, outcomes, at }: Ending) {
     if (!isForPlaces(flight)) return bookErrand(run, flight, outcome, at);
     const job = run.jobs[flight.subjects[index] ?? ''];
     if (job && !wasCrowdedOut(flight, outcome))
-      bookPlace(job, flight.serviceId, run.health[flight.serviceId], outcome);
+      bookPlace(job, flight.serviceId, run.health[flight.serviceId], outcome, at);
   });
   if (miss) judgeSignal(run, at);
 }

@@ -1,6 +1,7 @@
 import zipObject from 'lodash/zipObject';
 import { alertsChecked } from '../alerts/slice';
 import type { Forecast } from '../forecasts/forecast';
+import { isThin } from '../forecasts/hours';
 import { checkReplacement } from '../forecasts/replacement';
 import { selectForecasts } from '../forecasts/selectors';
 import { pastSnowOf } from '../rainfall/recentSnow';
@@ -53,11 +54,11 @@ export function createCouriers(
         return checkReplacement(asked, reply.weather[at], held[placeId]);
       });
       const accepted = verdicts.flatMap(verdict => (verdict.kind === 'ok' ? verdict.forecast : []));
-      const outcomes = verdicts.map(verdict =>
-        verdict.kind === 'ok' ? { kind: verdict.kind } : verdict,
+      const outcomes = verdicts.map((verdict): Outcome =>
+        verdict.kind === 'ok' ? { kind: isThin(verdict.forecast) ? 'thin' : 'ok' } : verdict,
       );
       // Where the reply is refused, the held forecast may still be waiting to be written.
-      const refusedIds = placeIds.filter((_, at) => outcomes[at]?.kind !== 'ok');
+      const refusedIds = placeIds.filter((_, at) => verdicts[at]?.kind !== 'ok');
       const keep = () => Promise.all([...accepted.map(save), ...refusedIds.map(cache.retry)]);
       return { outcomes, keep };
     };

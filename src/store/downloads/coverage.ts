@@ -7,10 +7,12 @@ import {
   isDue,
   isStale,
   isUsable,
+  ONE_SAVE_MS,
   worstAgeOf,
   type Clock,
   type ForecastsById,
 } from '../forecasts/forecast';
+import { isThin } from '../forecasts/hours';
 import { idsIn, isSameRange, type Range } from '../trail/range';
 import { hasAlertsAsOf } from './errands';
 import { isErrandPending, isPlacePending } from './progress';
@@ -52,11 +54,18 @@ export function coverageOf(
   const countedIds = aheadIds.every(isSaved) ? [...aheadIds, ...missingIds] : aheadIds;
   const saved = compact(countedIds.filter(isSaved).map(id => stored[id]));
   const onPhone = compact(allIds.filter(isSaved).map(id => stored[id]));
-  const { latest } = run;
+  const isPending = allIds.some(id => isPlacePending(run, id));
+  const { latest, awaited } = run;
   // After an Update, a forecast in its range is current only if it is under 15 minutes old.
-  const askedBefore =
-    latest && ranges.some(range => isSameRange(range, latest)) ? dueBeforeOf(latest, clock.now) : 0;
-  const dueBefore = Math.max(askedBefore, clock.now - DUE_AFTER_MS);
+  const isAsked = latest && ranges.some(range => isSameRange(range, latest));
+  const isAnswered = !awaited.some(open => latest && isSameRange(open, latest));
+  const askedBefore = isAsked && (isPending || isAnswered) ? dueBeforeOf(latest, clock.now) : 0;
+  // Time alone makes no finished save unfinished, so the rest are measured against the newest.
+  const newestAt = Math.min(Math.max(0, ...onPhone.map(({ fetchedAt }) => fetchedAt)), clock.now);
+  const dueBefore = Math.max(
+    askedBefore,
+    isPending ? clock.now - DUE_AFTER_MS : newestAt - ONE_SAVE_MS,
+  );
   const alertStates = ranges.map(range => alertErrandState(run, idsIn(range)));
   // Alerts must be as new as the oldest forecast, and as the open that asked for them.
   const oldestAt = Math.min(clock.now, ...onPhone.map(({ fetchedAt }) => fetchedAt));
@@ -75,7 +84,8 @@ export function coverageOf(
     onPhoneCount: onPhone.length,
     oldestOfAll: worstAgeOf(onPhone, clock),
     hasStale: onPhone.some(forecast => isStale(forecast, clock)),
-    isPending: allIds.some(id => isPlacePending(run, id)),
+    hasThin: onPhone.some(isThin),
+    isPending,
     awaitsAlerts: alertStates.includes('pending'),
     hasAlerts: ranges.every(hasOwnAlerts),
   };
@@ -90,5 +100,5 @@ export function markOf(coverage: Coverage): Mark {
   if (saved < total) return 'partial';
   if (coverage.hasStale) return 'stale';
   const isHalfUpdated = current > 0 && current < total;
-  return coverage.hasAlerts && !isHalfUpdated ? 'tick' : 'partial';
+  return coverage.hasAlerts && !coverage.hasThin && !isHalfUpdated ? 'tick' : 'partial';
 }

@@ -3,7 +3,8 @@ import { clockTicked } from '../session/slice';
 import type { StoreAccess } from '../state';
 import type { Couriers } from './couriers';
 import { LONGEST_PAUSE_MS } from './health';
-import { followAnsweredOpens } from './planning';
+import { isWeak } from './linkSpeed';
+import { followAnsweredOpens, planQueue } from './planning';
 import { isUnfinished } from './progress';
 import { nextSteps } from './queue';
 import { isForPlaces, type Flight, type Run } from './run';
@@ -11,6 +12,9 @@ import { runEvents } from './slice';
 
 /** Through a gap in the signal that is no longer than this, the screen stays awake. */
 const AWAKE_AFTER_ANSWER_MS = 90_000;
+
+const restEndsOf = ({ health }: Run) =>
+  Object.values(health).flatMap(({ restsUntil }) => restsUntil ?? []);
 
 export type Downloader = ReturnType<typeof createDownloader>;
 
@@ -31,7 +35,7 @@ export function createDownloader(
     const canceller = new AbortController();
     cancellers.set(flight.id, canceller);
     dispatch(runEvents.requestSent(flight));
-    const onHeard = () => dispatch(runEvents.requestHeard(flight.id));
+    const onHeard = () => dispatch(runEvents.requestHeard({ id: flight.id, at: now() }));
     const delivery = await couriers[flight.serviceId]?.(flight, {
       cancel: canceller.signal,
       onHeard,
@@ -41,8 +45,10 @@ export function createDownloader(
     // Against the last minute's tick, what has just arrived would be from the future.
     dispatch(clockTicked(now()));
     const ending = { flight, outcomes: delivery.outcomes, at: now() };
+    const wasWeak = isWeak(getState().run);
     dispatch(runEvents.requestEnded(ending));
     if (isForPlaces(flight)) followAnsweredOpens(access, ending);
+    if (isWeak(getState().run) !== wasWeak) planQueue(access);
     // The link need not wait for the disk.
     advance();
     await delivery.keep?.();
@@ -66,6 +72,7 @@ export function createDownloader(
   function advance() {
     clearTimeout(alarm);
     if (isStopped) return;
+    if (restEndsOf(getState().run).some(at => at <= now())) dispatch(runEvents.restsEnded(now()));
     const { run, limits, session } = getState();
     const steps = nextSteps(run, {
       now: now(),
@@ -78,10 +85,19 @@ export function createDownloader(
         cancel(step.displaced.id);
         dispatch(runEvents.requestDisplaced(step.displaced));
       }
-      send({ ...step.send, id: ++lastFlightId, sentAt: now(), isHeard: false });
+      send({
+        ...step.send,
+        id: ++lastFlightId,
+        sentAt: now(),
+        isHeard: false,
+        linkMs: session.inFront ? 0 : null,
+      });
       return advance();
     }
-    const wakeTimes = steps.flatMap(one => ('wakeAt' in one && one.wakeAt) || []);
+    const wakeTimes = [
+      ...steps.flatMap(one => ('wakeAt' in one && one.wakeAt) || []),
+      ...restEndsOf(run),
+    ];
     if (wakeTimes.length > 0)
       alarm = setTimeout(advance, Math.min(...wakeTimes.map(at => at - now()), LONGEST_PAUSE_MS));
     holdScreen(run, wakeTimes.length > 0);

@@ -28,6 +28,9 @@ export interface Health {
   failingBy?: Failure;
   /** A stopped source is not asked at all. */
   stoppedBy?: Failure;
+  /** When a stop that is known to be short is over. A source has one such rest in a run. */
+  restsUntil?: number;
+  hasRested?: boolean;
 }
 
 export const SOUND: Health = {

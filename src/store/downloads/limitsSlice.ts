@@ -17,7 +17,7 @@ export const limitsSlice = createSlice({
         if (!outcome || !isForPlaces(flight)) return;
         if (wasCrowdedOut(flight, outcome)) {
           limits.narrowedAt[flight.serviceId] = at;
-        } else if (stopsSource(outcome)) {
+        } else if (stopsSource(outcome) && !('restMs' in outcome)) {
           limits.stops[flight.serviceId] = { at, failure: outcome };
         }
       })

@@ -1,10 +1,12 @@
+import type { Forecast } from '../forecasts/forecast';
 import { RAIN_SOURCE } from '../sources/catalogue';
 import { wasAnswered, wasRefused } from '../sources/source';
 import type { RootState, StoreAccess } from '../state';
 import { idsIn, isSameRange, type Range } from '../trail/range';
 import type { Ending } from './bookkeeping';
 import { alertsErrandFor, fallenErrandsFor, hasAlertsAsOf, isFallenDue } from './errands';
-import { sourcesLeft } from './routing';
+import { isWeak } from './linkSpeed';
+import { isSecondBest, sourcesLeft } from './routing';
 import { dueBeforeOf, wasCrowdedOut } from './run';
 import type { Segment } from './segments/segment';
 import { segmentOpened } from './segments/slice';
@@ -49,7 +51,9 @@ export function planQueue({ dispatch, getState }: StoreAccess) {
   const isAwaited = awaited.some(({ openedId }) => openedId === latest.openedId);
   if (isAwaited && sourcesLeft(run, latest.openedId).length > 0) return;
   const others = { segments: segments.items, awaited };
-  dispatch(runEvents.queuePlanned(wantedIds(latest, others, forecasts.stored, session)));
+  const isAlsoDue = (held?: Forecast) =>
+    run.isUpdate && !isWeak(run) && isSecondBest(held, run.sourceIds);
+  dispatch(runEvents.queuePlanned(wantedIds(latest, others, forecasts.stored, session, isAlsoDue)));
   dispatch(runEvents.errandsPlanned(errandsLeftOver(getState())));
 }
 

@@ -71,7 +71,9 @@ export function hindranceAt(run: Run, placeIds: string[]) {
     );
     if (hindered.length === 0) return undefined;
     const { stoppedBy, failingBy } = run.health[sourceId];
-    const refusal = hindered.map(({ job }) => job.refusals[sourceId]).find(Boolean);
+    const refusal = hindered
+      .map(({ job }) => job.refusals[sourceId])
+      .find(one => one && one.kind !== 'outranked');
     return (
       stoppedBy ??
       refusal ??
@@ -83,14 +85,16 @@ export function hindranceAt(run: Run, placeIds: string[]) {
     const failure = troubleOf(sourceId);
     return failure ? [{ sourceId, failure }] : [];
   });
+  const lighter = jobs.filter(
+    ({ id, job: { deliveredBy } }) =>
+      deliveredBy === preferredSources(run, id)[0] && deliveredBy !== usualSources(run, id)[0],
+  );
   return {
     isDiskFull: jobs.some(({ job }) => job.failure?.kind === 'unwritten'),
     troubles,
     /** The source that has delivered in place of the usual one, because the link is weak. */
-    lighterId: jobs.find(
-      ({ id, job: { deliveredBy } }) =>
-        deliveredBy === preferredSources(run, id)[0] && deliveredBy !== usualSources(run, id)[0],
-    )?.job.deliveredBy,
+    lighterId: lighter[0]?.job.deliveredBy,
+    lighterCount: lighter.length,
     /** Only one that has delivered, and is not in trouble itself. */
     backupId: uniq(backups).find(id => !troubles.some(({ sourceId }) => sourceId === id)),
   };

@@ -4,6 +4,7 @@ import type { SourceId } from '../session/sourceIds';
 import { RAIN_SOURCE, SOURCES } from '../sources/catalogue';
 import { DAY_MS } from '../trail/calendar';
 import { LONGEST_PAUSE_MS, nextProbeAt, type ServiceId } from './health';
+import { isInDoubt } from './linkSpeed';
 import { sourceFor, sourcesLeft, STRIKES_A_TURN } from './routing';
 import { hopeOf, isForPlaces, type Errand, type Flight, type Run } from './run';
 
@@ -83,7 +84,8 @@ function probe(
 function stepForSource(run: Run, sourceId: SourceId, circumstances: Circumstances): Step {
   const waiting = waitingIds(run);
   const isOneAtATime = isNarrow(sourceId, circumstances);
-  const width = isOneAtATime || run.isSlow ? 1 : SOURCES[sourceId].width;
+  const isTimingLink = isInDoubt(run) && !SOURCES[sourceId].hasSmallReplies;
+  const width = isOneAtATime || run.isSlow || isTimingLink ? 1 : SOURCES[sourceId].width;
   if (run.health[sourceId].isDown) {
     const stranded = waiting.find(
       id => !sourceFor(run, id) && sourcesLeft(run, id).includes(sourceId),

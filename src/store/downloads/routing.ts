@@ -1,22 +1,30 @@
 import sortBy from 'lodash/sortBy';
+import type { Forecast } from '../forecasts/forecast';
+import { isThin } from '../forecasts/hours';
 import type { SourceId } from '../session/sourceIds';
 import { SOURCES } from '../sources/catalogue';
 import { findPlace } from '../trail/places';
 import type { ServiceId } from './health';
+import { isWeak } from './linkSpeed';
 import type { Run } from './run';
 
 /** A place that has had this many from one source is asked of the other. A timeout is worth them all. */
 export const STRIKES_A_TURN = 3;
 
 /** The chosen source, but for a high point the one that gives a chance of thunder. */
-export function usualSources({ sourceIds }: Run, placeId: string) {
+export function usualSources({ sourceIds }: Pick<Run, 'sourceIds'>, placeId: string) {
   const isHighPoint = findPlace(placeId)?.kind === 'highPoint';
   return isHighPoint ? sortBy(sourceIds, id => !SOURCES[id].givesThunderChance) : sourceIds;
 }
 
+/** It is held from the backup, or is thin, and an Update on a good link asks for better. */
+export const isSecondBest = (forecast: Forecast | undefined, sourceIds: SourceId[]) =>
+  !!forecast &&
+  (isThin(forecast) || forecast.sourceId !== usualSources({ sourceIds }, forecast.placeId)[0]);
+
 export function preferredSources(run: Run, placeId: string) {
   const usual = usualSources(run, placeId);
-  const isOfTheRest = run.isWeak && placeId !== run.latest?.openedId;
+  const isOfTheRest = isWeak(run) && placeId !== run.latest?.openedId;
   return isOfTheRest ? sortBy(usual, id => !SOURCES[id].hasSmallReplies) : usual;
 }
 

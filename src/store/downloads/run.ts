@@ -43,6 +43,8 @@ export interface Flight {
   isProbe: boolean;
   /** Its reply has begun to arrive. */
   isHeard: boolean;
+  /** Its share of the time since then. Null if the app has been left meanwhile. */
+  linkMs: number | null;
 }
 
 /** Everything that downloading is doing. An open or an Update starts it afresh. */
@@ -70,8 +72,11 @@ export interface Run {
   refusedAt: number | null;
   /** Replies are starving each other, so one runs at a time. */
   isSlow: boolean;
-  /** The opened place's reply was slow, so the rest come from the source with the smallest. */
-  isWeak: boolean;
+  /** How many large replies in a row were slow to arrive. See linkSpeed.ts. */
+  slowReplies: number;
+  sharedOutAt: number;
+  /** The hiker has tapped Update, so what is held from the backup is due too. */
+  isUpdate: boolean;
   offline: boolean;
 }
 
@@ -90,7 +95,9 @@ export const IDLE_RUN: Run = {
   answeredAt: null,
   refusedAt: null,
   isSlow: false,
-  isWeak: false,
+  slowReplies: 0,
+  sharedOutAt: 0,
+  isUpdate: false,
   offline: false,
 };
 

@@ -5,10 +5,12 @@ import pickBy from 'lodash/pickBy';
 import union from 'lodash/union';
 import uniqWith from 'lodash/uniqWith';
 import { offlineDataCleared } from '../session/events';
+import { appLeft } from '../session/slice';
 import type { SourceId } from '../session/sourceIds';
 import { isSameRange } from '../trail/range';
 import {
   bookEnding,
+  endRests,
   forgetMisses,
   judgeSignal,
   setStageOf,
@@ -17,6 +19,7 @@ import {
 } from './bookkeeping';
 import { SOUND, type Health } from './health';
 import { hasRested, type Limits } from './limits';
+import { discountFlights, shareOutLink } from './linkSpeed';
 import {
   IDLE_RUN,
   isSameErrand,
@@ -81,7 +84,8 @@ export const runSlice = createSlice({
       wake(run, payload);
       run.latest = open;
       run.untold = wasAskedFor ? payload.cause : null;
-      run.isWeak = false;
+      run.slowReplies = 0;
+      run.isUpdate = payload.cause === 'update';
       run.awaited = [open, ...earlier];
       run.jobs = pickBy(run.jobs, (job, id) => {
         const isFetchedAgain = id === open.openedId && job?.stage === 'writing';
@@ -121,7 +125,8 @@ export const runSlice = createSlice({
       // A request that a probe displaces never ends, so its silence is judged here.
       judgeSignal(run, flight.sentAt);
     },
-    requestHeard(run, { payload: id }: PayloadAction<number>) {
+    requestHeard(run, { payload: { id, at } }: PayloadAction<{ id: number; at: number }>) {
+      shareOutLink(run, at);
       const flight = run.inFlight.find(one => one.id === id);
       if (flight) flight.isHeard = true;
     },
@@ -130,6 +135,9 @@ export const runSlice = createSlice({
     },
     requestEnded(run, { payload }: PayloadAction<Ending>) {
       bookEnding(run, payload);
+    },
+    restsEnded(run, { payload: now }: PayloadAction<number>) {
+      endRests(run, now);
     },
     writeEnded(run, { payload }: PayloadAction<{ placeId: string; isSaved: boolean }>) {
       const job = run.jobs[payload.placeId];
@@ -162,7 +170,9 @@ export const runSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(offlineDataCleared, ({ offline, shown }) => ({ ...IDLE_RUN, offline, shown })),
+    builder
+      .addCase(appLeft, discountFlights)
+      .addCase(offlineDataCleared, ({ offline, shown }) => ({ ...IDLE_RUN, offline, shown })),
 });
 
 export const runEvents = runSlice.actions;

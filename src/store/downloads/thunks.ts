@@ -14,6 +14,7 @@ import { idsIn, isSameRange, type Range } from '../trail/range';
 import { areAlertsDue, fallenErrandsFor } from './errands';
 import { alertsErrandsFor, errandsLeftOver, fallenErrandsDue, planQueue } from './planning';
 import { isPlacePending } from './progress';
+import { isSecondBest } from './routing';
 import { dueBeforeOf, type OpenCause } from './run';
 import { partsOutside, type SavedRow } from './segments/savedRows';
 import { placeIdsOf } from './segments/segment';
@@ -77,8 +78,10 @@ export const updateRange =
   (dispatch, getState) => {
     dispatch(tick());
     const { forecasts, session } = getState();
+    const { sourceIds } = wakingOf(getState(), true);
     const isOld = (id: string) =>
       id in forecasts.unsaved ||
+      isSecondBest(forecasts.stored[id], sourceIds) ||
       isDue(forecasts.stored[id], session, session.now - UPDATE_AFTER_MS);
     if (idsIn(range).some(isOld)) return dispatch(fetchRange(range, 'update'));
     dispatch(toastRaised('nothingToUpdate'));

@@ -2,7 +2,14 @@ import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { isDue, isStale, isUsable, type Clock, type ForecastsById } from '../forecasts/forecast';
+import {
+  isDue,
+  isStale,
+  isUsable,
+  type Clock,
+  type Forecast,
+  type ForecastsById,
+} from '../forecasts/forecast';
 import { DAY_MS } from '../trail/calendar';
 import { findPlace } from '../trail/places';
 import { idsIn } from '../trail/range';
@@ -21,9 +28,11 @@ export function wantedIds(
   others: { segments: Segment[]; awaited: Open[] },
   forecasts: ForecastsById,
   clock: Clock,
+  isAlsoDue = (_: Forecast | undefined) => false,
 ) {
   const due = range.aheadIds.filter(
-    id => findPlace(id) && isDue(forecasts[id], clock, range.dueBefore),
+    id =>
+      findPlace(id) && (isDue(forecasts[id], clock, range.dueBefore) || isAlsoDue(forecasts[id])),
   );
   const [needed, merelyDue] = partition(due, id => {
     const forecast = forecasts[id];

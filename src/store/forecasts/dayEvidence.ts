@@ -1,8 +1,16 @@
+import partition from 'lodash/partition';
 import { HOUR_MS, instantOf, startOfHour } from '../trail/calendar';
 import { onceEachKey } from '../trail/remember';
 import { hasSky } from './falls';
 import type { Day, Forecast, Hour } from './forecast';
-import { hazardsOfDay, hazardsOfHour, isOfSum, mergeHazards, type Hazard } from './hazards';
+import {
+  hazardsOfDay,
+  hazardsOfHour,
+  isOfSum,
+  mergeHazards,
+  worstFirst,
+  type Hazard,
+} from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
 import { sumsOn } from './sums';
 
@@ -32,10 +40,12 @@ export const evidenceOf = onceEachKey((forecast: Forecast, day: Day) => {
   // The source's daily figures include its observations.
   const daily = hasObserved ? undefined : day;
   const dailyHazards = daily ? hazardsOfDay(daily) : [];
-  const hazards = mergeHazards([
+  const [ofNights, ofDay] = partition(sumsOn(forecast, day.date), 'night');
+  const merged = mergeHazards([
     ...hours.flatMap(hazardsOfHour),
-    ...sumsOn(forecast, day.date),
+    ...ofDay,
     ...dailyHazards.filter(hazard => !isWhole || addsToWholeHours(hazard, hours)),
   ]);
-  return { hours, daily, isWhole, hazards };
+  // Two nights are never merged.
+  return { hours, daily, isWhole, hasObserved, hazards: worstFirst([...merged, ...ofNights]) };
 });

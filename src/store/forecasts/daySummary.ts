@@ -1,24 +1,41 @@
 import max from 'lodash/max';
 import maxBy from 'lodash/maxBy';
+import partition from 'lodash/partition';
 import { instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
+import { onceEachKey, onceEachValue } from '../trail/remember';
+import { covers } from '../trail/spans';
 import { evidenceOf } from './dayEvidence';
-import { fallsOf, hasSky, rainInchesOf } from './falls';
+import { fallsOf, hasSky, iceInchesOf, rainInchesOf } from './falls';
 import { highest, lowest, total } from './figures';
 import type { Day, Figures, Forecast, Hour } from './forecast';
-import { asOneHour, hazardsOfHour, isOfSum, mergeHazards, type Hazard } from './hazards';
+import {
+  asOneHour,
+  hazardsOfHour,
+  isOfSum,
+  mergeHazards,
+  partIn,
+  worstFirst,
+  type Hazard,
+} from './hazards';
 import { leftOf, lowDuring, nightAfter } from './night';
 import { outlookOf, usualCover, type Outlook } from './outlook';
-import { onceEachKey, onceEachValue } from '../trail/remember';
+import { hoursDuring } from './sums';
 import { isDaylight, sunOn } from './sun';
 import { factsAt } from './unknowns';
+
+/** By then the day's high is usually past. */
+const EVENING_BEGINS = 17;
 
 export interface DaySummary extends Outlook, Figures {
   date: string;
   highF: number | null;
   lowF: number | null;
-  /** The part of the amount that is rain. */
+  /** Whether `highF` is the day's, or only of the evening that was left when it was fetched. */
+  highOf: 'day' | 'evening';
+  /** The parts of the amount that are rain, and freezing rain or sleet. */
   rainIn: number;
+  iceIn: number;
   /** Whether `lowF` is of the night that follows, or only of the calendar day. */
   lowOf: 'night' | 'day';
   /** It has hours, but not a sky for each one that was to come. */
@@ -36,21 +53,39 @@ function factsOf(forecast: Forecast, hours: Hour[], daily?: Day) {
   return [...facts, { ...factsAt(forecast, asOneHour(daily)), falls: [] }];
 }
 
-/** A total stands with all its hours while any of them is to come. */
-function hazardsLeft(hazards: Hazard[], hours: Hour[], from: number) {
-  const lasting = hazards.filter(
-    hazard =>
-      hazard.spans.length === 0 || (isOfSum(hazard) && hazard.spans.some(({ to }) => to > from)),
+/** A storm that is under way keeps its name, with what is left of it. */
+function hazardsLeft(forecast: Forecast, hazards: Hazard[], hours: Hour[], from: number) {
+  const [totals, others] = partition(hazards, isOfSum);
+  const untimed = others.filter(({ spans }) => spans.length === 0);
+  const left = [...mergeHazards([...hours.flatMap(hazardsOfHour), ...untimed]), ...totals];
+  return worstFirst(
+    left.flatMap(hazard => {
+      const night = hazard.night && leftOf(hazard.night, from);
+      return partIn(hazard, night ? hoursDuring(forecast, night) : hours);
+    }),
   );
-  return mergeHazards([...hours.flatMap(hazardsOfHour), ...lasting]);
 }
 
 /** The high is the whole day's. All else is of the hours from `from` on. */
 function summarize(forecast: Forecast, day: Day, from: number): DaySummary {
   const { date } = day;
-  const { hours: allHours, daily, isWhole, hazards } = evidenceOf(forecast, day);
+  const {
+    hours: allHours,
+    daily,
+    isWhole,
+    hasObserved,
+    hazards: allHazards,
+  } = evidenceOf(forecast, day);
   const hours = allHours.filter(({ time }) => time >= from);
   const isPartGone = isWhole && hours.length < allHours.length;
+  const hazards =
+    from > 0
+      ? hazardsLeft(forecast, allHazards, hours, from)
+      : allHazards.flatMap(one => (one.kind === 'ice' ? partIn(one, hours) : one));
+  // A night's total has that night's chance beside it.
+  const ownHours = hours.filter(
+    ({ time }) => !hazards.some(({ night, spans }) => night && covers(spans, time)),
+  );
   const dailyWind = isPartGone ? undefined : daily;
   const sun = sunOn(placeWithId(forecast.placeId), date);
   const facts = factsOf(forecast, hours, daily);
@@ -63,21 +98,30 @@ function summarize(forecast: Forecast, day: Day, from: number): DaySummary {
     leftOf(nightAfter(date), Math.max(from, forecast.fetchedAt)),
   );
   const amounts =
-    hours.some(({ amountIn }) => amountIn !== null) || !daily ? hours : [asOneHour(daily)];
+    allHours.some(({ amountIn }) => amountIn !== null) || !daily ? hours : [asOneHour(daily)];
   return {
-    ...outlookOf(facts, isPartGone ? hazardsLeft(hazards, hours, from) : hazards, cover, untimed),
+    ...outlookOf(facts, hazards, cover, untimed),
     date,
     highF: max([daily?.highF, highest(allHours, 'tempF')]) ?? null,
+    highOf:
+      hasObserved && (allHours[0]?.time ?? 0) >= instantOf(date, EVENING_BEGINS)
+        ? 'evening'
+        : 'day',
     lowF: nightLowF ?? daily?.lowF ?? lowest(allHours, 'tempF'),
     lowOf: nightLowF === null ? 'day' : 'night',
     hasGaps: !isWhole && allHours.some(hasSky),
     windMph: windiest?.windMph ?? null,
     windDirDeg: windiest?.windDirDeg ?? null,
     gustMph: max([dailyWind?.gustMph, highest(hours, 'gustMph')]) ?? null,
-    chance: highest(hours, 'chance') ?? daily?.chance ?? null,
+    chance: highest(ownHours, 'chance') ?? daily?.chance ?? null,
     amountIn: total(amounts.map(hour => hour.amountIn)),
     rainIn: total(amounts.map(rainInchesOf)) ?? 0,
-    snowIn: total(hours.map(hour => hour.snowIn)) ?? daily?.snowIn ?? null,
+    iceIn: total(amounts.map(iceInchesOf)) ?? 0,
+    snowIn: total(
+      (allHours.some(({ snowIn }) => snowIn !== null) || !daily ? hours : [daily]).map(
+        ({ snowIn }) => snowIn,
+      ),
+    ),
   };
 }
 

@@ -3,6 +3,7 @@ import { FREEZING_F, type Cover, type Hour, type Report } from './forecast';
 // One rule for every source. Its thresholds are the app's own.
 const WET_CHANCE = 30;
 export const ICE_CHANCE = 20;
+const THAWING_OVER_F = 30;
 const SNOW_PER_WATER = 10;
 /** Of the amount, as snow's water: from the first it snows, and from the second it only snows. */
 const SOME_SNOW = 0.25;
@@ -17,7 +18,16 @@ export type Sky = Cover | Fall | 'rainAndSnow';
 
 type Period = Report & Pick<Hour, 'tempF'>;
 
-const isFreezing = ({ tempF }: Period) => tempF !== null && tempF <= FREEZING_F;
+/** An hour's temperature is that of its start. This near to freezing, a snowfall of 0 means rain. */
+const isThawing = ({ tempF, snowIn, amountIn, saysRain, saysSnow, saysIce }: Period) =>
+  (tempF ?? 0) > THAWING_OVER_F &&
+  snowIn === 0 &&
+  (!!amountIn || saysRain) &&
+  !saysSnow &&
+  !saysIce;
+
+const isFreezing = (period: Period) =>
+  period.tempF !== null && period.tempF <= FREEZING_F && !isThawing(period);
 
 /** In millionths of an inch, so that a share on a threshold is exactly on it. */
 const exact = (inches: number) => Math.round(inches * 1e6);
@@ -64,11 +74,15 @@ export const hasSky = (period: Period) => period.cover !== null || fallsOf(perio
 const isAllFrozen = (period: Period) =>
   period.tempF === null ? !hasRain(period) : isFreezing(period);
 
+const withoutSnow = ({ amountIn, snowIn }: Period) =>
+  Math.max((amountIn ?? 0) - (snowIn ?? 0) / SNOW_PER_WATER, 0);
+
 /** The amount less snow's water, whatever the chance. */
-export function rainInchesOf(period: Period) {
-  if (isAllFrozen(period)) return 0;
-  return Math.max((period.amountIn ?? 0) - (period.snowIn ?? 0) / SNOW_PER_WATER, 0);
-}
+export const rainInchesOf = (period: Period) => (isAllFrozen(period) ? 0 : withoutSnow(period));
+
+/** The same where it falls as freezing rain or sleet. */
+export const iceInchesOf = (period: Period) =>
+  isAllFrozen(period) && isIcy(period) ? withoutSnow(period) : 0;
 
 /** The source's depth, or where it gives none, the depth that its frozen water would make. */
 export function likelySnowInchesOf(period: Period) {

@@ -1,12 +1,14 @@
 import sortBy from 'lodash/sortBy';
 import type { SourceId } from '../session/sourceIds';
-import { addDays, DAY_MS, HOUR_MS, trailDate } from '../trail/calendar';
+import { addDays, DAY_MS, HOUR_MS, MINUTE_MS, trailDate } from '../trail/calendar';
 
 export const MAX_DAYS = 15;
 export const CACHE_CAP = 400;
 export const FREEZING_F = 32;
 
 export const DUE_AFTER_MS = 3 * HOUR_MS;
+/** A save skips what is not yet due, and takes some minutes, so its forecasts can be this far apart. */
+export const ONE_SAVE_MS = DUE_AFTER_MS + 10 * MINUTE_MS;
 const CERTAIN_DAYS = 7;
 const AGING_AFTER_MS = 6 * HOUR_MS;
 const STALE_AFTER_MS = DAY_MS;

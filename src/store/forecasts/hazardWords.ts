@@ -7,7 +7,7 @@ export type FigureWriters = Record<Measure, (figure: number) => string>;
 
 const WORDS: Record<HazardKind, { name: string; brief?: string; measure?: Measure }> = {
   thunder: { name: 'thunderstorms', brief: 'thunder' },
-  ice: { name: 'ice' },
+  ice: { name: 'ice', measure: 'rain' },
   snow: { name: 'snow', measure: 'snow' },
   heavyRain: { name: 'heavy rain', measure: 'rain' },
   coldRain: { name: 'cold rain' },

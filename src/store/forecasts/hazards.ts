@@ -1,14 +1,17 @@
 import maxBy from 'lodash/maxBy';
 import minBy from 'lodash/minBy';
-import { fallsOf, likelySnowInchesOf, rainInchesOf, type Fall } from './falls';
+import sortBy from 'lodash/sortBy';
+import { instantOf } from '../trail/calendar';
+import { covers, joinSpans, spanOfHour, spansOf, type Span } from '../trail/spans';
+import { fallsOf, iceInchesOf, likelySnowInchesOf, rainInchesOf, type Fall } from './falls';
 import { heatIndexF, windChillF } from './feelsLike';
 import { total } from './figures';
 import type { Day, Hour } from './forecast';
-import { instantOf } from '../trail/calendar';
-import { joinSpans, spanOfHour, spansOf, type Span } from '../trail/spans';
 
 // These thresholds are the app's own.
 export const HEAVY_IN = 1;
+export const LEAST_AMOUNT_IN = 0.01;
+export const LEAST_SNOW_IN = 0.1;
 const COLD_RAIN_F = 45;
 const COLD_RAIN_CHANCE = 50;
 const STRONG_GUST_MPH = 40;
@@ -48,7 +51,9 @@ export interface Hazard {
   /** Its heat is the index, not the temperature. */
   isFelt?: boolean;
   /** Its total is of a night that midnight cuts in two, and not of the day. */
-  isOfNight?: boolean;
+  night?: Span & { chance: number | null };
+  /** Some of its total has fallen, and the figure is of the rest. */
+  isPartGone?: boolean;
 }
 
 /** Those that one hour shows by itself. */
@@ -102,6 +107,26 @@ export function hazardsOfSum(hours: Hour[]) {
 
 export const isOfSum = ({ kind }: Hazard) => kind === 'snow' || kind === 'heavyRain';
 
+const INCHES: Partial<Record<HazardKind, (hour: Hour) => number | null>> = {
+  ice: iceInchesOf,
+  snow: ({ snowIn }) => snowIn,
+  heavyRain: rainInchesOf,
+};
+
+/** The part of a hazard that lies in these hours, if any. Its amount is what they add up to. */
+export function partIn(hazard: Hazard, hours: Hour[]): Hazard[] {
+  const inchesOf = INCHES[hazard.kind];
+  const own = hours.filter(({ time }) => covers(hazard.spans, time));
+  if (hazard.spans.length === 0) return [hazard];
+  if (own.length === 0) return [];
+  const inches = inchesOf && sumOf(own, inchesOf);
+  const isPartGone = isOfSum(hazard) && (own[0]?.time ?? 0) > (hazard.spans[0]?.from ?? 0);
+  // An amount too small to show has no figure.
+  const least = hazard.kind === 'snow' ? LEAST_SNOW_IN : LEAST_AMOUNT_IN;
+  const figure = inches === undefined ? hazard.figure : inches >= least ? inches : null;
+  return [{ ...hazard, spans: spansOf(own), figure, isPartGone }];
+}
+
 /** A day's figures as one hour, at its high. */
 export const asOneHour = (day: Day): Hour => ({
   ...day,
@@ -135,3 +160,6 @@ export function mergeHazards(hazards: Hazard[]) {
     return [{ kind, figure: null, ...worst, spans }];
   });
 }
+
+export const worstFirst = (hazards: Hazard[]) =>
+  sortBy(hazards, ({ kind }) => HAZARD_KINDS.indexOf(kind));

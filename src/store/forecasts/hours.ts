@@ -42,3 +42,10 @@ export const hoursOn = (forecast: Forecast, date: string) =>
 
 /** Observed hours come from stations up to 50 miles away, at any height. */
 export const withoutObserved = (hours: Hour[]) => hours.filter(hour => !hour.isObserved);
+
+const NO_HOURS = packHours([]);
+const FEWEST_DAYS = 3;
+
+/** It is better than nothing, but a stretch is not saved by it. */
+export const isThin = ({ days, packedHours }: Forecast) =>
+  days.length < FEWEST_DAYS || packedHours === NO_HOURS;

@@ -4,17 +4,13 @@ import { fallsOf, hasSky } from './falls';
 import type { Day, Forecast, Hour, Weather } from './forecast';
 import { asOneHour } from './hazards';
 import { hoursBetween, packHours, withoutObserved } from './hours';
-import { unlessSilent } from './silence';
+import { GUARDED_DAYS, unlessSilent, type Hearing } from './silence';
 import { hazardsAt } from './sums';
 
-const GUARDED_DAYS = 7;
 /** A stray gap in a day's fine weather is no reason to keep an old forecast. */
 const HARMLESS_BLANK_HOURS = 2;
 
-type Verdict =
-  | { kind: 'ok'; forecast: Forecast }
-  | { kind: 'unusable' }
-  | { kind: 'wrongDate'; firstDay: string };
+type Verdict = Hearing | { kind: 'wrongDate'; firstDay: string };
 
 /** Which place was asked of which source, and when. */
 type Asked = Pick<Forecast, 'placeId' | 'sourceId' | 'fetchedAt'>;
@@ -70,6 +66,5 @@ export function checkReplacement(asked: Asked, reply?: Weather, held?: Forecast)
     hoursAhead(reply.hours, midnight) >= hoursAhead(heldHours, midnight) / 2;
   if (!isEnough || (held && blanksTheWeek(reply, held, askedAt))) return { kind: 'unusable' };
   const offered = { ...asked, days: reply.days, packedHours: packHours(reply.hours) };
-  const forecast = held ? unlessSilent(offered, held) : offered;
-  return forecast ? { kind: 'ok', forecast } : { kind: 'unusable' };
+  return held ? unlessSilent(offered, held) : { kind: 'ok', forecast: offered };
 }

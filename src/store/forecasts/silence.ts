@@ -1,5 +1,5 @@
 // A reply that leaves out what a hazard rests on has not said that the hazard is gone.
-import { DAY_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
+import { addDays, DAY_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { findPlace } from '../trail/places';
 import { covers } from '../trail/spans';
 import { evidenceOf } from './dayEvidence';
@@ -7,6 +7,8 @@ import { daysFrom, type Forecast } from './forecast';
 import { asOneHour, type Hazard, type HazardKind } from './hazards';
 import { hoursBetween, packHours } from './hours';
 import { unknownsAt, type Unknown } from './unknowns';
+
+export const GUARDED_DAYS = 7;
 
 const RESTS_ON: Record<HazardKind, Unknown[]> = {
   thunder: ['thunder'],
@@ -66,13 +68,19 @@ function withoutBorrowedCalm(reply: Forecast, held: Forecast, hazards: Dated[]):
   return { ...reply, days, packedHours: packHours(hours) };
 }
 
-/** The reply as it may be kept, or nothing if it would erase a recent hazard and adds no kind. */
-export function unlessSilent(reply: Forecast, held: Forecast) {
+/** What becomes of a reply: it is kept, perhaps with some calm made unknown, or the held forecast stands. */
+export type Hearing = { kind: 'ok'; forecast: Forecast } | { kind: 'unusable' | 'outranked' };
+
+/** A reply that would erase a recent hazard of the coming week is kept only if it adds one to some day. */
+export function unlessSilent(reply: Forecast, held: Forecast): Hearing {
   const now = reply.fetchedAt;
-  if (Math.abs(now - held.fetchedAt) >= DAY_MS) return reply;
-  const hazards = hazardsToCome(held, now);
-  const offered = withoutBorrowedCalm(reply, held, hazards);
-  if (!hazards.some(hazard => isUnanswered(hazard, offered, held))) return offered;
-  const isNew = ({ kind }: Hazard) => !hazards.some(hazard => hazard.kind === kind);
-  return hazardsToCome(offered, now).some(isNew) ? offered : undefined;
+  if (Math.abs(now - held.fetchedAt) >= DAY_MS) return { kind: 'ok', forecast: reply };
+  const all = hazardsToCome(held, now);
+  const hazards = all.filter(({ date }) => date < addDays(trailDate(now), GUARDED_DAYS));
+  const forecast = withoutBorrowedCalm(reply, held, all);
+  const erases = (offered: Forecast) => hazards.some(hazard => isUnanswered(hazard, offered, held));
+  const isNew = ({ kind, date }: Dated) => !all.some(one => one.kind === kind && one.date === date);
+  if (!erases(forecast) || hazardsToCome(forecast, now).some(isNew))
+    return { kind: 'ok', forecast };
+  return { kind: erases(reply) ? 'unusable' : 'outranked' };
 }

@@ -1,23 +1,29 @@
 import { addDays, instantOf, trailDate } from '../trail/calendar';
+import { onceEachKey } from '../trail/remember';
+import { covers, overlap, spanOfHour, type Span } from '../trail/spans';
 import { fallsOf } from './falls';
+import { highest } from './figures';
 import type { Forecast, Hour } from './forecast';
 import { hazardsOfHour, hazardsOfSum } from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
 import { nightAfter } from './night';
-import { onceEachKey } from '../trail/remember';
-import { covers, overlap, spanOfHour, type Span } from '../trail/spans';
 
-const sumsDuring = (forecast: Forecast, { from, to }: Span) =>
-  hazardsOfSum(withoutObserved(hoursBetween(forecast, from, to)));
+export const hoursDuring = (forecast: Forecast, { from, to }: Span) =>
+  withoutObserved(hoursBetween(forecast, from, to));
 
-const sumsOfNight = onceEachKey((forecast: Forecast, date: string) =>
-  sumsDuring(forecast, nightAfter(date)).map(hazard => ({ ...hazard, isOfNight: true })),
-);
+const sumsOfNight = onceEachKey((forecast: Forecast, date: string) => {
+  const span = nightAfter(date);
+  const hours = hoursDuring(forecast, span);
+  return hazardsOfSum(hours).map(hazard => ({
+    ...hazard,
+    night: { ...span, chance: highest(hours, 'chance') },
+  }));
+});
 
 /** A day's snow and heavy rain: its own sums, and those of a night that midnight cuts in two. */
 export const sumsOn = onceEachKey((forecast: Forecast, date: string) => {
   const wholeDay = { from: instantOf(date, 0), to: instantOf(date, 24) };
-  const own = sumsDuring(forecast, wholeDay);
+  const own = hazardsOfSum(hoursDuring(forecast, wholeDay));
   const overnight = [...sumsOfNight(forecast, addDays(date, -1)), ...sumsOfNight(forecast, date)]
     .filter(({ spans }) => spans.some(span => overlap(span, wholeDay)))
     .filter(({ kind }) => !own.some(hazard => hazard.kind === kind));

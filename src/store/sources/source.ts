@@ -7,10 +7,12 @@ import type { SourceInfo } from './catalogue';
 export type Failure =
   | { kind: 'dropped' } // the connection failed, or a Wi-Fi login page answered
   | { kind: 'timeout' }
-  | { kind: 'limited'; isQuota: boolean } // a 429
+  | { kind: 'limited'; isQuota: boolean; restMs?: number } // a 429, and how soon its cause is over
   | { kind: 'unauthorized' }
   | { kind: 'rejected'; isServerError: boolean } // any other error status
   | { kind: 'unusable' } // a reply that may not replace a forecast
+  | { kind: 'outranked' } // a good reply, which cannot take back NOAA's thunder
+  | { kind: 'thin' } // a reply that is kept, but has no hours or hardly a day
   | { kind: 'wrongDate'; firstDay: string }
   | { kind: 'unwritten' }; // a good reply that the disk would not take
 

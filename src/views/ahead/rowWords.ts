@@ -4,7 +4,12 @@ import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { isOfSum, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
+import {
+  isOfSum,
+  LEAST_SNOW_IN,
+  type Hazard,
+  type HazardKind,
+} from '../../store/forecasts/hazards';
 import { spellsBeside } from '../../store/forecasts/outlook';
 import { mayBeClosed } from '../../store/plan/route/spot';
 import type { AlertMet } from '../../store/plan/weather/alertsMet';
@@ -14,7 +19,7 @@ import type { Units } from '../../store/settings/settings';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { ROADS } from '../../store/trail/landmarks';
 import { nameNotice, officialPillsOf } from '../alerts/words';
-import { LEAST_CHANCE, LEAST_SNOW_IN, recentSnowPillsOf, SKY_NAMES } from '../forecast/words';
+import { formatChance, recentSnowPillsOf, SKY_NAMES } from '../forecast/words';
 import {
   formatRain,
   formatSnow,
@@ -39,26 +44,30 @@ const roughRain = (inches: number, units: Units) =>
   formatRain(units.temp === 'F' && inches >= 0.1 ? Number(inches.toFixed(1)) : inches, units);
 
 /** A bare amount is of what the glyph shows. */
-function amountsOf({ snowIn, rainIn, amountIn, sky }: WeatherMet, units: Units) {
-  const hasRain = rainIn >= RAIN_BESIDE_SNOW_IN;
-  if (snowIn >= LEAST_SNOW_IN) {
-    const depth = formatSnow(snowIn, units);
-    if (hasRain) return [withUnit(depth, 'snow'), withUnit(roughRain(rainIn, units), 'rain')];
-    return [sky === 'snow' ? depth : withUnit(depth, 'snow')];
-  }
-  if (amountIn < LEAST_RAIN_IN) return [];
-  return [
-    roughRain(amountIn, units) + (sky === 'snow' || sky === 'rainAndSnow' ? '\u00A0melted' : ''),
-  ];
+function amountsOf({ snowIn, rainIn, iceIn, amountIn, sky }: WeatherMet, units: Units) {
+  const hasDepth = snowIn >= LEAST_SNOW_IN;
+  // Snow with no depth is known only by its water.
+  const meltedIn = hasDepth ? 0 : amountIn - rainIn - iceIn;
+  const least = hasDepth ? RAIN_BESIDE_SNOW_IN : LEAST_RAIN_IN;
+  const amounts = compact([
+    hasDepth && [formatSnow(snowIn, units), 'snow'],
+    meltedIn >= LEAST_RAIN_IN && [roughRain(meltedIn, units), 'melted'],
+    iceIn >= LEAST_RAIN_IN && [roughRain(iceIn, units), 'ice'],
+    rainIn >= least && [roughRain(rainIn, units), 'rain'],
+  ]);
+  const isShown = (noun: string) =>
+    noun === sky || (noun === 'rain' && sky !== 'snow' && sky !== 'ice');
+  return amounts.map(([figure = '', noun = '']) =>
+    amounts.length === 1 && isShown(noun) ? figure : withUnit(figure, noun),
+  );
 }
 
 export type CellWords = ReturnType<typeof cellOf>;
 
 export function cellOf(met: WeatherMet, tempF: number | null, units: Units) {
-  const isLikely = (met.chance ?? 0) >= LEAST_CHANCE;
-  const chance = isLikely && `${Math.round(met.chance ?? 0)}%`;
+  const chance = formatChance(met);
   // A late chance can be small beside a great deal of snow.
-  const amounts = isLikely || met.hazards.some(isOfSum) ? amountsOf(met, units) : [];
+  const amounts = chance || met.hazards.some(isOfSum) ? amountsOf(met, units) : [];
   const temp = formatTemp(tempF, units);
   const spokenAmounts = amounts.map(one =>
     met.sky === 'snow' && /(in|cm)$/.test(one) ? `${one} snow` : one,
@@ -69,7 +78,7 @@ export function cellOf(met: WeatherMet, tempF: number | null, units: Units) {
     tempF,
     temp,
     // Only a bare amount fits beside the chance.
-    wet: amounts.some(one => /(snow|rain|melted)$/.test(one))
+    wet: amounts.some(one => /(snow|rain|ice|melted)$/.test(one))
       ? compact([chance, ...amounts]).join('\n')
       : joined(chance, ...amounts),
     spoken: (name: string) => [

@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { memo, use } from 'react';
 import { StyleSheet, type PressableProps } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -6,38 +7,35 @@ import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
 import { selectNoticesAt } from '../../store/alerts/selectors';
 import { glanceAt } from '../../store/forecasts/glance';
-import type { HazardKind } from '../../store/forecasts/hazards';
 import { selectForecastAt, selectIsUnsavedAt } from '../../store/forecasts/selectors';
 import { useAppSelector } from '../../store/hooks';
+import { selectMinute } from '../../store/session/selectors';
 import type { RootState } from '../../store/state';
 import { STATE_NAMES, type Place } from '../../store/trail/places';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
-import { alertTone, nameNotice } from '../alerts/words';
 import { nameNight } from '../forecast/headlineWords';
 import { Pills } from '../forecast/Pills';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import {
-  describeChance,
-  describeUnknown,
-  HAZARD_TONES,
-  nameHazard,
-  SKY_NAMES,
-} from '../forecast/words';
+import { describeChance, describeUnknown, HIGH_NAMES, SKY_NAMES } from '../forecast/words';
 import { DASH, formatMile, formatTemp, joined, KIND_NAMES, sentence, spoken } from '../format';
 import { OpenPlace } from '../OpenPlace';
 import { selectOldnessAt } from '../status/selectors';
 import { useUnits } from '../useUnits';
+import { alertPillOf, glancePillsOf } from './glanceWords';
 
 /** The remark says why the row is here, or is the user's note. */
 export type Listing = { place: Place; remark?: string; distance?: string };
+
+const selectAlertPillAt = (state: RootState, place: Place) =>
+  alertPillOf(selectNoticesAt(state, place), selectMinute(state));
 
 // Each is a lasting object or a primitive, so a row redraws only when its own weather changes.
 const selectRowFacts = (state: RootState, place: Place) => ({
   glance: glanceAt(selectForecastAt(state, place.id), state.session),
   isUnsaved: selectIsUnsavedAt(state, place.id),
   oldness: selectOldnessAt(state, place.id),
-  alert: selectNoticesAt(state, place)[0],
+  alert: selectAlertPillAt(state, place),
 });
 
 type Props = Listing & Omit<PressableProps, 'style' | 'children'>;
@@ -52,14 +50,10 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
   );
   const today = glance?.today;
   const night = nameNight(!!glance?.isNightEnding);
-  const pillOf = (kind?: HazardKind, when = '') =>
-    kind ? [{ text: nameHazard(kind) + when, tone: HAZARD_TONES[kind] }] : [];
-  const hazards = [...pillOf(glance?.worstToday), ...pillOf(glance?.worstTonight, ` ${night}`)];
-  const official = alert
-    ? [{ text: nameNotice(alert), tone: alertTone(alert), isOfficial: true } as const]
-    : [];
+  const hazards = glance ? glancePillsOf(glance, units) : [];
+  const official = compact([alert]);
   const unknown = glance && describeUnknown(glance);
-  const sky = today?.sky ? SKY_NAMES[today.sky] : 'conditions unknown';
+  const sky = glance?.sky ? SKY_NAMES[glance.sky] : 'conditions unknown';
   const aside = today && joined(describeChance(today), oldness);
   const high = formatTemp(today?.highF ?? null, units);
   const low = formatTemp(glance?.tonightF ?? today?.lowF ?? null, units);
@@ -70,12 +64,12 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
     place.name,
     `${kind.toLowerCase()} at mile ${mile} in ${STATE_NAMES[place.state]}`,
     [remark, distance],
-    alert && `official alert: ${nameNotice(alert)}`,
+    alert && `official alert: ${alert.text}`,
     today
       ? [
           `today ${sky}`,
           ...hazards.map(({ text }) => text !== sky && text),
-          `high ${spoken(high)}, ${lowName} ${spoken(low)}`,
+          `${HIGH_NAMES[today.highOf]} ${spoken(high)}, ${lowName} ${spoken(low)}`,
           aside,
           unknown,
         ]
@@ -94,10 +88,10 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
       </Grow>
       {today ? (
         <Line style={styles.weather}>
-          <SkyGlyph sky={today.sky} />
+          <SkyGlyph sky={glance.sky} isNight={glance.isNight} />
           <Box style={styles.figures}>
             <Figure>
-              <Caption>high </Caption>
+              <Caption>{HIGH_NAMES[today.highOf]} </Caption>
               {high}
             </Figure>
             <Title>

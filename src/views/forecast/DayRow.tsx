@@ -22,6 +22,7 @@ import {
   describeUnknown,
   describeWet,
   hazardPillsOf,
+  HIGH_NAMES,
   isTagged,
   speakHighLow,
 } from './words';
@@ -63,7 +64,11 @@ export const DayRow = memo(({ forecast, date, isToday, onOpen, ...scale }: Props
             <Muted> {formatDate(date)}</Muted>
           </Figure>
           <Line style={styles.temps}>
-            <TempBar temps={[lowF, highF].filter(temp => temp !== null)} {...scale} />
+            {day.highOf === 'day' ? (
+              <TempBar temps={[lowF, highF].filter(temp => temp !== null)} {...scale} />
+            ) : (
+              <Caption style={styles.evening}>{HIGH_NAMES.evening}</Caption>
+            )}
             <Figure style={styles.high}>{formatTemp(highF, units)}</Figure>
             <Title style={styles.low}>
               <Caption>{day.lowOf === 'night' ? 'night ' : 'low '}</Caption>
@@ -91,6 +96,7 @@ const useStyles = stylesForText(forText =>
     day: { flexBasis: forText(98) },
     words: { flexGrow: 1 },
     temps: { ...growingFrom(forText(134)), gap: 6 },
+    evening: { marginLeft: 'auto' },
     low: { minWidth: forText(66), textAlign: 'right' },
     high: { minWidth: forText(34), flexShrink: 0, textAlign: 'right' },
   }),

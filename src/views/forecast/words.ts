@@ -2,7 +2,12 @@ import upperFirst from 'lodash/upperFirst';
 import type { DaySummary } from '../../store/forecasts/daySummary';
 import type { Sky } from '../../store/forecasts/falls';
 import type { Figures } from '../../store/forecasts/forecast';
-import type { Hazard, HazardKind } from '../../store/forecasts/hazards';
+import {
+  LEAST_AMOUNT_IN,
+  LEAST_SNOW_IN,
+  type Hazard,
+  type HazardKind,
+} from '../../store/forecasts/hazards';
 import { wordHazard, type FigureWriters } from '../../store/forecasts/hazardWords';
 import { isWet, spellsBeside, type Outlook } from '../../store/forecasts/outlook';
 import type { Unknown } from '../../store/forecasts/unknowns';
@@ -16,12 +21,11 @@ import {
   joined,
   listOf,
   spoken,
+  withUnit,
 } from '../format';
 import { formatSpans } from '../formatTime';
 
-export const LEAST_CHANCE = 15;
-const LEAST_AMOUNT_IN = 0.01;
-export const LEAST_SNOW_IN = 0.1;
+const LEAST_CHANCE = 15;
 
 export const SKY_NAMES: Record<Sky, string> = {
   clear: 'Clear',
@@ -62,41 +66,57 @@ export const writersFor = (units: Units): FigureWriters => ({
 export const isTagged = ({ hazards }: Outlook, kind: HazardKind) =>
   hazards.some(one => one.kind === kind);
 
-/** Its hours are as read on `date`. */
-function describeHazard(hazard: Hazard, date: string, units: Units) {
+/** With its figure, and whether that is a night's or only what is left. */
+export function describeHazard(hazard: Hazard, units: Units) {
   const words = upperFirst(wordHazard(hazard, { writers: writersFor(units) }));
-  const when = formatSpans(hazard.spans, date);
-  if (words === nameHazard(hazard.kind)) return `${words} ${when}`.trim();
-  return joined(hazard.isOfNight ? `${words} overnight` : words, when);
+  const hasFigure = words !== nameHazard(hazard.kind);
+  return hasFigure && hazard.isPartGone ? `${words} to come` : words;
+}
+
+/** Its hours are as read on `date`. */
+function describeWithHours(hazard: Hazard, date: string, units: Units) {
+  const { kind, spans, night } = hazard;
+  const words = describeHazard(hazard, units);
+  const when = formatSpans(spans, date);
+  if (night) return joined(`${words} overnight`, formatChance(night), when);
+  return words === nameHazard(kind) ? `${words} ${when}`.trim() : joined(words, when);
 }
 
 export type PillWords = { text: string; tone: HazardTone; isNew?: boolean; isOfficial?: boolean };
 
 export const hazardPillsOf = (hazards: Hazard[], date: string, units: Units) =>
   hazards.map((hazard): PillWords => ({
-    text: describeHazard(hazard, date, units),
+    text: describeWithHours(hazard, date, units),
     tone: HAZARD_TONES[hazard.kind],
   }));
 
-export const describeChance = ({ chance }: Pick<Figures, 'chance'>) =>
-  chance !== null && chance >= LEAST_CHANCE ? `${Math.round(chance)}%\u00A0chance` : '';
+type Chance = Pick<Figures, 'chance'>;
+
+export const formatChance = ({ chance }: Chance) =>
+  chance !== null && chance >= LEAST_CHANCE ? `${Math.round(chance)}%` : '';
+
+export const describeChance = (figures: Chance) =>
+  formatChance(figures) && withUnit(formatChance(figures), 'chance');
+
+type Amounts = Figures & { rainIn: number; iceIn: number };
 
 /** Chance and amount can disagree, so each is given as it came. A total that a pill gives is left to it. */
-export function describeWet(figures: Figures & { rainIn: number }, outlook: Outlook, units: Units) {
-  const { rainIn } = figures;
-  const amountIn = figures.amountIn ?? 0;
-  const snowIn = figures.snowIn ?? 0;
-  const hasDepth = snowIn >= LEAST_SNOW_IN;
-  const snows = isTagged(outlook, 'snow') || outlook.spells.some(({ kind }) => kind === 'snow');
+export function describeWet(figures: Amounts, { hazards }: Outlook, units: Units) {
+  const { rainIn, iceIn } = figures;
+  const hasDepth = (figures.snowIn ?? 0) >= LEAST_SNOW_IN;
   const hasFigure = (kind: HazardKind) =>
-    outlook.hazards.some(one => one.kind === kind && one.figure !== null && !one.isOfNight);
-  const water = hasDepth
-    ? rainIn >= LEAST_AMOUNT_IN && `${formatRain(rainIn, units)} rain`
-    : amountIn >= LEAST_AMOUNT_IN && `${formatRain(amountIn, units)}${snows ? ' melted' : ''}`;
+    hazards.some(one => one.kind === kind && one.figure !== null && !one.night);
+  // Snow with no depth is known only by its water.
+  const meltedIn = hasDepth ? 0 : (figures.amountIn ?? 0) - rainIn - iceIn;
+  const amount = (inches: number, noun: string) =>
+    inches >= LEAST_AMOUNT_IN && `${formatRain(inches, units)}${noun}`;
+  const isRainAlone = !hasDepth && Math.max(meltedIn, iceIn) < LEAST_AMOUNT_IN;
   return joined(
     describeChance(figures),
-    hasDepth && !hasFigure('snow') && `${formatSnow(snowIn, units)} snow`,
-    !hasFigure('heavyRain') && water,
+    hasDepth && !hasFigure('snow') && `${formatSnow(figures.snowIn ?? 0, units)} snow`,
+    amount(meltedIn, ' melted'),
+    !hasFigure('ice') && amount(iceIn, ' ice'),
+    !hasFigure('heavyRain') && amount(rainIn, isRainAlone ? '' : ' rain'),
   );
 }
 
@@ -134,8 +154,10 @@ export function describeUnknown({ unknown }: Pick<Outlook, 'unknown'>) {
 export const describeGusts = ({ gustMph }: Figures, units: Units) =>
   gustMph === null ? '' : `Gusts ${formatSpeed(gustMph, units)}`;
 
-export const speakHighLow = ({ highF, lowF, lowOf }: DaySummary, units: Units) =>
-  `high ${spoken(formatTemp(highF, units))}, ${lowOf}'s low ${spoken(formatTemp(lowF, units))}`;
+export const HIGH_NAMES = { day: 'high', evening: 'evening' };
+
+export const speakHighLow = ({ highF, highOf, lowF, lowOf }: DaySummary, units: Units) =>
+  `${HIGH_NAMES[highOf]} ${spoken(formatTemp(highF, units))}, ${lowOf}'s low ${spoken(formatTemp(lowF, units))}`;
 
 export const recentSnowPillsOf = (inches: number | null, units: Units): PillWords[] =>
   inches === null

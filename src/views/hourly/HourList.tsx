@@ -5,6 +5,7 @@ import { Divider, Inset } from '../../components/layout';
 import { RevealList } from '../../components/RevealList';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { summaryOn } from '../../store/forecasts/daySummary';
+import { mergeHazards } from '../../store/forecasts/hazards';
 import { hoursOn, withoutObserved } from '../../store/forecasts/hours';
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { sunOn } from '../../store/forecasts/sun';
@@ -34,7 +35,7 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
     return { hours: all, charted: withoutObserved(all), sun: sunOn(place, date) };
   }, [forecast, place, date]);
   const nowAt = hours.findIndex(({ time }) => time === startOfHour(now));
-  const hazards = summaryOn(forecast, date)?.hazards ?? [];
+  const hazards = mergeHazards(summaryOn(forecast, date)?.hazards ?? []);
   // The chart has a lane for each of the others.
   const untimed = hazards.filter(({ spans }) => spans.length === 0 || day.charted.length === 0);
 
@@ -60,7 +61,7 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
         reveal={nowAt}
         keyExtractor={({ time }) => String(time)}
         refreshControl={usePullToUpdate(onUpdate)}
-        ListHeaderComponent={
+        header={
           <>
             {!isPinned && head}
             <PlaceAlerts

@@ -1,4 +1,5 @@
 import union from 'lodash/union';
+import uniqBy from 'lodash/uniqBy';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Grow, Wrap } from '../../components/layout';
@@ -6,7 +7,7 @@ import { Row } from '../../components/Row';
 import { Caption, Label, Text, Title } from '../../components/Text';
 import { isInForceDuring } from '../../store/alerts/notices';
 import { selectNoticesAt } from '../../store/alerts/selectors';
-import { rainInchesOf } from '../../store/forecasts/falls';
+import { iceInchesOf, rainInchesOf } from '../../store/forecasts/falls';
 import { notableFeelF } from '../../store/forecasts/feelsLike';
 import type { Forecast, Hour } from '../../store/forecasts/forecast';
 import { mergeHazards, type Hazard } from '../../store/forecasts/hazards';
@@ -20,7 +21,7 @@ import type { Place } from '../../store/trail/places';
 import { spanOfHour } from '../../store/trail/spans';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
-import { nameNotice, officialPillsOf } from '../alerts/words';
+import { nameNotice, officialPillOf } from '../alerts/words';
 import { Pills } from '../forecast/Pills';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import {
@@ -76,8 +77,9 @@ export const HourRow = memo(({ place, forecast, hour, isNow, sun }: Props) => {
   const units = useUnits();
   const styles = useStyles();
   const outlook = outlookAt(forecast, hour);
-  const alerts = useAppSelector(state => selectNoticesAt(state, place)).filter(notice =>
-    isInForceDuring(notice, spanOfHour(hour)),
+  // One that may have ended stands above the hours, but marks none.
+  const alerts = useAppSelector(state => selectNoticesAt(state, place)).filter(
+    notice => !notice.mayHaveEnded && isInForceDuring(notice, spanOfHour(hour)),
   );
   const unknown = !hour.isObserved && describeUnknown(outlook);
   const isGale = isTagged(outlook, 'gusts');
@@ -90,7 +92,11 @@ export const HourRow = memo(({ place, forecast, hour, isNow, sun }: Props) => {
   const feel = feelF !== null && `Feels ${formatTemp(feelF, units)}`;
   const detail = joined(
     hour.isObserved && 'Observed nearby',
-    describeWet({ ...hour, rainIn: rainInchesOf(hour) }, { ...outlook, hazards: [] }, units),
+    describeWet(
+      { ...hour, rainIn: rainInchesOf(hour), iceIn: iceInchesOf(hour) },
+      { ...outlook, hazards: [] },
+      units,
+    ),
   );
   const gusts = describeGusts(hour, units);
   const label = sentence(
@@ -118,7 +124,7 @@ export const HourRow = memo(({ place, forecast, hour, isNow, sun }: Props) => {
             <Caption style={styles.wind}>{formatWind(hour, units)}</Caption>
           </Wrap>
           <Wrap>
-            <Pills pills={officialPillsOf(alerts)} />
+            <Pills pills={uniqBy(alerts, nameNotice).map(officialPillOf)} />
             <Caption>{detail}</Caption>
             <Caption>{feel}</Caption>
             <Caption tone={isGale ? 'warning' : 'mutedText'} heavy={isGale} style={styles.wind}>

@@ -41,6 +41,8 @@ function describeFailure(name: string, failure: Failure, today: string) {
       return `${name} answered with an error.`;
     case 'unusable':
       return `${name} sent a forecast that can't be used.`;
+    case 'thin':
+      return `${name} sent only part of a forecast.`;
     case 'wrongDate': {
       const withYear = (date: string) => `${formatDate(date)}, ${date.slice(0, 4)}`;
       return `The forecast starts on ${withYear(failure.firstDay)}, but this phone says it is ${withYear(today)}.`;
@@ -64,6 +66,7 @@ export function describeHindrance(hindrance: Hindrance, today: string) {
     describeFailure(SOURCES[sourceId].name, failure, today),
   );
   if (causes.length > 0) return [...new Set(causes), adviceOn(hindrance)].join(' ').trim();
-  const { lighterId } = hindrance;
-  return lighterId && `Weak signal, so the rest is from ${SOURCES[lighterId].name}.`;
+  const { lighterId, lighterCount } = hindrance;
+  const places = `${countOf(lighterCount, 'place')} ${lighterCount > 1 ? 'are' : 'is'}`;
+  return lighterId && `Weak signal, so ${places} from ${SOURCES[lighterId].name}.`;
 }

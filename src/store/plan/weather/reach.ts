@@ -1,7 +1,7 @@
 import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
-import { ageOf, worstAgeOf, type Clock } from '../../forecasts/forecast';
-import { HOUR_MS } from '../../trail/calendar';
+import { ageOf, ONE_SAVE_MS, worstAgeOf, type Clock } from '../../forecasts/forecast';
+import { isThin } from '../../forecasts/hours';
 import { FORDS } from '../../trail/landmarks';
 import { milesAhead, milesBetween } from '../../trail/miles';
 import { PLACES, placeWithId } from '../../trail/places';
@@ -9,8 +9,6 @@ import type { Direction } from '../../trail/range';
 import type { PlanDay } from './days';
 
 const NEAR_DAYS = 3;
-/** Forecasts closer in age than this are of one update. */
-const ONE_UPDATE_MS = HOUR_MS;
 
 /** Beyond any day that is shown or compared, and any stop that it could have. */
 const IN_PLAY_MI = 200;
@@ -38,14 +36,17 @@ export function reachOf(days: PlanDay[], direction: Direction, clock: Clock) {
     milesAhead(placeWithId(b.placeId).mile, placeWithId(a.placeId).mile, direction),
   );
   const newestAge = Math.min(...forecasts.map(forecast => ageOf(forecast, clock)));
-  const updated = takeWhile(forecasts, one => ageOf(one, clock) - newestAge < ONE_UPDATE_MS);
+  const updated = takeWhile(forecasts, one => ageOf(one, clock) - newestAge < ONE_SAVE_MS);
   const lastUpdated = updated.length < forecasts.length ? updated.at(-1) : undefined;
   return {
     through: whole.at(-1)?.leg.date,
     /** The places of the days that are whole. */
     placeIds: forecastsOf(whole).map(({ placeId }) => placeId),
     nearGapOn: whole.length < NEAR_DAYS ? days[whole.length]?.leg.date : undefined,
-    hasUnknowns: whole.some(({ weather }) => weather.unknown.some(kind => kind !== 'farThunder')),
+    hasUnknowns: whole.some(
+      ({ weather }) =>
+        weather.unknown.some(kind => kind !== 'farThunder') || weather.forecasts.some(isThin),
+    ),
     /** Of the oldest forecast that a day uses. */
     age: forecasts.length > 0 ? worstAgeOf(forecasts, clock) : null,
     /** Only if the last update stopped short. */

@@ -1,7 +1,7 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import uniq from 'lodash/uniq';
-import { likelySnowInchesOf, rainInchesOf } from '../../forecasts/falls';
+import { iceInchesOf, likelySnowInchesOf, rainInchesOf } from '../../forecasts/falls';
 import type { Hour } from '../../forecasts/forecast';
 import { HEAVY_IN, isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
 import { outlookOf, usualCover } from '../../forecasts/outlook';
@@ -73,6 +73,7 @@ export function sumUp(hours: HourMet[]) {
     chance: max(known.map(({ chance }) => chance)) ?? null,
     amountIn: total(hour => hour.amountIn),
     rainIn: total(rainInchesOf),
+    iceIn: total(iceInchesOf),
     snowIn: total(hour => hour.snowIn),
     gaps: spansOf(hours.filter(({ hasGap }) => hasGap)),
     forecasts: uniq(readings.map(({ forecast }) => forecast)),

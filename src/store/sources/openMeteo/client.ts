@@ -1,8 +1,9 @@
 import type { Series } from '../../rainfall/rainfall';
+import { MINUTE_MS } from '../../trail/calendar';
 import type { Position } from '../../trail/places';
 import { SOURCES } from '../catalogue';
 import type { Http } from '../http';
-import { refusalOf, rejectedWith, type Failure, type Source, type Watch } from '../source';
+import { refusalOf, type Failure, type Source, type Watch } from '../source';
 import { parseForecasts, VARIABLES } from './parser';
 import { parseRainfall, readRain, readSnow } from './rainParser';
 
@@ -23,6 +24,14 @@ const queryOf = (places: Position[]) =>
   `latitude=${places.map(({ lat }) => lat)}&longitude=${places.map(({ lon }) => lon)}` +
   `&elevation=${places.map(() => 'nan')}`;
 
+/** The minute's count is cleared each minute. */
+function refusalIn(status: number, body: string): Failure {
+  const refusal = refusalOf(status, !/concurrent/i.test(body));
+  return refusal.kind === 'limited' && /minutely/i.test(body)
+    ? { ...refusal, restMs: MINUTE_MS }
+    : refusal;
+}
+
 export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
   id: 'noaa',
   ...SOURCES.noaa,
@@ -30,7 +39,7 @@ export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
     const response = await http(`${baseUrl}?${queryOf(places)}&${QUERY}`, watch);
     if (response.kind !== 'answered') return response;
     const { status, body } = response;
-    if (status !== 200) return refusalOf(status, !/concurrent/i.test(body));
+    if (status !== 200) return refusalIn(status, body);
     const weather = parseForecasts(body, askedAt);
     // Places are matched by position, so a reply of the wrong length matches none.
     return weather.length === places.length ? { kind: 'ok', weather } : { kind: 'unusable' };
@@ -51,7 +60,7 @@ export const createFallenService =
     const { query, read } = FALLS[fall];
     const response = await http(`${baseUrl}?${queryOf(places)}&${query}`, watch);
     if (response.kind !== 'answered') return response;
-    if (response.status !== 200) return rejectedWith(response.status);
+    if (response.status !== 200) return refusalIn(response.status, response.body);
     const rainfall = parseRainfall(response.body, places.length, askedAt, read);
     return rainfall ? { kind: 'ok', rainfall } : { kind: 'unusable' };
   };

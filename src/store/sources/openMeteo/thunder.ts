@@ -20,10 +20,13 @@ const chanceOfHourly = (percents: number[]) =>
 /** For each entry: whether it has thunder, and the chance of its whole spell, to the nearest ten. */
 export function readThunder(entries: Entry[], askedAt: number) {
   const isHourly = ({ time }: Entry) => time - askedAt <= HOURLY_FOR_MS;
-  const says = entries.map(entry => {
-    const threshold = THUNDER_FROM[isHourly(entry) ? 'hourly' : 'sixHourly'];
-    return entry.percent === null ? null : entry.percent >= threshold;
-  });
+  const says: (boolean | null)[] = [];
+  for (const entry of entries) {
+    // In its last hour the scale may already have changed, so a low value only continues a spell.
+    const isInDoubt = entry.time - askedAt > HOURLY_FOR_MS - HOUR_MS && !says.at(-1);
+    const threshold = THUNDER_FROM[isHourly(entry) && !isInDoubt ? 'hourly' : 'sixHourly'];
+    says.push(entry.percent === null ? null : entry.percent >= threshold);
+  }
 
   function chanceOfSpellAt(at: number) {
     let first = at;

@@ -4,6 +4,7 @@ import partition from 'lodash/partition';
 import uniqBy from 'lodash/uniqBy';
 import * as v from 'valibot';
 import { SEVERITIES, type Alert } from '../../alerts/alert';
+import { isTrailCode } from '../../alerts/areas';
 import type { AlertReport } from '../../alerts/held';
 import { footprintOfPolygons } from '../../alerts/polygon';
 import { listOfValid, readJson } from '../../storage/schema';
@@ -73,14 +74,18 @@ const paragraphsOf = (wrapped: string) =>
 const isByFireZone = ({ affectedZones }: Properties) =>
   affectedZones.some(zone => zone.includes('/zones/fire/'));
 
-const ownCodes = (properties: Properties, codes: string[]) =>
-  isByFireZone(properties) ? [] : codes.filter(code => properties.geocode.UGC.includes(code));
+/**
+ * Fire-weather zones have other outlines, and zones get renumbered: both then go by county. The whole
+ * trail's codes decide, so that where an alert shows never depends on which stretch was asked.
+ */
+const goesByCounty = (properties: Properties) =>
+  isByFireZone(properties) || !properties.geocode.UGC.some(isTrailCode);
 
-/** Fire-weather zones have other outlines, and zones get renumbered: both then go by county. */
 function codesNamed(properties: Properties, codes: string[]) {
-  const named = ownCodes(properties, codes);
-  const { SAME } = properties.geocode;
-  return named.length > 0 ? named : codes.filter(code => SAME.includes(SAME_CODES[code] ?? 'none'));
+  const { UGC, SAME } = properties.geocode;
+  return goesByCounty(properties)
+    ? codes.filter(code => SAME.includes(SAME_CODES[code] ?? 'none'))
+    : codes.filter(code => UGC.includes(code));
 }
 
 function isInForce({ messageType, response, parameters: { VTEC } }: Properties) {
@@ -91,10 +96,9 @@ function isInForce({ messageType, response, parameters: { VTEC } }: Properties) 
 function toAlert({ geometry, properties }: Feature, codes: string[], askedAt: number): Alert {
   const { id, event, severity, onset, ends, expires, headline, description, instruction } =
     properties;
-  const isByCounty = ownCodes(properties, codes).length === 0;
+  const isByCounty = goesByCounty(properties);
   return {
-    // For another stretch it may be a place's own alert, and the two must not be held as one.
-    id: isByCounty ? `${id} by county` : id,
+    id,
     isByCounty,
     event,
     severity,
@@ -143,6 +147,8 @@ export function parseAlerts(
   return {
     alerts: uniqBy(alerts, 'id').filter(alert => alert.codes.length > 0),
     isWhole: features.length === listed.length,
-    unplacedEvents: unplaced.map(({ properties }) => properties.event),
+    unplacedEvents: unplaced.flatMap(({ properties }) =>
+      goesByCounty(properties) ? properties.event : [],
+    ),
   };
 }
