@@ -200,10 +200,10 @@ for (const colorScheme of ['light', 'dark']) {
         await look('day-stale', /Stale/);
         await app.goBack();
         await page.getByTestId('plan-line').click();
-        await look('ahead-plan', 'Where are you now?');
+        await look('ahead-plan', 'Your plan');
       });
 
-      test("so do the advice, a ridge's strip and the fords", async ({ app, standIn }) => {
+      test("so do the advice, a ridge and the fords", async ({ app, standIn }) => {
         const lookAt = async (stop, testID, text) => {
           await app
             .rows(testID)
@@ -218,7 +218,7 @@ for (const colorScheme of ['light', 'dark']) {
         await app.startAt('Liberty Springs');
         await app.rows('plan-day').nth(1).click();
         await lookAt('day-advice', 'ridge-advice', /^Thunder on/);
-        await lookAt('day-strip', 'plan-ridge', 'You');
+        await lookAt('day-ridge', 'plan-ridge', 'Franconia Ridge');
         await app.open(site('Leeman Brook Lean-to'));
         await app.button("I'm here").click();
         await lookAt('ahead-fords', 'plan-day', /may be high/);

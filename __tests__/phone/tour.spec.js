@@ -68,9 +68,9 @@ async function plan(phone, look, isStormy) {
   expect(phone.has({ id: 'ridge-advice' })).toBe(isStormy);
   if (isStormy) {
     await phone.reveal({ id: 'ridge-advice' }, { toTop: true });
-    await look('day-options', /Leave at 5:30 AM, and stop at Galehead Hut/);
+    await look('day-options', /Leave at 7:30 AM, and stop at Greenleaf Hut/);
     await phone.doubleTap({ id: 'ridge-option' });
-    expect(phone.text()).toMatch(/to Galehead Hut · 10.2 mi · arrive 12:40 PM/);
+    expect(phone.text()).toMatch(/to Greenleaf Hut · 4.8 mi · arrive 10:40 AM/);
     await phone.tap('Undo');
     expect(phone.text()).toMatch(/to Guyot · 13.6 mi · arrive 5:36 PM/);
   }
