@@ -4,7 +4,7 @@ import { createRoot } from 'react-dom/client';
 import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { openStore } from '../openStore';
-import { stopSaving } from '../src/store/downloads/thunks';
+import { openRange, stopSaving } from '../src/store/downloads/thunks';
 import { toastRaised } from '../src/store/session/slice';
 import { closeDialogsOnBack } from './dialogHistory';
 import { adviseHomeScreen } from './homeScreen';
@@ -44,8 +44,11 @@ ownDataWhileInUse(storage => {
   let isOpen = true;
   function show() {
     if (!isOpen) return;
+    // An open is on the disk only once it has been answered.
+    const unanswered = shownStore?.getState().run.awaited[0];
     shownStore = store;
     flushSync(() => root.render(createElement(App, { store, linking })));
+    if (unanswered) store.dispatch(openRange(unanswered));
   }
   function close() {
     isOpen = false;

@@ -7,7 +7,7 @@ import { fallsOf } from '../src/store/forecasts/falls';
 import { checkReplacement } from '../src/store/forecasts/replacement';
 import { createClients } from '../src/store/sources/clients';
 import type { Source } from '../src/store/sources/source';
-import { FORDS } from '../src/store/trail/landmarks';
+import { FORDS } from '../src/store/trail/crossings';
 import { placeWithId, SITES, type Position } from '../src/store/trail/places';
 import { idsIn, rangeAhead } from '../src/store/trail/range';
 import { describeFields } from './fieldCounts';

@@ -201,7 +201,7 @@ describe('Nearby', () => {
     await choose('Nearby');
     await see('You are at mile 38.0');
     expect(labelsOf('shelter-row')[0]).toMatch(
-      /^Whitley Gap.+1\.2 mi ahead by trail, 0\.9 mi straight/,
+      /^Whitley Gap.+1\.2 mi away by trail, 0\.9 mi straight/,
     );
   });
 

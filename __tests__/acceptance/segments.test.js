@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { dayPalette } from '../../src/styles/palettes';
 import { PLACES, SITES } from '../../src/store/trail/places';
 import {
@@ -321,4 +321,34 @@ test("deleting the top row takes its miles out of its neighbours' too, and Undo 
   expect(Math.max(...ends)).toBe(five[4].mile);
   await press('Undo');
   expect(await segmentTexts()).toEqual(before);
+});
+
+test('deleting the top row leaves the row below it whole', async () => {
+  await openAndSave(SITES[0]);
+  for (const next of SITES.slice(1, 5)) await openAndSave(next);
+  const [, below] = await segmentTexts();
+  await fireEvent.press(screen.getAllByRole('button', { name: /^Delete segment/ })[0]);
+  expect(await segmentTexts()).toEqual([below]);
+  await restart();
+  expect(await segmentTexts()).toEqual([below]);
+});
+
+test('a row deleted offline stays gone, though one of its shelters was looked at', async () => {
+  await openAndSave(MOUNTAINEER);
+  await world.standIn.stop();
+  await open(site('Moreland Gap Shelter'));
+  await see('Offline');
+  await goToTab('Saved');
+  await press(/^Delete segment/);
+  await world.standIn.resume();
+  await world.live(20_000);
+  expect(await segmentTexts()).toEqual([]);
+});
+
+test("Clear says that a plan's miles are saved again", async () => {
+  await openAndSave(MOUNTAINEER);
+  await press("I'm here");
+  await goToTab('Settings');
+  await press('Clear offline data');
+  expect(screen.getByText(/With signal, your plan's next 100 miles are saved again/)).toBeTruthy();
 });

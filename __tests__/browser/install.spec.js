@@ -90,6 +90,30 @@ test("the browser's Back and Forward work", async ({ app, page }) => {
   await expect(app.button("I'm here")).toBeVisible();
 });
 
+test.describe('with a dialog open', () => {
+  test.beforeEach(async ({ app }) => {
+    await app.goToTab('Saved');
+    await app.goToTab('Settings');
+    await app.button('Clear offline data').click();
+    await expect(app.rows('dialog')).toBeVisible();
+  });
+
+  test('Back works after a reload', async ({ app, page }) => {
+    await page.reload();
+    await expect(app.button('Clear offline data')).toBeVisible();
+    await page.evaluate(() => window.history.back());
+    await expect(page).not.toHaveURL(/go=settings/);
+    await expect(app.button('Clear offline data')).toBeHidden();
+  });
+
+  test('going back two entries shows the page of the address', async ({ app, page }) => {
+    await page.evaluate(() => window.history.go(-2));
+    await expect(page).not.toHaveURL(/go=settings/);
+    await expect(app.rows('dialog')).toBeHidden();
+    await expect(app.button('Clear offline data')).toBeHidden();
+  });
+});
+
 test('"I\'m here" on a shared address shows the week, and a reload stays there', async ({
   app,
   page,

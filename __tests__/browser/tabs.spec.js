@@ -193,3 +193,24 @@ for (const [what, remove, isEmptied] of [
     await expect(app.text(/^No saved forecast/)).toBeVisible({ visible: isEmptied });
   });
 }
+
+for (const away of ['another tab', 'a freeze']) {
+  test(`a shelter whose reply had not come is fetched after ${away}`, async ({
+    app,
+    page,
+    context,
+    build,
+    standIn,
+  }) => {
+    standIn.behaviour.fault = 'hang';
+    await app.open(MOUNTAINEER);
+    await expect.poll(() => standIn.requests.length).toBe(1);
+    if (away === 'a freeze')
+      await page.evaluate(() => document.dispatchEvent(new window.Event('freeze')));
+    else await drive(await openTab(context, `${build.url}?go=saved`)).goToTab('Settings');
+    standIn.reset();
+    await page.bringToFront();
+    await page.evaluate(() => window.dispatchEvent(new window.Event('focus')));
+    await expect(app.text(/^Saved next/)).toBeVisible();
+  });
+}

@@ -121,3 +121,18 @@ for (const handset of HANDSETS) {
     });
   }
 }
+
+test.describe('on a small phone', () => {
+  test.use({ handset: HANDSETS[1] });
+
+  test("a tall dialog is clear of the status bar, under the sample's band too", async ({
+    phone,
+    look,
+  }) => {
+    await phone.launch(at(6));
+    await phone.tap('Settings');
+    await phone.tap('Clear offline data');
+    await look('tall-dialog', /Clear offline data\?/);
+    expect(phone.rectOf({ id: 'dialog' }).y).toBeGreaterThanOrEqual(20);
+  });
+});

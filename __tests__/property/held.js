@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import { toDay, toHour } from '../../src/store/forecasts/figures';
 import { packHours } from '../../src/store/forecasts/hours';
-import { FORDS } from '../../src/store/trail/landmarks';
+import { FORDS } from '../../src/store/trail/crossings';
 import { PLACES } from '../../src/store/trail/places';
 import { HOUR } from '../support/world';
 import { dateAt } from './stepper';

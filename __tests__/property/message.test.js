@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import { messageOf } from '../../src/store/plan/share/message';
-import { FORDS } from '../../src/store/trail/landmarks';
+import { FORDS } from '../../src/store/trail/crossings';
 import { SITES } from '../../src/store/trail/places';
 import { hikerFrom } from '../support/hiker';
 import { HOUR } from '../support/world';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import minBy from 'lodash/minBy';
-import { ROADS } from '../../src/store/trail/landmarks';
+import { ROADS } from '../../src/store/trail/crossings';
+import LANDMARKS from '../../src/store/trail/landmarks.json';
 import { thingsNamed } from '../../src/store/trail/names';
 import { PLACES, STATE_NAMES } from '../../src/store/trail/places';
 
@@ -60,11 +60,40 @@ test.each(Object.keys(SLIPS))('every place is found with a letter %s in a long w
 const findsRoad = (typed, road) =>
   named(typed).some(({ name, mile }) => name === road.name && mile === road.mile);
 
-test('every town is found with its state, by name and by letters', () => {
+test('every landmark is found in each of those ways, and first by its name', () => {
+  const missed = LANDMARKS.flatMap(landmark => {
+    const name = landmark.name.replace(/ \(.*/, '');
+    const typings = Object.values(WAYS).flatMap(way => way(name));
+    const isFirst = named(landmark.name)[0].mile === landmark.mile;
+    return typings.filter(typed => !isFirst || !findsRoad(typed, landmark));
+  });
+  expect(LANDMARKS).toHaveLength(39);
+  expect(missed).toEqual([]);
+});
+
+const IN_A_NEWSPAPER = {
+  GA: 'Ga.',
+  NC: 'N.C.',
+  TN: 'Tenn.',
+  VA: 'Va.',
+  WV: 'W.Va.',
+  MD: 'Md.',
+  PA: 'Penn.',
+  NJ: 'N.J.',
+  NY: 'N.Y.',
+  CT: 'Conn.',
+  MA: 'Mass.',
+  VT: 'Vt.',
+  NH: 'N.H.',
+  ME: 'Me.',
+};
+
+test('every town is found with its state, however that is written', () => {
   const towns = ROADS.filter(({ town }) => town);
   const missed = towns.flatMap(road => {
-    const { state } = minBy(PLACES, ({ mile }) => Math.abs(mile - road.mile));
-    return [state, state.toLowerCase(), STATE_NAMES[state]]
+    const { state } = road;
+    const dotted = state.replace(/./g, '$&.');
+    return [state, state.toLowerCase(), dotted, IN_A_NEWSPAPER[state], STATE_NAMES[state]]
       .flatMap(spelling => [`${road.town} ${spelling}`, `${road.town}, ${spelling}`])
       .filter(typed => !findsRoad(typed, road));
   });

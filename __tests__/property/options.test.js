@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import { getTimes } from 'suncalc';
 import { selectOptionsOn, selectRidgeFacts } from '../../src/store/plan/selectors';
-import { ROADS } from '../../src/store/trail/landmarks';
+import { ROADS } from '../../src/store/trail/crossings';
 import { SITES } from '../../src/store/trail/places';
 import ridges from '../../src/store/trail/ridgeMiles.json';
 import { optionWordsOf } from '../../src/views/day/optionWords';

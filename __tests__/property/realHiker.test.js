@@ -5,7 +5,7 @@ import { getTimes } from 'suncalc';
 import * as v from 'valibot';
 import * as edits from '../../src/store/plan/route/edits';
 import { PlanSchema } from '../../src/store/plan/route/plan';
-import { FORDS } from '../../src/store/trail/landmarks';
+import { FORDS } from '../../src/store/trail/crossings';
 import { PLACES, SITES } from '../../src/store/trail/places';
 import ridges from '../../src/store/trail/ridgeMiles.json';
 import { alertOver, hikerFrom } from '../support/hiker';

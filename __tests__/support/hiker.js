@@ -31,7 +31,9 @@ export const STORM = { saysThunder: true, saysRain: true, chance: 60, amountIn: 
 export const plain = text => text.replaceAll('\u00A0', ' ').replaceAll('\u2060', '');
 
 export const spot = where =>
-  typeof where === 'number' ? spotAtMile(where) : spotOfNamed(thingsNamed(where, 'springer')[0]);
+  typeof where === 'number'
+    ? spotAtMile(where)
+    : spotOfNamed(thingsNamed(where, 'springer')[0], 'NOBO');
 
 /** Spells for the high points alone. */
 export const onSummits =

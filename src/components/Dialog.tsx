@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { space } from '../styles/theme';
 import { Button } from './buttons';
@@ -19,6 +19,15 @@ interface Props extends PropsWithChildren {
   onCancel(): void;
 }
 
+function Backdrop({ children }: PropsWithChildren) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, useTheme().grounds.backdrop]}>
+      <Fill style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>{children}</Fill>
+    </KeyboardAvoidingView>
+  );
+}
+
 /** The platform's modal, which a screen reader cannot leave. */
 export function Dialog({
   title,
@@ -29,7 +38,6 @@ export function Dialog({
   onCancel,
   children,
 }: Props) {
-  const { top, bottom } = useSafeAreaInsets();
   const escape = onBack ?? onCancel;
   return (
     <Modal
@@ -40,11 +48,9 @@ export function Dialog({
       aria-label={title}
       onRequestClose={escape}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.backdrop, useTheme().grounds.backdrop]}
-      >
-        <Fill style={[styles.centre, { marginTop: top, marginBottom: bottom }]}>
+      {/* A modal covers the whole window, so its insets are not those of the screen under it. */}
+      <SafeAreaProvider>
+        <Backdrop>
           <Box
             ground="raised"
             style={styles.card}
@@ -62,8 +68,8 @@ export function Dialog({
               {confirm && <Button mode="text" {...confirm} />}
             </Wrap>
           </Box>
-        </Fill>
-      </KeyboardAvoidingView>
+        </Backdrop>
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -21,8 +21,8 @@ export function FindScreen() {
   // Held here so that they outlast a look at another mode.
   const [typed, setTyped] = useState('');
   const [search, setSearch] = useState<MileSearch>();
-  function searchMile(mile: number) {
-    setSearch({ mile, count: (search?.count ?? 0) + 1 });
+  function searchMile(mile: number, name?: string) {
+    setSearch({ mile, name, count: (search?.count ?? 0) + 1 });
     setMode('mileage');
   }
   return (

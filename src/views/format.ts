@@ -99,8 +99,10 @@ export const formatFeet = (feet: number) =>
 export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
 /** `walked` is the whole walk, if spurs make it longer than the miles between. */
-export const formatTrailMiles = (ahead: number, walked = Math.abs(ahead)) =>
-  `${formatDistance(walked)} ${ahead < 0 ? 'behind' : 'ahead'}`;
+export function formatTrailMiles(ahead: number, walked = Math.abs(ahead)) {
+  const side = ahead < 0 ? 'behind' : 'ahead';
+  return `${formatDistance(walked)} ${ahead === 0 ? 'away' : side}`;
+}
 
 /** Hikers call any site a shelter, but never a summit. */
 export const nounOf = (place: Place) => (isSite(place) ? 'shelter' : 'high point');

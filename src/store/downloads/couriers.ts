@@ -9,7 +9,7 @@ import { pastSnowKept, rainfallFetched } from '../rainfall/slice';
 import type { Services } from '../services';
 import type { Outcome, Source, Watch } from '../sources/source';
 import type { StoreAccess } from '../state';
-import { FORDS } from '../trail/landmarks';
+import { FORDS } from '../trail/crossings';
 import { placeWithId, type Position } from '../trail/places';
 import type { ForecastCache } from './cache/cache';
 import { FALLEN_TABLES } from './errands';

@@ -2,7 +2,7 @@ import { codesToAsk } from '../alerts/areas';
 import { lastCheckOf, type HeldAlerts } from '../alerts/held';
 import type { Fallen } from '../rainfall/rainfall';
 import { MINUTE_MS, monthOf } from '../trail/calendar';
-import { fordsBetween } from '../trail/landmarks';
+import { fordsBetween } from '../trail/crossings';
 import { findPlace } from '../trail/places';
 import { idsIn, type Range } from '../trail/range';
 import { newErrand, type Errand } from './run';

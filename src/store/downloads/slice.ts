@@ -158,7 +158,10 @@ export const runSlice = createSlice({
       run,
       { payload }: PayloadAction<{ segments: Segment[]; ownIds: string[]; ownErrands: Errand[] }>,
     ) {
-      const isKept = (open: Open) => !payload.segments.some(gone => isSameRange(gone, open));
+      // With no signal, a look at one of its places would later bring a row like it back.
+      const isKept = (open: Open) =>
+        !(run.offline && payload.ownIds.includes(open.openedId)) &&
+        !payload.segments.some(gone => isSameRange(gone, open));
       if (run.latest && !isKept(run.latest)) run.latest = null;
       run.awaited = run.awaited.filter(isKept);
       const awaitedIds = run.awaited.map(({ openedId }) => openedId);

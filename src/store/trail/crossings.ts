@@ -1,9 +1,9 @@
 import fords from './fords.json';
-import type { Position } from './places';
+import type { Position, StateCode } from './places';
 import roads from './roads.json';
 
-/** Its town can be 20 miles off. */
-export type Road = { name: string; mile: number; town?: string };
+/** Its town can be 20 miles off, and the state is the town's. */
+export type Road = { name: string; mile: number; town?: string; state?: StateCode };
 
 export interface Ford extends Position {
   name: string;
@@ -14,7 +14,7 @@ export interface Ford extends Position {
   lostBridge?: boolean;
 }
 
-export const ROADS: Road[] = roads;
+export const ROADS = roads as Road[];
 export const FORDS: Ford[] = fords;
 
 export const fordsBetween = (a: number, b: number) =>

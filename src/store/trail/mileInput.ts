@@ -8,7 +8,7 @@ const GROUPED = [
   /^[1-9]\d{0,2}(\.)\d{3},\d*$/,
   /^[1-9]\d{0,2}(\s)\d{3}([.,]\d*)?$/,
 ];
-const UNIT_WORDS = /^(mile\s*(?:marker|post)|miles?|mi|mm)\.?\s*(?=\d)|\s*(miles?|mi)\.?$/gi;
+const UNIT_WORDS = /^(mile\s*(?:marker|post)|miles?|mi|mm)\.?\s*(?=[.,]?\d)|\s*(miles?|mi)\.?$/gi;
 const DECIMAL = /^([-−]?)(\d*)(?:[.,](\d*))?$/;
 
 /** Reads a mile as people type it: "1000.5", "1000,5", "1,000.5", "1.000,5", "1 000.5", ".5", "5.", "500 mi". */

@@ -2,8 +2,10 @@
 import deburr from 'lodash/deburr';
 import once from 'lodash/once';
 import aliases from './aliases.json';
-import { FORDS, ROADS } from './landmarks';
-import { PLACES, type Place } from './places';
+import { FORDS, ROADS } from './crossings';
+import LANDMARKS from './landmarks.json';
+import { PLACES, type Place, type StateCode } from './places';
+import type { Direction } from './range';
 import { RIDGES } from './ridges';
 
 const OTHER_NAMES: Partial<Record<string, string[]>> = aliases;
@@ -17,18 +19,33 @@ const SPELLED_OUT = new Map(
     hwy: 'route',
     highway: 'route',
     interstate: 'i',
+    wm: 'william',
   }),
 );
 /** "US 19E", "I-93" or "VT 11/30". */
 const ROUTE = /\b([A-Z]{2}|I)[ -](\d+[A-Z]?(?:\/\d+)*)/g;
 
 export interface Named {
-  kind: 'place' | 'road' | 'ridge' | 'ford';
+  kind: 'place' | 'road' | 'ridge' | 'ford' | 'ferry' | 'landmark';
   name: string;
   mile: number;
+  /** The northern end of a ridge or a section. */
+  toMile?: number;
   place?: Place;
   town?: string;
+  state?: StateCode;
 }
+
+export interface NameOnTrail {
+  thing: Named;
+  name: string;
+  words: string[];
+  phrase: string;
+}
+
+/** The end at which a hiker enters it. */
+export const entranceOf = ({ mile, toMile = mile }: Named, direction: Direction) =>
+  direction === 'NOBO' ? mile : toMile;
 
 export function wordsOf(text: string): string[] {
   const words = deburr(text.normalize('NFKC'))
@@ -36,6 +53,7 @@ export function wordsOf(text: string): string[] {
     .replace(/['’`]/g, '')
     .replace(/^\s*the\s+(?=\S)/, '')
     .replace(/\b(rte?|hwy)(?=\d)/, '$1 ')
+    .replace(/\b10[ -]?mile/, 'ten mile')
     .match(/[a-z0-9]+/g);
   return words?.map(word => SPELLED_OUT.get(word) ?? word) ?? [];
 }
@@ -47,8 +65,12 @@ const routeNamesOf = (name: string) =>
       .flatMap(number => [`${system} ${number}`, `Route ${number}`, `${system} Route ${number}`]),
   );
 
+/** "Great Smoky Mountains (the Smokies)" has two, and "Shenandoah National Park" a shorter one. */
+const shortNamesOf = (name: string) =>
+  name.split(/ \(|\)| (?:National|State) Park/).filter(part => part.length > 2 && part !== name);
+
 /** Each name of each thing. A ridge that has a high point's name is that place. */
-export const namesOnTrail = once(() => {
+export const namesOnTrail = once((): NameOnTrail[] => {
   const placeNames = PLACES.map(({ name }) => name);
   const things: (Named & { others?: string[] })[] = [
     ...PLACES.map(place => ({
@@ -56,6 +78,7 @@ export const namesOnTrail = once(() => {
       name: place.name,
       mile: place.mile,
       place,
+      state: place.state,
       others: OTHER_NAMES[place.id],
     })),
     ...ROADS.map(road => ({
@@ -63,13 +86,21 @@ export const namesOnTrail = once(() => {
       kind: 'road' as const,
       others: [...(road.town ? [road.town] : []), ...routeNamesOf(road.name)],
     })),
-    ...RIDGES.filter(({ name }) => !placeNames.includes(name)).map(({ name, fromMile }) => ({
+    ...RIDGES.filter(({ name }) => !placeNames.includes(name)).map(ridge => ({
       kind: 'ridge' as const,
+      name: ridge.name,
+      mile: ridge.fromMile,
+      toMile: ridge.toMile,
+    })),
+    ...LANDMARKS.map(({ name, mile, toMile }) => ({
+      kind: 'landmark' as const,
       name,
-      mile: fromMile,
+      mile,
+      toMile,
+      others: shortNamesOf(name),
     })),
     ...FORDS.map(({ name, mile, ferry }) => ({
-      kind: 'ford' as const,
+      kind: ferry ? ('ferry' as const) : ('ford' as const),
       name,
       mile,
       others: ferry ? [`${name} ferry`] : [],
@@ -82,5 +113,3 @@ export const namesOnTrail = once(() => {
     }),
   );
 });
-
-export type NameOnTrail = ReturnType<typeof namesOnTrail>[number];

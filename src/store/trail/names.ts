@@ -1,11 +1,13 @@
 import once from 'lodash/once';
+import compact from 'lodash/compact';
 import sortBy from 'lodash/sortBy';
+import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 import MiniSearch, { type Query } from 'minisearch';
 import { recount, type Origin } from './miles';
 import { namesOnTrail, wordsOf, type Named, type NameOnTrail } from './named';
 import { isSite } from './places';
-import { statesAt, withoutState } from './states';
+import { stateAt, statesBeginning, withoutState } from './states';
 
 export const LONGEST_NAME = 80;
 
@@ -99,25 +101,42 @@ function matchesOf(words: string[], origin: Origin): Match[] {
     ({ closeness, name, matchedName }) => closeness === 'exact' && name !== matchedName,
     ({ mile }) => recount(mile, origin),
   ]);
-  // One short word can have no slip, so whatever it begins is already found.
+  // One word has no slip if it is short, or begins a name or a state's as it is.
+  const isAsMeant =
+    withoutState(words) ||
+    namesOnTrail().some(entry => entry.words.some(one => one.startsWith(phrase)));
   const mayBeLoose =
-    words.length > 1 ? phrase.length >= SHORTEST_LOOSE_SEARCH : phrase.length >= LONG_WORD;
+    words.length > 1
+      ? phrase.length >= SHORTEST_LOOSE_SEARCH
+      : phrase.length >= LONG_WORD && !isAsMeant;
   const loose = mayBeLoose ? looseMatches(words).map(entry => toMatch(entry, 'loose')) : [];
-  return uniqBy([...ranked, ...loose], keyOf);
+  const found = uniqBy([...ranked, ...loose], keyOf);
+  // "Chairback Mountain" is known only by its gap.
+  const isOfSummit = KIND_WORDS.summit.split(' ').includes(words.at(-1) ?? '');
+  if (found.length > 0 || !isOfSummit) return found;
+  return matchesOf(words.slice(0, -1), origin).map(match => ({ ...match, closeness: 'loose' }));
 }
 
-export const statesOf = ({ place, mile, name }: Named) =>
-  place ? [place.state] : statesAt(mile, name);
+/** "Maine 15" is ME 15. */
+function withRouteLetters(words: string[]) {
+  const number = words.at(-1) ?? '';
+  const split = withoutState(words.slice(0, -1).filter(word => word !== 'route'));
+  return /^\d/.test(number) && split?.rest.length === 0
+    ? wordsOf(`${split.state} ${number}`)
+    : words;
+}
+
+export const stateOf = ({ state, mile }: Named) => state ?? stateAt(mile);
 
 /** The closest first, and those that are as close in the order of the user's miles. */
 export function thingsNamed(typed: string, origin: Origin): Match[] {
-  const words = wordsOf(typed.slice(0, LONGEST_NAME));
+  const words = withRouteLetters(wordsOf(typed.slice(0, LONGEST_NAME)));
   const asTyped = matchesOf(words, origin);
   const split = withoutState(words);
   if (!split || asTyped.some(({ closeness }) => closeness === 'exact')) return asTyped;
   const anywhere = matchesOf(split.rest, origin);
   const best = anywhere.filter(({ closeness }) => closeness === anywhere[0]?.closeness);
-  const inState = anywhere.filter(match => statesOf(match).includes(split.state));
+  const inState = anywhere.filter(match => stateOf(match) === split.state);
   // A town can lie over the line from its road, so the best match stays even in another state.
   const found = inState.some(match => best.includes(match)) ? inState : [...inState, ...best];
   // Two letters may also be the start of the name's next word.
@@ -132,3 +151,7 @@ export function stateNamed(typed: string) {
   const split = withoutState(wordsOf(typed.slice(0, LONGEST_NAME)));
   return split?.rest.length === 0 ? split.state : undefined;
 }
+
+/** That one, and any whose name it begins. */
+export const statesMatching = (typed: string) =>
+  union(compact([stateNamed(typed)]), statesBeginning(wordsOf(typed.slice(0, LONGEST_NAME))));

@@ -1,12 +1,14 @@
 import minBy from 'lodash/minBy';
 import once from 'lodash/once';
 import sortBy from 'lodash/sortBy';
-import { ROADS } from './landmarks';
+import sortedIndexBy from 'lodash/sortedIndexBy';
+import { ROADS } from './crossings';
+import landmarks from './landmarks.json';
 import { PLACES, SITES, toTenths, type Place, type Position } from './places';
 import line from './trailLine.json';
 
 /** Nearer than this to a site is at it. */
-const AT_SITE_MI = 0.1;
+const AT_SITE_MI = 0.03;
 /** How far a side trail may stray from the straight line to its site. */
 const SPUR_WIDTH_MI = 0.3;
 const NEARBY_RESULTS = 10;
@@ -33,7 +35,9 @@ type Point = Position & { mile: number };
 export const LINE_STEP_MI = line.stepMi;
 
 export const linePoints = once((): Point[] => [
-  ...PLACES.slice(0, 1),
+  ...landmarks.flatMap(({ mile, lat, lon }) =>
+    lat && lon && mile === 0 ? { mile, lat, lon } : [],
+  ),
   ...line.points.map(([lat = 0, lon = 0], at) => ({
     lat,
     lon,
@@ -42,12 +46,18 @@ export const linePoints = once((): Point[] => [
   ...PLACES.slice(-1),
 ]);
 
-const pointNearest = (mile: number) => minBy(linePoints(), point => Math.abs(point.mile - mile));
+function pointAt(mile: number): Point | undefined {
+  const next = Math.max(sortedIndexBy<{ mile: number }>(linePoints(), { mile }, 'mile'), 1);
+  const [a, b] = linePoints().slice(next - 1, next + 1);
+  if (!a || !b) return a;
+  const along = (mile - a.mile) / (b.mile - a.mile);
+  return { mile, lat: a.lat + along * (b.lat - a.lat), lon: a.lon + along * (b.lon - a.lon) };
+}
 
 /** In a straight line, nearest first. */
 export function roadsNear(here: Position & OnTrail) {
   const measured = ROADS.filter(({ mile }) => Math.abs(mile - here.mile) <= ROADS_WITHIN_MI).map(
-    road => ({ road, distanceMi: straightLineMiles(here, pointNearest(road.mile) ?? here) }),
+    road => ({ road, distanceMi: straightLineMiles(here, pointAt(road.mile) ?? here) }),
   );
   return sortBy(measured, 'distanceMi').slice(0, ROAD_RESULTS);
 }
@@ -74,7 +84,7 @@ export type OnTrail = { mile: number; offTrailMi: number; spurId?: string };
 
 /** A side trail is taken to run straight from its junction. */
 function nearestOnSpur(site: Place, here: Position) {
-  const junction = pointNearest(site.mile) ?? site;
+  const junction = pointAt(site.mile) ?? site;
   const point = nearestBetween(junction, site, here);
   const onTrail = {
     mile: site.mile,

@@ -1,21 +1,25 @@
 import { PLACES, STATE_NAMES, STATES, type StateCode } from './places';
 
-/**
- * The tables give no state for a road, a ridge or a ford, so it has those of the places on either
- * side, and any between them. A state's route number settles it.
- */
-export function statesAt(mile: number, name: string): StateCode[] {
-  const south = PLACES.filter(place => place.mile <= mile).at(-1);
+const SHORTEST_BEGINNING = 3;
+/** As newspapers shorten them, where that is not the two letters. */
+const SHORTENED: Partial<Record<StateCode, string[]>> = {
+  TN: ['tenn'],
+  WV: ['w va', 'wva'],
+  PA: ['penn', 'penna'],
+  CT: ['conn'],
+  MA: ['mass'],
+};
+
+/** There is none near a border, where the places on either side differ. */
+export function stateAt(mile: number) {
+  const south = PLACES.filter(place => place.mile <= mile).at(-1) ?? PLACES[0];
   const north = PLACES.find(place => place.mile >= mile);
-  const ranks = [south, north].flatMap(place => (place ? STATES.indexOf(place.state) : []));
-  const around = STATES.slice(Math.min(...ranks), Math.max(...ranks) + 1);
-  const numbered = STATES.filter(state => new RegExp(`\\b${state} \\d`).test(name));
-  return numbered.length > 0 ? numbered : around;
+  return south?.state === north?.state ? north?.state : undefined;
 }
 
 /** Longest first, so that "west virginia" is not taken for "virginia". */
 const SPELLINGS = STATES.flatMap(state =>
-  [STATE_NAMES[state], state].map(spelling => ({
+  [STATE_NAMES[state], state, [...state].join(' '), ...(SHORTENED[state] ?? [])].map(spelling => ({
     state,
     words: spelling.toLowerCase().split(' '),
   })),
@@ -25,4 +29,10 @@ const SPELLINGS = STATES.flatMap(state =>
 export function withoutState(words: string[]) {
   const found = SPELLINGS.find(one => words.slice(-one.words.length).join() === one.words.join());
   return found && { state: found.state, rest: words.slice(0, -found.words.length) };
+}
+
+export function statesBeginning(words: string[]) {
+  const typed = words.join(' ');
+  if (typed.length < SHORTEST_BEGINNING) return [];
+  return STATES.filter(state => STATE_NAMES[state].toLowerCase().startsWith(typed));
 }

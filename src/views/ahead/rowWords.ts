@@ -17,7 +17,7 @@ import type { PlanDay } from '../../store/plan/weather/days';
 import { hasForecast, type WeatherMet } from '../../store/plan/weather/weatherSum';
 import type { Units } from '../../store/settings/settings';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
-import { ROADS } from '../../store/trail/landmarks';
+import { ROADS } from '../../store/trail/crossings';
 import { nameNotice, officialPillsOf } from '../alerts/words';
 import { formatChance, recentSnowPillsOf, SKY_NAMES } from '../forecast/words';
 import {

@@ -6,13 +6,14 @@ import { MileField } from './MileField';
 import { PlaceList } from './PlaceList';
 
 /** `count` tells a repeated search from the one before it. */
-export type MileSearch = { mile: number; count: number };
+export type MileSearch = { mile: number; name?: string; count: number };
 
 type Props = { search?: MileSearch; onSearch(mile: number): void };
 
-function Results({ mile }: { mile: number }) {
+export function SitesAround({ mile, name }: Omit<MileSearch, 'count'>) {
+  const units = useUnits();
   const { sites, closest } = sitesAroundMile(mile);
-  const remark = `Closest to mile ${formatMile(mile, useUnits())}`;
+  const remark = `Closest to ${name ?? `mile ${formatMile(mile, units)}`}`;
   const listings = sites.map(place => (place === closest ? { place, remark } : { place }));
   return <PlaceList listings={listings} reveal={closest} />;
 }
@@ -23,7 +24,7 @@ export function MileageFinder({ search, onSearch }: Props) {
     <>
       <MileField mile={search?.mile} onSubmit={onSearch} />
       <Divider />
-      {search && <Results key={`${search.count} ${origin}`} mile={search.mile} />}
+      {search && <SitesAround key={`${search.count} ${origin}`} {...search} />}
     </>
   );
 }

@@ -5,27 +5,63 @@ import { Glyph } from '../../components/Glyph';
 import { Grow } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Muted, Title } from '../../components/Text';
+import { useAppSelector } from '../../store/hooks';
 import type { Units } from '../../store/settings/settings';
-import { keyOf, statesOf, thingsNamed, type Match } from '../../store/trail/names';
-import { formatMile, joined, sentence } from '../format';
+import { parseMile } from '../../store/trail/mileInput';
+import { recount } from '../../store/trail/miles';
+import { entranceOf } from '../../store/trail/named';
+import { keyOf, stateOf, thingsNamed, type Match } from '../../store/trail/names';
+import { formatMiles, joined, sentence } from '../format';
 import { useUnits } from '../useUnits';
+import { SitesAround } from './MileageFinder';
 import { PlaceList } from './PlaceList';
 
 const MOST_LANDMARKS = 12;
-const LANDMARK_NAMES = { road: 'Road', ridge: 'Ridge', ford: 'Ford', place: '' };
+const KIND_NAMES = {
+  road: 'Road',
+  ridge: 'Ridge',
+  ford: 'Ford',
+  ferry: 'Ferry',
+  landmark: '',
+  place: '',
+};
+
+const townBeyond = ({ name, town }: Match) => (town && !name.startsWith(town) ? town : undefined);
 
 export function describeMatch(match: Match, units: Units) {
-  const { kind, name, town, mile } = match;
-  const what = town && !name.startsWith(town) ? `Road to ${town}` : LANDMARK_NAMES[kind];
-  return joined(what, `Mile\u00A0${formatMile(mile, units)}`, statesOf(match).join('/'));
+  const { kind, mile, toMile = mile } = match;
+  const town = townBeyond(match);
+  const miles = formatMiles([mile, toMile], units).replace(' ', '\u00A0');
+  return joined(town ? `Road to ${town}` : KIND_NAMES[kind], miles, stateOf(match));
 }
 
-type Props = { typed: string; stateRow?: ReactElement; onMile(mile: number): void };
+function MileRow({ name, detail, onPress }: { name: string; detail: string; onPress(): void }) {
+  return (
+    <Row testID="landmark-row" aria-label={sentence(name, detail)} onPress={onPress}>
+      <Grow>
+        <Title>{name}</Title>
+        <Muted>{detail}</Muted>
+      </Grow>
+      <Glyph name="chevron-right" />
+    </Row>
+  );
+}
 
-/** A road, a town, a ridge or a ford leads to the sites around its mile. */
-export function NameMatches({ typed, stateRow, onMile }: Props) {
+interface Props {
+  typed: string;
+  stateRows: ReactElement[];
+  onMile(mile: number, name?: string): void;
+}
+
+/** Whatever is not a place, a typed mile included, leads to the sites around its mile. */
+export function NameMatches({ typed, stateRows, onMile }: Props) {
   const units = useUnits();
+  const direction = useAppSelector(state => state.settings.direction);
   const matches = thingsNamed(typed, units.origin);
+  const parsed = parseMile(typed);
+  const mile = 'mile' in parsed ? recount(parsed.mile, units.origin) : undefined;
+  if (mile !== undefined && matches.length === 0) return <SitesAround key={mile} mile={mile} />;
+
   const listings = matches.flatMap(({ place, matchedName }) => {
     if (!place) return [];
     return matchedName === place.name
@@ -37,21 +73,19 @@ export function NameMatches({ typed, stateRow, onMile }: Props) {
     landmarks,
     ({ closeness }) => closeness === 'exact' && !matches[0]?.place,
   );
-  const rowOf = (match: Match) => (
-    <Row
-      key={keyOf(match)}
-      testID="landmark-row"
-      aria-label={sentence(match.name, describeMatch(match, units))}
-      onPress={() => onMile(match.mile)}
-    >
-      <Grow>
-        <Title>{match.name}</Title>
-        <Muted>{describeMatch(match, units)}</Muted>
-      </Grow>
-      <Glyph name="chevron-right" />
-    </Row>
-  );
-  if (matches.length === 0 && !stateRow) {
+  function rowOf(match: Match) {
+    const town = townBeyond(match);
+    const name = town ? `${match.name}, for ${town}` : match.name;
+    return (
+      <MileRow
+        key={keyOf(match)}
+        name={match.name}
+        detail={describeMatch(match, units)}
+        onPress={() => onMile(entranceOf(match, direction), name)}
+      />
+    );
+  }
+  if (matches.length === 0 && stateRows.length === 0) {
     return (
       <EmptyState
         isProblem
@@ -69,7 +103,14 @@ export function NameMatches({ typed, stateRow, onMile }: Props) {
       listings={listings}
       header={
         <>
-          {stateRow}
+          {stateRows}
+          {mile !== undefined && (
+            <MileRow
+              name={formatMiles([mile], units)}
+              detail="The sites around it"
+              onPress={() => onMile(mile)}
+            />
+          )}
           {leading.map(rowOf)}
         </>
       }

@@ -8,7 +8,7 @@ import { Muted, Title } from '../../components/Text';
 import { UNDER_KEYBOARD } from '../../components/underKeyboard';
 import { useAppSelector } from '../../store/hooks';
 import { inOrderFrom } from '../../store/trail/miles';
-import { LONGEST_NAME, stateNamed } from '../../store/trail/names';
+import { LONGEST_NAME, statesMatching } from '../../store/trail/names';
 import { STATE_NAMES, STATES, type StateCode } from '../../store/trail/places';
 import { sitesInState } from '../../store/trail/search';
 import { countOf, sentence } from '../format';
@@ -34,14 +34,13 @@ interface Props {
   typed: string;
   onType(typed: string): void;
   onOpen(state: StateCode): void;
-  onMile(mile: number): void;
+  onMile(mile: number, name?: string): void;
 }
 
 /** The states, or the places that match a typed name. */
 export function StateFinder({ typed, onType, onOpen, onMile }: Props) {
   const { origin } = useUnits();
   const isNewcomer = useAppSelector(({ forecasts }) => isEmpty(forecasts.stored));
-  const named = stateNamed(typed);
   const rowOf = (state: StateCode) => (
     <StateRow key={state} state={state} onPress={() => onOpen(state)} />
   );
@@ -59,7 +58,7 @@ export function StateFinder({ typed, onType, onOpen, onMile }: Props) {
         />
       </Inset>
       {typed.trim() ? (
-        <NameMatches typed={typed} stateRow={named && rowOf(named)} onMile={onMile} />
+        <NameMatches typed={typed} stateRows={statesMatching(typed).map(rowOf)} onMile={onMile} />
       ) : (
         <ScrollView {...UNDER_KEYBOARD}>
           {isNewcomer && (

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { FieldNote, FieldWithAction } from '../../components/Field';
 import { Box } from '../../components/layout';
+import { useAppSelector } from '../../store/hooks';
 import { spotAtMile, spotOfNamed, type Spot } from '../../store/plan/route/spot';
 import { parseMile } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
@@ -23,6 +24,7 @@ interface Props {
 /** One field for a name or a mile. */
 export function SpotField({ action, onType, onPick }: Props) {
   const units = useUnits();
+  const direction = useAppSelector(state => state.settings.direction);
   const [typed, setTyped] = useState('');
   const [problem, setProblem] = useState('');
   const matches = thingsNamed(typed, units.origin).slice(0, MOST_MATCHES);
@@ -46,7 +48,7 @@ export function SpotField({ action, onType, onPick }: Props) {
     else if (stateNamed(typed)) setProblem('That is a whole state. Enter a place in it.');
     else if (!first) setProblem('No place has that name, and it is not a mile.');
     else if (second?.closeness === first.closeness) setProblem('Several places match. Pick one.');
-    else pick(spotOfNamed(first));
+    else pick(spotOfNamed(first, direction));
   }
 
   return (
@@ -67,7 +69,7 @@ export function SpotField({ action, onType, onPick }: Props) {
           key={keyOf(match)}
           name={match.name}
           detail={describeMatch(match, units)}
-          onPress={() => pick(spotOfNamed(match))}
+          onPress={() => pick(spotOfNamed(match, direction))}
         />
       ))}
     </Box>

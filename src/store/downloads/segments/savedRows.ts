@@ -25,19 +25,22 @@ export function partsOutside(segment: Segment, row: SavedRow): Segment[] {
     { fromMile: row.toMile, toMile: segment.toMile, ids: northIds },
   ];
   return sides.flatMap(({ fromMile, toMile, ids: [openedId, ...aheadIds] }) =>
-    openedId && fromMile < toMile ? [{ ...segment, fromMile, toMile, openedId, aheadIds }] : [],
+    openedId && fromMile < toMile
+      ? [{ ...segment, fromMile, toMile, openedId, aheadIds, isCut: true }]
+      : [],
   );
 }
 
 /**
- * The latest segment stands alone. The older ones follow in mile order, for the miles that it does
+ * The latest segment stands alone, unless it was cut. The older ones follow in mile order, for the miles that it does
  * not cover; those that overlap share a row, and those that only meet stay apart.
  */
 export function savedRowsOf(segments: Segment[]) {
   const last = segments.at(-1);
-  if (!last) return { latest: undefined, older: [] };
-  const latest = rowOf(last);
-  const pieces = segments.slice(0, -1).flatMap(segment => {
+  const latest = last && !last.isCut ? rowOf(last) : undefined;
+  const pieces = segments.flatMap(segment => {
+    if (!latest) return [rowOf(segment)];
+    if (segment === last) return [];
     const parts = partsOutside(segment, latest);
     // One that the latest wholly covers is deleted with it.
     if (parts.length === 0) latest.segments.push(segment);

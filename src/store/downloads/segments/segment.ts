@@ -17,6 +17,8 @@ export const SegmentSchema = v.object({
   dueBefore: v.number(),
   /** Every attempt so far was answered with an error. */
   refused: v.boolean(),
+  /** It is what was left of one when a row was deleted. */
+  isCut: v.optional(v.boolean()),
 });
 
 type StoredSegment = v.InferOutput<typeof SegmentSchema>;

@@ -1,10 +1,11 @@
 import minBy from 'lodash/minBy';
 import * as v from 'valibot';
-import { fordsBetween, roadAt, ROADS } from '../../trail/landmarks';
+import { fordsBetween, roadAt, ROADS } from '../../trail/crossings';
 import { milesBetween } from '../../trail/miles';
-import type { Named } from '../../trail/named';
+import { entranceOf, type Named } from '../../trail/named';
 import { findPlace, isSite, SITES, type Place, type Position } from '../../trail/places';
 import { sitesNear, type OnTrail } from '../../trail/position';
+import type { Direction } from '../../trail/range';
 import { ridgesBetween, type Ridge } from '../../trail/ridges';
 import { isOnKatahdin, WAY_END_MI } from '../../trail/way';
 
@@ -75,9 +76,10 @@ export const spotOf = (place: Place): Spot =>
   isSite(place) ? { mile: place.mile, siteId: place.id } : spotAtMile(place.mile);
 
 /** A road is itself, even with a site close by. */
-export function spotOfNamed({ kind, place, mile }: Named): Spot {
-  if (place) return spotOf(place);
-  return kind === 'road' ? { mile } : spotAtMile(mile);
+export function spotOfNamed(named: Named, direction: Direction): Spot {
+  if (named.place) return spotOf(named.place);
+  const mile = entranceOf(named, direction);
+  return named.kind === 'road' ? { mile } : spotAtMile(mile);
 }
 
 /** A site at the end of a spur is far from its mile, so the position itself is tried first. */

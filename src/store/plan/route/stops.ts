@@ -3,7 +3,7 @@ import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import { sunOn } from '../../forecasts/sun';
-import { ROADS } from '../../trail/landmarks';
+import { ROADS } from '../../trail/crossings';
 import { inOrderFrom, milesAhead, milesBetween, signOf } from '../../trail/miles';
 import { SITES } from '../../trail/places';
 import type { Direction } from '../../trail/range';

@@ -6,7 +6,7 @@ import { isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
 import { MORNING_BEGINS } from '../../forecasts/night';
 import { recentSnowAt } from '../../rainfall/recentSnow';
 import { instantOf, startOfHour } from '../../trail/calendar';
-import { fordsBetween } from '../../trail/landmarks';
+import { fordsBetween } from '../../trail/crossings';
 import { milesBetween } from '../../trail/miles';
 import { REACH_MI } from '../../trail/range';
 import { onceEachKey, untilChanged } from '../../trail/remember';

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { rainBefore, type RainBefore } from '../../rainfall/rainBefore';
 import type { RainfallByKey } from '../../rainfall/rainfall';
-import { fordsBetween, type Ford } from '../../trail/landmarks';
+import { fordsBetween, type Ford } from '../../trail/crossings';
 import type { Span } from '../../trail/spans';
 import { passesAt, type Walk } from '../route/walk';
 

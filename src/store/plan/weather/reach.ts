@@ -2,7 +2,7 @@ import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
 import { ageOf, ONE_SAVE_MS, worstAgeOf, type Clock } from '../../forecasts/forecast';
 import { isThin } from '../../forecasts/hours';
-import { FORDS } from '../../trail/landmarks';
+import { FORDS } from '../../trail/crossings';
 import { milesAhead, milesBetween } from '../../trail/miles';
 import { PLACES, placeWithId } from '../../trail/places';
 import type { Direction } from '../../trail/range';

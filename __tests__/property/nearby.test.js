@@ -1,0 +1,31 @@
+import range from 'lodash/range';
+import { milesAhead } from '../../src/store/trail/miles';
+import { SITES } from '../../src/store/trail/places';
+import { projectOntoTrail } from '../../src/store/trail/position';
+import line from '../../src/store/trail/trailLine.json';
+import { formatTrailMiles } from '../../src/views/format';
+
+function pointAt(mile) {
+  const steps = (mile - line.firstMile) / line.stepMi;
+  const [a, b] = line.points.slice(Math.floor(steps));
+  const [lat, lon] = a.map((from, at) => from + (b[at] - from) * (steps % 1));
+  return { lat, lon };
+}
+
+test('on each side of every site, in both directions, ahead and behind agree with the miles', () => {
+  const wrong = SITES.filter(({ mile }) => mile > 1).flatMap(site =>
+    range(-3, 4).flatMap(tenths => {
+      const fix = projectOntoTrail(pointAt(site.mile + tenths / 10));
+      const said = ['NOBO', 'SOBO'].map(direction =>
+        formatTrailMiles(milesAhead(fix.mile, site.mile, direction))
+          .split(' ')
+          .at(-1),
+      );
+      const expected = { [-1]: 'ahead,behind', 0: 'away,away', 1: 'behind,ahead' };
+      // A hiker within sight of the site may be put at it.
+      const isAtIt = Math.abs(tenths) === 1 && said.join() === expected[0];
+      return isAtIt || said.join() === expected[Math.sign(tenths)] ? [] : [[site.name, tenths]];
+    }),
+  );
+  expect(wrong).toEqual([]);
+});
