@@ -36,13 +36,28 @@ export function alertErrandState(run: Run, placeIds: string[]) {
   return errands.some(errand => isErrandPending(run, errand)) ? 'pending' : 'failed';
 }
 
-export type Coverage = ReturnType<typeof coverageOf>;
+export interface Coverage {
+  /** Of the places ahead: all, those on the phone, and those that are not due. */
+  total: number;
+  saved: number;
+  current: number;
+  oldestAge: number;
+  /** With the opened places, as Saved counts. */
+  placeCount: number;
+  onPhoneCount: number;
+  oldestOfAll: number;
+  hasStale: boolean;
+  hasThin: boolean;
+  isPending: boolean;
+  awaitsAlerts: boolean;
+  hasAlerts: boolean;
+}
 
 /** Counted from the forecasts on disk, never stored, so it cannot overstate what is saved. */
 export function coverageOf(
   ranges: (Range & { openedAt?: number })[],
   { stored, alerts, run, clock }: Holdings,
-) {
+): Coverage {
   const isSaved = (id: string) => isUsable(stored[id], clock);
   const aheadIds = union(...ranges.map(range => range.aheadIds));
   const allIds = union(
@@ -79,7 +94,6 @@ export function coverageOf(
     saved: saved.length,
     current: saved.filter(forecast => !isDue(forecast, clock, dueBefore)).length,
     oldestAge: worstAgeOf(saved, clock),
-    /** With the opened places, as Saved counts. */
     placeCount: allIds.length,
     onPhoneCount: onPhone.length,
     oldestOfAll: worstAgeOf(onPhone, clock),

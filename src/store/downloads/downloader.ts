@@ -16,14 +16,14 @@ const AWAKE_AFTER_ANSWER_MS = 90_000;
 const restEndsOf = ({ health }: Run) =>
   Object.values(health).flatMap(({ restsUntil }) => restsUntil ?? []);
 
-export type Downloader = ReturnType<typeof createDownloader>;
+export type Downloader = { advance(): void; cancelAll(): void; stop(): void };
 
 /** Sends what the queue asks for, and reports back. It keeps only handles. */
 export function createDownloader(
   { now, keepAwake }: Services,
   couriers: Couriers,
   access: StoreAccess,
-) {
+): Downloader {
   const { dispatch, getState } = access;
   const cancellers = new Map<number, AbortController>();
   let alarm: ReturnType<typeof setTimeout> | undefined;

@@ -51,10 +51,18 @@ export function failureAt(run: Run, placeId: string) {
   return hasHope ? undefined : job.failure;
 }
 
-export type Hindrance = ReturnType<typeof hindranceAt>;
+export interface Hindrance {
+  isDiskFull: boolean;
+  troubles: { sourceId: SourceId; failure: Failure }[];
+  /** The source that has delivered in place of the usual one, because the link is weak. */
+  lighterId?: SourceId;
+  lighterCount: number;
+  /** Only one that has delivered, and is not in trouble itself. */
+  backupId?: SourceId;
+}
 
 /** What has kept these places from being saved as asked, other than the signal. */
-export function hindranceAt(run: Run, placeIds: string[]) {
+export function hindranceAt(run: Run, placeIds: string[]): Hindrance {
   const jobs = placeIds.flatMap(id => {
     const job = run.jobs[id];
     return job ? [{ id, job }] : [];
@@ -92,10 +100,8 @@ export function hindranceAt(run: Run, placeIds: string[]) {
   return {
     isDiskFull: jobs.some(({ job }) => job.failure?.kind === 'unwritten'),
     troubles,
-    /** The source that has delivered in place of the usual one, because the link is weak. */
     lighterId: lighter[0]?.job.deliveredBy,
     lighterCount: lighter.length,
-    /** Only one that has delivered, and is not in trouble itself. */
     backupId: uniq(backups).find(id => !troubles.some(({ sourceId }) => sourceId === id)),
   };
 }

@@ -81,33 +81,36 @@ export function hazardsOfHour(hour: Hour) {
   return hazards;
 }
 
-const sumOf = (hours: Hour[], inchesOf: (hour: Hour) => number | null) =>
-  total(hours.map(inchesOf)) ?? 0;
+export type InchesOf = (hour: Hour) => number | null;
+
+const sumOf = (hours: Hour[], inchesOf: InchesOf) => total(hours.map(inchesOf)) ?? 0;
 
 const spansWith = (hours: Hour[], fall: Fall, inchesOf: (hour: Hour) => number) =>
   spansOf(hours.filter(hour => inchesOf(hour) > 0 || fallsOf(hour).includes(fall)));
 
-/** Snow and heavy rain, which only the sum of a day or a night shows. */
-export function hazardsOfSum(hours: Hour[]) {
-  const hazards: Hazard[] = [];
-  if (!hours.some(({ amountIn, snowIn }) => amountIn || snowIn)) return hazards;
-  if (sumOf(hours, likelySnowInchesOf) >= HEAVY_IN) {
+const SUMS = [
+  { kind: 'snow', fall: 'snow', inchesOf: likelySnowInchesOf },
+  { kind: 'heavyRain', fall: 'rain', inchesOf: rainInchesOf },
+] as const;
+
+/** Snow and heavy rain are hazards from an inch in all, however the hours are added up. */
+export const heavySums = (totalOf: (inchesOf: InchesOf) => number) =>
+  SUMS.filter(({ inchesOf }) => totalOf(inchesOf) >= HEAVY_IN);
+
+/** Those of a day or a night at one place. */
+export function hazardsOfSum(hours: Hour[]): Hazard[] {
+  if (!hours.some(({ amountIn, snowIn }) => amountIn || snowIn)) return [];
+  return heavySums(inchesOf => sumOf(hours, inchesOf)).map(({ kind, fall, inchesOf }) => {
     // Only a depth that the source gave is shown.
-    const depth = sumOf(hours, hour => hour.snowIn);
-    const spans = spansWith(hours, 'snow', likelySnowInchesOf);
-    hazards.push({ kind: 'snow', spans, figure: depth >= HEAVY_IN ? depth : null });
-  }
-  const rain = sumOf(hours, rainInchesOf);
-  if (rain >= HEAVY_IN) {
-    const spans = spansWith(hours, 'rain', rainInchesOf);
-    hazards.push({ kind: 'heavyRain', spans, figure: rain });
-  }
-  return hazards;
+    const inches = sumOf(hours, kind === 'snow' ? ({ snowIn }) => snowIn : inchesOf);
+    const figure = inches >= HEAVY_IN ? inches : null;
+    return { kind, spans: spansWith(hours, fall, inchesOf), figure };
+  });
 }
 
 export const isOfSum = ({ kind }: Hazard) => kind === 'snow' || kind === 'heavyRain';
 
-const INCHES: Partial<Record<HazardKind, (hour: Hour) => number | null>> = {
+const INCHES: Partial<Record<HazardKind, InchesOf>> = {
   ice: iceInchesOf,
   snow: ({ snowIn }) => snowIn,
   heavyRain: rainInchesOf,

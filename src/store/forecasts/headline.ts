@@ -6,14 +6,14 @@ import { FALL_DURING } from './hazards';
 import { hoursBetween, withoutObserved } from './hours';
 import { lowDuring, tonightAt } from './night';
 import { hazardsAt } from './sums';
-import { factsAt, unknownsAmong } from './unknowns';
+import { factsAt, unknownsAmong, type HourFacts, type Unknown } from './unknowns';
 
 /** A shorter break is a lull, not an end. */
 const HOURS_THAT_END = 3;
 
-type HourAhead = ReturnType<typeof hourAhead>;
+type HourAhead = HourFacts & { isKnown: boolean };
 
-function hourAhead(forecast: Forecast, hour: Hour) {
+function hourAhead(forecast: Forecast, hour: Hour): HourAhead {
   const facts = factsAt(forecast, hour);
   const inHazards = hazardsAt(forecast, hour).flatMap(({ kind }) => FALL_DURING[kind] ?? []);
   const isKnown = hasSky(hour) && !facts.unknown.includes('chance');
@@ -38,9 +38,17 @@ function courseOf(kind: Fall, hours: HourAhead[], horizon: number) {
   return goesWithThunder ? [] : [{ kind, from, until, again }];
 }
 
-export type Headline = ReturnType<typeof headlineOf>;
+export interface Headline {
+  thisHour: number;
+  nowF: number | null;
+  tonightF: number | null;
+  isNightEnding: boolean;
+  /** Each kind that falls in the next 24 hours, in order. */
+  falls: { kind: Fall; from: number; until?: number; again?: number }[];
+  unknown: Unknown[];
+}
 
-export function headlineOf(forecast: Forecast, clock: Clock) {
+export function headlineOf(forecast: Forecast, clock: Clock): Headline {
   const thisHour = startOfHour(clock.now);
   const horizon = thisHour + DAY_MS;
   // If this hour has been observed, that was somewhere else: the next one stands for it.
@@ -54,7 +62,6 @@ export function headlineOf(forecast: Forecast, clock: Clock) {
     nowF: hours.find(({ time }) => time <= thisHour + HOUR_MS)?.tempF ?? null,
     tonightF: lowDuring(forecast, night),
     isNightEnding: night.isEnding,
-    /** Each kind that falls in the next 24 hours, in order. */
     falls: sortBy(
       FALLS.flatMap(kind => courseOf(kind, ahead, horizon)),
       'from',

@@ -17,7 +17,7 @@ export const nightAfter = (date: string): Span => ({
   to: instantOf(date, 24 + NIGHT_ENDS),
 });
 
-/** What is left of a night. */
+/** The hours still to come, of which the one under way counts whole. */
 export const leftOf = ({ from, to }: Span, now: number): Span => ({
   from: Math.max(from, startOfHour(now)),
   to,

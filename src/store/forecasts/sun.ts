@@ -3,14 +3,12 @@ import { getTimes } from 'suncalc';
 import { HOUR_MS, instantOf } from '../trail/calendar';
 import type { Position } from '../trail/places';
 
-export type Sun = ReturnType<typeof sunOn>;
+/** `firstLight` and `dark` are the ends of civil twilight. */
+export type Sun = { firstLight: number; rise: number; set: number; dark: number };
 
-/**
- * `firstLight` and `dark` are the ends of civil twilight. The trail is too far south for any of
- * these to be missing.
- */
+/** The trail is too far south for any of these to be missing. */
 export const sunOn = memoize(
-  ({ lat, lon }: Position, date: string) => {
+  ({ lat, lon }: Position, date: string): Sun => {
     const { dawn, sunrise, sunset, dusk } = getTimes(new Date(instantOf(date, 12)), lat, lon);
     return {
       firstLight: Number(dawn),

@@ -1,7 +1,7 @@
 import type { SourceId } from '../session/sourceIds';
 import { HOUR_MS } from '../trail/calendar';
-import { fallsOf, ICE_CHANCE } from './falls';
-import type { Forecast, Hour } from './forecast';
+import { fallsOf, ICE_CHANCE, type Fall } from './falls';
+import type { Cover, Forecast, Hour } from './forecast';
 
 // Missing is not zero: a figure that could have shown a hazard, and that a source left out, is named.
 
@@ -52,10 +52,10 @@ export function unknownsAt(origin: Origin, hour: Hour) {
   return unknown;
 }
 
-export type HourFacts = ReturnType<typeof factsAt>;
+export type HourFacts = { time: number; falls: Fall[]; unknown: Unknown[]; cover: Cover | null };
 
 /** What falls in an hour, what is unknown, and the cover, unless "Clear" would claim too much. */
-export function factsAt(origin: Origin, hour: Hour) {
+export function factsAt(origin: Origin, hour: Hour): HourFacts {
   const unknown = unknownsAt(origin, hour);
   const isWordsOnly =
     origin.sourceId === SAYS_WHAT_FALLS && hour.chance === null && hour.amountIn === null;

@@ -22,7 +22,7 @@ import { alertsMetOn } from './weather/alertsMet';
 import { daysOf } from './weather/days';
 import { outlookFrom } from './weather/firstDays';
 import { newsOf } from './weather/news';
-import type { Held } from './weather/outcome';
+import type { Held } from './weather/camp';
 import { keysInPlayFrom, reachOf } from './weather/reach';
 import { rangeToSave } from './weather/saving';
 import { waypointsOf } from './weather/waypoints';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { SOURCE_IDS } from '../session/sourceIds';
-import { ORIGINS } from '../trail/miles';
+import { ORIGINS, type Origin } from '../trail/miles';
 import { DIRECTIONS } from '../trail/range';
 
 /** Each field falls back to its default alone. */
@@ -16,11 +16,11 @@ export const SettingsSchema = v.object({
 });
 
 export type Settings = v.InferOutput<typeof SettingsSchema>;
-export type Units = ReturnType<typeof unitsOf>;
+export type Units = { origin: Origin; temp: 'F' | 'C'; wind: 'mph' | 'kmh' };
 
 export const DEFAULT_SETTINGS: Settings = v.getFallbacks(SettingsSchema);
 
-export const unitsOf = ({ tempUnit, windUnit, origin }: Settings) => ({
+export const unitsOf = ({ tempUnit, windUnit, origin }: Settings): Units => ({
   origin,
   temp: tempUnit,
   wind: windUnit ?? (tempUnit === 'F' ? 'mph' : 'kmh'),

@@ -4,6 +4,7 @@ import max from 'lodash/max';
 import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
+import type { Sky } from '../../store/forecasts/falls';
 import {
   isOfSum,
   LEAST_SNOW_IN,
@@ -62,9 +63,16 @@ function amountsOf({ snowIn, rainIn, iceIn, amountIn, sky }: WeatherMet, units: 
   );
 }
 
-export type CellWords = ReturnType<typeof cellOf>;
+export interface CellWords {
+  isOver: boolean;
+  sky: Sky | null;
+  tempF: number | null;
+  temp: string;
+  wet: string;
+  spoken(name: string): (string | null | undefined | false)[];
+}
 
-export function cellOf(met: WeatherMet, tempF: number | null, units: Units) {
+export function cellOf(met: WeatherMet, tempF: number | null, units: Units): CellWords {
   const chance = formatChance(met);
   // A late chance can be small beside a great deal of snow.
   const amounts = chance || met.hazards.some(isOfSum) ? amountsOf(met, units) : [];

@@ -1,9 +1,9 @@
-import type { Hazard } from '../../store/forecasts/hazards';
+import type { Hazard, HazardKind } from '../../store/forecasts/hazards';
 
 export const LANE_HEIGHT = 20;
 const WIDEST_NAME = 92;
 
-export type Lane = ReturnType<typeof lanesOf>[number];
+export type Lane = { kind: HazardKind; path: string; at: { x: number; y: number } };
 
 /** Under a chart, a named bar for each hazard that has hours. */
 export function lanesOf(
@@ -11,7 +11,7 @@ export function lanesOf(
   x: (time: number) => number,
   top: number,
   width: number,
-) {
+): Lane[] {
   const timed = hazards.filter(({ spans }) => spans.length > 0);
   return timed.map(({ kind, spans }, lane) => {
     const y = top + lane * LANE_HEIGHT;

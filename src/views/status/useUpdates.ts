@@ -4,7 +4,7 @@ import { leaveScreen, updateIfDue, updateRange } from '../../store/downloads/thu
 import { selectForecastAt } from '../../store/forecasts/selectors';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectPlanRange } from '../../store/plan/selectors';
-import { placeWithId } from '../../store/trail/places';
+import { placeWithId, type Place } from '../../store/trail/places';
 import { idsIn, rangeAhead, type Range } from '../../store/trail/range';
 import { useOnReturn } from '../shell/useOnReturn';
 
@@ -25,7 +25,7 @@ function useUpdates(range: Range, isFocused: boolean, watchedIds: string[]) {
   return useCallback(() => dispatch(updateRange(range)), [dispatch, range]);
 }
 
-export type ShownPlace = ReturnType<typeof usePlaceUpdates>;
+export type ShownPlace = { place: Place; range: Range; onUpdate(): void };
 
 /** The same for the plan's 100 miles. */
 export function usePlanUpdates(isFocused: boolean) {
@@ -34,7 +34,7 @@ export function usePlanUpdates(isFocused: boolean) {
 }
 
 /** The same for a screen that shows one place, with the 100 miles ahead of it. */
-export function usePlaceUpdates(placeId: string, isFocused: boolean) {
+export function usePlaceUpdates(placeId: string, isFocused: boolean): ShownPlace {
   const place = placeWithId(placeId);
   const direction = useAppSelector(state => state.settings.direction);
   const range = useMemo(() => rangeAhead(place, direction), [place, direction]);

@@ -11,13 +11,22 @@ import { readForecast, writeForecast } from './storedForecast';
 const PREFIX = 'forecast:';
 const keyOf = (placeId: string) => PREFIX + placeId;
 
-export type ForecastCache = ReturnType<typeof createForecastCache>;
+export interface ForecastCache {
+  load(): Promise<unknown>;
+  /** So that the next launch need not upgrade them again. */
+  rewriteUpgraded(): void;
+  /** False if the disk refused, which leaves the earlier forecast on it. */
+  save(forecast: Forecast): Promise<boolean>;
+  /** Writes the place's forecast that the disk refused, if there is one. */
+  retry(placeId: string): Promise<void>;
+  clear(): Promise<unknown>;
+}
 
 /** Keeps the forecasts in the store equal to those on disk. */
 export function createForecastCache(
   { disk, cacheCap }: Services,
   { dispatch, getState }: StoreAccess,
-) {
+): ForecastCache {
   // In turn, so that no earlier write lands after a clear.
   const inTurn = pLimit(1);
   const keysOfNewerVersions = new Set<string>();
@@ -84,12 +93,9 @@ export function createForecastCache(
 
   return {
     load: () => load().catch(() => dispatch(toastRaised('unreadable'))),
-    /** So that the next launch need not upgrade them again. */
     rewriteUpgraded: () => upgraded.splice(0).forEach(forecast => inTurn(write, forecast)),
-    /** False if the disk refused, which leaves the earlier forecast on it. */
-    save: (forecast: Forecast) => inTurn(save, forecast),
-    /** Writes the place's forecast that the disk refused, if there is one. */
-    retry: (placeId: string) => inTurn(retry, placeId),
+    save: forecast => inTurn(save, forecast),
+    retry: placeId => inTurn(retry, placeId),
     clear: () => inTurn(clear).catch(() => dispatch(toastRaised('clearFailed'))),
   };
 }

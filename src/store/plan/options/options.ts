@@ -11,7 +11,7 @@ import { isInTheOpen, isSameSpot, isSiteOrRoad } from '../route/spot';
 import type { Walk } from '../route/walk';
 import { whereaboutsAt, type Whereabouts } from '../route/whereabouts';
 import { fordingsOf, type Fording } from '../weather/fordings';
-import { weatherOfWalk, type Held } from '../weather/outcome';
+import { weatherOfWalk, type Held } from '../weather/camp';
 import { risksOf, type RidgeRisk } from '../weather/ridgeRisks';
 import type { WeatherMet } from '../weather/weatherSum';
 import { bestWalks, type Situation } from './trials';

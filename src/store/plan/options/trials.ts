@@ -7,7 +7,7 @@ import { legOn, type Leg, type Timeline } from '../route/legs';
 import { isHutOnRidge, isSameSpot, mayBeClosed, ridgeAt, spurOf, type Spot } from '../route/spot';
 import { endsAfterDark, roadsAhead, sitesAhead, sunAt } from '../route/stops';
 import { walkTo, type Walk } from '../route/walk';
-import { weatherOfWalk, type Held } from '../weather/outcome';
+import { weatherOfWalk, type Held } from '../weather/camp';
 import { risksOf, type RidgeRisk } from '../weather/ridgeRisks';
 
 const STEP_MS = HOUR_MS / 2;

@@ -17,7 +17,7 @@ import {
 } from './plan';
 import { bareSpot, isInTheOpen, isSameSpot, roadOf, type Spot } from './spot';
 import {
-  endOf,
+  finishAhead,
   endsAfterDark,
   footOf,
   lastSiteByDark,
@@ -174,7 +174,7 @@ export const endOfStay = (walk: Walk, nextDeparture: number, { end }: Course) =>
 export function timelineOf(plan: StartedPlan, direction: Direction, today: string): Timeline {
   const legs: Leg[] = [];
   let morning = firstMorningOf(plan, direction, today);
-  const course = { direction, end: endOf(plan.finish, morning.spot, direction) };
+  const course = { direction, end: finishAhead(plan.finish, morning.spot, direction) };
   while (morning.date < addDays(today, PLANNED_DAYS)) {
     const day = dayFrom(morning, legs.length === 0, plan, course);
     morning = { date: addDays(day.date, 1), spot: day.to, freeAt: day.arrivesAt };

@@ -38,7 +38,7 @@ export const footOf = (direction: Direction, hasClimbed: boolean) =>
 export type Course = { direction: Direction; end: Spot };
 
 /** The finish if it lies ahead, or else the trail's end. Nobody finishes on Katahdin itself. */
-export function endOf(finish: Spot | null, from: Spot, direction: Direction): Spot {
+export function finishAhead(finish: Spot | null, from: Spot, direction: Direction): Spot {
   const trailEnd = direction === 'NOBO' ? BEYOND_KATAHDIN : { mile: 0 };
   if (!finish || milesAhead(from.mile, finish.mile, direction) < 0) return trailEnd;
   return isOnKatahdin(finish.mile) ? footOf(direction, true) : finish;

@@ -3,7 +3,7 @@ import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 import { isLessCertain, type Clock } from '../../forecasts/forecast';
 import { isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
-import { MORNING_BEGINS } from '../../forecasts/night';
+import { leftOf, MORNING_BEGINS } from '../../forecasts/night';
 import { recentSnowAt } from '../../rainfall/recentSnow';
 import { instantOf, startOfHour } from '../../trail/calendar';
 import { fordsBetween } from '../../trail/crossings';
@@ -18,8 +18,8 @@ import { isSameSpot, roadOf } from '../route/spot';
 import { endsAfterDark } from '../route/stops';
 import { isWalk } from '../route/walk';
 import { whereaboutsAt, type Whereabouts } from '../route/whereabouts';
+import { campAfter, type Camp, type Held } from './camp';
 import { fordingsOf, type Fording } from './fordings';
-import { campAfter, toCome, type Camp, type Held } from './outcome';
 import { airOn, type RidgeAir } from './ridgeAir';
 import { ridgesConcerned, type RidgeConcern } from './ridgeRisks';
 import { idsServing } from './saving';
@@ -120,13 +120,14 @@ function recentSnowOn(leg: Leg, held: Held, now: number) {
 function dayOf(held: Held, { leg, now, isToday, open, ...terms }: Terms): PlanDay {
   const { date, departsAt, arrivesAt } = leg;
   const { forecasts } = held;
-  const stay = (to: number, from = now) => meetStaying(leg.from, toCome(from, to, now), forecasts);
+  const stay = (to: number, from = now) =>
+    meetStaying(leg.from, leftOf({ from, to }, now), forecasts);
   const camp = campAfter(leg, leg, held, now);
   const before = terms.hasYetToLeave ? withLow(sumUp(stay(departsAt)), date, now) : undefined;
 
   function hoursOfWalk() {
     if (!isWalk(leg)) return stay(Math.min(camp.beginsAt, leg.endsAt), departsAt);
-    const span = toCome(departsAt, arrivesAt, now);
+    const span = leftOf({ from: departsAt, to: arrivesAt }, now);
     return (open?.isOnTheWay ? meetAnywhere : meetAlong)(leg, span, forecasts);
   }
   const walk = sumUp(hoursOfWalk());

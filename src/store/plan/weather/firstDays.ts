@@ -12,7 +12,7 @@ import { isWalk } from '../route/walk';
 import { alertsMetOn } from './alertsMet';
 import { previewDays } from './days';
 import type { Fording } from './fordings';
-import type { Held } from './outcome';
+import type { Held } from './camp';
 import type { WeatherMet } from './weatherSum';
 
 const DAYS_COMPARED = 5;

@@ -4,7 +4,7 @@ import { ageOf, ONE_SAVE_MS, worstAgeOf, type Clock } from '../../forecasts/fore
 import { isThin } from '../../forecasts/hours';
 import { FORDS } from '../../trail/crossings';
 import { milesAhead, milesBetween } from '../../trail/miles';
-import { PLACES, placeWithId } from '../../trail/places';
+import { PLACES, placeWithId, type Place } from '../../trail/places';
 import type { Direction } from '../../trail/range';
 import type { PlanDay } from './days';
 
@@ -27,10 +27,20 @@ export const forecastsOf = (days: PlanDay[]) =>
 
 const isWhole = ({ before, weather }: PlanDay) => !before?.gaps.length && !weather.gaps.length;
 
-export type Reach = ReturnType<typeof reachOf>;
+export interface Reach {
+  /** The last of the days that are whole, and the places of those days. */
+  through?: string;
+  placeIds: string[];
+  nearGapOn?: string;
+  hasUnknowns: boolean;
+  /** Of the oldest forecast that a day uses. */
+  age: number | null;
+  /** Only if the last update stopped short. */
+  updatedTo?: { place: Place; age: number };
+}
 
 /** How far what is on the phone reaches, in days, and how far the last update got, in places. */
-export function reachOf(days: PlanDay[], direction: Direction, clock: Clock) {
+export function reachOf(days: PlanDay[], direction: Direction, clock: Clock): Reach {
   const whole = takeWhile(days, isWhole);
   const forecasts = forecastsOf(days).sort((a, b) =>
     milesAhead(placeWithId(b.placeId).mile, placeWithId(a.placeId).mile, direction),
@@ -40,16 +50,13 @@ export function reachOf(days: PlanDay[], direction: Direction, clock: Clock) {
   const lastUpdated = updated.length < forecasts.length ? updated.at(-1) : undefined;
   return {
     through: whole.at(-1)?.leg.date,
-    /** The places of the days that are whole. */
     placeIds: forecastsOf(whole).map(({ placeId }) => placeId),
     nearGapOn: whole.length < NEAR_DAYS ? days[whole.length]?.leg.date : undefined,
     hasUnknowns: whole.some(
       ({ weather }) =>
         weather.unknown.some(kind => kind !== 'farThunder') || weather.forecasts.some(isThin),
     ),
-    /** Of the oldest forecast that a day uses. */
     age: forecasts.length > 0 ? worstAgeOf(forecasts, clock) : null,
-    /** Only if the last update stopped short. */
     updatedTo: lastUpdated && {
       place: placeWithId(lastUpdated.placeId),
       age: worstAgeOf(updated, clock),

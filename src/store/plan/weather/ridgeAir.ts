@@ -3,9 +3,9 @@ import min from 'lodash/min';
 import { windChillF } from '../../forecasts/feelsLike';
 import { highest } from '../../forecasts/figures';
 import type { ForecastsById } from '../../forecasts/forecast';
+import { leftOf } from '../../forecasts/night';
 import { readingAt } from '../../forecasts/reading';
 import type { Crossing } from '../route/crossings';
-import { toCome } from './outcome';
 import { hoursIn } from './weatherMet';
 
 /** The harshest figures of a ridge's summits during a crossing. */
@@ -20,7 +20,7 @@ export interface RidgeAir {
 
 export function airOn(crossing: Crossing, forecasts: ForecastsById, now: number): RidgeAir {
   const { ridge, onAt, offAt } = crossing;
-  const times = hoursIn(toCome(onAt, Math.max(offAt, now + 1), now));
+  const times = hoursIn(leftOf({ from: onAt, to: Math.max(offAt, now + 1) }, now));
   const hours = compact(
     ridge.highPointIds.flatMap(id => times.map(time => readingAt(forecasts[id], time)?.hour)),
   );

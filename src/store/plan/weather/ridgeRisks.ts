@@ -1,12 +1,12 @@
 import type { ForecastsById } from '../../forecasts/forecast';
 import { mergeHazards, type Hazard, type HazardKind } from '../../forecasts/hazards';
+import { leftOf } from '../../forecasts/night';
 import { HOUR_MS, instantOf } from '../../trail/calendar';
 import { onceEachKey, onceEachValue } from '../../trail/remember';
 import type { Span } from '../../trail/spans';
 import { crossingsOf, type Crossing } from '../route/crossings';
 import type { Leg } from '../route/legs';
 import type { Walk } from '../route/walk';
-import { toCome } from './outcome';
 import { hoursIn, meetBetween, type HourMet } from './weatherMet';
 
 // These margins are the app's own.
@@ -53,7 +53,7 @@ export function risksOf(walk: Walk, forecasts: ForecastsById, now: number): Ridg
   return crossingsOf(walk).map(crossing => {
     const { onAt, offAt } = crossing;
     const during = (from: number, to: number) =>
-      hoursOnRidge(crossing, toCome(from, to, now), forecasts);
+      hoursOnRidge(crossing, leftOf({ from, to }, now), forecasts);
     const clearAt = offAt + marginAt(offAt);
     const onIt = during(onAt, offAt);
     const withMargins = during(onAt - marginAt(onAt), clearAt);
@@ -89,7 +89,7 @@ export function ridgesConcerned(
     const kinds = [...risk.near, ...whileOpen].map(({ kind }) => kind);
     if (kinds.length === 0) return [];
     const dayEnds = Math.max(instantOf(leg.date, 24), risk.clearAt, open?.to ?? 0);
-    const allDay = during(toCome(instantOf(leg.date, 0), dayEnds, now));
+    const allDay = during(leftOf({ from: instantOf(leg.date, 0), to: dayEnds }, now));
     return [{ ...risk, hazards: allDay.filter(({ kind }) => kinds.includes(kind)) }];
   });
 }

@@ -5,7 +5,7 @@ import takeWhile from 'lodash/takeWhile';
 import uniqWith from 'lodash/uniqWith';
 import type { Fall } from '../../forecasts/falls';
 import type { Hazard } from '../../forecasts/hazards';
-import { nightAfter } from '../../forecasts/night';
+import { leftOf, nightAfter } from '../../forecasts/night';
 import { spellsBeside } from '../../forecasts/outlook';
 import { milesAhead } from '../../trail/miles';
 import type { Span } from '../../trail/spans';
@@ -14,9 +14,9 @@ import { endOfStay, setoutFor, type Leg } from '../route/legs';
 import { isSameSpot, roadOf, type Spot } from '../route/spot';
 import { endsAfterDark, roadsAhead, sitesAhead, type Course } from '../route/stops';
 import { isWalk, passesAt, walkTo, type Walk } from '../route/walk';
+import { campAfter, type Held } from './camp';
 import type { PlanDay } from './days';
 import { fordingsOf, type Fording } from './fordings';
-import { campAfter, toCome, type Held } from './outcome';
 import { airOn, type RidgeAir } from './ridgeAir';
 import { meetAlong, meetAnywhere, type HourMet } from './weatherMet';
 import { sumUp, type WeatherMet } from './weatherSum';
@@ -115,7 +115,10 @@ function withMarks(
     const step = walkTo({ from: behind, departsAt, mph: leg.mph }, walk.to);
     hours = isOpen
       ? meetAnywhere(walk, open, held.forecasts)
-      : [...hours, ...meetAlong(step, toCome(departsAt, step.arrivesAt, now), held.forecasts)];
+      : [
+          ...hours,
+          ...meetAlong(step, leftOf({ from: departsAt, to: step.arrivesAt }, now), held.forecasts),
+        ];
     if (isWalk(walk)) behind = { mile: walk.to.mile };
 
     const met = sumUp(hours);

@@ -1,16 +1,21 @@
 import max from 'lodash/max';
 import min from 'lodash/min';
 import uniq from 'lodash/uniq';
-import { iceInchesOf, likelySnowInchesOf, rainInchesOf } from '../../forecasts/falls';
-import type { Hour } from '../../forecasts/forecast';
-import { HEAVY_IN, isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
-import { outlookOf, usualCover } from '../../forecasts/outlook';
+import { iceInchesOf, rainInchesOf } from '../../forecasts/falls';
+import type { Forecast } from '../../forecasts/forecast';
+import {
+  HEAVY_IN,
+  heavySums,
+  isOfSum,
+  mergeHazards,
+  type Hazard,
+  type InchesOf,
+} from '../../forecasts/hazards';
+import { outlookOf, usualCover, type Outlook } from '../../forecasts/outlook';
 import { unknownsAmong } from '../../forecasts/unknowns';
 import { sumOfInches } from '../../trail/inches';
-import { spansOf } from '../../trail/spans';
+import { spansOf, type Span } from '../../trail/spans';
 import type { HourMet } from './weatherMet';
-
-type InchesOf = (hour: Hour) => number | null;
 
 const wettestIn = ({ readings }: HourMet, inchesOf: InchesOf) =>
   Math.max(0, ...readings.map(({ hour }) => (hour && inchesOf(hour)) || 0));
@@ -20,19 +25,12 @@ const totalOf = (hours: HourMet[], inchesOf: InchesOf) =>
   sumOfInches(hours.map(met => wettestIn(met, inchesOf) * (met.share ?? 1)));
 
 /** Snow and heavy rain that these hours add up to, though no one place may have so much. */
-function ownSums(hours: HourMet[]): Hazard[] {
-  const sums = [
-    { kind: 'snow', inchesOf: likelySnowInchesOf },
-    { kind: 'heavyRain', inchesOf: rainInchesOf },
-  ] as const;
-  return sums
-    .filter(({ inchesOf }) => totalOf(hours, inchesOf) >= HEAVY_IN)
-    .map(({ kind, inchesOf }) => ({
-      kind,
-      spans: spansOf(hours.filter(met => wettestIn(met, inchesOf) > 0)),
-      figure: null,
-    }));
-}
+const ownSums = (hours: HourMet[]) =>
+  heavySums(inchesOf => totalOf(hours, inchesOf)).map(({ kind, inchesOf }): Hazard => ({
+    kind,
+    spans: spansOf(hours.filter(met => wettestIn(met, inchesOf) > 0)),
+    figure: null,
+  }));
 
 const isHeavyRain = ({ kind, spans }: Hazard) => kind === 'heavyRain' && spans.length > 0;
 
@@ -44,10 +42,23 @@ function meetsOnlyItsTail(hours: HourMet[]) {
   return during.length > 0 && totalOf(during, rainInchesOf) < HEAVY_IN / 2;
 }
 
-export type WeatherMet = ReturnType<typeof sumUp>;
+/** What some hours of a walk or a camp add up to. */
+export interface WeatherMet extends Outlook {
+  hours: HourMet[];
+  highF: number | null;
+  lowestF: number | null;
+  chance: number | null;
+  amountIn: number;
+  rainIn: number;
+  iceIn: number;
+  snowIn: number;
+  /** The hours with no forecast. */
+  gaps: Span[];
+  forecasts: Forecast[];
+}
 
 /** Every hazard counts. The glyph and the figures are only of the hours that have a forecast. */
-export function sumUp(hours: HourMet[]) {
+export function sumUp(hours: HourMet[]): WeatherMet {
   const readings = hours.flatMap(hour => hour.readings);
   const whole = hours.filter(({ hasGap }) => !hasGap);
   const known = whole.flatMap(hour => hour.readings);

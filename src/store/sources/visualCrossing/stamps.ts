@@ -14,8 +14,8 @@ export function toHoursThatBegin(stamped: Hour[], askedAt: number) {
     const following = stamped[at + 1];
     const end = following?.time === own.time + HOUR_MS ? following : NOTHING_KNOWN;
     // An hour under way is still a forecast, though it began with an observation from elsewhere.
-    const isUnderway = own.time + HOUR_MS > askedAt && end !== NOTHING_KNOWN && !end.isObserved;
-    const start = own.isObserved && isUnderway ? end : own;
+    const isThisHour = own.time + HOUR_MS > askedAt && end !== NOTHING_KNOWN && !end.isObserved;
+    const start = own.isObserved && isThisHour ? end : own;
     return {
       ...start,
       time: own.time,

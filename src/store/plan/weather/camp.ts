@@ -5,7 +5,6 @@ import type { ForecastsById } from '../../forecasts/forecast';
 import { leftOf, lowDuring, nightAfter } from '../../forecasts/night';
 import { readingAt } from '../../forecasts/reading';
 import type { Fallen } from '../../rainfall/rainfall';
-import { startOfHour } from '../../trail/calendar';
 import type { Spot } from '../route/spot';
 import type { Walk } from '../route/walk';
 import { hoursIn, meetAlong, meetAt, meetStaying } from './weatherMet';
@@ -13,12 +12,6 @@ import { sumUp, type WeatherMet } from './weatherSum';
 
 /** What is on the phone. */
 export type Held = Fallen & { forecasts: ForecastsById };
-
-/** The hours still to come, of which the one under way counts whole. */
-export const toCome = (from: number, to: number, now: number) => ({
-  from: Math.max(from, startOfHour(now)),
-  to,
-});
 
 /** As on its place's Detail. A site's is only ever its own. */
 function nightLowAt(spot: Spot, date: string, now: number, forecasts: ForecastsById) {
@@ -46,7 +39,7 @@ export function campAfter(
   now: number,
 ): Camp {
   const beginsAt = miles > 0 ? arrivesAt : Math.max(arrivesAt, nightAfter(date).from);
-  const weather = sumUp(meetStaying(to, toCome(beginsAt, endsAt, now), forecasts));
+  const weather = sumUp(meetStaying(to, leftOf({ from: beginsAt, to: endsAt }, now), forecasts));
   const nightLowF = endsAt > beginsAt ? nightLowAt(to, date, now, forecasts) : null;
   const lowF = nightLowF === null ? null : Math.min(nightLowF, weather.lowestF ?? Infinity);
   return { ...weather, beginsAt, lowF };
@@ -54,4 +47,4 @@ export function campAfter(
 
 /** By the timetable. */
 export const weatherOfWalk = (walk: Walk, forecasts: ForecastsById, now: number) =>
-  sumUp(meetAlong(walk, toCome(walk.departsAt, walk.arrivesAt, now), forecasts));
+  sumUp(meetAlong(walk, leftOf({ from: walk.departsAt, to: walk.arrivesAt }, now), forecasts));
