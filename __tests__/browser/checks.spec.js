@@ -248,6 +248,6 @@ test('with no share sheet, Share copies the week', async ({ app, page, context }
   await app.button('Share').click();
   await expect(app.text(/^Copied/)).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(
-    /May10 10a fcst from Mountaineer Falls thru .* Mo /,
+    /May10 10a fcst from Mtneer Falls thru .* Mo /,
   );
 });

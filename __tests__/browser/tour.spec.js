@@ -183,7 +183,7 @@ for (const colorScheme of ['light', 'dark']) {
         await look('ahead-storm', /^Thunder/);
         await expectWeekInView(app);
         await app.rows('plan-day').first().click();
-        await look('day-storm', /^Thunderstorms/);
+        await look('day-storm', /^Thunder /);
         await app
           .rows('plan-ridge')
           .first()
@@ -217,7 +217,7 @@ for (const colorScheme of ['light', 'dark']) {
         await app.relaunchAt(NOW + 10 * HOUR);
         await app.startAt('Liberty Springs');
         await app.rows('plan-day').nth(1).click();
-        await lookAt('day-advice', 'ridge-advice', /^Thunder on/);
+        await lookAt('day-advice', 'ridge-advice', /: thunder /);
         await lookAt('day-ridge', 'plan-ridge', 'Franconia Ridge');
         await app.open(site('Leeman Brook Lean-to'));
         await app.button("I'm here").click();

@@ -54,6 +54,7 @@ export async function startFromCommandLine(defaultPort: number) {
     visualcrossing: standIn,
     noaa: standIn.noaa,
     rain: standIn.rain,
+    snow: standIn.snow,
     alerts: standIn.alerts,
   };
   for (const { fault, service } of flags.fault) {
