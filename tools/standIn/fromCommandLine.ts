@@ -15,7 +15,7 @@ const FaultFlag = v.pipe(
   })),
   v.object({
     fault: v.picklist(FAULTS),
-    service: v.optional(v.picklist(['visualcrossing', 'noaa', 'rain', 'alerts'])),
+    service: v.optional(v.picklist(['visualcrossing', 'noaa', 'rain', 'snow', 'alerts'])),
   }),
 );
 
