@@ -9,6 +9,8 @@ const AREAS: Partial<Record<string, string[]>> = areas;
 /** Both kinds are needed: tornado and flash flood warnings go by county, most others by zone. */
 export const codesOf = (placeIds: string[]) => uniq(placeIds.flatMap(id => AREAS[id] ?? []));
 
+export const isInArea = (placeId: string, code: string) => !!AREAS[placeId]?.includes(code);
+
 export const isCounty = (code: string) => code[2] === 'C';
 
 /** A mile has the codes of the places on either side, so a range needs those just outside it too. */

@@ -2,13 +2,11 @@ import { PLACES } from '../trail/places';
 import { onceEach, onceEachValue } from '../trail/remember';
 import { joinSpans, type Span } from '../trail/spans';
 import type { Alert, Footprint } from './alert';
-import { codesOf } from './areas';
+import { isInArea } from './areas';
 
 /** Its places, and the trail as far as the next place on each side. */
 const footprintOfCode = onceEachValue((code: string): Footprint => {
-  const named = PLACES.map((place, at) => ({ place, at })).filter(({ place }) =>
-    codesOf([place.id]).includes(code),
-  );
+  const named = PLACES.flatMap((place, at) => (isInArea(place.id, code) ? { place, at } : []));
   const miles = named.map(({ place, at }) => ({
     from: PLACES[at - 1]?.mile ?? 0,
     to: (PLACES[at + 1] ?? place).mile,

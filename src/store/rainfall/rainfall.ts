@@ -13,7 +13,7 @@ const SeriesSchema = v.object({
   inches: v.array(v.nullable(v.number())),
 });
 
-export const RainfallSchema = v.object({
+const RainfallSchema = v.object({
   ...SeriesSchema.entries,
   /** Earlier replies that have hours which this one lacks, latest first. */
   earlier: v.optional(v.array(SeriesSchema)),

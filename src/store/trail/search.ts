@@ -27,13 +27,6 @@ export function sitesAroundMile(mile: number) {
   return { sites: sortBy(byGap.slice(0, MILEAGE_RESULTS), 'mile'), closest: byGap[0] };
 }
 
-/** Those at this mile, and so many on each side of it; south first. */
-export const sitesEachSide = (mile: number, count: number) => [
-  ...SITES.filter(site => site.mile < mile).slice(-count),
-  ...SITES.filter(site => site.mile === mile),
-  ...SITES.filter(site => site.mile > mile).slice(0, count),
-];
-
 export function placeNearestMile(mile: number) {
   const next = sortedIndex(PLACE_MILES, mile);
   return PLACES.slice(Math.max(next - 1, 0), next + 1).reduce((south, north) =>

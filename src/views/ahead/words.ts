@@ -19,7 +19,7 @@ export const callSpot = (spot: Spot, units: Units) =>
 
 export const callRidge = ({ name }: Ridge) => (/Range$|balds/.test(name) ? `the ${name}` : name);
 
-export const describeWalk = ({ miles, arrivesAt }: Walk, date: string) =>
+const describeWalk = ({ miles, arrivesAt }: Walk, date: string) =>
   joined(formatDistance(miles), `arrive\u00A0${formatClockOn(date, arrivesAt)}`);
 
 const RESTS = { zero: 'Zero', waiting: 'Staying', stillWalking: 'Still walking' };

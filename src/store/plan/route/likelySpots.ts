@@ -8,7 +8,7 @@ import { bareSpot, isSameSpot, type Spot } from './spot';
 import { roadsAhead, sitesAhead } from './stops';
 import type { Whereabouts } from './whereabouts';
 
-export const FURTHEST_BACK_MI = 50;
+const FURTHEST_BACK_MI = 50;
 
 /** How far behind the hiker may be: back to the last spot that they gave, 50 miles at most. */
 export const milesBackOf = ({ told, direction }: Timeline, from: Spot) =>

@@ -24,7 +24,7 @@ const weatherOn = onceEachKey((forecasts: ForecastsById, miles: string) => {
   return onceEachValue((time: number) => meetBetween(onMile, offMile, time, forecasts));
 });
 
-export const hoursOnRidge = ({ onMile, offMile }: Crossing, span: Span, forecasts: ForecastsById) =>
+const hoursOnRidge = ({ onMile, offMile }: Crossing, span: Span, forecasts: ForecastsById) =>
   hoursIn(span).map(weatherOn(forecasts, `${onMile} ${offMile}`));
 
 const hazardsIn = (hours: HourMet[]) =>
