@@ -1,5 +1,6 @@
 import { chooseStop, takeZero } from '../../src/store/plan/route/edits';
-import { selectPlanRange } from '../../src/store/plan/selectors';
+import { selectPlanRange, selectReach } from '../../src/store/plan/selectors';
+import { SITES } from '../../src/store/trail/places';
 import { idsIn } from '../../src/store/trail/range';
 import { alertOver, hikerFrom, MAY_10, spot, STORM } from '../support/hiker';
 import { site } from '../support/sites';
@@ -112,4 +113,28 @@ describe('saving', () => {
   test('has the high points behind the hiker that stand for their ridge', () => {
     expect(savedBy(hikerFrom('Lakes of the Clouds'))).toContain(site('Mount Pierce').id);
   });
+});
+
+test('an alert that is in force only on the way down Katahdin is named', () => {
+  const alerts = [alertOver([2193, 2194], at(24 + 15), at(24 + 17))];
+  const hiker = hikerFrom('The Birches', { alerts });
+  expect(hiker.edits(takeZero(hiker.dateOf(0), true)).row(1).label).toContain('Tornado');
+});
+
+test("a night between two places that are as near has the colder one's low", () => {
+  const [, twin] = SITES.filter(({ mile }) => mile === 1520.5);
+  const weather = place => (place === twin ? [[32, 34, { tempF: 30 }]] : []);
+  const hiker = hikerFrom({ mile: 1520.4 }, { weather });
+  expect(hiker.edits(takeZero(hiker.dateOf(0), true)).days()[0].camp.lowF).toBe(30);
+});
+
+test('a forecast of only two days earns no tick, though those days are whole', () => {
+  const hasUnknowns = dayCount =>
+    hikerFrom('Cold Spring Shelter', { dayCount }).select(selectReach).hasUnknowns;
+  expect([2, 9].map(hasUnknowns)).toEqual([true, false]);
+});
+
+test('a wind of 40 mph is strong gusts, whatever the gusts are said to be', () => {
+  const weather = [[10, 12, { windMph: 40, gustMph: null }]];
+  expect(hikerFrom('Cold Spring Shelter', { weather }).pills(0)).toContain('Gusts 40 mph');
 });
