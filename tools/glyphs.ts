@@ -3,12 +3,12 @@ import { writeFileSync } from 'node:fs';
 import * as icons from '@mdi/js';
 import camelCase from 'lodash/camelCase';
 
-const NAMES = `alert arrow-left car check-circle-outline chevron-down chevron-left chevron-right
-  chevron-up circle-half-full clock-alert-outline clock-outline clock-remove-outline close
+const NAMES = `alert arrow-left check-circle-outline chevron-down chevron-left chevron-right
+  chevron-up circle-half-full clock-alert-outline clock-remove-outline close
   cloud-off-outline cog cog-outline crosshairs-gps crosshairs-question flag-checkered hiking
-  home-variant image-filter-hdr magnify magnify-close map-marker map-marker-distance
+  image-filter-hdr magnify magnify-close map-marker
   map-marker-off-outline pencil-outline progress-download refresh share-variant star star-outline
-  tent trash-can-outline waves`.split(/\s+/);
+  trash-can-outline waves`.split(/\s+/);
 
 const outlines = NAMES.map(name => [name, icons[camelCase(`mdi ${name}`) as keyof typeof icons]]);
 writeFileSync(
