@@ -6,6 +6,7 @@ const SAMPLES = [
   ['v2', '2027-05-10T18:00Z', /From Hawk Mountain Shelter[^]+Thunder/, 15],
   ['v3', '2027-05-10T11:00Z', /From Carl A. Newhall[^]+Thunder 1–5 PM[^]+Zero/, 4],
   ['v4', '2027-05-10T16:30Z', /From Logan Brook[^]+Zero[^]+Thunder 1–5 PM/, 15],
+  ['v5', '2027-05-10T16:24Z', /From Logan Brook[^]+recent snow[^]+Antlers[^]+Thunder 1–5 PM/, 15],
 ];
 
 for (const [version, time, week, dayCount] of SAMPLES) {
