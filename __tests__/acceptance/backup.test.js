@@ -77,7 +77,7 @@ describe('the weak link', () => {
   });
 
   test('nor by replies that are late to begin', async () => {
-    const isAlone = () => world.store.getState().run.inFlight.every(({ isHeard }) => !isHeard);
+    const isAlone = () => world.store.getState().run.inFlight.filter(isHeard).length === 0;
     world.standIn.behaviour.fault = () => {
       if (isAlone()) jest.setSystemTime(Date.now() + 2500);
     };

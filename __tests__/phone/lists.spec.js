@@ -60,3 +60,22 @@ test('a swiped row and its toast name the shelter, and Undo lies on no bin', asy
   const lastRow = phone.rectOf({ id: 'segment-row', at: -1 });
   expect(bottomOf(lastRow)).toBeLessThanOrEqual(phone.rectOf({ id: 'toast' }).y);
 });
+
+test.describe('Hourly', () => {
+  test.use({ handset: { width: 390, height: 844 } });
+
+  test('keeps a warning in its place as it unfolds', async ({ phone }) => {
+    await phone.launch(at(2));
+    await phone.type('Shelter name', 'Liberty Springs');
+    await phone.hideKeyboard();
+    await phone.tap({ id: 'shelter-row' });
+    await phone.wait(SAVE_MS);
+    await phone.tap({ id: 'day-row' });
+    await phone.reveal({ id: 'alert-row' });
+    const { y } = phone.rectOf({ id: 'alert-row' });
+    const folded = phone.text();
+    await phone.tap({ id: 'alert-row' });
+    expect(phone.text()).not.toBe(folded);
+    expect(phone.rectOf({ id: 'alert-row' }).y).toBe(y);
+  });
+});

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import sortBy from 'lodash/sortBy';
 import sum from 'lodash/sum';
 import type { SourceId } from '../session/sourceIds';
@@ -108,8 +109,10 @@ function stepForSource(run: Run, sourceId: SourceId, circumstances: Circumstance
   if (isFull && first !== urgent) return HOLD;
 
   // Batches grow as 1, 3, 9… That is nearly as quick as one request for all, yet a link that is
-  // cut at any moment leaves the nearest places saved.
-  const size = Math.min(2 * (run.queue.length - waiting.length) + 1, SOURCES[sourceId].batchSize);
+  // cut at any moment leaves the nearest places saved. Two alike would end together, and leave it idle.
+  const elsewhere = run.inFlight.filter(one => isForPlaces(one) && one.serviceId !== sourceId);
+  const begun = run.queue.length - waiting.length - elsewhere.flatMap(one => one.subjects).length;
+  const size = clamp(2 * begun + 1, 1, SOURCES[sourceId].batchSize);
   const goesAlone = run.awaited.some(({ openedId }) => openedId === first);
   const subjects = goesAlone ? [first] : own.slice(0, size);
   return {
