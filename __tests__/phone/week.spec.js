@@ -130,9 +130,10 @@ test.describe('on a small phone', () => {
     look,
   }) => {
     await phone.launch(at(6));
-    await phone.tap('Settings');
-    await phone.tap('Clear offline data');
-    await look('tall-dialog', /Clear offline data\?/);
+    await startAt(phone, 'Liberty Springs');
+    await phone.tap({ id: 'plan-line' });
+    await phone.tap('Where are you now?');
+    await look('tall-dialog', /Still at|Not started/);
     expect(phone.rectOf({ id: 'dialog' }).y).toBeGreaterThanOrEqual(20);
   });
 });
