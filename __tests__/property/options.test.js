@@ -33,6 +33,8 @@ const KINDS = {
 const HUTS = ['Greenleaf Hut', 'Lakes of the Clouds Hut', 'Madison Spring Hut'];
 /** The oracle's minutes are good to about two. */
 const SLACK = 4;
+/** A walk that ends at a ridge's edge is not on it, whatever its strides add up to. */
+const HAIR_MI = 1e-6;
 
 const CROSSINGS = ridges.flatMap(ridge =>
   ['NOBO', 'SOBO'].map(direction => ({ ridge, direction })),
@@ -85,7 +87,7 @@ function setOut(crossing, { sitesBack, midnight, minute, pace, firstStorm, spell
     const miles = minutesOf(leg).map(trailMile);
     const leaves = minutesAt(leg.departsAt);
     return ridges.flatMap(({ name, fromMile, toMile }) => {
-      const isOn = at => at > fromMile && (at < toMile || toMile === SUMMIT);
+      const isOn = at => at > fromMile + HAIR_MI && (at < toMile - HAIR_MI || toMile === SUMMIT);
       const [on, off] = [miles.findIndex(isOn), miles.findLastIndex(isOn) + 1];
       const from = Math.max(leaves + on - Math.max(60, on / 4) - slack, minute);
       const to = leaves + off + Math.max(60, off / 4) + slack;
