@@ -17,12 +17,11 @@ import {
   textOf,
   world,
 } from '../support/app';
-import { everywhere, withNoaa } from '../support/plan';
+import { everywhere, withAll, withNoaa } from '../support/plan';
 import { after, MOUNTAINEER, SAVED, script, site } from '../support/sites';
 import { noaaWeather } from '../support/weather';
 import { HOUR, MINUTE } from '../support/world';
 
-const withAll = () => ({ ...withNoaa(), alertsUrl: world.standIn.alerts.url });
 const ROAN = site('Roan High Knob Shelter');
 const isHeard = flight => flight.isHeard;
 const sourcesHeld = () =>

@@ -10,14 +10,13 @@ import {
   textOf,
   world,
 } from '../support/app';
-import { at, begin, dayText, everywhere, onlyAt, withNoaa } from '../support/plan';
+import { at, begin, dayText, everywhere, fromNoaa, onlyAt, withNoaa } from '../support/plan';
 import { site, siteOf } from '../support/sites';
-import { noaaWeather, THUNDER, weather } from '../support/weather';
+import { THUNDER, weather } from '../support/weather';
 import { HOUR } from '../support/world';
 
 const LAFAYETTE = site('Mount Lafayette');
 const today = () => textOf(rows('day-row')[0]);
-const fromNoaa = (...spells) => (world.standIn.noaa.behaviour.edit = noaaWeather(...spells));
 const nulls = (...names) => Object.fromEntries(names.map(name => [name, null]));
 
 const NOAA_THUNDER = [14, 18, { thunderstorm_probability: 20 }];

@@ -1,8 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
 import {
+  detailDay,
   exactTextOf,
   goToTab,
+  headline,
   labelsOf,
   launch,
   leaveAndReturn,
@@ -19,6 +21,7 @@ import {
   world,
 } from '../support/app';
 import { diskFailure } from '../support/device';
+import { withNoaa } from '../support/plan';
 import { MOUNTAINEER, SAVED, site, siteAt, siteOf } from '../support/sites';
 import { noaaWeather, RAIN, SNOW, THUNDER, weather } from '../support/weather';
 import { HOUR, MINUTE, START } from '../support/world';
@@ -30,9 +33,6 @@ const ICE = {
   preciptype: ['freezingrain'],
   temp: 30,
 };
-const dayText = at => textOf(rows('day-row')[at]);
-const headline = () => textOf(screen.getByTestId('headline'));
-const launchBoth = () => launch({ openMeteoUrl: world.standIn.noaa.url });
 
 async function saveAt(hour, ...spells) {
   jest.setSystemTime(MIDNIGHT + hour * HOUR);
@@ -50,7 +50,7 @@ describe('a worse thing hides no lesser one', () => {
   test('rain from 4 PM with thunder at 10 PM', async () => {
     await saveAt(10, [0, 16, 24, RAIN], [0, 22, 23, THUNDER]);
     expect(headline()).toContain('Rain from 4 PM · Thunder from 10 PM');
-    expect(dayText(0)).toMatch(/Thunderstorms 10–11 PMRain 4 PM–midnight/);
+    expect(detailDay(0)).toMatch(/Thunderstorms 10–11 PMRain 4 PM–midnight/);
     await fireEvent.press(rows('day-row')[0]);
     expect(labelsOf('hour-row')[22]).toContain('Thunderstorms');
   });
@@ -64,7 +64,7 @@ describe('a worse thing hides no lesser one', () => {
     const heavy = { ...SNOW, snow: 0.5 };
     await saveAt(10, [0, 17, 24, heavy], [1, 0, 8, heavy], [1, 8, 9, ICE]);
     expect(headline()).toContain('Snow from 5 PM · Ice from Tue 8 AM');
-    expect(dayText(1)).toContain('Ice 0.05 in · 8–9 AMSnow 4 in · 12–8 AM');
+    expect(detailDay(1)).toContain('Ice 0.05 in · 8–9 AMSnow 4 in · 12–8 AM');
   });
 
   test('the chart has a lane for each of five hazards', async () => {
@@ -167,13 +167,13 @@ describe('the headline', () => {
     await saveAt(1, [0, 2, 3, THUNDER], [0, 22, 23, ICE]);
     await world.standIn.stop();
     await leaveAndReturn(15 * HOUR);
-    expect(dayText(0)).not.toContain('Thunder');
+    expect(detailDay(0)).not.toContain('Thunder');
     expect(await listRow()).toMatch(/404\.3Ice 0.05 in tonight/);
   });
 
   test('"heavy" is said of a total, and not of its light hours', async () => {
     await saveAt(10, [1, 0, 24, { ...RAIN, precip: 0.045 }]);
-    expect(dayText(1)).toMatch(/Heavy rain 1.0[48] in/);
+    expect(detailDay(1)).toMatch(/Heavy rain 1.0[48] in/);
     await fireEvent.press(rows('day-row')[1]);
     expect(labelsOf('hour-row').join()).not.toMatch(/heavy/i);
   });
@@ -195,11 +195,11 @@ describe('the headline', () => {
 
 describe("NOAA's hours", () => {
   async function saveFromNoaa(variables) {
-    await launchBoth();
+    await launch(withNoaa());
     await setSetting('NOAA');
     world.standIn.noaa.behaviour.edit = noaaWeather([24, 37, variables]);
     await openAndSave(MOUNTAINEER);
-    return dayText(1);
+    return detailDay(1);
   }
 
   test('at 36° with a trace of snow are heavy, cold rain', async () => {
@@ -232,16 +232,16 @@ describe("Visual Crossing's hours", () => {
       [2, 9, 10, { severerisk: 29, precipprob: 45 }],
       [2, 14, 15, { severerisk: 75, precipprob: 29 }],
     );
-    expect(dayText(1)).toContain('Thunderstorms 2–4 PM');
-    expect(dayText(2)).toContain('Rain 9–10 AM');
-    expect(dayText(2)).not.toContain('Thunder');
+    expect(detailDay(1)).toContain('Thunderstorms 2–4 PM');
+    expect(detailDay(2)).toContain('Rain 9–10 AM');
+    expect(detailDay(2)).not.toContain('Thunder');
   });
 
   test("sum a night of snow across midnight, and label it as the night's on both its days", async () => {
     const light = { ...SNOW, snow: 0.2, precip: 0.02 };
     await saveAt(10, [0, 20, 24, light], [1, 0, 4, light]);
-    expect(dayText(0)).toContain('Snow 1.6 in overnight · 90% · 8 PM–4 AM0.8 in snow');
-    expect(dayText(1)).toContain('Snow 1.6 in overnight · 90% · Mon 8 PM–4 AM0.8 in snow');
+    expect(detailDay(0)).toContain('Snow 1.6 in overnight · 90% · 8 PM–4 AM0.8 in snow');
+    expect(detailDay(1)).toContain('Snow 1.6 in overnight · 90% · Mon 8 PM–4 AM0.8 in snow');
   });
 
   test('spread a later total over its six hours, and at 25° it is not rain', async () => {
@@ -250,8 +250,8 @@ describe("Visual Crossing's hours", () => {
       [7, 0, 10, { temp: 25, precipprob: 4 }],
       [7, 7, 8, { precip: 0.24, preciptype: ['snow'] }],
     );
-    expect(dayText(7)).toContain('Snow 2–8 AM');
-    expect(dayText(7)).not.toMatch(/rain/i);
+    expect(detailDay(7)).toContain('Snow 2–8 AM');
+    expect(detailDay(7)).not.toMatch(/rain/i);
     await fireEvent.press(rows('day-row')[7]);
     expect(
       labelsOf('hour-row')
@@ -263,13 +263,13 @@ describe("Visual Crossing's hours", () => {
   test('an inch of water at 25° with no depth is the hazard Snow', async () => {
     await saveAt(10, [1, 2, 12, { ...SNOW, snow: null, precip: 0.1 }]);
     expect(rows('pill').map(textOf)).toEqual(['Snow 2 AM–12 PM']);
-    expect(dayText(1)).toContain('1 in melted');
-    expect(dayText(1)).not.toMatch(/rain/i);
+    expect(detailDay(1)).toContain('1 in melted');
+    expect(detailDay(1)).not.toMatch(/rain/i);
   });
 });
 
 test('high points come from NOAA first, and from Visual Crossing if it fails', async () => {
-  await launchBoth();
+  await launch(withNoaa());
   await openAndSave(MOUNTAINEER, SAVED);
   const fromNoaa = world.standIn.noaa.requests.flatMap(({ places }) => places.map(siteAt));
   expect(fromNoaa.map(({ name }) => name)).toEqual(['Buzzard Rock', 'Wilburn Ridge']);
@@ -301,7 +301,7 @@ describe('a reply that would blank the week is refused, and the backup asked', (
       ({ days }) => SKY.forEach(field => (days[1].hours[15][field] = null)),
     ],
   ])('%s', async (_, edit) => {
-    await launchBoth();
+    await launch(withNoaa());
     world.standIn.behaviour.edit = weather([1, 14, 15, THUNDER]);
     await openAndSave(MOUNTAINEER);
     await world.skip(4 * HOUR);
@@ -314,7 +314,7 @@ describe('a reply that would blank the week is refused, and the backup asked', (
     await press('Update');
     await see("Couldn't update forecast");
     await world.quiet();
-    expect(dayText(1)).toContain('Thunderstorms 2–3 PM');
+    expect(detailDay(1)).toContain('Thunderstorms 2–3 PM');
     expect(statusText()).toContain('Updated 4 h ago');
     expect(siteOf(world.standIn.noaa.requests[0])).toBe(MOUNTAINEER);
   });
@@ -355,13 +355,13 @@ test('one that the disk refused is written after all, when the next reply is wor
   await world.standIn.stop();
   await restart();
   await open(MOUNTAINEER);
-  expect(dayText(0)).toContain('Thunderstorms 2–3 PM');
+  expect(detailDay(0)).toContain('Thunderstorms 2–3 PM');
 });
 
 describe('words', () => {
   test('at 11:30 PM, a day whose hours were all observed is not missing', async () => {
     await saveAt(23.5, [0, 0, 24, { source: 'obs', temp: 80 }]);
-    expect(dayText(0)).toMatch(/60°night 60°ClearW 2 mph/);
+    expect(detailDay(0)).toMatch(/60°night 60°ClearW 2 mph/);
     expect(await listRow()).not.toContain('—');
   });
 
@@ -385,18 +385,18 @@ describe('words', () => {
       Object.assign(reply.days[1].hours[2], RAIN);
     };
     await openAndSave(MOUNTAINEER);
-    expect(dayText(1)).toContain('Rain 1 AM EDT–1 AM EST');
+    expect(detailDay(1)).toContain('Rain 1 AM EDT–1 AM EST');
   });
 
   test('three spells from midnight to midnight are "on and off all day"', async () => {
     await saveAt(10, [1, 0, 2, ICE], [1, 10, 12, ICE], [1, 22, 24, ICE]);
-    expect(dayText(1)).toContain('Ice 0.3 in · on and off all day');
+    expect(detailDay(1)).toContain('Ice 0.3 in · on and off all day');
   });
 
   test('a day with holes in its hours says so', async () => {
     await saveAt(10, [1, 12, 18, { icon: null, conditions: null, precipprob: null }]);
-    expect(dayText(1)).toContain('Some hours have no forecast');
-    expect(dayText(2)).not.toContain('Some hours');
+    expect(detailDay(1)).toContain('Some hours have no forecast');
+    expect(detailDay(2)).not.toContain('Some hours');
   });
 
   test('no line can break before a unit, and bitter cold has its own colour', async () => {

@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { launch, open, openAndSave, press, rows, statusText, textOf, world } from '../support/app';
-import { withNoaa } from '../support/plan';
+import { withAll } from '../support/plan';
 import { MOUNTAINEER } from '../support/sites';
 import { HOUR, MINUTE } from '../support/world';
-
-const withAll = () => ({ ...withNoaa(), alertsUrl: world.standIn.alerts.url });
 
 describe('once nothing has answered for 30 s of an Update, it is the signal', () => {
   async function expectOffline() {

@@ -1,10 +1,17 @@
 import { Share } from 'react-native';
 import { goToTab, press, see, setSetting } from '../support/app';
-import { at, begin, everywhere, offlineAt, setFinish, setPlan, withAlerts } from '../support/plan';
+import {
+  begin,
+  everywhere,
+  offlineAt,
+  setFinish,
+  setPlan,
+  stampAt,
+  withAlerts,
+} from '../support/plan';
 import { SNOW, THUNDER } from '../support/weather';
 
 const FONTANA = 'Fontana Dam Shelter';
-const hoursOn = hour => new Date(at(hour)).toISOString();
 
 async function shared() {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -19,7 +26,7 @@ test('gives the week as one text message, in the units chosen', async () => {
     [1, 19, 23, { ...SNOW, snow: 1 }],
     [5, 12, 13, { windgust: 55 }],
   );
-  const build = withAlerts(['Russell Field Shelter', { onset: hoursOn(33), ends: hoursOn(35) }]);
+  const build = withAlerts(['Russell Field Shelter', { onset: stampAt(33), ends: stampAt(35) }]);
   await begin(FONTANA, { miles: 15, build });
   await offlineAt(7);
   expect(await shared()).toMatch(

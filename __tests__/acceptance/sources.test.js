@@ -14,6 +14,7 @@ import {
   textOf,
   world,
 } from '../support/app';
+import { withNoaa } from '../support/plan';
 import {
   after,
   AHEAD,
@@ -33,7 +34,6 @@ const sitesFromNoaa = () =>
   noaa()
     .requests.flatMap(({ places }) => places.map(siteAt))
     .filter(({ kind }) => kind !== 'highPoint');
-const launchBoth = () => launch({ openMeteoUrl: noaa().url });
 
 /** Calm and clear, but for these entries: { variable: { index: value } }. */
 const entries = changes =>
@@ -45,7 +45,7 @@ const entries = changes =>
 
 describe('with NOAA chosen', () => {
   beforeEach(async () => {
-    await launchBoth();
+    await launch(withNoaa());
     await setSetting('NOAA');
   });
 
@@ -135,7 +135,7 @@ describe('with NOAA chosen', () => {
 });
 
 describe('with Visual Crossing, the default', () => {
-  beforeEach(launchBoth);
+  beforeEach(() => launch(withNoaa()));
 
   test('out of quota at the fourth site, one open completes the stretch; each credits its own', async () => {
     world.standIn.behaviour.fault = after(3, 'quota');

@@ -1,11 +1,18 @@
 import { fireEvent } from '@testing-library/react-native';
-import { labelsOf, launch, openAndSave, rows, setSetting, textOf, world } from '../support/app';
-import { at, begin, dayText, everywhere, openDay, withNoaa } from '../support/plan';
+import {
+  detailDay,
+  labelsOf,
+  launch,
+  openAndSave,
+  rows,
+  setSetting,
+  textOf,
+  world,
+} from '../support/app';
+import { at, begin, dayText, everywhere, fromNoaa, openDay, withNoaa } from '../support/plan';
 import { MOUNTAINEER } from '../support/sites';
-import { noaaWeather, RAIN, weather } from '../support/weather';
+import { RAIN, weather } from '../support/weather';
 
-const detailDay = index => textOf(rows('day-row')[index]);
-const fromNoaa = (...spells) => (world.standIn.noaa.behaviour.edit = noaaWeather(...spells));
 /** One for each entry from `first`, which is for the hour before it. */
 const thunderFrom = (first, percents) =>
   percents.map((percent, hour) => [

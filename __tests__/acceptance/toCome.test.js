@@ -1,5 +1,6 @@
 import { fireEvent, within } from '@testing-library/react-native';
 import {
+  detailDay,
   goToTab,
   labelsOf,
   launch,
@@ -7,7 +8,6 @@ import {
   press,
   rowOf,
   rows,
-  textOf,
   textsOf,
   world,
 } from '../support/app';
@@ -15,7 +15,6 @@ import { at, everywhere, offlineAt, walkOn, withAlerts } from '../support/plan';
 import { MOUNTAINEER } from '../support/sites';
 import { RAIN, SNOW, THUNDER } from '../support/weather';
 
-const dayText = index => textOf(rows('day-row')[index]);
 const ICE = {
   ...RAIN,
   conditions: 'Freezing Drizzle/Freezing Rain',
@@ -44,7 +43,7 @@ test('at 3 PM, a storm that is under way has what is left of it', async () => {
     ],
     { readAt: 15 },
   );
-  expect(dayText(0)).toContain('Heavy rain 0.02 in to come · 3–5 PM');
+  expect(detailDay(0)).toContain('Heavy rain 0.02 in to come · 3–5 PM');
   expect(await listRow()).toContain('|Heavy rain 0.02 in to come|');
 });
 
@@ -55,10 +54,10 @@ test("two nights of snow are never merged, and each has its own night's chance",
     [2, 23, 24, { ...SNOW, snow: 0.1, precipprob: 20 }],
     [3, 0, 2, { ...SNOW, snow: 0.55, precipprob: 95 }],
   ]);
-  expect(dayText(2)).toContain(
+  expect(detailDay(2)).toContain(
     'Snow 4.4 in overnight · 90% · Tue 8 PM–2 AMSnow 1.2 in overnight · 95% · 11 PM–2 AM',
   );
-  expect(dayText(2)).not.toContain('20%');
+  expect(detailDay(2)).not.toContain('20%');
 });
 
 test('freezing rain has its amount, in Detail and in the week', async () => {
@@ -66,7 +65,7 @@ test('freezing rain has its amount, in Detail and in the week', async () => {
     [1, 9, 10, { ...SNOW, snow: 0.2, precip: 0.02 }],
     [1, 10, 12, { ...ICE, precip: 0.3 }],
   ]);
-  expect(dayText(1)).toMatch(/Ice 0.6 in · 10 AM–12 PM.+0.2 in snow/);
+  expect(detailDay(1)).toMatch(/Ice 0.6 in · 10 AM–12 PM.+0.2 in snow/);
   await press("I'm here");
   await world.quiet();
   expect(walkOn(1)).toMatch(/0.2 in snow\n0.6 in ice/);
@@ -77,8 +76,8 @@ test('rain that begins at 32° with a snowfall of 0 is no snow, and is not melte
     [1, 6, 8, { ...RAIN, temp: 32, precip: 0.1 }],
     [1, 8, 12, { ...RAIN, temp: 38, precip: 0.1 }],
   ]);
-  expect(dayText(1)).toMatch(/Cold rain 6 AM–12 PM.+0.6 in/);
-  expect(dayText(1)).not.toMatch(/snow|melted/i);
+  expect(detailDay(1)).toMatch(/Cold rain 6 AM–12 PM.+0.6 in/);
+  expect(detailDay(1)).not.toMatch(/snow|melted/i);
 });
 
 test('two showers far apart each have their hour', async () => {
@@ -86,7 +85,7 @@ test('two showers far apart each have their hour', async () => {
     [1, 1, 2, RAIN],
     [1, 21, 22, RAIN],
   ]);
-  expect(dayText(1)).toContain('Rain 1–2 AM and 9–10 PM');
+  expect(detailDay(1)).toContain('Rain 1–2 AM and 9–10 PM');
 });
 
 test("an evening's save gives no high for the day", async () => {

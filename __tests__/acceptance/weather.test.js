@@ -2,7 +2,9 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { dayPalette } from '../../src/styles/palettes';
 import {
+  detailDay,
   goToTab,
+  headline,
   labelsOf,
   launch,
   leaveAndReturn,
@@ -21,8 +23,6 @@ import { MOUNTAINEER, site } from '../support/sites';
 import { RAIN, SNOW, THUNDER, weather } from '../support/weather';
 import { DAY, HOUR } from '../support/world';
 
-const dayText = at => textOf(rows('day-row')[at]);
-const headline = () => textOf(screen.getByTestId('headline'));
 const HIDDEN = { includeHiddenElements: true };
 
 async function saveWith(...spells) {
@@ -41,7 +41,7 @@ describe('a day', () => {
       [14, 3, 4, { temp: 41 }],
     );
     expect(labelsOf('day-row')[0]).toContain("night's low 35°");
-    expect(dayText(1)).toContain('night 14°');
+    expect(detailDay(1)).toContain('night 14°');
     expect(labelsOf('day-row')[14]).toContain("day's low 41°");
   });
 
@@ -108,7 +108,7 @@ describe('a day', () => {
     ],
   ])('names %s', async (_, spells, phrases) => {
     await saveWith(...spells);
-    phrases.forEach(phrase => expect(dayText(1)).toContain(phrase));
+    phrases.forEach(phrase => expect(detailDay(1)).toContain(phrase));
   });
 
   test('names no hazard just short of its threshold, and does not call melted snow rain', async () => {
@@ -120,17 +120,17 @@ describe('a day', () => {
       [2, 0, 12, { ...SNOW, snow: 1, precip: 0.1 }],
       [3, 0, 24, { precipprob: 14 }],
     );
-    expect(dayText(1)).not.toMatch(/Heavy|Cold rain|Strong|Bitter|Heat/);
-    expect(dayText(2)).toContain('Snow 12 in');
-    expect(dayText(2)).not.toContain('Heavy rain');
-    expect(dayText(3)).not.toContain('%');
+    expect(detailDay(1)).not.toMatch(/Heavy|Cold rain|Strong|Bitter|Heat/);
+    expect(detailDay(2)).toContain('Snow 12 in');
+    expect(detailDay(2)).not.toContain('Heavy rain');
+    expect(detailDay(3)).not.toContain('%');
   });
 
   test('gives amounts in mm and cm with °C', async () => {
     await setSetting('°C');
     await saveWith([1, 0, 10, RAIN], [2, 0, 10, SNOW]);
-    expect(dayText(1)).toContain('13 mm');
-    expect(dayText(2)).toContain('Snow 7.6 cm');
+    expect(detailDay(1)).toContain('13 mm');
+    expect(detailDay(2)).toContain('Snow 7.6 cm');
   });
 
   test("falls back on the source's daily figures if it has no hours", async () => {

@@ -22,6 +22,7 @@ import {
   offlineAt,
   openDay,
   pillsOn,
+  stampAt,
   walkOn,
   withAlerts,
   withNoaa,
@@ -31,7 +32,6 @@ import { RAIN, SNOW, THUNDER, weather } from '../support/weather';
 import { HOUR } from '../support/world';
 
 const FONTANA = 'Fontana Dam Shelter';
-const hoursOn = hour => new Date(at(hour)).toISOString();
 
 describe('a row', () => {
   test('tells a soaker from a trace', async () => {
@@ -144,7 +144,7 @@ describe('an official alert', () => {
   const STORM = { event: 'Winter Storm Warning', severity: 'Severe' };
 
   test('has a pill on the days that it meets, and says which they are', async () => {
-    const during = { onset: hoursOn(24 + 22), ends: hoursOn(48 + 12) };
+    const during = { onset: stampAt(24 + 22), ends: stampAt(48 + 12) };
     everywhere();
     const build = withAlerts(['Silers Bald Shelter', { ...STORM, ...during }]);
     await begin(FONTANA, { miles: 15, build });
@@ -164,7 +164,7 @@ describe('an official alert', () => {
 
   test("is on Hourly's hours", async () => {
     jest.setSystemTime(at(6));
-    await launch(withAlerts([FONTANA, { ...STORM, onset: hoursOn(13), ends: hoursOn(15) }]));
+    await launch(withAlerts([FONTANA, { ...STORM, onset: stampAt(13), ends: stampAt(15) }]));
     await openAndSave(site(FONTANA));
     await fireEvent.press(rows('day-row')[0]);
     const covered = labelsOf('hour-row').filter(label => label.includes('Warning'));

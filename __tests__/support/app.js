@@ -162,3 +162,6 @@ export const screenReaderAction = (row, actionName) =>
   fireEvent(row, 'accessibilityAction', { nativeEvent: { actionName } });
 
 export const announcements = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+
+export const detailDay = index => textOf(rows('day-row')[index]);
+export const headline = () => textOf(screen.getByTestId('headline'));

@@ -3,7 +3,7 @@ import areas from '../../src/store/alerts/areasByPlace.json';
 import { featureFor } from '../../tools/standIn/weatherService';
 import { choose, goToTab, labelsOf, launch, press, rows, textOf, textsOf, world } from './app';
 import { site, siteOf } from './sites';
-import { weather } from './weather';
+import { noaaWeather, weather } from './weather';
 import { HOUR, START } from './world';
 
 /** Hours from the midnight that begins Monday 10 May 2027. */
@@ -136,3 +136,9 @@ export const withAlerts = (...alerts) => {
     ));
   return { alertsUrl: world.standIn.alerts.url };
 };
+
+export const withAll = () => ({ ...withNoaa(), alertsUrl: world.standIn.alerts.url });
+
+export const fromNoaa = (...spells) => (world.standIn.noaa.behaviour.edit = noaaWeather(...spells));
+
+export const stampAt = hour => new Date(at(hour)).toISOString();
