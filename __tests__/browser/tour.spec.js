@@ -203,7 +203,7 @@ for (const colorScheme of ['light', 'dark']) {
         await look('ahead-plan', 'Your plan');
       });
 
-      test("so do the advice, a ridge and the fords", async ({ app, standIn }) => {
+      test('so do the advice, a ridge and the fords', async ({ app, standIn }) => {
         const lookAt = async (stop, testID, text) => {
           await app
             .rows(testID)
