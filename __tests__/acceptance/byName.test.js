@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import line from '../../src/store/trail/trailLine.json';
 import {
   choose,
   goToTab,
@@ -12,6 +11,7 @@ import {
   textOf,
   world,
 } from '../support/app';
+import { pointAt } from '../support/line';
 import { site } from '../support/sites';
 
 const type = text => fireEvent.changeText(screen.getByLabelText('Shelter name'), text);
@@ -94,12 +94,6 @@ describe('Nearby', () => {
     await see(/^You are/);
   }
   const labelOf = name => labelsOf('shelter-row').find(label => label.startsWith(name));
-  function pointAt(mile) {
-    const steps = (mile - line.firstMile) / line.stepMi;
-    const [a, b] = line.points.slice(Math.floor(steps));
-    const [lat, lon] = a.map((from, at) => from + (b[at] - from) * (steps % 1));
-    return { lat, lon };
-  }
 
   test('a site that was just passed is behind', async () => {
     await standAt(pointAt(site('Thomas Knob Shelter').mile + 0.1));

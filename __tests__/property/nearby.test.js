@@ -2,15 +2,8 @@ import range from 'lodash/range';
 import { milesAhead } from '../../src/store/trail/miles';
 import { SITES } from '../../src/store/trail/places';
 import { projectOntoTrail } from '../../src/store/trail/position';
-import line from '../../src/store/trail/trailLine.json';
 import { formatTrailMiles } from '../../src/views/format';
-
-function pointAt(mile) {
-  const steps = (mile - line.firstMile) / line.stepMi;
-  const [a, b] = line.points.slice(Math.floor(steps));
-  const [lat, lon] = a.map((from, at) => from + (b[at] - from) * (steps % 1));
-  return { lat, lon };
-}
+import { pointAt } from '../support/line';
 
 test('on each side of every site, in both directions, ahead and behind agree with the miles', () => {
   const wrong = SITES.filter(({ mile }) => mile > 1).flatMap(site =>
