@@ -42,7 +42,7 @@ export function outlookOf(
   return { sky: skyOf(falling, cover), spells, hazards, unknown: unknownsAmong(hours) };
 }
 
-const says = ({ kind }: Hazard, fall: Fall) =>
+export const says = ({ kind }: Hazard, fall: Fall) =>
   FALL_DURING[kind] === fall || (kind === 'thunder' && fall === 'rain');
 
 /** The kinds that fall in hours that no hazard speaks for, earliest first. */

@@ -13,6 +13,10 @@ export const recount = (mile: number, origin: Origin) =>
 export const inOrderFrom = <Item>(origin: Origin, items: readonly Item[]) =>
   origin === 'springer' ? items : [...items].reverse();
 
+/** The same list, in the order in which a hiker meets it. */
+export const inWalkingOrder = <Item>(direction: Direction, items: readonly Item[]) =>
+  inOrderFrom(direction === 'NOBO' ? 'springer' : 'katahdin', items);
+
 export const signOf = (direction: Direction) => (direction === 'NOBO' ? 1 : -1);
 
 /** Negative if `to` lies behind. */

@@ -102,13 +102,13 @@ function matchesOf(words: string[], origin: Origin): Match[] {
     ({ mile }) => recount(mile, origin),
   ]);
   // One word has no slip if it is short, or begins a name or a state's as it is.
-  const isAsMeant =
+  const isAsMeant = () =>
     withoutState(words) ||
     namesOnTrail().some(entry => entry.words.some(one => one.startsWith(phrase)));
   const mayBeLoose =
     words.length > 1
       ? phrase.length >= SHORTEST_LOOSE_SEARCH
-      : phrase.length >= LONG_WORD && !isAsMeant;
+      : phrase.length >= LONG_WORD && !isAsMeant();
   const loose = mayBeLoose ? looseMatches(words).map(entry => toMatch(entry, 'loose')) : [];
   const found = uniqBy([...ranked, ...loose], keyOf);
   // "Chairback Mountain" is known only by its gap.

@@ -8,8 +8,6 @@ export interface Ridge {
   fromMile: number;
   toMile: number;
   highPointIds: string[];
-  /** Its ends are the treeline's, rather than a guess around the summit. */
-  isPublished: boolean;
 }
 
 /** Katahdin's is crossed on the way up and again on the way down. */

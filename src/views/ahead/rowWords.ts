@@ -20,7 +20,7 @@ import type { Units } from '../../store/settings/settings';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { ROADS } from '../../store/trail/crossings';
 import { nameNotice, officialPillsOf } from '../alerts/words';
-import { formatChance, recentSnowPillsOf, SKY_NAMES } from '../forecast/words';
+import { formatChance, meltedInchesOf, recentSnowPillsOf, SKY_NAMES } from '../forecast/words';
 import {
   formatRain,
   formatSnow,
@@ -45,10 +45,10 @@ const roughRain = (inches: number, units: Units) =>
   formatRain(units.temp === 'F' && inches >= 0.1 ? Number(inches.toFixed(1)) : inches, units);
 
 /** A bare amount is of what the glyph shows. */
-function amountsOf({ snowIn, rainIn, iceIn, amountIn, sky }: WeatherMet, units: Units) {
+function amountsOf(met: WeatherMet, units: Units) {
+  const { snowIn, rainIn, iceIn, sky } = met;
   const hasDepth = snowIn >= LEAST_SNOW_IN;
-  // Snow with no depth is known only by its water.
-  const meltedIn = hasDepth ? 0 : amountIn - rainIn - iceIn;
+  const meltedIn = meltedInchesOf(met);
   const least = hasDepth ? RAIN_BESIDE_SNOW_IN : LEAST_RAIN_IN;
   const amounts = compact([
     hasDepth && [formatSnow(snowIn, units), 'snow'],

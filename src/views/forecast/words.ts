@@ -100,14 +100,21 @@ export const describeChance = (figures: Chance) =>
 
 type Amounts = Figures & { rainIn: number; iceIn: number };
 
+/** Snow with no depth is known only by its water. */
+export const meltedInchesOf = (
+  figures: Pick<Amounts, 'amountIn' | 'snowIn' | 'rainIn' | 'iceIn'>,
+) =>
+  (figures.snowIn ?? 0) >= LEAST_SNOW_IN
+    ? 0
+    : (figures.amountIn ?? 0) - figures.rainIn - figures.iceIn;
+
 /** Chance and amount can disagree, so each is given as it came. A total that a pill gives is left to it. */
 export function describeWet(figures: Amounts, { hazards }: Outlook, units: Units) {
   const { rainIn, iceIn } = figures;
   const hasDepth = (figures.snowIn ?? 0) >= LEAST_SNOW_IN;
   const hasFigure = (kind: HazardKind) =>
     hazards.some(one => one.kind === kind && one.figure !== null && !one.night);
-  // Snow with no depth is known only by its water.
-  const meltedIn = hasDepth ? 0 : (figures.amountIn ?? 0) - rainIn - iceIn;
+  const meltedIn = meltedInchesOf(figures);
   const amount = (inches: number, noun: string) =>
     inches >= LEAST_AMOUNT_IN && `${formatRain(inches, units)}${noun}`;
   const isRainAlone = !hasDepth && Math.max(meltedIn, iceIn) < LEAST_AMOUNT_IN;

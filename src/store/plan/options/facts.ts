@@ -2,7 +2,7 @@
 import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import { milesAhead } from '../../trail/miles';
+import { inWalkingOrder, milesAhead } from '../../trail/miles';
 import type { Direction } from '../../trail/range';
 import type { Ridge } from '../../trail/ridges';
 import type { Leg } from '../route/legs';
@@ -27,12 +27,9 @@ export interface RidgeFacts {
   ways: WayOut[];
 }
 
-const inWalkingOrder = (direction: Direction) =>
-  direction === 'NOBO' ? SITE_SPOTS : [...SITE_SPOTS].reverse();
-
 function sitesBy({ fromMile, toMile }: Ridge, direction: Direction): SiteByRidge[] {
   const [near, far] = direction === 'NOBO' ? [fromMile, toMile] : [toMile, fromMile];
-  const sites = inWalkingOrder(direction).map((site): SiteByRidge => {
+  const sites = inWalkingOrder(direction, SITE_SPOTS).map((site): SiteByRidge => {
     const along = milesAhead(near, site.mile, direction);
     const beyond = milesAhead(far, site.mile, direction);
     if (along <= 0) return { site, side: 'before', miles: Math.abs(along) };
@@ -46,7 +43,7 @@ function sitesBy({ fromMile, toMile }: Ridge, direction: Direction): SiteByRidge
 
 function waysFrom(leg: Leg, direction: Direction): WayOut[] {
   const isAhead = ({ mile }: Spot) => milesAhead(leg.from.mile, mile, direction) >= 0;
-  const [ahead, back] = partition(inWalkingOrder(direction), isAhead);
+  const [ahead, back] = partition(inWalkingOrder(direction, SITE_SPOTS), isAhead);
   const quickest = [back.slice(-SITES_COMPARED), ahead.slice(0, SITES_COMPARED)].flatMap(
     sites =>
       minBy(

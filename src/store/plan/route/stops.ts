@@ -4,7 +4,7 @@ import sortedIndex from 'lodash/sortedIndex';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import { sunOn } from '../../forecasts/sun';
 import { ROADS } from '../../trail/crossings';
-import { inOrderFrom, milesAhead, milesBetween, signOf } from '../../trail/miles';
+import { inWalkingOrder, milesAhead, milesBetween, signOf } from '../../trail/miles';
 import { SITES } from '../../trail/places';
 import type { Direction } from '../../trail/range';
 import { ridgesBetween } from '../../trail/ridges';
@@ -64,7 +64,7 @@ export function sitesAhead(from: Spot, { direction, end }: Course) {
 /** The same for roads. */
 export function roadsAhead(from: Spot, { direction, end }: Course): Spot[] {
   const furthest = Math.min(milesAhead(from.mile, end.mile, direction), LONGEST_DAY_MI);
-  return inOrderFrom(direction === 'NOBO' ? 'springer' : 'katahdin', ROADS)
+  return inWalkingOrder(direction, ROADS)
     .map(({ mile }) => ({ mile }))
     .filter(({ mile }) => {
       const miles = milesAhead(from.mile, mile, direction);

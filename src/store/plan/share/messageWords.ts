@@ -3,14 +3,9 @@ import compact from 'lodash/compact';
 import deburr from 'lodash/deburr';
 import range from 'lodash/range';
 import uniq from 'lodash/uniq';
-import {
-  FALL_DURING,
-  HAZARD_KINDS,
-  mergeHazards,
-  type Hazard,
-  type HazardKind,
-} from '../../forecasts/hazards';
+import { HAZARD_KINDS, mergeHazards, type Hazard, type HazardKind } from '../../forecasts/hazards';
 import { wordHazard, type FigureWriters } from '../../forecasts/hazardWords';
+import { says } from '../../forecasts/outlook';
 import type { Units } from '../../settings/settings';
 import { degreesIn, fallenSnowIn, rainAmountIn, snowDepthIn, speedIn } from '../../settings/units';
 import {
@@ -128,15 +123,12 @@ export function itemsOn(day: PlanDay, units: Units): Item[] {
   const parts = compact([day.before, day.weather]);
   const { recentSnowIn: snowIn } = day;
   const hazards = parts.flatMap(part => part.hazards);
-  const said = hazards.flatMap(({ kind }) =>
-    kind === 'thunder' ? [kind, 'rain'] : FALL_DURING[kind],
-  );
   const falls = uniq(parts.flatMap(({ spells }) => spells.map(({ kind }) => kind)));
   const notes = compact([
     parts.some(({ gaps }) => gaps.length > 0) &&
       (parts.some(hasForecast) ? 'part no fcst' : 'no fcst'),
     parts.some(({ unknown }) => unknown.length > 0) && 'part unknown',
-    ...falls.filter(fall => !said.includes(fall)),
+    ...falls.filter(fall => !hazards.some(hazard => says(hazard, fall))),
   ]);
   return compact([
     ...hazardItemsOn(day, units),
