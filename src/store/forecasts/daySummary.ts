@@ -8,7 +8,7 @@ import { covers } from '../trail/spans';
 import { evidenceOf } from './dayEvidence';
 import { fallsOf, hasSky, iceInchesOf, rainInchesOf } from './falls';
 import { highest, lowest, total } from './figures';
-import type { Day, Figures, Forecast, Hour } from './forecast';
+import { dayIn, type Day, type Figures, type Forecast, type Hour } from './forecast';
 import {
   asOneHour,
   hazardsOfHour,
@@ -126,7 +126,7 @@ function summarize(forecast: Forecast, day: Day, from: number): DaySummary {
 }
 
 const summariesOn = onceEachKey((forecast: Forecast, date: string) => {
-  const day = forecast.days.find(candidate => candidate.date === date);
+  const day = dayIn(forecast, date);
   return onceEachValue((from: number) => day && summarize(forecast, day, from));
 });
 

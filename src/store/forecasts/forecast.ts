@@ -108,6 +108,9 @@ export const isStale = (forecast: Forecast, clock: Clock) =>
 export const isLessCertain = (forecast: Forecast, date: string) =>
   date >= addDays(trailDate(forecast.fetchedAt), CERTAIN_DAYS);
 
+export const dayIn = (forecast: Forecast | undefined, date: string) =>
+  forecast?.days.find(day => day.date === date);
+
 export const daysFrom = (forecast: Forecast | undefined, today: string) =>
   forecast?.days.filter(day => day.date >= today) ?? [];
 

@@ -24,7 +24,7 @@ const unpack = onceEach(({ packedHours }: Packed) => {
   // A list's row needs only the first day or two, so an hour is made when it is first asked for.
   const made: Hour[] = [];
   const hourAt = (at: number) => (made[at] ??= toHour(times[at] ?? 0, rowAt(table, at)));
-  return { times, hourAt };
+  return { times, hourAt, hasSnow: table.snowIn?.some(Boolean) };
 });
 
 /** From `from` up to, but not including, `to`. */
@@ -36,6 +36,9 @@ export function hoursBetween(forecast: Packed, from: number, to = Infinity) {
   }
   return hours;
 }
+
+/** Most forecasts have none, and their hours need not be made to find that out. */
+export const hasSnowyHour = (forecast: Packed) => !!unpack(forecast).hasSnow;
 
 export const hoursOn = (forecast: Forecast, date: string) =>
   hoursBetween(forecast, instantOf(date, 0), instantOf(date, 24));

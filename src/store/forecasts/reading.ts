@@ -1,11 +1,11 @@
 import { HOUR_MS, trailDate, trailHour } from '../trail/calendar';
+import { onceEachKey } from '../trail/remember';
 import { evidenceOf } from './dayEvidence';
 import { summaryOn } from './daySummary';
 import { hasSky, type Fall } from './falls';
-import type { Forecast, Hour } from './forecast';
+import { dayIn, type Forecast, type Hour } from './forecast';
 import { asOneHour, hazardsOfDay, type Hazard } from './hazards';
 import { hoursBetween } from './hours';
-import { onceEachKey } from '../trail/remember';
 import { hazardsAt } from './sums';
 import { factsAt, type HourFacts } from './unknowns';
 
@@ -30,7 +30,7 @@ export interface Reading extends HourFacts {
 
 /** Those of a day that only its daily figures show. Most days have none, and need no summing up. */
 const untimedHazardsOn = onceEachKey((forecast: Forecast, date: string) => {
-  const day = forecast.days.find(one => one.date === date);
+  const day = dayIn(forecast, date);
   if (!day || hazardsOfDay(day).length === 0) return [];
   return evidenceOf(forecast, day).hazards.filter(({ spans }) => spans.length === 0);
 });
@@ -54,7 +54,7 @@ function read(forecast: Forecast, time: number): Reading | undefined {
   };
   if (hour && hasSky(hour)) return timed;
 
-  const day = forecast.days.find(one => one.date === date);
+  const day = dayIn(forecast, date);
   const summary = summaryOn(forecast, date);
   if (!day || !summary) return undefined;
   const isWarm = trailHour(time) >= WARM_HOURS.from && trailHour(time) < WARM_HOURS.to;

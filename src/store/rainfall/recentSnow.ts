@@ -1,8 +1,8 @@
 import partition from 'lodash/partition';
 import range from 'lodash/range';
 import sumBy from 'lodash/sumBy';
-import type { Forecast, ForecastsById } from '../forecasts/forecast';
-import { hoursOn } from '../forecasts/hours';
+import { dayIn, type Forecast, type ForecastsById } from '../forecasts/forecast';
+import { hasSnowyHour, hoursOn } from '../forecasts/hours';
 import { addDays, HOUR_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { sumOfInches } from '../trail/inches';
 import { onceEachKey } from '../trail/remember';
@@ -16,8 +16,8 @@ const DAYS_BEFORE = 3;
 export const timeOfDate = (date: string) => Date.parse(`${date}T12:00Z`);
 
 const snowyHoursOf = onceEachKey((forecast: Forecast, date: string) => {
-  const hours = hoursOn(forecast, date);
-  const dailyIn = forecast.days.find(day => day.date === date)?.snowIn;
+  const dailyIn = dayIn(forecast, date)?.snowIn;
+  const hours = dailyIn || hasSnowyHour(forecast) ? hoursOn(forecast, date) : [];
   // With only a daily figure, it is taken to have fallen by the morning.
   if (hours.every(({ snowIn }) => snowIn === null))
     return dailyIn ? [{ time: instantOf(date, 0), snowIn: dailyIn }] : [];

@@ -1,7 +1,7 @@
+import once from 'lodash/once';
 import range from 'lodash/range';
 import profile from './heights.json';
-import { onceEachValue } from './remember';
-import { trailMileOf } from './way';
+import { KATAHDIN_FOOT_MI, trailMileOf } from './way';
 
 const FEET_UP_PER_MILE = 1000;
 const FEET_DOWN_PER_MILE = 2000;
@@ -23,37 +23,19 @@ export function measuredMiles(from: number, to: number) {
   return (from < to ? steps : steps.reverse()).map(step => step * stepMi);
 }
 
-const STEPS_A_BLOCK = 100;
-
-// The way down Katahdin retraces the last steps.
-const heightOf = (step: number) => heights[step] ?? heights[2 * heights.length - 1 - step] ?? 0;
-
-/** The feet up and down from the start of a block to each of its steps. A plan needs only a few blocks. */
-const feetInBlock = onceEachValue((block: number) => {
-  const first = block * STEPS_A_BLOCK;
-  const totals = [0];
-  for (let step = first; step < first + STEPS_A_BLOCK; step += 1) {
-    totals.push(
-      (totals[step - first] ?? 0) + Math.abs(heightOf(step + 1) - heightOf(step)) * unitFt,
-    );
-  }
-  return totals;
+/** The height gained and lost from Springer to each step. */
+const climbing = once(() => {
+  // The way down Katahdin retraces the last steps.
+  const down = heights.slice(Math.floor(KATAHDIN_FOOT_MI / stepMi) - 1).reverse();
+  let total = 0;
+  return heights
+    .concat(down)
+    .map((height, at, all) => (total += Math.abs(height - (all[at - 1] ?? height))));
 });
-
-function feetUpAndDown(south: number, north: number) {
-  const blockMi = STEPS_A_BLOCK * stepMi;
-  let feet = 0;
-  for (let block = Math.floor(south / blockMi); block * blockMi < north; block += 1) {
-    const totals = feetInBlock(block);
-    feet +=
-      readBetween(totals, north - block * blockMi) - readBetween(totals, south - block * blockMi);
-  }
-  return feet;
-}
 
 /** The miles on the level that would take as long as this part of the way. */
 export function levelMiles(from: number, to: number) {
-  const upAndDown = feetUpAndDown(Math.min(from, to), Math.max(from, to));
+  const upAndDown = Math.abs(readBetween(climbing(), to) - readBetween(climbing(), from)) * unitFt;
   const gain = heightAt(to) - heightAt(from);
   const up = (upAndDown + gain) / 2;
   const down = (upAndDown - gain) / 2;

@@ -18,8 +18,11 @@ export const RIDGES: Ridge[] = table.map(ridge =>
 );
 
 /** South first. The two miles may be in either order, or the same. */
-export const ridgesBetween = (a: number, b: number) =>
-  RIDGES.filter(({ fromMile, toMile }) => fromMile < Math.max(a, b) && toMile > Math.min(a, b));
+export function ridgesBetween(a: number, b: number) {
+  const south = Math.min(a, b);
+  const north = Math.max(a, b);
+  return RIDGES.filter(ridge => ridge.fromMile < north && ridge.toMile > south);
+}
 
 export const highPointNear = ({ highPointIds }: Ridge, mile: number) =>
   highPointIds

@@ -16,24 +16,34 @@ const SHARE_OF_TIME_WALKED = 0.25;
 
 const RIDGE_HAZARDS: HazardKind[] = ['thunder', 'ice', 'gusts'];
 
-const isRidgeHazard = ({ kind }: Hazard) => RIDGE_HAZARDS.includes(kind);
+/** One hour on a ridge. */
+function ridgeHourOf({ readings, hasGap }: HourMet) {
+  const hazards = readings.flatMap(reading => reading.hazards);
+  return {
+    hazards,
+    near: hazards.filter(({ kind }) => RIDGE_HAZARDS.includes(kind)),
+    isSnowing:
+      hazards.some(({ kind }) => kind === 'snow') ||
+      readings.some(({ falls }) => falls.includes('snow')),
+    isKnown: !hasGap && readings.every(({ isHourly, unknown }) => isHourly && unknown.length === 0),
+  };
+}
 
 // Many times of leaving are tried against the same hours.
-const weatherOn = onceEachKey((forecasts: ForecastsById, miles: string) => {
-  const [onMile = 0, offMile = 0] = miles.split(' ').map(Number);
-  return onceEachValue((time: number) => meetBetween(onMile, offMile, time, forecasts));
-});
+const weatherFrom = onceEachKey((forecasts: ForecastsById, onMile: number) =>
+  onceEachValue((offMile: number) => {
+    const meet = meetBetween(onMile, offMile, forecasts);
+    return onceEachValue((time: number) => ridgeHourOf(meet(time)));
+  }),
+);
 
 const hoursOnRidge = ({ onMile, offMile }: Crossing, span: Span, forecasts: ForecastsById) =>
-  hoursIn(span).map(weatherOn(forecasts, `${onMile} ${offMile}`));
-
-const hazardsIn = (hours: HourMet[]) =>
-  mergeHazards(hours.flatMap(({ readings }) => readings.flatMap(({ hazards }) => hazards)));
+  hoursIn(span).map(weatherFrom(forecasts, onMile)(offMile));
 
 /** What one crossing meets, of the hours still to come. */
 export interface RidgeRisk {
   crossing: Crossing;
-  /** Every hazard while the hiker is on it. One with no hours may come at any time. */
+  /** Each hour's hazards while the hiker is on it. One with no hours may come at any time. */
   inIt: Hazard[];
   isSnowing: boolean;
   /** Thunder, ice and strong gusts then or within the margins. */
@@ -43,9 +53,6 @@ export interface RidgeRisk {
   /** Nothing is missing from any hour within the margins. */
   isKnown: boolean;
 }
-
-const isWhole = ({ readings, hasGap }: HourMet) =>
-  !hasGap && readings.every(({ isHourly, unknown }) => isHourly && unknown.length === 0);
 
 export function risksOf(walk: Walk, forecasts: ForecastsById, now: number): RidgeRisk[] {
   const marginAt = (time: number) =>
@@ -57,16 +64,13 @@ export function risksOf(walk: Walk, forecasts: ForecastsById, now: number): Ridg
     const clearAt = offAt + marginAt(offAt);
     const onIt = during(onAt, offAt);
     const withMargins = during(onAt - marginAt(onAt), clearAt);
-    const inIt = hazardsIn(onIt);
     return {
       crossing,
-      inIt,
-      isSnowing:
-        inIt.some(({ kind }) => kind === 'snow') ||
-        onIt.some(({ readings }) => readings.some(({ falls }) => falls.includes('snow'))),
-      near: hazardsIn(withMargins).filter(isRidgeHazard),
+      inIt: onIt.flatMap(hour => hour.hazards),
+      isSnowing: onIt.some(hour => hour.isSnowing),
+      near: withMargins.flatMap(hour => hour.near),
       clearAt,
-      isKnown: withMargins.every(isWhole),
+      isKnown: withMargins.every(hour => hour.isKnown),
     };
   });
 }
@@ -84,12 +88,13 @@ export function ridgesConcerned(
   open?: Span,
 ): RidgeConcern[] {
   return risksOf(leg, forecasts, now).flatMap(risk => {
-    const during = (span: Span) => hazardsIn(hoursOnRidge(risk.crossing, span, forecasts));
-    const whileOpen = open ? during(open).filter(isRidgeHazard) : [];
+    const during = (span: Span) =>
+      hoursOnRidge(risk.crossing, span, forecasts).flatMap(hour => hour.near);
+    const whileOpen = open ? during(open) : [];
     const kinds = [...risk.near, ...whileOpen].map(({ kind }) => kind);
     if (kinds.length === 0) return [];
     const dayEnds = Math.max(instantOf(leg.date, 24), risk.clearAt, open?.to ?? 0);
     const allDay = during(leftOf({ from: instantOf(leg.date, 0), to: dayEnds }, now));
-    return [{ ...risk, hazards: allDay.filter(({ kind }) => kinds.includes(kind)) }];
+    return [{ ...risk, hazards: mergeHazards(allDay.filter(({ kind }) => kinds.includes(kind))) }];
   });
 }

@@ -1,9 +1,10 @@
 import compact from 'lodash/compact';
 import range from 'lodash/range';
-import uniq from 'lodash/uniq';
-import type { ForecastsById } from '../../forecasts/forecast';
+import union from 'lodash/union';
+import { dayIn, type ForecastsById } from '../../forecasts/forecast';
 import { readingAt, type Reading } from '../../forecasts/reading';
-import { HOUR_MS, startOfHour } from '../../trail/calendar';
+import { HOUR_MS, startOfHour, trailDate } from '../../trail/calendar';
+import { onceEachValue } from '../../trail/remember';
 import { ridgesBetween } from '../../trail/ridges';
 import type { Span } from '../../trail/spans';
 import { trailMilesOf } from '../../trail/way';
@@ -23,59 +24,60 @@ export interface HourMet {
 export const hoursIn = ({ from, to }: Span) =>
   from < to ? range(startOfHour(from), to, HOUR_MS) : [];
 
-export function meetBetween(
-  a: number,
-  b: number,
-  time: number,
-  forecasts: ForecastsById,
-  isExposed = true,
-): HourMet {
-  const readingOf = (id: string) => readingAt(forecasts[id], time);
-  const { places, isCovered } = nearestPlaces(...trailMilesOf(a, b), ({ id }) => !!readingOf(id));
+/** For a hiker who is somewhere between two way miles. It gives the weather of any hour. */
+export function meetBetween(a: number, b: number, forecasts: ForecastsById, isExposed = true) {
+  const [south, north] = trailMilesOf(a, b);
   const ridges = isExposed ? ridgesBetween(a, b) : [];
-  const ids = [...places.map(({ id }) => id), ...ridges.flatMap(ridge => ridge.highPointIds)];
-  // A valley's forecast says too little of the ridge above it.
-  const isRidgeKnown = ridges.every(ridge => ridge.highPointIds.some(readingOf));
-  const readings = compact(uniq(ids).map(readingOf));
-  const hasGap = !isCovered || !isRidgeKnown || readings.some(({ isKnown }) => !isKnown);
-  return { time, readings, hasGap };
+  const servingOn = onceEachValue((date: string) => {
+    const { places, isCovered } = nearestPlaces(
+      south,
+      north,
+      ({ id }) => !!dayIn(forecasts[id], date),
+    );
+    const ids = places.map(({ id }) => id);
+    const summits = ridges.map(ridge =>
+      ridge.highPointIds.filter(id => dayIn(forecasts[id], date)),
+    );
+    // A valley's forecast says too little of the ridge above it.
+    const isWhole = isCovered && summits.every(some => some.length > 0);
+    return { ids: ridges.length > 0 ? union(ids, ...summits) : ids, isWhole };
+  });
+  return (time: number): HourMet => {
+    const { ids, isWhole } = servingOn(trailDate(time));
+    const readings = ids.map(id => readingAt(forecasts[id], time));
+    const hasGap = !isWhole || !readings.every(reading => reading?.isKnown);
+    return { time, readings: compact(readings), hasGap };
+  };
 }
 
 /** A site has its own weather, even where its mile is on a ridge. Without it, its neighbours' is a gap. */
 export function meetAt({ mile, siteId }: Spot, time: number, forecasts: ForecastsById): HourMet {
   const own = siteId && readingAt(forecasts[siteId], time);
   if (own) return { time, readings: [own], hasGap: !own.isKnown };
-  const around = meetBetween(mile, mile, time, forecasts, !siteId);
+  const around = meetBetween(mile, mile, forecasts, !siteId)(time);
   return siteId ? { ...around, hasGap: true } : around;
 }
 
-const partOf = (span: Span, time: number) => ({
-  from: Math.max(time, span.from),
-  to: Math.min(time + HOUR_MS, span.to),
-});
+/** Each hour of a span, with how much of it lies in that. */
+const eachHourOf = (span: Span, meet: (time: number, part: Span) => HourMet) =>
+  hoursIn(span).map((time): HourMet => {
+    const part = { from: Math.max(time, span.from), to: Math.min(time + HOUR_MS, span.to) };
+    return { ...meet(time, part), share: (part.to - part.from) / HOUR_MS };
+  });
 
-const shareOf = ({ from, to }: Span) => (to - from) / HOUR_MS;
-
-export const meetStaying = (spot: Spot, span: Span, forecasts: ForecastsById): HourMet[] =>
-  hoursIn(span).map(time => ({
-    ...meetAt(spot, time, forecasts),
-    share: shareOf(partOf(span, time)),
-  }));
+export const meetStaying = (spot: Spot, span: Span, forecasts: ForecastsById) =>
+  eachHourOf(span, time => meetAt(spot, time, forecasts));
 
 /** By the timetable, for hours in which the hiker is walking. */
-export function meetAlong(walk: Walk, span: Span, forecasts: ForecastsById): HourMet[] {
+export function meetAlong(walk: Walk, span: Span, forecasts: ForecastsById) {
   let mile = mileAt(walk, span.from);
-  return hoursIn(span).map(time => {
-    const part = partOf(span, time);
+  return eachHourOf(span, (time, part) => {
     const behind = mile;
     mile = mileAt(walk, part.to);
-    return { ...meetBetween(behind, mile, time, forecasts), share: shareOf(part) };
+    return meetBetween(behind, mile, forecasts)(time);
   });
 }
 
 /** For a hiker who may be on any mile of a walk in each of these hours. */
 export const meetAnywhere = ({ from, to }: Walk, span: Span, forecasts: ForecastsById) =>
-  hoursIn(span).map((time): HourMet => ({
-    ...meetBetween(from.mile, to.mile, time, forecasts),
-    share: shareOf(partOf(span, time)),
-  }));
+  eachHourOf(span, meetBetween(from.mile, to.mile, forecasts));
