@@ -53,8 +53,6 @@ export const FieldWithAction = ({
 export const FieldNote = ({ problem, hint }: { problem?: string | false; hint: string }) =>
   problem ? <Announced tone="error">{problem}</Announced> : <Caption>{hint}</Caption>;
 
-const { fontSize, letterSpacing } = TYPE_SCALE.bodyLarge;
-
 const styles = StyleSheet.create({
   field: { gap: space.xs },
   outline: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: 10 },
@@ -65,8 +63,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     fontFamily: FONT_FAMILY,
-    fontSize,
-    letterSpacing,
+    fontSize: TYPE_SCALE.bodyLarge.fontSize,
     // The outline's colour shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

@@ -1,10 +1,10 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_TEXT, space } from '../styles/theme';
+import { space } from '../styles/theme';
 import { IconButton } from './buttons';
 import { Box, Fill, Line } from './layout';
-import { Headline, Text } from './Text';
+import { BarWords, Headline, Text } from './Text';
 
 export interface PageProps extends PropsWithChildren {
   title: string;
@@ -22,17 +22,15 @@ export function Page({ title, subtitle, onBack, action, children }: PageProps) {
   return (
     <KeyboardAvoidingView testID="page" behavior="padding" style={styles.page}>
       <Fill ground="background" style={insets}>
-        <Line testID="fixed-bar" ground="band" style={[styles.bar, barInsets]}>
+        <Line ground="band" style={[styles.bar, barInsets]}>
           {onBack && <IconButton icon="arrow-left" label="Back" tone="onBand" onPress={onBack} />}
           {!onBack && <Box ground="blaze" style={styles.blaze} />}
-          <Fill>
-            <Headline role="heading" tone="onBand" {...BAR_TEXT}>
+          <BarWords>
+            <Headline role="heading" tone="onBand">
               {title}
             </Headline>
-            <Text tone="mutedOnBand" {...BAR_TEXT}>
-              {subtitle}
-            </Text>
-          </Fill>
+            <Text tone="mutedOnBand">{subtitle}</Text>
+          </BarWords>
           {action}
         </Line>
         {children}

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { BAR_TEXT, space } from '../styles/theme';
+import { space } from '../styles/theme';
 import { Glyph } from './Glyph';
 import { Fill, Line } from './layout';
-import { Caption, Label } from './Text';
+import { BarWords, Caption, Label } from './Text';
 import { Touchable } from './Touchable';
 
 type Neighbour = { title: string; detail?: string; onPress(): void };
@@ -11,7 +11,7 @@ function Side({ to, isNext }: { to?: Neighbour; isNext?: boolean }) {
   if (!to) return <Fill />;
   const name = [to.title, to.detail].filter(Boolean).join(', ');
   // The bar does not scroll, so it keeps to its two lines.
-  const oneLine = { numberOfLines: 1, ...BAR_TEXT, style: isNext && styles.right };
+  const oneLine = { numberOfLines: 1, style: isNext && styles.right };
   return (
     <Touchable
       aria-label={`${isNext ? 'Next' : 'Previous'}: ${name}`}
@@ -19,10 +19,10 @@ function Side({ to, isNext }: { to?: Neighbour; isNext?: boolean }) {
       onPress={to.onPress}
     >
       <Glyph name={isNext ? 'chevron-right' : 'chevron-left'} tone="accent" />
-      <Fill testID="fixed-bar">
+      <BarWords>
         <Label {...oneLine}>{to.title}</Label>
         <Caption {...oneLine}>{to.detail}</Caption>
-      </Fill>
+      </BarWords>
     </Touchable>
   );
 }

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { BAR_TEXT, space } from '../styles/theme';
+import { space } from '../styles/theme';
 import { Glyph, type GlyphName } from './Glyph';
 import { Box } from './layout';
-import { Caption } from './Text';
+import { BarWords, Caption } from './Text';
 
 export type Tab = { name: string; icon: GlyphName; chosenIcon?: GlyphName };
 
@@ -28,7 +28,7 @@ const TabButton = memo(({ name, icon, chosenIcon = icon, isChosen, onChoose }: B
             tone={isChosen ? 'onAccentGround' : 'mutedText'}
           />
         </Box>
-        <Caption tone={isChosen ? 'text' : 'mutedText'} heavy={isChosen} {...BAR_TEXT}>
+        <Caption tone={isChosen ? 'text' : 'mutedText'} heavy={isChosen}>
           {name}
         </Caption>
       </>
@@ -41,11 +41,17 @@ export function TabBar({ tabs, chosen, onChoose }: Props) {
   const { bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
-    <Box testID="bottom-navigation-bar" role="tablist" ground="raised" style={[styles.bar, insets]}>
+    <BarWords
+      as={Box}
+      testID="bottom-navigation-bar"
+      role="tablist"
+      ground="raised"
+      style={[styles.bar, insets]}
+    >
       {tabs.map(tab => (
         <TabButton key={tab.name} {...tab} isChosen={tab.name === chosen} onChoose={onChoose} />
       ))}
-    </Box>
+    </BarWords>
   );
 }
 

@@ -1,10 +1,22 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { createContext, use, useEffect, type ComponentProps } from 'react';
+import { AccessibilityInfo, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Tone } from '../styles/theme';
 import { FONT_FAMILY, TYPE_SCALE } from '../styles/type';
+import { Box, Fill } from './layout';
 
 type Props = TextProps & { tone?: Tone; heavy?: boolean };
+
+type BarProps = ComponentProps<typeof Box> & { as?: typeof Box };
+
+const MostGrowth = createContext<number | undefined>(undefined);
+
+/** The words of a bar, which limit their growth to leave room for the page. */
+export const BarWords = ({ as: Frame = Fill, ...props }: BarProps) => (
+  <MostGrowth value={1.2}>
+    <Frame testID="fixed-bar" {...props} />
+  </MostGrowth>
+);
 
 /** Material type in a palette colour, with figures of equal width. Empty text takes no room. */
 function textIn(variant: keyof typeof TYPE_SCALE, usual: Props = {}) {
@@ -19,7 +31,8 @@ function textIn(variant: keyof typeof TYPE_SCALE, usual: Props = {}) {
   });
   return function Type({ tone = usual.tone, heavy = usual.heavy, style, ...rest }: Props) {
     const look = [face, useTheme().inks[tone ?? 'text'], heavy && bold, style];
-    return rest.children ? <NativeText role={usual.role} style={look} {...rest} /> : null;
+    const props = { role: usual.role, maxFontSizeMultiplier: use(MostGrowth), ...rest };
+    return rest.children ? <NativeText style={look} {...props} /> : null;
   };
 }
 

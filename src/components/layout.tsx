@@ -25,7 +25,7 @@ export const Line = boxOf({ ...LINE, gap: space.sm });
 /** A line whose parts drop below each other when large text needs the room. */
 export const Wrap = boxOf({ ...LINE, flexWrap: 'wrap', columnGap: space.sm });
 
-const useStyles = stylesForText(forText => StyleSheet.create({ grow: growingFrom(forText(150)) }));
+const useStyles = stylesForText(forText => ({ grow: growingFrom(forText(150)) }));
 
 /** The part of a `Wrap` that takes the spare width. */
 export const Grow = ({ style, ...rest }: ViewProps) => (

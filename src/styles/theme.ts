@@ -5,8 +5,6 @@ import { dayPalette, nightPalette, type Palette } from './palettes';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const TOUCH_TARGET = 48;
-/** Bars that do not scroll limit their text's growth, to leave room for the page. */
-export const BAR_TEXT = { maxFontSizeMultiplier: 1.2 };
 
 /**
  * For a part of a wrapping row that takes the spare width, and needs at least this much. It must

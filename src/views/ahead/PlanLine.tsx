@@ -1,8 +1,8 @@
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Glyph } from '../../components/Glyph';
-import { Box, Fill } from '../../components/layout';
-import { Strong, Text } from '../../components/Text';
+import { Box } from '../../components/layout';
+import { BarWords, Strong, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import type { Spot } from '../../store/plan/route/spot';
@@ -13,7 +13,7 @@ import {
   selectSpot,
   selectWhereabouts,
 } from '../../store/plan/selectors';
-import { BAR_TEXT, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { DIRECTION_NAMES, sentence, withUnit } from '../format';
 import { formatDay, formatTimeOfDay } from '../formatTime';
 import { PlanDialog } from '../plan/PlanDialog';
@@ -37,25 +37,21 @@ export const PlanLine = memo(({ isVisible }: { isVisible: boolean }) => {
   const firstDay = wait && wait.firstDay > today ? ` on ${formatDay(wait.firstDay)}` : '';
   const usualDay = `${withUnit(pace, 'mi')} a day ${DIRECTION_NAMES[direction]}, from ${formatTimeOfDay(leavingHour)}`;
   return (
-    <Box ground="band" testID="fixed-bar">
+    <Box ground="band">
       <Touchable
         testID="plan-line"
         aria-label={sentence('Change plan', from + to + firstDay, isAssumed && 'assumed', usualDay)}
         style={styles.line}
         onPress={() => setEditing(true)}
       >
-        <Fill>
-          <Strong tone="onBand" {...BAR_TEXT}>
+        <BarWords>
+          <Strong tone="onBand">
             {from}
-            <Strong tone="blaze" {...BAR_TEXT}>
-              {isAssumed && ' (assumed)'}
-            </Strong>
+            <Strong tone="blaze">{isAssumed && ' (assumed)'}</Strong>
             {to + firstDay}
           </Strong>
-          <Text tone="mutedOnBand" {...BAR_TEXT}>
-            {usualDay}
-          </Text>
-        </Fill>
+          <Text tone="mutedOnBand">{usualDay}</Text>
+        </BarWords>
         <Glyph name="pencil-outline" tone="blaze" />
       </Touchable>
       {isEditing && isVisible && <PlanDialog onClose={() => setEditing(false)} />}

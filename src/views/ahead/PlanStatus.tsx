@@ -18,7 +18,6 @@ import { markOfPlan } from '../../store/plan/weather/status';
 import type { RootState } from '../../store/state';
 import { MINUTE_MS } from '../../store/trail/calendar';
 import { idsIn } from '../../store/trail/range';
-import { BAR_TEXT } from '../../styles/theme';
 import { describeCheck } from '../alerts/AlertCheckLine';
 import { countOf, DOT, joined } from '../format';
 import { formatAge, formatDate, formatOldness, formatWeekday } from '../formatTime';
@@ -99,15 +98,13 @@ export const PlanStatus = memo(({ mayAsk, onUpdate }: { mayAsk?: boolean; onUpda
       action={asks && <WhereNowButton isInBar />}
       onUpdate={onUpdate}
     >
-      <Label tone="mutedText" {...BAR_TEXT}>
+      <Label tone="mutedText">
         {parts
           .filter(({ text }) => text)
           .map(({ text, tone }, at) => (
             <Fragment key={at}>
               {at > 0 && DOT}
-              <Label tone={tone} {...BAR_TEXT}>
-                {text}
-              </Label>
+              <Label tone={tone}>{text}</Label>
             </Fragment>
           ))}
       </Label>

@@ -1,22 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Line } from '../../components/layout';
-import { Caption, Headline } from '../../components/Text';
+import { BarWords, Caption, Headline } from '../../components/Text';
 import { FREEZING_F } from '../../store/forecasts/forecast';
 import { stylesForText } from '../../styles/forText';
-import { BAR_TEXT, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import type { CellWords } from './rowWords';
 
 export function ColumnHeads() {
   const styles = useStyles();
   return (
-    <Line aria-hidden style={[styles.cells, styles.heads]}>
+    <BarWords as={Line} aria-hidden style={[styles.cells, styles.heads]}>
       {['Walk', 'Camp'].map(name => (
         <View key={name} style={styles.cell}>
-          <Caption {...BAR_TEXT}>{name}</Caption>
+          <Caption>{name}</Caption>
         </View>
       ))}
-    </Line>
+    </BarWords>
   );
 }
 
@@ -65,14 +65,12 @@ export function WeekCells({ walk, camp, isColdest, isWide }: Props) {
   );
 }
 
-const useStyles = stylesForText(forText =>
-  StyleSheet.create({
-    cells: { alignItems: 'flex-start', justifyContent: 'flex-end', flexShrink: 0, gap: 0 },
-    wide: { width: '100%' },
-    heads: { paddingTop: space.xs, paddingHorizontal: space.lg },
-    cell: { alignItems: 'flex-end', width: forText(78), flexShrink: 1 },
-    figure: { gap: 2 },
-    temp: { minWidth: forText(36), fontSize: 20, textAlign: 'right', flexShrink: 0 },
-    under: { letterSpacing: -0.1, textAlign: 'right' },
-  }),
-);
+const useStyles = stylesForText(forText => ({
+  cells: { alignItems: 'flex-start', justifyContent: 'flex-end', flexShrink: 0, gap: 0 },
+  wide: { width: '100%' },
+  heads: { paddingTop: space.xs, paddingHorizontal: space.lg },
+  cell: { alignItems: 'flex-end', width: forText(78), flexShrink: 1 },
+  figure: { gap: 2 },
+  temp: { minWidth: forText(36), fontSize: 20, textAlign: 'right', flexShrink: 0 },
+  under: { textAlign: 'right' },
+}));

@@ -1,13 +1,13 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Label, Strong } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
+import { selectAlertsMet, selectNews } from '../../store/plan/selectors';
 import { meetsOn } from '../../store/plan/weather/alertsMet';
 import type { PlanDay } from '../../store/plan/weather/days';
-import { selectAlertsMet, selectNews } from '../../store/plan/selectors';
 import { stylesForText } from '../../styles/forText';
 import { space } from '../../styles/theme';
 import { Pills } from '../forecast/Pills';
@@ -50,27 +50,25 @@ export const WeekRow = memo(({ day, onOpen }: Props) => {
         <Strong tone={isToday ? 'accent' : 'text'}>
           {isToday ? 'Today' : formatWeekday(date)}
         </Strong>
-        <Caption style={styles.tight}>{formatDate(date)}</Caption>
+        <Caption>{formatDate(date)}</Caption>
       </View>
       {isStacked && cells}
       <View style={isStacked ? styles.line : styles.stop}>
-        <Label style={styles.tight}>{words.title}</Label>
-        <Caption style={styles.tight}>
+        <Label>{words.title}</Label>
+        <Caption>
           {words.detail}
-          <Caption tone="warning" style={styles.tight}>
-            {day.arrivesAfterDark && ', after\u00A0dark'}
-          </Caption>
+          <Caption tone="warning">{day.arrivesAfterDark && ', after\u00A0dark'}</Caption>
         </Caption>
       </View>
       {!isStacked && cells}
       <Pills pills={words.pills} style={under} />
-      <Caption tone="warning" heavy style={[under, styles.tight]}>
+      <Caption tone="warning" heavy style={under}>
         {words.missing}
       </Caption>
-      <Caption tone="accent" heavy style={[under, styles.tight]}>
+      <Caption tone="accent" heavy style={under}>
         {words.ridges}
       </Caption>
-      <Caption style={[under, styles.tight]}>{words.notes}</Caption>
+      <Caption style={under}>{words.notes}</Caption>
     </Row>
   );
 });
@@ -78,15 +76,12 @@ export const WeekRow = memo(({ day, onOpen }: Props) => {
 const DATE_WIDTH = 44;
 const GAP = 6;
 
-const useStyles = stylesForText(forText =>
-  StyleSheet.create({
-    row: { alignItems: 'flex-start', columnGap: GAP, rowGap: 2, paddingVertical: space.sm },
-    early: { width: '100%', paddingBottom: space.xs },
-    date: { width: forText(DATE_WIDTH), gap: 2 },
-    dateLine: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
-    stop: { flex: 1 },
-    tight: { letterSpacing: 0 },
-    line: { width: '100%' },
-    indented: { paddingLeft: forText(DATE_WIDTH) + GAP },
-  }),
-);
+const useStyles = stylesForText(forText => ({
+  row: { alignItems: 'flex-start', columnGap: GAP, rowGap: 2, paddingVertical: space.sm },
+  early: { width: '100%', paddingBottom: space.xs },
+  date: { width: forText(DATE_WIDTH), gap: 2 },
+  dateLine: { width: '100%', flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  stop: { flex: 1 },
+  line: { width: '100%' },
+  indented: { paddingLeft: forText(DATE_WIDTH) + GAP },
+}));

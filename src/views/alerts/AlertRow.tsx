@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { Glyph } from '../../components/Glyph';
-import { Block, Fill } from '../../components/layout';
+import { Block } from '../../components/layout';
 import { Row } from '../../components/Row';
-import { Caption, Strong, Text } from '../../components/Text';
+import { BarWords, Caption, Strong, Text } from '../../components/Text';
 import type { Notice } from '../../store/alerts/notices';
-import { BAR_TEXT, TOUCH_TARGET } from '../../styles/theme';
+import { TOUCH_TARGET } from '../../styles/theme';
 import { formatMiles, joined, sentence } from '../format';
 import { useUnits } from '../useUnits';
 import { alertTone, describeNotice, nameNotice } from './words';
@@ -32,14 +32,12 @@ export const AlertBar = ({ testID, tone, title, detail, more, isOpen, onPress }:
     onPress={onPress}
   >
     <Glyph name="alert" tone={tone} size={20} />
-    <Fill testID="fixed-bar">
-      <Strong tone={tone} style={styles.tight} {...BAR_TEXT}>
-        {title}
-      </Strong>
-      <Caption tone={tone} numberOfLines={2} {...BAR_TEXT}>
+    <BarWords>
+      <Strong tone={tone}>{title}</Strong>
+      <Caption tone={tone} numberOfLines={2}>
         {detail}
       </Caption>
-    </Fill>
+    </BarWords>
     <Glyph name={isOpen ? 'chevron-up' : 'chevron-down'} tone={tone} />
   </Row>
 );
@@ -91,5 +89,4 @@ export function AlertRow({ notice, now, showsMiles, daysMet }: Props) {
 
 const styles = StyleSheet.create({
   compact: { minHeight: TOUCH_TARGET, paddingVertical: 6, columnGap: 12 },
-  tight: { letterSpacing: 0 },
 });

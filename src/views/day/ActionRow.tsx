@@ -20,9 +20,7 @@ export function ActionRow({ testID, title, lines = [], action, onPress }: Props)
       <Grow>
         <Label>{title}</Label>
         {lines.map(line => (
-          <Caption key={line} style={styles.tight}>
-            {line}
-          </Caption>
+          <Caption key={line}>{line}</Caption>
         ))}
       </Grow>
       <Strong tone="accent">{action}</Strong>
@@ -32,5 +30,4 @@ export function ActionRow({ testID, title, lines = [], action, onPress }: Props)
 
 const styles = StyleSheet.create({
   row: { minHeight: TOUCH_TARGET, paddingVertical: 6 },
-  tight: { letterSpacing: 0 },
 });

@@ -1,5 +1,4 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Box, Line, Wrap } from '../../components/layout';
 import { Caption } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -86,21 +85,19 @@ export function Columns({ miles, time, isLate, heavy, children }: ColumnsProps) 
   );
 }
 
-const useStyles = stylesForText(forText =>
-  StyleSheet.create({
-    line: { flexDirection: 'row', paddingRight: space.lg },
-    lead: {
-      width: TOUCH_TARGET,
-      height: TOUCH_TARGET,
-      alignItems: 'center',
-      justifyContent: 'center',
-    },
-    body: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: space.xs },
-    parts: { columnGap: 0 },
-    name: growingFrom(forText(120)),
-    figures: { gap: space.xs, flexWrap: 'wrap' },
-    miles: { minWidth: forText(44), textAlign: 'right', letterSpacing: 0 },
-    time: { minWidth: forText(58), textAlign: 'right', letterSpacing: 0 },
-    night: { minWidth: forText(38) + 28, justifyContent: 'flex-end', gap: 2 },
-  }),
-);
+const useStyles = stylesForText(forText => ({
+  line: { flexDirection: 'row', paddingRight: space.lg },
+  lead: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  body: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center', paddingVertical: space.xs },
+  parts: { columnGap: 0 },
+  name: growingFrom(forText(120)),
+  figures: { gap: space.xs, flexWrap: 'wrap' },
+  miles: { minWidth: forText(44), textAlign: 'right' },
+  time: { minWidth: forText(58), textAlign: 'right' },
+  night: { minWidth: forText(38) + 28, justifyContent: 'flex-end', gap: 2 },
+}));

@@ -25,9 +25,7 @@ export function RidgeAdvice({ day }: { day: PlanDay }) {
           <Strong>{title}</Strong>
           <Text>{timing}</Text>
           {notes.map(note => (
-            <Muted key={note} style={styles.tight}>
-              {note}
-            </Muted>
+            <Muted key={note}>{note}</Muted>
           ))}
         </Block>
       ))}
@@ -46,5 +44,4 @@ export function RidgeAdvice({ day }: { day: PlanDay }) {
 
 const styles = StyleSheet.create({
   words: { gap: 2, paddingVertical: space.sm },
-  tight: { letterSpacing: 0 },
 });

@@ -31,12 +31,11 @@ export function RidgeRow({ waypoint, date }: { waypoint: RidgeWaypoint; date: st
         <Text>{ridge.name}</Text>
         <Glyph name="chevron-right" size={16} />
       </Line>
-      <Caption style={styles.tight}>{words}</Caption>
+      <Caption>{words}</Caption>
     </ListLine>
   );
 }
 
 const styles = StyleSheet.create({
   name: { gap: 0 },
-  tight: { letterSpacing: 0 },
 });

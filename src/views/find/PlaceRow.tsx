@@ -1,6 +1,6 @@
 import compact from 'lodash/compact';
 import { memo, use } from 'react';
-import { StyleSheet, type PressableProps } from 'react-native';
+import type { PressableProps } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Box, Grow, Line } from '../../components/layout';
 import { Row } from '../../components/Row';
@@ -113,10 +113,8 @@ export const PlaceRow = memo(({ place, remark, distance, ...actions }: Props) =>
   );
 });
 
-const useStyles = stylesForText(forText =>
-  StyleSheet.create({
-    distance: { flexBasis: '100%', letterSpacing: 0 },
-    weather: { gap: space.xs },
-    figures: { alignItems: 'flex-end', flexShrink: 0, minWidth: forText(80) },
-  }),
-);
+const useStyles = stylesForText(forText => ({
+  distance: { flexBasis: '100%' },
+  weather: { gap: space.xs },
+  figures: { alignItems: 'flex-end', flexShrink: 0, minWidth: forText(80) },
+}));

@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { Fill, Line, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Figure, Muted, Text, Title } from '../../components/Text';
@@ -89,15 +88,13 @@ export const DayRow = memo(({ forecast, date, isToday, onOpen, ...scale }: Props
   );
 });
 
-const useStyles = stylesForText(forText =>
-  StyleSheet.create({
-    row: { alignItems: 'flex-start', columnGap: space.md },
-    body: { gap: 2 },
-    day: { flexBasis: forText(98) },
-    words: { flexGrow: 1 },
-    temps: { ...growingFrom(forText(134)), gap: 6 },
-    evening: { marginLeft: 'auto' },
-    low: { minWidth: forText(66), textAlign: 'right' },
-    high: { minWidth: forText(34), flexShrink: 0, textAlign: 'right' },
-  }),
-);
+const useStyles = stylesForText(forText => ({
+  row: { alignItems: 'flex-start', columnGap: space.md },
+  body: { gap: 2 },
+  day: { flexBasis: forText(98) },
+  words: { flexGrow: 1 },
+  temps: { ...growingFrom(forText(134)), gap: 6 },
+  evening: { marginLeft: 'auto' },
+  low: { minWidth: forText(66), textAlign: 'right' },
+  high: { minWidth: forText(34), flexShrink: 0, textAlign: 'right' },
+}));

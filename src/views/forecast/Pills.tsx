@@ -39,7 +39,7 @@ export const Pills = ({ pills, style, ...rest }: Props) =>
 const styles = StyleSheet.create({
   pills: { columnGap: space.xs, rowGap: space.xs, paddingVertical: 2 },
   pill: { overflow: 'hidden', padding: 1, paddingHorizontal: 6, borderRadius: 5 },
-  words: { fontSize: 13, lineHeight: 18, letterSpacing: 0 },
+  words: { fontSize: 13, lineHeight: 18 },
   news: { fontStyle: 'italic' },
   official: { gap: 3 },
 });

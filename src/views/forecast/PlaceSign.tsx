@@ -1,4 +1,3 @@
-import { StyleSheet } from 'react-native';
 import { Chip } from '../../components/buttons';
 import { Band, Grow, Wrap } from '../../components/layout';
 import { Figure, Text } from '../../components/Text';
@@ -23,7 +22,7 @@ export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere():
   const where = joined(STATE_NAMES[place.state], formatFeet(place.elevationFt));
   return (
     <Band>
-      <Figure testID="headline" tone="onBand" style={styles.oneLine}>
+      <Figure testID="headline" tone="onBand">
         {isUsable(forecast, clock) &&
           describeHeadline(headlineOf(forecast, clock), clock.today, units)}
       </Figure>
@@ -37,7 +36,3 @@ export function PlaceSign({ place, onStartHere }: { place: Place; onStartHere():
     </Band>
   );
 }
-
-const styles = StyleSheet.create({
-  oneLine: { letterSpacing: -0.1 },
-});

@@ -1,7 +1,6 @@
 import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { Box, Grow, Wrap } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { Caption, Label, Text, Title } from '../../components/Text';
@@ -143,14 +142,12 @@ export const HourRow = memo(({ place, forecast, hour, isNow, sun }: Props) => {
   );
 });
 
-const useStyles = stylesForText(forText =>
-  StyleSheet.create({
-    row: { alignItems: 'flex-start', columnGap: space.xs, paddingVertical: space.sm },
-    sky: { paddingTop: 2 },
-    now: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
-    time: { flexBasis: forText(44), flexShrink: 0, paddingTop: 2 },
-    temp: { minWidth: forText(36), marginRight: space.xs, textAlign: 'right' },
-    wind: { marginLeft: 'auto' },
-    sunEvent: { alignItems: 'center', padding: space.xs },
-  }),
-);
+const useStyles = stylesForText(forText => ({
+  row: { alignItems: 'flex-start', columnGap: space.xs, paddingVertical: space.sm },
+  sky: { paddingTop: 2 },
+  now: { position: 'absolute', left: 0, top: 0, bottom: 0, width: 4 },
+  time: { flexBasis: forText(44), flexShrink: 0, paddingTop: 2 },
+  temp: { minWidth: forText(36), marginRight: space.xs, textAlign: 'right' },
+  wind: { marginLeft: 'auto' },
+  sunEvent: { alignItems: 'center', padding: space.xs },
+}));

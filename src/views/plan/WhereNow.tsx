@@ -3,14 +3,14 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons';
 import { Dialog } from '../../components/Dialog';
 import { Box } from '../../components/layout';
-import { Strong } from '../../components/Text';
+import { BarWords, Strong } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAppSelector } from '../../store/hooks';
 import type { Spot } from '../../store/plan/route/spot';
 import { nameSpot } from '../../store/plan/route/spotName';
 import { selectLikelySpots } from '../../store/plan/selectors';
 import { trailMileOf } from '../../store/trail/way';
-import { BAR_TEXT, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 import { callSpot } from '../ahead/words';
 import { formatMile } from '../format';
 import { useUnits } from '../useUnits';
@@ -68,13 +68,9 @@ export function WhereNow({ onAnswered }: { onAnswered(): void }) {
   );
 }
 
-export const WhereNowDialog = ({
-  onClose,
-  onAnswered = onClose,
-}: {
-  onClose(): void;
-  onAnswered?(): void;
-}) => (
+type DialogProps = { onClose(): void; onAnswered?(): void };
+
+export const WhereNowDialog = ({ onClose, onAnswered = onClose }: DialogProps) => (
   <Dialog title={WHERE_NOW} onCancel={onClose}>
     <WhereNow onAnswered={onAnswered} />
   </Dialog>
@@ -87,10 +83,10 @@ export function WhereNowButton({ isInBar }: { isInBar?: boolean }) {
   return (
     <>
       {isInBar ? (
-        <Touchable testID="fixed-bar" aria-label={WHERE_NOW} style={styles.inBar} onPress={ask}>
-          <Strong tone="accent" {...BAR_TEXT}>
-            {WHERE_NOW}
-          </Strong>
+        <Touchable aria-label={WHERE_NOW} style={styles.inBar} onPress={ask}>
+          <BarWords as={Box}>
+            <Strong tone="accent">{WHERE_NOW}</Strong>
+          </BarWords>
         </Touchable>
       ) : (
         <Button label={WHERE_NOW} style={styles.button} onPress={ask} />

@@ -1,20 +1,20 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Box } from '../../components/layout';
-import { Caption } from '../../components/Text';
+import { BarWords, Caption } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { BAR_TEXT, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 
 /** Stands over every screen of a build that is pointed at a test server. */
 export function SampleWarning() {
   const { top } = useSafeAreaInsets();
   if (!useAppSelector(state => state.session.isSample)) return null;
   return (
-    <Box testID="fixed-bar" ground="band" style={{ paddingTop: top }}>
-      <Caption tone="blaze" heavy style={styles.strip} {...BAR_TEXT}>
+    <BarWords as={Box} ground="band" style={{ paddingTop: top }}>
+      <Caption tone="blaze" heavy style={styles.strip}>
         Sample weather, not a forecast
       </Caption>
-    </Box>
+    </BarWords>
   );
 }
 

@@ -3,7 +3,6 @@ import { shallowEqual } from 'react-redux';
 import { Label } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import type { Range } from '../../store/trail/range';
-import { BAR_TEXT } from '../../styles/theme';
 import { selectPlaceStatus } from './selectors';
 import { AGE_TONES, StatusLine } from './StatusLine';
 
@@ -15,9 +14,7 @@ export const PlaceStatus = memo(({ range, onUpdate }: { range: Range; onUpdate()
   );
   return (
     <StatusLine {...status} onUpdate={onUpdate}>
-      <Label tone={AGE_TONES[freshness]} {...BAR_TEXT}>
-        {updated}
-      </Label>
+      <Label tone={AGE_TONES[freshness]}>{updated}</Label>
     </StatusLine>
   );
 });

@@ -2,10 +2,10 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/buttons';
 import { Glyph } from '../../components/Glyph';
-import { Fill, Line, Wrap } from '../../components/layout';
-import { Announced, Caption, Muted, Strong } from '../../components/Text';
+import { Line, Wrap } from '../../components/layout';
+import { Announced, BarWords, Caption, Muted, Strong } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { BAR_TEXT, space } from '../../styles/theme';
+import { space } from '../../styles/theme';
 
 export const AGE_TONES = { fresh: 'text', aging: 'warning', stale: 'error' } as const;
 
@@ -37,22 +37,20 @@ export function StatusLine({ mark, isUnsaved, summary, cause, action, onUpdate, 
   return (
     <Line testID="status-line" ground="raised" style={styles.frame}>
       <Mark mark={mark} />
-      <Fill testID="fixed-bar" style={styles.words}>
+      <BarWords style={styles.words}>
         <Wrap>
           {children}
-          <Announced as={Strong} tone="accent" {...BAR_TEXT}>
+          <Announced as={Strong} tone="accent">
             {offline && 'Offline'}
           </Announced>
-          <Strong tone="error" {...BAR_TEXT}>
-            {isUnsaved && 'Not saved'}
-          </Strong>
-          <Muted {...BAR_TEXT}>{mark === 'pending' && 'Keep the app open'}</Muted>
+          <Strong tone="error">{isUnsaved && 'Not saved'}</Strong>
+          <Muted>{mark === 'pending' && 'Keep the app open'}</Muted>
         </Wrap>
-        <Caption {...BAR_TEXT}>{summary}</Caption>
-        <Announced as={Caption} tone="warning" {...BAR_TEXT}>
+        <Caption>{summary}</Caption>
+        <Announced as={Caption} tone="warning">
           {cause}
         </Announced>
-      </Fill>
+      </BarWords>
       {action}
       <IconButton icon="refresh" label="Update" tone="accent" onPress={onUpdate} />
     </Line>
