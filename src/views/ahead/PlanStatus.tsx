@@ -1,6 +1,5 @@
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import { shallowEqual } from 'react-redux';
-import { Label } from '../../components/Text';
 import { markOf } from '../../store/downloads/coverage';
 import { selectCoverage, selectHasAlertsFor } from '../../store/downloads/selectors';
 import { lenientFreshnessOf } from '../../store/forecasts/forecast';
@@ -19,11 +18,11 @@ import type { RootState } from '../../store/state';
 import { MINUTE_MS } from '../../store/trail/calendar';
 import { idsIn } from '../../store/trail/range';
 import { describeCheck } from '../alerts/AlertCheckLine';
-import { countOf, DOT, joined } from '../format';
+import { countOf, joined } from '../format';
 import { formatAge, formatDate, formatOldness, formatWeekday } from '../formatTime';
 import { WhereNowButton } from '../plan/WhereNow';
 import { selectCause } from '../status/selectors';
-import { AGE_TONES, StatusLine } from '../status/StatusLine';
+import { AGE_TONES, StatusLine, type Status } from '../status/StatusLine';
 import { describeCoverage } from '../status/words';
 
 const nameAge = (age: number) => (age >= 0 && age < MINUTE_MS ? 'just now' : formatOldness(age));
@@ -35,7 +34,7 @@ export function selectCheckedIds(state: RootState) {
   return placeIds.length > 0 ? placeIds.filter(id => ids.includes(id)) : ids;
 }
 
-function selectPlanStatus(state: RootState) {
+function selectPlanStatus(state: RootState): Status {
   const { today } = state.session;
   const range = selectPlanRange(state);
   const ids = idsIn(range);
@@ -69,8 +68,8 @@ function selectPlanStatus(state: RootState) {
   return {
     mark: markOfPlan(reach, { isPending, isUnsaved, lacksAlerts }),
     reach: lastDate ? `${isUnsaved ? 'Forecast' : 'Saved'} ${lastDate}` : nothing,
-    oldness: joined(freshness === 'stale' && 'Stale', age !== null && nameAge(age)),
-    ageTone: freshness === 'fresh' ? ('mutedText' as const) : AGE_TONES[freshness],
+    age: joined(freshness === 'stale' && 'Stale', age !== null && nameAge(age)),
+    ageTone: freshness === 'fresh' ? 'mutedText' : AGE_TONES[freshness],
     summary: joined(
       coverage.isPending ? progress : hitches,
       lacksAlerts && describeCheck(state, checkedIds),
@@ -83,31 +82,10 @@ function selectPlanStatus(state: RootState) {
 /** One line: up to when every day is whole, and how old. A second is for something wrong. */
 export const PlanStatus = memo(({ mayAsk, onUpdate }: { mayAsk?: boolean; onUpdate(): void }) => {
   const asks = useAppSelector(state => mayAsk && selectWhereabouts(state)?.isAssumed);
-  const { reach, oldness, ageTone, summary, ...status } = useAppSelector(
-    selectPlanStatus,
-    shallowEqual,
-  );
-  const parts = [
-    { text: reach, tone: 'text' as const },
-    { text: oldness, tone: ageTone },
-  ];
+  const status = useAppSelector(selectPlanStatus, shallowEqual);
   return (
-    <StatusLine
-      {...status}
-      summary={summary}
-      action={asks && <WhereNowButton isInBar />}
-      onUpdate={onUpdate}
-    >
-      <Label tone="mutedText">
-        {parts
-          .filter(({ text }) => text)
-          .map(({ text, tone }, at) => (
-            <Fragment key={at}>
-              {at > 0 && DOT}
-              <Label tone={tone}>{text}</Label>
-            </Fragment>
-          ))}
-      </Label>
+    <StatusLine {...status} onUpdate={onUpdate}>
+      {asks && <WhereNowButton isInBar />}
     </StatusLine>
   );
 });

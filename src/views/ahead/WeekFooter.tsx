@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { Inset } from '../../components/layout';
 import { useAppSelector } from '../../store/hooks';
 import { selectRangeAhead } from '../../store/plan/selectors';
 import { placeWithId } from '../../store/trail/places';
@@ -18,9 +17,7 @@ export const WeekFooter = memo(({ range, hasFallen }: { range: Range; hasFallen:
   return (
     <>
       <DirectionOffer range={ahead} />
-      <Inset>
-        <HigherSummits places={places} />
-      </Inset>
+      <HigherSummits places={places} />
       <Credits places={places} note={`${check} ${NOTE}`.trim()} hasFallen={hasFallen} />
     </>
   );

@@ -20,7 +20,7 @@ import type { Units } from '../../store/settings/settings';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { ROADS } from '../../store/trail/crossings';
 import { nameNotice, officialPillsOf } from '../alerts/words';
-import { formatChance, meltedInchesOf, recentSnowPillsOf, SKY_NAMES } from '../forecast/words';
+import { formatChance, meltedInchesOf, SKY_NAMES } from '../forecast/words';
 import {
   formatRain,
   formatSnow,
@@ -32,8 +32,7 @@ import {
   withUnit,
 } from '../format';
 import { formatDate, formatShortClock } from '../formatTime';
-import { fordPillsOf } from './fordWords';
-import { describeMissing, listBriefly, pillsOf } from './pillWords';
+import { describeMissing, listBriefly, pillsOf, underfootPillsOf } from './pillWords';
 import { describeAir, describeLeg, isAtNoSite, MAY_BE_CLOSED, NO_SITE } from './words';
 
 /** Any less rounds to nothing. */
@@ -163,8 +162,7 @@ export function rowWordsOf(
     spans.every(({ from }) => from >= startOfHour(leg.arrivesAt));
   const pills = [
     ...pillsOf(weather.hazards, leg.date, units, { isInCamp, news }),
-    ...recentSnowPillsOf(day.recentSnowIn, units),
-    ...fordPillsOf(day.fordings),
+    ...underfootPillsOf(day, units),
   ];
   const early = earlyWordsOf(day, units, news);
   const missing = describeMissing(weather, leg.date);

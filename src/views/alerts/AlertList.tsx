@@ -1,45 +1,29 @@
 import partition from 'lodash/partition';
 import uniq from 'lodash/uniq';
 import { useState } from 'react';
-import { fold, isInForceDuring, type Notice } from '../../store/alerts/notices';
+import { fold, isInForceDuring } from '../../store/alerts/notices';
 import { selectNoticesAt } from '../../store/alerts/selectors';
 import { useAppSelector } from '../../store/hooks';
-import { meetsOn } from '../../store/plan/weather/alertsMet';
 import { selectAlertsMet } from '../../store/plan/selectors';
-import { selectMinute } from '../../store/session/selectors';
+import { meetsOn } from '../../store/plan/weather/alertsMet';
 import type { Place } from '../../store/trail/places';
 import type { Span } from '../../store/trail/spans';
 import { countOf } from '../format';
-import { AlertBar, AlertRow } from './AlertRow';
+import { AlertBar, AlertRow, type Listed } from './AlertRow';
 import { describeDaysMet } from './words';
 
-interface Props<Some extends Notice> {
-  notices: Some[];
+interface Props {
+  notices: Listed[];
   /** Those that miss the hiker, which are always folded. */
-  elsewhere?: Some[];
+  elsewhere?: Listed[];
   showsMiles?: boolean;
-  daysMetBy?(notice: Some): string;
 }
 
-function AlertList<Some extends Notice>({
-  notices,
-  elsewhere = [],
-  showsMiles,
-  daysMetBy,
-}: Props<Some>) {
-  const now = useAppSelector(selectMinute);
+function AlertList({ notices, elsewhere = [], showsMiles }: Props) {
   const [isUnfolded, setUnfolded] = useState(false);
   const { shown, folded: overflow } = fold(notices);
   const folded = [...overflow, ...elsewhere];
-  const rowOf = (notice: Some) => (
-    <AlertRow
-      key={notice.id}
-      notice={notice}
-      now={now}
-      showsMiles={showsMiles}
-      daysMet={daysMetBy?.(notice)}
-    />
-  );
+  const rowOf = (one: Listed) => <AlertRow key={one.id} notice={one} showsMiles={showsMiles} />;
   const names = uniq(folded.map(({ event }) => event)).join(', ');
   const words =
     overflow.length > 0
@@ -71,18 +55,10 @@ export function PlaceAlerts({ place, during }: { place: Place; during?: Span }) 
 
 export function WeekAlerts() {
   const today = useAppSelector(state => state.session.today);
-  const [met, elsewhere] = partition(
-    useAppSelector(selectAlertsMet),
-    ({ days }) => days.length > 0,
-  );
-  return (
-    <AlertList
-      notices={met}
-      elsewhere={elsewhere}
-      showsMiles
-      daysMetBy={alert => describeDaysMet(alert, today)}
-    />
-  );
+  const alerts = useAppSelector(selectAlertsMet);
+  const listed = alerts.map(alert => ({ ...alert, daysMet: describeDaysMet(alert, today) }));
+  const [met, elsewhere] = partition(listed, 'daysMet');
+  return <AlertList notices={met} elsewhere={elsewhere} showsMiles />;
 }
 
 export function DayAlerts({ date }: { date: string }) {

@@ -6,6 +6,8 @@ import { Block } from '../../components/layout';
 import { Row } from '../../components/Row';
 import { BarWords, Caption, Strong, Text } from '../../components/Text';
 import type { Notice } from '../../store/alerts/notices';
+import { useAppSelector } from '../../store/hooks';
+import { selectMinute } from '../../store/session/selectors';
 import { TOUCH_TARGET } from '../../styles/theme';
 import { formatMiles, joined, sentence } from '../format';
 import { useUnits } from '../useUnits';
@@ -42,16 +44,13 @@ export const AlertBar = ({ testID, tone, title, detail, more, isOpen, onPress }:
   </Row>
 );
 
-type Props = {
-  notice: Notice;
-  now: number;
-  showsMiles?: boolean;
-  /** The hiker's days that it meets, which then stand in place of its own times and miles. */
-  daysMet?: string;
-};
+/** `daysMet` is the hiker's days that it meets, which then stand in place of its own times and miles. */
+export type Listed = Notice & { daysMet?: string };
 
 /** A tap unfolds the whole text. */
-export function AlertRow({ notice, now, showsMiles, daysMet }: Props) {
+export function AlertRow({ notice, showsMiles }: { notice: Listed; showsMiles?: boolean }) {
+  const { daysMet } = notice;
+  const now = useAppSelector(selectMinute);
   const units = useUnits();
   const [isOpen, setOpen] = useState(false);
   const times = describeNotice(notice, now);

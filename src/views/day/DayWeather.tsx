@@ -6,14 +6,13 @@ import { isWalk } from '../../store/plan/route/walk';
 import type { PlanDay } from '../../store/plan/weather/days';
 import type { Units } from '../../store/settings/settings';
 import { space } from '../../styles/theme';
-import { fordPillsOf } from '../ahead/fordWords';
-import { describeMissing, nameBriefly } from '../ahead/pillWords';
+import { describeMissing, nameBriefly, underfootPillsOf } from '../ahead/pillWords';
 import { cellOf, earlyWordsOf, type CellWords } from '../ahead/rowWords';
 import { toneOfTemp } from '../ahead/WeekCells';
 import { Pills } from '../forecast/Pills';
 import { SkyGlyph } from '../forecast/SkyGlyph';
-import { describeSpells, HAZARD_TONES, recentSnowPillsOf, type PillWords } from '../forecast/words';
-import { joined, sentence } from '../format';
+import { describeSpells, pillOf } from '../forecast/words';
+import { joined, sentence, withUnit } from '../format';
 import { formatClock, formatSpans } from '../formatTime';
 import { useUnits } from '../useUnits';
 
@@ -38,13 +37,13 @@ function Cell({ name, words, isNight }: { name: string; words: CellWords; isNigh
 /** With their hours. Where a ridge's line gives others for the same kind, these are said to be the hiker's. */
 function pillsOn({ leg: { date }, weather, ridges }: PlanDay, units: Units) {
   const onRidges = ridges.flatMap(({ hazards }) => hazards);
-  return weather.hazards.map((hazard): PillWords => {
+  return weather.hazards.map(hazard => {
     const hours = formatSpans(hazard.spans, date);
     const differs = onRidges.some(
       ({ kind, spans }) => kind === hazard.kind && formatSpans(spans, date) !== hours,
     );
     const text = `${nameBriefly(hazard, units)}${differs && hours ? ', for you' : ''} ${hours}`;
-    return { text: text.trim(), tone: HAZARD_TONES[hazard.kind] };
+    return pillOf(hazard, text.trim());
   });
 }
 
@@ -72,17 +71,11 @@ export function DayWeather({ day }: { day: PlanDay }) {
         <Cell name="Camp" words={cellOf(day.camp, day.camp.lowF, units)} isNight />
       </Wrap>
       <Wrap>
-        <Pills
-          pills={[
-            ...pillsOn(day, units),
-            ...recentSnowPillsOf(day.recentSnowIn, units),
-            ...fordPillsOf(day.fordings),
-          ]}
-        />
+        <Pills pills={[...pillsOn(day, units), ...underfootPillsOf(day, units)]} />
         <Text>{joined(...describeSpells(weather, date))}</Text>
-        <Caption
-          style={styles.last}
-        >{`Dark\u00A0${formatClock(sunAt(leg.to, date).dark)}`}</Caption>
+        <Caption style={styles.last}>
+          {withUnit('Dark', formatClock(sunAt(leg.to, date).dark))}
+        </Caption>
       </Wrap>
       <Caption>
         {day.recentSnowIn !== null &&

@@ -10,7 +10,7 @@ import { nameSpot, shortName } from '../../store/plan/route/spotName';
 import type { PlanDay } from '../../store/plan/weather/days';
 import type { StopWaypoint } from '../../store/plan/weather/waypoints';
 import type { Units } from '../../store/settings/settings';
-import { describeMissing, pillsOf } from '../ahead/pillWords';
+import { briefPillOf, describeMissing } from '../ahead/pillWords';
 import { toneOfTemp } from '../ahead/WeekCells';
 import { isAtNoSite, MAY_BE_CLOSED, NO_SITE } from '../ahead/words';
 import { SkyGlyph } from '../forecast/SkyGlyph';
@@ -22,13 +22,11 @@ import { useUnits } from '../useUnits';
 import { Columns, ListLine } from './ListLine';
 
 /** The worst that its glyph does not say, with its own figure. */
-function pillOf({ hazards, night }: StopWaypoint, date: string, units: Units): PillWords[] {
+function nightPillsOf({ hazards, night }: StopWaypoint, date: string, units: Units): PillWords[] {
   const worst = hazards.find(({ kind }) => kind !== night.sky);
-  const pills = worst ? pillsOf([{ ...worst, spans: [] }], date, units) : [];
-  const missing = describeMissing(
-    { ...night, unknown: without(night.unknown, 'farThunder') },
-    date,
-  );
+  const pills = worst ? [briefPillOf(worst, units)] : [];
+  const unknown = without(night.unknown, 'farThunder');
+  const missing = describeMissing({ ...night, unknown }, date);
   return missing ? [...pills, { text: missing, tone: 'warning' }] : pills;
 }
 
@@ -47,7 +45,7 @@ export function StopRow({ waypoint, day, onChoose }: Props) {
   const miles = walk.miles > 0 ? formatDistance(walk.miles) : '';
   const time = miles && formatClockOn(date, walk.arrivesAt);
   const low = night.hours.length > 0 && formatTemp(waypoint.lowF, units);
-  const pills = pillOf(waypoint, date, units);
+  const pills = nightPillsOf(waypoint, date, units);
   const notes = joined(
     road?.town && `to ${road.town}`,
     // A town can lie far below its road.

@@ -1,7 +1,6 @@
 import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons';
-import { Inset } from '../../components/layout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { chooseStop } from '../../store/plan/route/edits';
 import type { Spot } from '../../store/plan/route/spot';
@@ -72,13 +71,11 @@ export function WaypointList({ day }: { day: PlanDay }) {
         />
       )}
       <FordsNote fords={fords} sharedRain={sharedRain} />
-      <Inset>
-        <HigherSummits
-          places={waypoints.flatMap(one =>
-            one.kind === 'ridge' ? one.crossing.ridge.highPointIds.map(placeWithId) : [],
-          )}
-        />
-      </Inset>
+      <HigherSummits
+        places={waypoints.flatMap(one =>
+          one.kind === 'ridge' ? one.crossing.ridge.highPointIds.map(placeWithId) : [],
+        )}
+      />
       <Credits
         places={forecastsOf([day]).map(({ placeId }) => placeWithId(placeId))}
         note="Times are estimates, in US Eastern."

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import { FieldNote, FieldWithAction } from '../../components/Field';
+import { Field } from '../../components/Field';
 import { Block } from '../../components/layout';
 import { parseMile } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
@@ -27,16 +27,16 @@ function Form({ mile, onSubmit }: Props) {
 
   return (
     <Block>
-      <FieldWithAction
+      <Field
         label="Trail mile"
         action="Search"
         inputMode="decimal"
         value={text}
-        error={problem !== ''}
+        problem={problem}
+        hint={COUNTING[origin]}
         onChangeText={edited => setDraft({ text: edited, problem: '' })}
         onSubmit={submit}
       />
-      <FieldNote problem={problem} hint={COUNTING[origin]} />
     </Block>
   );
 }

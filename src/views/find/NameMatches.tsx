@@ -1,17 +1,14 @@
 import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
-import { Glyph } from '../../components/Glyph';
-import { Grow } from '../../components/layout';
-import { Row } from '../../components/Row';
-import { Muted, Title } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
 import type { Units } from '../../store/settings/settings';
 import { parseMile } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
 import { entranceOf } from '../../store/trail/named';
 import { keyOf, stateOf, thingsNamed, type Match } from '../../store/trail/names';
-import { formatMiles, joined, sentence } from '../format';
+import { formatMiles, joined } from '../format';
+import { NamedRow } from '../NamedRow';
 import { useUnits } from '../useUnits';
 import { SitesAround } from './MileageFinder';
 import { PlaceList } from './PlaceList';
@@ -35,17 +32,9 @@ export function describeMatch(match: Match, units: Units) {
   return joined(town ? `Road to ${town}` : KIND_NAMES[kind], miles, stateOf(match));
 }
 
-function MileRow({ name, detail, onPress }: { name: string; detail: string; onPress(): void }) {
-  return (
-    <Row testID="landmark-row" aria-label={sentence(name, detail)} onPress={onPress}>
-      <Grow>
-        <Title>{name}</Title>
-        <Muted>{detail}</Muted>
-      </Grow>
-      <Glyph name="chevron-right" />
-    </Row>
-  );
-}
+const MileRow = (props: { name: string; detail: string; onPress(): void }) => (
+  <NamedRow testID="landmark-row" leadsOn {...props} />
+);
 
 interface Props {
   typed: string;

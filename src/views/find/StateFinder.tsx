@@ -1,33 +1,22 @@
 import isEmpty from 'lodash/isEmpty';
 import { ScrollView } from 'react-native';
 import { Field } from '../../components/Field';
-import { Glyph } from '../../components/Glyph';
-import { Block, Grow, Inset } from '../../components/layout';
-import { Row } from '../../components/Row';
-import { Muted, Title } from '../../components/Text';
+import { Block, Inset } from '../../components/layout';
+import { Muted } from '../../components/Text';
 import { UNDER_KEYBOARD } from '../../components/underKeyboard';
 import { useAppSelector } from '../../store/hooks';
 import { inOrderFrom } from '../../store/trail/miles';
 import { LONGEST_NAME, statesMatching } from '../../store/trail/names';
 import { STATE_NAMES, STATES, type StateCode } from '../../store/trail/places';
 import { sitesInState } from '../../store/trail/search';
-import { countOf, sentence } from '../format';
+import { countOf } from '../format';
+import { NamedRow } from '../NamedRow';
 import { useUnits } from '../useUnits';
 import { NameMatches } from './NameMatches';
 
-function StateRow({ state, onPress }: { state: StateCode; onPress(): void }) {
+function describeSites(state: StateCode) {
   const count = sitesInState(state).length;
-  const name = STATE_NAMES[state];
-  const sites = count === 0 ? 'No sites' : countOf(count, 'site');
-  return (
-    <Row testID="state-row" aria-label={sentence(name, sites)} onPress={onPress}>
-      <Grow>
-        <Title>{name}</Title>
-      </Grow>
-      <Muted>{sites}</Muted>
-      <Glyph name="chevron-right" />
-    </Row>
-  );
+  return count === 0 ? 'No sites' : countOf(count, 'site');
 }
 
 interface Props {
@@ -42,7 +31,14 @@ export function StateFinder({ typed, onType, onOpen, onMile }: Props) {
   const { origin } = useUnits();
   const isNewcomer = useAppSelector(({ forecasts }) => isEmpty(forecasts.stored));
   const rowOf = (state: StateCode) => (
-    <StateRow key={state} state={state} onPress={() => onOpen(state)} />
+    <NamedRow
+      key={state}
+      testID="state-row"
+      name={STATE_NAMES[state]}
+      aside={describeSites(state)}
+      leadsOn
+      onPress={() => onOpen(state)}
+    />
   );
   return (
     <>

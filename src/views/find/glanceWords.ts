@@ -10,8 +10,8 @@ import { nameNight } from '../forecast/headlineWords';
 import {
   describeHazard,
   formatChance,
-  HAZARD_TONES,
   nameHazard,
+  pillOf,
   SKY_NAMES,
   type PillWords,
 } from '../forecast/words';
@@ -32,14 +32,8 @@ export function glancePillsOf(
   const night = nameNight(isNightEnding);
   const comingNight = isNightEnding && worstToday?.night ? ` ${nameNight(false)}` : '';
   return compact<PillWords>([
-    worstToday && {
-      text: nameWithAmount(worstToday, units) + comingNight,
-      tone: HAZARD_TONES[worstToday.kind],
-    },
-    worstTonight && {
-      text: `${nameWithAmount(worstTonight, units)} ${night}`,
-      tone: HAZARD_TONES[worstTonight.kind],
-    },
+    worstToday && pillOf(worstToday, nameWithAmount(worstToday, units) + comingNight),
+    worstTonight && pillOf(worstTonight, `${nameWithAmount(worstTonight, units)} ${night}`),
     fallTonight && {
       text: joined(`${SKY_NAMES[fallTonight.kind]} ${night}`, formatChance(fallTonight)),
       tone: 'rain',

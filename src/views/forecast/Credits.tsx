@@ -33,10 +33,12 @@ export function Credits({ places, note, hasFallen }: Props) {
 
 export const HigherSummits = ({ places }: { places: Place[] }) =>
   places.some(isInWhites) && (
-    <WebLink
-      url="https://mountwashington.org/weather/higher-summits-forecast/"
-      text="Wind here runs higher: see the Mount Washington Observatory"
-    />
+    <Inset>
+      <WebLink
+        url="https://mountwashington.org/weather/higher-summits-forecast/"
+        text="Wind here runs higher: see the Mount Washington Observatory"
+      />
+    </Inset>
   );
 
 const styles = StyleSheet.create({

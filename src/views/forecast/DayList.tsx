@@ -1,7 +1,7 @@
 import { Fragment, useState } from 'react';
 import { Button } from '../../components/buttons';
 import { EmptyState } from '../../components/EmptyState';
-import { Block, Inset } from '../../components/layout';
+import { Block } from '../../components/layout';
 import { ShortList } from '../../components/ShortList';
 import { Heading } from '../../components/Text';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
@@ -73,9 +73,7 @@ export function DayList({ place, range, onOpen, onUpdate, onStartHere }: Props) 
           <PlaceAlerts place={place} />
           <AlertCheckLine placeId={place.id} />
           <RecentSnow inches={recentSnowIn} />
-          <Inset>
-            <HigherSummits places={[place]} />
-          </Inset>
+          <HigherSummits places={[place]} />
           <NoForecast place={place} isEmpty={days.length === 0} onRetry={onUpdate} />
         </>
       }

@@ -84,11 +84,13 @@ function describeWithHours(hazard: Hazard, date: string, units: Units) {
 
 export type PillWords = { text: string; tone: HazardTone; isNew?: boolean; isOfficial?: boolean };
 
+export const pillOf = ({ kind }: Hazard, text: string): PillWords => ({
+  text,
+  tone: HAZARD_TONES[kind],
+});
+
 export const hazardPillsOf = (hazards: Hazard[], date: string, units: Units) =>
-  hazards.map((hazard): PillWords => ({
-    text: describeWithHours(hazard, date, units),
-    tone: HAZARD_TONES[hazard.kind],
-  }));
+  hazards.map(hazard => pillOf(hazard, describeWithHours(hazard, date, units)));
 
 type Chance = Pick<Figures, 'chance'>;
 

@@ -10,8 +10,8 @@ import { roadsNear } from '../../store/trail/position';
 import { callSpot } from '../ahead/words';
 import { NoFix, OpenSettings } from '../find/NoFix';
 import { useLocation } from '../find/useLocation';
+import { InnerRow } from '../NamedRow';
 import { useUnits } from '../useUnits';
-import { SpotRow } from './SpotRow';
 
 /** The children stand above the roads that are offered to a hiker who is off the trail. */
 interface Props extends PropsWithChildren {
@@ -49,10 +49,11 @@ function Locating({ onFound, onPickRoad, children }: Props) {
       <Announced>{`You are about ${miles} mi from the trail. ${next}`}</Announced>
       {children}
       {roads.map(({ road: { name, mile, town } }) => (
-        <SpotRow
+        <InnerRow
+          testID="spot-row"
           key={mile}
           name={name}
-          detail={town ? `to ${town}` : ''}
+          aside={town && `to ${town}`}
           onPress={() => onPickRoad({ mile })}
         />
       ))}

@@ -1,12 +1,8 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/buttons';
 import { Choice } from '../../components/Choice';
 import { Dialog } from '../../components/Dialog';
-import { Glyph } from '../../components/Glyph';
-import { Box, Fill } from '../../components/layout';
-import { Row } from '../../components/Row';
-import { Caption, Title } from '../../components/Text';
+import { Box } from '../../components/layout';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { changeFirstDay } from '../../store/plan/route/edits';
 import { speedOf } from '../../store/plan/route/plan';
@@ -24,6 +20,7 @@ import type { Thunk } from '../../store/thunk';
 import { laterDate } from '../../store/trail/calendar';
 import { DIRECTION_CHOICES, WIND_UNIT_NAMES, withUnit } from '../format';
 import { formatTimeOfDay } from '../formatTime';
+import { InnerRow } from '../NamedRow';
 import { useUnits } from '../useUnits';
 import { BringBackPlan } from './BringBackPlan';
 import { FinishPage } from './FinishPage';
@@ -46,18 +43,6 @@ const TITLES = {
 };
 
 type Page = keyof typeof TITLES;
-
-function Setting({ name, value, onPress }: { name: string; value: string; onPress(): void }) {
-  return (
-    <Row aria-label={`${name}: ${value}`} style={styles.setting} onPress={onPress}>
-      <Fill>
-        <Caption>{name}</Caption>
-        <Title>{value}</Title>
-      </Fill>
-      <Glyph name="chevron-right" />
-    </Row>
-  );
-}
 
 /** Each change applies at once. Saying where you are also closes the dialog. */
 export function PlanDialog({ onClose }: { onClose(): void }) {
@@ -113,10 +98,12 @@ export function PlanDialog({ onClose }: { onClose(): void }) {
           <Button icon="map-marker" label={WHERE_NOW} onPress={() => turnTo('where')} />
           <Box>
             {(Object.keys(values) as (keyof typeof values)[]).map(key => (
-              <Setting
+              <InnerRow
                 key={key}
                 name={TITLES[key]}
-                value={values[key]}
+                detail={values[key]}
+                aria-label={`${TITLES[key]}: ${values[key]}`}
+                leadsOn
                 onPress={() => turnTo(key)}
               />
             ))}
@@ -142,7 +129,3 @@ export function PlanDialog({ onClose }: { onClose(): void }) {
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({
-  setting: { paddingHorizontal: 0, paddingVertical: 6 },
-});

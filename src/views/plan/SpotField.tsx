@@ -1,17 +1,16 @@
 import { useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
-import { FieldNote, FieldWithAction } from '../../components/Field';
+import { Keyboard } from 'react-native';
+import { Field } from '../../components/Field';
 import { Box } from '../../components/layout';
 import { useAppSelector } from '../../store/hooks';
 import { spotAtMile, spotOfNamed, type Spot } from '../../store/plan/route/spot';
 import { parseMile } from '../../store/trail/mileInput';
 import { recount } from '../../store/trail/miles';
 import { keyOf, LONGEST_NAME, stateNamed, thingsNamed } from '../../store/trail/names';
-import { space } from '../../styles/theme';
 import { COUNTING, MILE_PROBLEMS } from '../find/mileWords';
 import { describeMatch } from '../find/NameMatches';
+import { InnerRow } from '../NamedRow';
 import { useUnits } from '../useUnits';
-import { SpotRow } from './SpotRow';
 
 const MOST_MATCHES = 6;
 
@@ -30,7 +29,6 @@ export function SpotField({ action, onType, onPick }: Props) {
   const matches = thingsNamed(typed, units.origin).slice(0, MOST_MATCHES);
   const [first, second] = matches;
   const parsed = parseMile(typed);
-  const spotAtTyped = (mile: number) => spotAtMile(recount(mile, units.origin));
 
   function edit(text: string) {
     setTyped(text);
@@ -42,7 +40,7 @@ export function SpotField({ action, onType, onPick }: Props) {
     onPick(spot);
   }
   function submit() {
-    if ('mile' in parsed) pick(spotAtTyped(parsed.mile));
+    if ('mile' in parsed) pick(spotAtMile(recount(parsed.mile, units.origin)));
     else if (parsed.problem === 'empty') setProblem('Enter a name, or a mile such as 1000.5.');
     else if (parsed.problem !== 'notANumber') setProblem(MILE_PROBLEMS[parsed.problem]);
     else if (stateNamed(typed)) setProblem('That is a whole state. Enter a place in it.');
@@ -52,30 +50,27 @@ export function SpotField({ action, onType, onPick }: Props) {
   }
 
   return (
-    <Box style={styles.apart}>
-      <FieldWithAction
+    <Box>
+      <Field
         label="Name or mile"
         action={action}
         autoCorrect={false}
         maxLength={LONGEST_NAME}
         value={typed}
-        error={problem !== ''}
+        problem={problem}
+        hint={COUNTING[units.origin]}
         onChangeText={edit}
         onSubmit={submit}
       />
-      <FieldNote problem={problem} hint={COUNTING[units.origin]} />
       {matches.map(match => (
-        <SpotRow
+        <InnerRow
+          testID="spot-row"
           key={keyOf(match)}
           name={match.name}
-          detail={describeMatch(match, units)}
+          aside={describeMatch(match, units)}
           onPress={() => pick(spotOfNamed(match, direction))}
         />
       ))}
     </Box>
   );
 }
-
-const styles = StyleSheet.create({
-  apart: { gap: space.xs },
-});

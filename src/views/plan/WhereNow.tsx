@@ -13,10 +13,10 @@ import { trailMileOf } from '../../store/trail/way';
 import { space } from '../../styles/theme';
 import { callSpot } from '../ahead/words';
 import { formatMile } from '../format';
+import { InnerRow } from '../NamedRow';
 import { useUnits } from '../useUnits';
 import { Locator } from './Locator';
 import { SpotField } from './SpotField';
-import { SpotRow } from './SpotRow';
 import { useSayHere } from './useSayHere';
 import { WHERE_NOW } from './words';
 
@@ -28,18 +28,23 @@ function LikelyRows({ isFirstOnly, onPick }: { isFirstOnly?: boolean; onPick(spo
     ...first.map(({ spot, isStart }) => ({
       spot,
       name: isStart ? 'Not started yet' : `Still at ${callSpot(spot, units)}`,
-      detail: isStart ? callSpot(spot, units) : '',
+      aside: isStart ? callSpot(spot, units) : '',
     })),
     ...(isFirstOnly ? [] : between).map(spot => ({
       spot,
       name: nameSpot(spot, units),
-      detail: mileOf(spot),
+      aside: mileOf(spot),
     })),
   ];
   return (
     <Box>
       {rows.map(({ spot, ...words }) => (
-        <SpotRow key={`${spot.mile} ${spot.siteId}`} {...words} onPress={() => onPick(spot)} />
+        <InnerRow
+          testID="spot-row"
+          key={`${spot.mile} ${spot.siteId}`}
+          {...words}
+          onPress={() => onPick(spot)}
+        />
       ))}
     </Box>
   );

@@ -4,11 +4,10 @@ import without from 'lodash/without';
 import type { SideEffect } from '../../store/plan/route/sideEffects';
 import type { FirstDayOutlook } from '../../store/plan/weather/firstDays';
 import type { Units } from '../../store/settings/settings';
-import { fordPillsOf } from '../ahead/fordWords';
-import { pillsOf } from '../ahead/pillWords';
+import { briefPillOf, underfootPillsOf } from '../ahead/pillWords';
 import { callSpot } from '../ahead/words';
 import { nameNotice, officialPillOf } from '../alerts/words';
-import { describeUnknown, recentSnowPillsOf } from '../forecast/words';
+import { describeUnknown } from '../forecast/words';
 import { countOf, formatTemp, joined, listOf } from '../format';
 import { formatShortClock, formatWeekday } from '../formatTime';
 
@@ -39,13 +38,8 @@ export function firstDayWordsOf(outlook: FirstDayOutlook, units: Units) {
   const { alerts, hazards, wetWalks, coldestF, unknown } = outlook;
   const pills = [
     ...uniqBy(alerts, nameNotice).map(officialPillOf),
-    ...pillsOf(
-      hazards.map(hazard => ({ ...hazard, spans: [] })),
-      '',
-      units,
-    ),
-    ...recentSnowPillsOf(outlook.recentSnowIn, units),
-    ...fordPillsOf(outlook.fordings),
+    ...hazards.map(hazard => briefPillOf(hazard, units)),
+    ...underfootPillsOf(outlook, units),
   ];
   const facts = joined(
     wetWalks > 0 && countOf(wetWalks, 'wet walk'),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Dialog } from '../../components/Dialog';
-import { Field, FieldNote } from '../../components/Field';
+import { Field } from '../../components/Field';
 import { Muted } from '../../components/Text';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { starFor } from '../../store/stars/slice';
@@ -38,11 +38,11 @@ export function NoteDialog({ place, onClose }: { place: Place; onClose(): void }
         submitBehavior="submit"
         returnKeyType="done"
         value={draft}
-        error={excess > 0}
+        problem={problem}
+        hint={`${length}/${NOTE_LIMIT}`}
         onChangeText={setDraft}
-        onSubmitEditing={save}
+        onSubmit={save}
       />
-      <FieldNote problem={problem} hint={`${length}/${NOTE_LIMIT}`} />
     </Dialog>
   );
 }

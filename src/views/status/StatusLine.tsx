@@ -1,11 +1,12 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../components/buttons';
 import { Glyph } from '../../components/Glyph';
 import { Line, Wrap } from '../../components/layout';
-import { Announced, BarWords, Caption, Muted, Strong } from '../../components/Text';
+import { Announced, BarWords, Caption, Label, Muted, Strong } from '../../components/Text';
 import { useAppSelector } from '../../store/hooks';
-import { space } from '../../styles/theme';
+import { space, type Tone } from '../../styles/theme';
+import { DOT, type Phrase } from '../format';
 
 export const AGE_TONES = { fresh: 'text', aging: 'warning', stale: 'error' } as const;
 
@@ -21,25 +22,36 @@ export const Mark = ({ mark }: { mark: keyof typeof MARKS }) => (
   <Glyph testID={`mark-${mark}`} size={22} {...MARKS[mark]} />
 );
 
-interface Props extends PropsWithChildren {
+export interface Status {
   mark: keyof typeof MARKS;
+  /** How far what is saved reaches, and how old it is. */
+  reach?: Phrase;
+  age?: Phrase;
+  ageTone?: Tone;
   isUnsaved: boolean;
-  summary?: ReactNode;
+  summary?: string;
   cause?: string;
-  /** A further control, before Update. */
-  action?: ReactNode;
-  onUpdate(): void;
 }
 
-/** Signal, age and the save's progress, with the Update control. Its children lead. */
-export function StatusLine({ mark, isUnsaved, summary, cause, action, onUpdate, children }: Props) {
+/** Its children are further controls, before Update. */
+type Props = Status & PropsWithChildren<{ onUpdate(): void }>;
+
+/** Signal, age and the save's progress, with the Update control. */
+export function StatusLine({ onUpdate, children, ...status }: Props) {
+  const { mark, reach, age, ageTone, isUnsaved, summary, cause } = status;
   const offline = useAppSelector(state => state.run.offline);
   return (
     <Line testID="status-line" ground="raised" style={styles.frame}>
       <Mark mark={mark} />
       <BarWords style={styles.words}>
         <Wrap>
-          {children}
+          {!!(reach || age) && (
+            <Label>
+              {reach}
+              <Label tone="mutedText">{reach && age && DOT}</Label>
+              <Label tone={ageTone}>{age}</Label>
+            </Label>
+          )}
           <Announced as={Strong} tone="accent">
             {offline && 'Offline'}
           </Announced>
@@ -51,7 +63,7 @@ export function StatusLine({ mark, isUnsaved, summary, cause, action, onUpdate, 
           {cause}
         </Announced>
       </BarWords>
-      {action}
+      {children}
       <IconButton icon="refresh" label="Update" tone="accent" onPress={onUpdate} />
     </Line>
   );
