@@ -1,18 +1,19 @@
-import { configureStore, SHOULD_AUTOBATCH, type Middleware } from '@reduxjs/toolkit';
+import { configureStore, SHOULD_AUTOBATCH, type Middleware, type Store } from '@reduxjs/toolkit';
 import { FLUSH, PERSIST } from 'redux-persist';
+import { createForecastCache } from './downloads/cache/cache';
 import { createCouriers } from './downloads/couriers';
 import { createDownloader } from './downloads/downloader';
 import { toastOnFailure } from './downloads/failureToast';
 import { resumeSaving } from './downloads/thunks';
-import { createForecastCache } from './downloads/cache/cache';
 import { forecastEvents } from './forecasts/slice';
+import { createPersistence } from './persistence';
 import type { Services } from './services';
 import { launched } from './session/slice';
 import { tick } from './session/thunks';
-import type { StoreAccess } from './state';
-import { createPersistence } from './persistence';
+import type { RootState, StoreAccess } from './state';
+import type { AppDispatch } from './thunk';
 
-export type AppStore = ReturnType<typeof createStore>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
 /** One open or reply is several actions. Every row on screen should look at the store only once. */
 const inOneBatch: Middleware = () => next => action => {
@@ -21,7 +22,7 @@ const inOneBatch: Middleware = () => next => action => {
 };
 
 /** The store starts reading the disk at once, and is `ready` when it has. */
-export function createStore(services: Services) {
+export function createStore(services: Services): AppStore {
   const access: StoreAccess = {
     dispatch: action => store.dispatch(action),
     getState: () => store.getState(),

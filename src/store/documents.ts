@@ -33,11 +33,7 @@ export const DOCUMENTS = {
     schema: itemsOf(SegmentSchema),
     renames: SEGMENT_KEYS,
   },
-  alerts: {
-    key: 'alerts',
-    upgrades: [upgradeAlertsV1],
-    schema: HeldAlertsSchema,
-  },
+  alerts: { key: 'alerts', upgrades: [upgradeAlertsV1], schema: HeldAlertsSchema },
   rainfall: { key: 'rainfall', upgrades: [unchanged], schema: FallenSchema },
   plan: {
     key: 'plan',

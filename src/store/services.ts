@@ -1,8 +1,8 @@
 import { CACHE_CAP } from './forecasts/forecast';
-import { createLocator, type Gps } from './location/gps';
-import { createClients, type Build } from './sources/clients';
+import { createLocator, type Gps, type Locator } from './location/gps';
+import { createClients, type Build, type Clients } from './sources/clients';
 import { createHttp } from './sources/http';
-import { createDisk } from './storage/disk';
+import { createDisk, type Disk } from './storage/disk';
 
 interface Device {
   os: string;
@@ -13,10 +13,15 @@ interface Device {
   keepAwake(isNeeded: boolean): void;
 }
 
-export type Services = ReturnType<typeof createServices>;
-
 /** The store's only way to the outside world. */
-export function createServices(device: Device, build: Build) {
+export interface Services extends Clients, Pick<Device, 'now' | 'keepAwake'> {
+  disk: Disk;
+  cacheCap: number;
+  locator: Locator;
+  canOpenSettings: boolean;
+}
+
+export function createServices(device: Device, build: Build): Services {
   const clients = createClients(createHttp(device.XMLHttpRequest), device.os, build);
   return {
     ...clients,

@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
-import { HOUR_MS, instantOf, startOfHour } from '../trail/calendar';
+import { HOUR_MS } from '../trail/calendar';
 import { onceEachKey } from '../trail/remember';
+import { leftOf, spanOfDate, spanOfHour } from '../trail/spans';
 import { hasSky } from './falls';
 import type { Day, Forecast, Hour } from './forecast';
 import {
@@ -11,7 +12,7 @@ import {
   worstFirst,
   type Hazard,
 } from './hazards';
-import { hoursBetween, withoutObserved } from './hours';
+import { hoursDuring, hoursOn, withoutObserved } from './hours';
 import { sumsOn } from './sums';
 
 /** Where the hours are whole, they say better what falls; but a day may name thunder that none does. */
@@ -22,17 +23,17 @@ const addsToWholeHours = (hazard: Hazard, hours: Hour[]) =>
 
 /** The hours and daily figures that count for a day, and the hazards that they show. */
 export const evidenceOf = onceEachKey((forecast: Forecast, day: Day) => {
-  const wholeDay = { from: instantOf(day.date, 0), to: instantOf(day.date, 24) };
-  const allHours = hoursBetween(forecast, wholeDay.from, wholeDay.to);
+  const wholeDay = spanOfDate(day.date);
+  const allHours = hoursOn(forecast, day.date);
   const unobserved = withoutObserved(allHours);
   const hasObserved = unobserved.length < allHours.length;
   // Late at night every hour may have been observed: the next one stands for what is left.
   const isAllObserved = hasObserved && unobserved.length === 0;
   const hours = isAllObserved
-    ? withoutObserved(hoursBetween(forecast, wholeDay.to, wholeDay.to + HOUR_MS))
+    ? hoursDuring(forecast, spanOfHour({ time: wholeDay.to }))
     : unobserved;
 
-  const firstToCome = Math.max(wholeDay.from, startOfHour(forecast.fetchedAt));
+  const firstToCome = leftOf(wholeDay, forecast.fetchedAt).from;
   const known = allHours.filter(
     hour => hour.time >= firstToCome && (hour.isObserved || hasSky(hour)),
   );

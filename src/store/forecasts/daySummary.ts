@@ -4,7 +4,7 @@ import partition from 'lodash/partition';
 import { instantOf, startOfHour, trailDate } from '../trail/calendar';
 import { placeWithId } from '../trail/places';
 import { onceEachKey, onceEachValue } from '../trail/remember';
-import { covers } from '../trail/spans';
+import { covers, leftOf } from '../trail/spans';
 import { evidenceOf } from './dayEvidence';
 import { fallsOf, hasSky, iceInchesOf, rainInchesOf } from './falls';
 import { highest, lowest, total } from './figures';
@@ -17,10 +17,11 @@ import {
   partIn,
   worstFirst,
   type Hazard,
+  type InchesOf,
 } from './hazards';
-import { leftOf, lowDuring, nightAfter } from './night';
+import { hoursDuring } from './hours';
+import { lowDuring, nightAfter } from './night';
 import { outlookOf, usualCover, type Outlook } from './outlook';
-import { hoursDuring } from './sums';
 import { isDaylight, sunOn } from './sun';
 import { factsAt } from './unknowns';
 
@@ -69,19 +70,13 @@ function hazardsLeft(forecast: Forecast, hazards: Hazard[], hours: Hour[], from:
 /** The high is the whole day's. All else is of the hours from `from` on. */
 function summarize(forecast: Forecast, day: Day, from: number): DaySummary {
   const { date } = day;
-  const {
-    hours: allHours,
-    daily,
-    isWhole,
-    hasObserved,
-    hazards: allHazards,
-  } = evidenceOf(forecast, day);
-  const hours = allHours.filter(({ time }) => time >= from);
-  const isPartGone = isWhole && hours.length < allHours.length;
+  const { daily, isWhole, hasObserved, ...all } = evidenceOf(forecast, day);
+  const hours = all.hours.filter(({ time }) => time >= from);
+  const isPartGone = isWhole && hours.length < all.hours.length;
   const hazards =
     from > 0
-      ? hazardsLeft(forecast, allHazards, hours, from)
-      : allHazards.flatMap(one => (one.kind === 'ice' ? partIn(one, hours) : one));
+      ? hazardsLeft(forecast, all.hazards, hours, from)
+      : all.hazards.flatMap(one => (one.kind === 'ice' ? partIn(one, hours) : one));
   // A night's total has that night's chance beside it.
   const ownHours = hours.filter(
     ({ time }) => !hazards.some(({ night, spans }) => night && covers(spans, time)),
@@ -93,35 +88,30 @@ function summarize(forecast: Forecast, day: Day, from: number): DaySummary {
   const cover = usualCover(byDaylight) ?? usualCover(facts);
   const untimed = daily && !isWhole ? fallsOf(asOneHour(daily)) : [];
   const windiest = maxBy([...(dailyWind ? [dailyWind] : []), ...hours], ({ windMph }) => windMph);
-  const nightLowF = lowDuring(
-    forecast,
-    leftOf(nightAfter(date), Math.max(from, forecast.fetchedAt)),
-  );
-  const amounts =
-    allHours.some(({ amountIn }) => amountIn !== null) || !daily ? hours : [asOneHour(daily)];
+  const night = leftOf(nightAfter(date), Math.max(from, forecast.fetchedAt));
+  const nightLowF = lowDuring(forecast, night);
+  // A daily amount counts only where no hour has one.
+  const totalOf = (figure: 'amountIn' | 'snowIn', inchesOf: InchesOf = hour => hour[figure]) => {
+    const isHourly = !daily || all.hours.some(hour => hour[figure] !== null);
+    return total((isHourly ? hours : [asOneHour(daily)]).map(inchesOf));
+  };
+  const isEvening = hasObserved && (all.hours[0]?.time ?? 0) >= instantOf(date, EVENING_BEGINS);
   return {
     ...outlookOf(facts, hazards, cover, untimed),
     date,
-    highF: max([daily?.highF, highest(allHours, 'tempF')]) ?? null,
-    highOf:
-      hasObserved && (allHours[0]?.time ?? 0) >= instantOf(date, EVENING_BEGINS)
-        ? 'evening'
-        : 'day',
-    lowF: nightLowF ?? daily?.lowF ?? lowest(allHours, 'tempF'),
+    highF: max([daily?.highF, highest(all.hours, 'tempF')]) ?? null,
+    highOf: isEvening ? 'evening' : 'day',
+    lowF: nightLowF ?? daily?.lowF ?? lowest(all.hours, 'tempF'),
     lowOf: nightLowF === null ? 'day' : 'night',
-    hasGaps: !isWhole && allHours.some(hasSky),
+    hasGaps: !isWhole && all.hours.some(hasSky),
     windMph: windiest?.windMph ?? null,
     windDirDeg: windiest?.windDirDeg ?? null,
     gustMph: max([dailyWind?.gustMph, highest(hours, 'gustMph')]) ?? null,
     chance: highest(ownHours, 'chance') ?? daily?.chance ?? null,
-    amountIn: total(amounts.map(hour => hour.amountIn)),
-    rainIn: total(amounts.map(rainInchesOf)) ?? 0,
-    iceIn: total(amounts.map(iceInchesOf)) ?? 0,
-    snowIn: total(
-      (allHours.some(({ snowIn }) => snowIn !== null) || !daily ? hours : [daily]).map(
-        ({ snowIn }) => snowIn,
-      ),
-    ),
+    amountIn: totalOf('amountIn'),
+    rainIn: totalOf('amountIn', rainInchesOf) ?? 0,
+    iceIn: totalOf('amountIn', iceInchesOf) ?? 0,
+    snowIn: totalOf('snowIn'),
   };
 }
 

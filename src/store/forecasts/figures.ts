@@ -1,3 +1,5 @@
+import max from 'lodash/max';
+import min from 'lodash/min';
 import { sumOfInches } from '../trail/inches';
 import { COVERS, type Cover, type Day, type Figures, type Hour, type Report } from './forecast';
 
@@ -29,17 +31,16 @@ const reportOf = (raw: Raw<Report>): Report => ({
   gustMph: within(raw.gustMph, 0, 250),
 });
 
-export const toHour = (time: number, raw: Raw<Hour>): Hour =>
-  Object.assign(reportOf(raw), {
+export function toHour(time: number, raw: Raw<Hour>): Hour {
+  const tempF = temperature(raw.tempF);
+  return Object.assign(reportOf(raw), {
     time,
-    tempF: temperature(raw.tempF),
-    humidity:
-      (temperature(raw.tempF) ?? 0) >= HUMIDITY_MATTERS_FROM_F
-        ? within(raw.humidity, 0, 100)
-        : null,
+    tempF,
+    humidity: (tempF ?? 0) >= HUMIDITY_MATTERS_FROM_F ? within(raw.humidity, 0, 100) : null,
     thunderChance: within(raw.thunderChance, 0, 100),
     isObserved: raw.isObserved === true,
   });
+}
 
 export function toDay(date: string, raw: Raw<Day>): Day {
   const highF = temperature(raw.highF);
@@ -54,15 +55,10 @@ export function toDay(date: string, raw: Raw<Day>): Day {
 
 type Figure = keyof Figures | 'tempF';
 
-function figuresIn(hours: Hour[], figure: Figure) {
-  return hours.map(hour => hour[figure]).filter(value => value !== null);
-}
-
-const pick = (values: number[], best: typeof Math.max) =>
-  values.length > 0 ? best(...values) : null;
-
-export const highest = (hours: Hour[], figure: Figure) => pick(figuresIn(hours, figure), Math.max);
-export const lowest = (hours: Hour[], figure: Figure) => pick(figuresIn(hours, figure), Math.min);
+export const highest = (hours: Hour[], figure: Figure) =>
+  max(hours.map(hour => hour[figure])) ?? null;
+export const lowest = (hours: Hour[], figure: Figure) =>
+  min(hours.map(hour => hour[figure])) ?? null;
 
 export function total(amounts: (number | null)[]) {
   const known = amounts.filter(amount => amount !== null);

@@ -6,9 +6,10 @@ import type { Fall, Sky } from './falls';
 import { highest } from './figures';
 import type { Clock, Forecast } from './forecast';
 import { FALL_DURING, mergeHazards, partIn, type Hazard } from './hazards';
+import { hoursDuring } from './hours';
 import { lowDuring, tonightAt } from './night';
 import { outlookOf, usualCover } from './outlook';
-import { hazardsAt, hoursDuring } from './sums';
+import { hazardsAt } from './sums';
 import { factsAt, unknownsAmong, type Unknown } from './unknowns';
 
 /** What a list's row says: what is left of today, and tonight. */

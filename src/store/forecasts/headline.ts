@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS, startOfHour } from '../trail/calendar';
 import { FALLS, hasSky, type Fall } from './falls';
 import type { Clock, Forecast, Hour } from './forecast';
 import { FALL_DURING } from './hazards';
-import { hoursBetween, withoutObserved } from './hours';
+import { hoursDuring } from './hours';
 import { lowDuring, tonightAt } from './night';
 import { hazardsAt } from './sums';
 import { factsAt, unknownsAmong, type HourFacts, type Unknown } from './unknowns';
@@ -52,9 +52,7 @@ export function headlineOf(forecast: Forecast, clock: Clock): Headline {
   const thisHour = startOfHour(clock.now);
   const horizon = thisHour + DAY_MS;
   // If this hour has been observed, that was somewhere else: the next one stands for it.
-  const hours = withoutObserved(
-    hoursBetween(forecast, thisHour, horizon + HOURS_THAT_END * HOUR_MS),
-  );
+  const hours = hoursDuring(forecast, { from: thisHour, to: horizon + HOURS_THAT_END * HOUR_MS });
   const ahead = hours.map(hour => hourAhead(forecast, hour));
   const night = tonightAt(clock);
   return {

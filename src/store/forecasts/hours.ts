@@ -1,10 +1,11 @@
 import sortedIndex from 'lodash/sortedIndex';
 import { readJson } from '../storage/schema';
 import { HOUR_MS, instantOf } from '../trail/calendar';
+import { onceEach } from '../trail/remember';
+import type { Span } from '../trail/spans';
 import { ColumnsSchema, rowAt, tableOf, toColumns } from './columns';
 import { toHour } from './figures';
 import type { Forecast, Hour } from './forecast';
-import { onceEach } from '../trail/remember';
 
 type Packed = Pick<Forecast, 'packedHours'>;
 
@@ -45,6 +46,9 @@ export const hoursOn = (forecast: Forecast, date: string) =>
 
 /** Observed hours come from stations up to 50 miles away, at any height. */
 export const withoutObserved = (hours: Hour[]) => hours.filter(hour => !hour.isObserved);
+
+export const hoursDuring = (forecast: Forecast, { from, to }: Span) =>
+  withoutObserved(hoursBetween(forecast, from, to));
 
 const NO_HOURS = packHours([]);
 const FEWEST_DAYS = 3;

@@ -1,8 +1,8 @@
-import { addDays, HOUR_MS, instantOf, startOfHour } from '../trail/calendar';
+import { addDays, HOUR_MS, instantOf } from '../trail/calendar';
+import { leftOf, type Span } from '../trail/spans';
 import { lowest } from './figures';
 import type { Clock, Forecast } from './forecast';
 import { hoursBetween, withoutObserved } from './hours';
-import type { Span } from '../trail/spans';
 
 /** Until then it is still last night. */
 export const MORNING_BEGINS = 5;
@@ -15,12 +15,6 @@ const MOST_MISSING_HOURS = 2;
 export const nightAfter = (date: string): Span => ({
   from: instantOf(date, NIGHT_BEGINS),
   to: instantOf(date, 24 + NIGHT_ENDS),
-});
-
-/** The hours still to come, of which the one under way counts whole. */
-export const leftOf = ({ from, to }: Span, now: number): Span => ({
-  from: Math.max(from, startOfHour(now)),
-  to,
 });
 
 /** Temperatures are for an instant, so the one at the end counts too. Null if too few are known. */

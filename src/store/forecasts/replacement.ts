@@ -1,9 +1,10 @@
 import keyBy from 'lodash/keyBy';
-import { addDays, instantOf, startOfHour, trailDate } from '../trail/calendar';
+import { addDays, instantOf, trailDate } from '../trail/calendar';
+import { covers, leftOf, spanOfDate } from '../trail/spans';
 import { fallsOf, hasSky } from './falls';
 import type { Day, Forecast, Hour, Weather } from './forecast';
 import { asOneHour } from './hazards';
-import { hoursBetween, packHours, withoutObserved } from './hours';
+import { hoursBetween, hoursDuring, packHours } from './hours';
 import { GUARDED_DAYS, unlessSilent, type Hearing } from './silence';
 import { hazardsAt } from './sums';
 
@@ -36,12 +37,11 @@ function blanksTheWeek(reply: Weather, held: Forecast, now: number) {
   const offeredAt = keyBy(reply.hours, 'time');
   const week = held.days.filter(({ date }) => date >= today && date < addDays(today, GUARDED_DAYS));
   return week.some(day => {
-    const from = Math.max(instantOf(day.date, 0), startOfHour(now));
-    const to = instantOf(day.date, 24);
-    const hours = withoutObserved(hoursBetween(held, from, to));
+    const span = leftOf(spanOfDate(day.date), now);
+    const hours = hoursDuring(held, span);
     if (hours.length === 0) {
       const offeredDays = reply.days.filter(({ date }) => date === day.date).map(asOneHour);
-      const offeredHours = reply.hours.filter(({ time }) => time >= from && time < to);
+      const offeredHours = reply.hours.filter(({ time }) => covers([span], time));
       return loses(asOneHour(day), [...offeredDays, ...offeredHours]);
     }
     const blanked = hours.filter(hour => loses(hour, [offeredAt[hour.time] ?? []].flat()));

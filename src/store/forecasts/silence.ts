@@ -1,7 +1,7 @@
 // A reply that leaves out what a hazard rests on has not said that the hazard is gone.
-import { addDays, DAY_MS, instantOf, startOfHour, trailDate } from '../trail/calendar';
+import { addDays, DAY_MS, trailDate } from '../trail/calendar';
 import { findPlace } from '../trail/places';
-import { covers } from '../trail/spans';
+import { covers, leftOf, spanOfDate } from '../trail/spans';
 import { evidenceOf } from './dayEvidence';
 import { daysFrom, type Forecast } from './forecast';
 import { asOneHour, type Hazard, type HazardKind } from './hazards';
@@ -34,8 +34,8 @@ function hazardsToCome(forecast: Forecast, now: number): Dated[] {
 
 /** What a forecast says for a hazard's time: its hours, or else its day. */
 function saidDuring({ date, spans }: Dated, forecast: Forecast, now: number) {
-  const from = Math.max(instantOf(date, 0), startOfHour(now));
-  const hours = hoursBetween(forecast, from, instantOf(date, 24));
+  const { from, to } = leftOf(spanOfDate(date), now);
+  const hours = hoursBetween(forecast, from, to);
   if (hours.length === 0) return forecast.days.filter(day => day.date === date).map(asOneHour);
   return hours.filter(({ time }) => spans.length === 0 || covers(spans, time));
 }
@@ -52,11 +52,10 @@ function isUnanswered(hazard: Dated, reply: Forecast, held: Forecast) {
 
 /** On a high point, only NOAA can take back NOAA's thunder. Another source's calm is unknown. */
 function withoutBorrowedCalm(reply: Forecast, held: Forecast, hazards: Dated[]): Forecast {
-  const isOutranked = held.sourceId === 'noaa' && reply.sourceId !== 'noaa';
+  const isHighPoint = findPlace(held.placeId)?.kind === 'highPoint';
+  const isOutranked = isHighPoint && held.sourceId === 'noaa' && reply.sourceId !== 'noaa';
   const storms = hazards.flatMap(({ kind, spans }) => (kind === 'thunder' ? spans : []));
-  if (!isOutranked || findPlace(held.placeId)?.kind !== 'highPoint' || storms.length === 0) {
-    return reply;
-  }
+  if (!isOutranked || storms.length === 0) return reply;
   const hours = hoursBetween(reply, 0).map(hour =>
     covers(storms, hour.time) && !hour.saysThunder ? { ...hour, saysThunder: null } : hour,
   );

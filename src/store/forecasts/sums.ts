@@ -1,15 +1,12 @@
-import { addDays, instantOf, trailDate } from '../trail/calendar';
+import { addDays, trailDate } from '../trail/calendar';
 import { onceEachKey } from '../trail/remember';
-import { covers, overlap, spanOfHour, type Span } from '../trail/spans';
+import { covers, overlap, spanOfDate, spanOfHour } from '../trail/spans';
 import { fallsOf } from './falls';
 import { highest } from './figures';
 import type { Forecast, Hour } from './forecast';
 import { hazardsOfHour, hazardsOfSum } from './hazards';
-import { hoursBetween, withoutObserved } from './hours';
+import { hoursDuring } from './hours';
 import { nightAfter } from './night';
-
-export const hoursDuring = (forecast: Forecast, { from, to }: Span) =>
-  withoutObserved(hoursBetween(forecast, from, to));
 
 const sumsOfNight = onceEachKey((forecast: Forecast, date: string) => {
   const span = nightAfter(date);
@@ -22,7 +19,7 @@ const sumsOfNight = onceEachKey((forecast: Forecast, date: string) => {
 
 /** A day's snow and heavy rain: its own sums, and those of a night that midnight cuts in two. */
 export const sumsOn = onceEachKey((forecast: Forecast, date: string) => {
-  const wholeDay = { from: instantOf(date, 0), to: instantOf(date, 24) };
+  const wholeDay = spanOfDate(date);
   const own = hazardsOfSum(hoursDuring(forecast, wholeDay));
   const overnight = [...sumsOfNight(forecast, addDays(date, -1)), ...sumsOfNight(forecast, date)]
     .filter(({ spans }) => spans.some(span => overlap(span, wholeDay)))

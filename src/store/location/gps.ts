@@ -80,10 +80,12 @@ function seek(gps: Gps, os: string, now: () => number, tell: (news: News) => voi
 }
 
 /** One search at a time. */
-export function createLocator(gps: Gps, os: string, now: () => number) {
+export type Locator = { seek(tell: (news: News) => void): void; stop(): void };
+
+export function createLocator(gps: Gps, os: string, now: () => number): Locator {
   let stop = () => {};
   return {
-    seek(tell: (news: News) => void) {
+    seek(tell) {
       stop();
       stop = seek(gps, os, now, tell);
     },

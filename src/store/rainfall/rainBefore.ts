@@ -28,7 +28,7 @@ export interface RainBefore {
   fetchedAt: number;
 }
 
-type RainHour = ReturnType<typeof rainAt>;
+type RainHour = { inches: number } | undefined;
 
 const sumOf = (hours: RainHour[]) => sumOfInches(hours.map(hour => hour?.inches ?? 0));
 

@@ -1,13 +1,27 @@
 import compact from 'lodash/compact';
 import type { Http } from './http';
-import { createOpenMeteo, createFallenService, OPEN_METEO_URL } from './openMeteo/client';
+import {
+  createFallenService,
+  createOpenMeteo,
+  OPEN_METEO_URL,
+  type FallenService,
+} from './openMeteo/client';
+import type { Source } from './source';
 import { createVisualCrossing, VISUAL_CROSSING_URL } from './visualCrossing/client';
-import { ALERTS_URL, createAlertService } from './weatherService/client';
+import { ALERTS_URL, createAlertService, type AlertService } from './weatherService/client';
 
 /** The build-time variables. An address replaces the service's own, and `off` removes it. */
 export type Build = Partial<Record<`${'forecast' | 'openMeteo' | 'alerts'}Url` | 'apiKey', string>>;
 
-export function createClients(http: Http, os: string, build: Build) {
+/** A service that the build has no address for is left out. */
+export interface Clients {
+  isSample: boolean;
+  sources: Source[];
+  fetchFallen?: FallenService;
+  fetchAlerts?: AlertService;
+}
+
+export function createClients(http: Http, os: string, build: Build): Clients {
   // The real services are only reached over TLS, so plain HTTP is a test server.
   const urls = [build.forecastUrl, build.openMeteoUrl, build.alertsUrl];
   const isSample = urls.some(url => /^\s*http:/i.test(url ?? ''));

@@ -10,10 +10,7 @@ export const starsSlice = createSlice({
   name: 'stars',
   initialState,
   reducers: {
-    shelterStarred(state, { payload }: PayloadAction<Omit<Star, 'note'>>) {
-      if (!starFor(state, payload.shelterId)) state.items.push({ ...payload, note: '' });
-    },
-    starRestored(state, { payload: star }: PayloadAction<Star>) {
+    shelterStarred(state, { payload: star }: PayloadAction<Star>) {
       if (!starFor(state, star.shelterId)) state.items.push(star);
     },
     shelterUnstarred(state, { payload: shelterId }: PayloadAction<string>) {
@@ -26,4 +23,4 @@ export const starsSlice = createSlice({
   },
 });
 
-export const { shelterStarred, starRestored, shelterUnstarred, noteEdited } = starsSlice.actions;
+export const { shelterStarred, shelterUnstarred, noteEdited } = starsSlice.actions;

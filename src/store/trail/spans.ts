@@ -1,4 +1,4 @@
-import { HOUR_MS } from './calendar';
+import { HOUR_MS, instantOf, startOfHour } from './calendar';
 
 /** From one instant or mile up to, but not including, another. */
 export type Span = { from: number; to: number };
@@ -6,6 +6,17 @@ export type Span = { from: number; to: number };
 export const spanOfHour = ({ time }: { time: number }): Span => ({
   from: time,
   to: time + HOUR_MS,
+});
+
+export const spanOfDate = (date: string): Span => ({
+  from: instantOf(date, 0),
+  to: instantOf(date, 24),
+});
+
+/** The hours still to come, of which the one under way counts whole. */
+export const leftOf = ({ from, to }: Span, now: number): Span => ({
+  from: Math.max(from, startOfHour(now)),
+  to,
 });
 
 /** In order, with those that touch made one. */

@@ -11,7 +11,8 @@ import { selectForecastAt } from '../../store/forecasts/selectors';
 import { sunOn } from '../../store/forecasts/sun';
 import { useAppSelector } from '../../store/hooks';
 import { selectMinute } from '../../store/session/selectors';
-import { instantOf, startOfHour } from '../../store/trail/calendar';
+import { startOfHour } from '../../store/trail/calendar';
+import { spanOfDate } from '../../store/trail/spans';
 import { PlaceAlerts } from '../alerts/AlertList';
 import { Credits } from '../forecast/Credits';
 import { Pills } from '../forecast/Pills';
@@ -64,10 +65,7 @@ export function HourList({ place, range, date, onUpdate }: ShownPlace & { date: 
         header={
           <>
             {!isPinned && head}
-            <PlaceAlerts
-              place={place}
-              during={{ from: instantOf(date, 0), to: instantOf(date, 24) }}
-            />
+            <PlaceAlerts place={place} during={spanOfDate(date)} />
           </>
         }
         renderItem={({ item, index }) =>

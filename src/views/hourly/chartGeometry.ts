@@ -7,6 +7,7 @@ import { FREEZING_F, type Hour } from '../../store/forecasts/forecast';
 import type { Hazard } from '../../store/forecasts/hazards';
 import type { Sun } from '../../store/forecasts/sun';
 import { HOUR_MS, instantOf } from '../../store/trail/calendar';
+import { spanOfDate } from '../../store/trail/spans';
 import { space } from '../../styles/theme';
 import { LANE_HEIGHT, lanesOf } from '../forecast/lanes';
 
@@ -55,8 +56,7 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
   const least = Math.min(...spanned);
   const most = Math.max(...spanned);
   const rangeF = Math.max(most - least, LEAST_RANGE_F);
-  const from = instantOf(date, 0);
-  const to = instantOf(date, 24);
+  const { from, to } = spanOfDate(date);
 
   const x = (time: number) => space.lg + ((width - 2 * space.lg) * (time - from)) / (to - from);
   const y = (tempF: number) => LINE.middle - (LINE.height * (tempF - (least + most) / 2)) / rangeF;
@@ -72,6 +72,7 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
     dot: { cx: x(point.time), cy: y(point.tempF) },
     at: { x: inside(point.time, 18), y: y(point.tempF) + (point.tempF < highestF ? 18 : -8) },
   }));
+  const labels = extremes.map(({ at }) => at);
   // A night's snow or rain runs on past the day's ends.
   const onDay = (time: number) => x(clamp(time, from, to));
   const lanes = lanesOf(hazards, onDay, LANES_TOP, width);
@@ -89,12 +90,7 @@ export function chartGeometry({ date, hours, hazards, sun, now }: Charted, width
     },
     freezing: showsFreezing && {
       path: `M0 ${y(FREEZING_F)}H${width}`,
-      at: placeFreezing(
-        y(FREEZING_F),
-        width,
-        extremes.map(({ at }) => at),
-        line,
-      ),
+      at: placeFreezing(y(FREEZING_F), width, labels, line),
     },
     extremes,
     ticks: TICK_HOURS.map(hour => instantOf(date, hour)).map(time => ({

@@ -11,6 +11,8 @@ import { readForecast, writeForecast } from './storedForecast';
 const PREFIX = 'forecast:';
 const keyOf = (placeId: string) => PREFIX + placeId;
 
+const succeeds = (change: Promise<void>) => change.then(() => true).catch(() => false);
+
 export interface ForecastCache {
   load(): Promise<unknown>;
   /** So that the next launch need not upgrade them again. */
@@ -47,12 +49,7 @@ export function createForecastCache(
 
   /** False if nothing went. The next save then tries again. */
   async function evict(ids: string[]) {
-    const hasRemoved =
-      ids.length > 0 &&
-      (await disk.remove(ids.map(keyOf)).then(
-        () => true,
-        () => false,
-      ));
+    const hasRemoved = ids.length > 0 && (await succeeds(disk.remove(ids.map(keyOf))));
     if (hasRemoved) dispatch(forecastEvents.evicted(ids));
     return hasRemoved;
   }
@@ -65,11 +62,7 @@ export function createForecastCache(
 
   async function write(forecast: Forecast) {
     const key = keyOf(forecast.placeId);
-    if (keysOfNewerVersions.has(key)) return false;
-    return disk.write(key, writeForecast(forecast)).then(
-      () => true,
-      () => false,
-    );
+    return !keysOfNewerVersions.has(key) && succeeds(disk.write(key, writeForecast(forecast)));
   }
 
   async function save(forecast: Forecast) {

@@ -44,13 +44,9 @@ function sitesBy({ fromMile, toMile }: Ridge, direction: Direction): SiteByRidge
 function waysFrom(leg: Leg, direction: Direction): WayOut[] {
   const isAhead = ({ mile }: Spot) => milesAhead(leg.from.mile, mile, direction) >= 0;
   const [ahead, back] = partition(inWalkingOrder(direction, SITE_SPOTS), isAhead);
-  const quickest = [back.slice(-SITES_COMPARED), ahead.slice(0, SITES_COMPARED)].flatMap(
-    sites =>
-      minBy(
-        sites.map(site => walkTo(leg, site)),
-        'arrivesAt',
-      ) ?? [],
-  );
+  const quickest = [back.slice(-SITES_COMPARED), ahead.slice(0, SITES_COMPARED)]
+    .map(sites => sites.map(site => walkTo(leg, site)))
+    .flatMap(walks => minBy(walks, 'arrivesAt') ?? []);
   const ridge = ridgeAt(leg.from);
   const ends = ridge ? [ridge.fromMile, ridge.toMile].map(mile => walkTo(leg, { mile })) : [];
   return sortBy([...quickest, ...ends], 'arrivesAt').map(walk => ({

@@ -3,6 +3,7 @@ import difference from 'lodash/difference';
 import { milesBetween } from '../../trail/miles';
 import { REACH_MI } from '../../trail/range';
 import type { Ridge } from '../../trail/ridges';
+import { ridgeOf } from '../route/crossings';
 import { chooseLeaving, chooseStop, takeZero } from '../route/edits';
 import { legOn, type Leg, type Timeline } from '../route/legs';
 import type { StartedPlan } from '../route/plan';
@@ -10,8 +11,8 @@ import { applyEdit, inTurn, timelineAt, type Edit, type Moment } from '../route/
 import { isInTheOpen, isSameSpot, isSiteOrRoad } from '../route/spot';
 import type { Walk } from '../route/walk';
 import { whereaboutsAt, type Whereabouts } from '../route/whereabouts';
-import { fordingsOf, type Fording } from '../weather/fordings';
 import { weatherOfWalk, type Held } from '../weather/camp';
+import { fordingsOf, type Fording } from '../weather/fordings';
 import { risksOf, type RidgeRisk } from '../weather/ridgeRisks';
 import type { WeatherMet } from '../weather/weatherSum';
 import { bestWalks, type Situation } from './trials';
@@ -33,15 +34,10 @@ export interface Option {
   unplanned: Ridge[];
 }
 
-function ridgesAfter(
-  date: string,
-  { legs }: Timeline,
-  { leg, held, now }: Situation,
-): LaterRidge[] {
-  return legs
-    .filter(one => one.date > date && milesBetween(leg.from.mile, one.to.mile) <= REACH_MI)
+const ridgesAfter = ({ legs }: Timeline, { leg, held, now }: Situation): LaterRidge[] =>
+  legs
+    .filter(({ date, to }) => date > leg.date && milesBetween(leg.from.mile, to.mile) <= REACH_MI)
     .flatMap(one => risksOf(one, held.forecasts, now).map(risk => ({ ...risk, date: one.date })));
-}
 
 /** Later days always have options. Today's are for a hiker at a site or a road. */
 const mayChoose = (leg: Leg, { leg: open, isOnTheWay }: Whereabouts) =>
@@ -65,33 +61,28 @@ export function optionsOn(date: string, plan: StartedPlan, held: Held, moment: M
   if (planned.every(({ near }) => near.length === 0)) return [];
 
   const situation = { leg, planned, timeline, held, now };
-  const keysOf = ({ crossing, near }: RidgeRisk) =>
-    near.map(({ kind }) => crossing.ridge.name + kind);
-  const concerns = ridgesAfter(date, timeline, situation).flatMap(keysOf);
+  const keysOf = (risk: RidgeRisk) => risk.near.map(({ kind }) => ridgeOf(risk).name + kind);
+  const concerns = ridgesAfter(timeline, situation).flatMap(keysOf);
 
   /** It is read from the plan as edited, so it cannot differ from what the tap gives. */
   function optionOf(kind: Option['kind'], edit: Edit): Option | undefined {
     const edited = timelineAt(applyEdit(edit, plan, moment), moment);
     const after = legOn(edited, date);
-    const putOff = kind === 'zero' ? planned.map(({ crossing }) => crossing.ridge) : [];
-    const later = ridgesAfter(date, edited, situation).filter(
-      risk => putOff.includes(risk.crossing.ridge) || difference(keysOf(risk), concerns).length > 0,
+    if (!after) return undefined;
+    const putOff = kind === 'zero' ? planned.map(ridgeOf) : [];
+    const later = ridgesAfter(edited, situation).filter(
+      risk => putOff.includes(ridgeOf(risk)) || difference(keysOf(risk), concerns).length > 0,
     );
-    return (
-      after && {
-        kind,
-        edit,
-        leg: after,
-        leavesNow: after.departsAt === now,
-        onTheWay: weatherOfWalk(after, held.forecasts, now),
-        fordings: fordingsOf(after, held.byFord, now),
-        later,
-        unplanned: difference(
-          putOff,
-          later.map(({ crossing }) => crossing.ridge),
-        ),
-      }
-    );
+    return {
+      kind,
+      edit,
+      leg: after,
+      leavesNow: after.departsAt === now,
+      onTheWay: weatherOfWalk(after, held.forecasts, now),
+      fordings: fordingsOf(after, held.byFord, now),
+      later,
+      unplanned: difference(putOff, later.map(ridgeOf)),
+    };
   }
   const { time, shorter } = bestWalks(situation);
   return compact([

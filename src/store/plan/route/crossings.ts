@@ -12,6 +12,8 @@ export interface Crossing {
   offAt: number;
 }
 
+export const ridgeOf = ({ crossing }: { crossing: Crossing }) => crossing.ridge;
+
 /** In walking order. */
 export function crossingsOf(walk: Walk): Crossing[] {
   const { from, to } = walk;

@@ -120,17 +120,11 @@ function restOf(morning: Morning, departsAt: number, plan: StartedPlan): Leg['re
 }
 
 /** It is worked out from the morning and the usual time, so no other time or sighting moves it. */
-function usualStopOf(
-  morning: Morning,
-  setout: Setout,
-  aim: Aim,
-  plan: StartedPlan,
-  course: Course,
-) {
-  const { from, mph } = setout;
-  const departsAt = usualDepartureOn(plan, morning.date);
-  const stop = usualStop({ from: morning.spot, departsAt, mph }, aim, course);
-  return liesAhead(stop, from, course) ? stop : usualStop(setout, { ...aim, share: 0 }, course);
+function usualStopOf(morning: Spot, setout: Setout, aim: Aim, plan: StartedPlan, course: Course) {
+  const departsAt = usualDepartureOn(plan, aim.date);
+  const stop = usualStop({ ...setout, from: morning, departsAt }, aim, course);
+  if (liesAhead(stop, setout.from, course)) return stop;
+  return usualStop(setout, { ...aim, share: 0 }, course);
 }
 
 function dayFrom(morning: Morning, isFirst: boolean, plan: StartedPlan, course: Course) {
@@ -150,7 +144,7 @@ function dayFrom(morning: Morning, isFirst: boolean, plan: StartedPlan, course: 
 
   const chosen = chosenStop(morning, setout, plan, course);
   const aim = { date, pace: usual.pace, share: shareOf(plan, date), mustGoOn };
-  const walk = walkTo(setout, chosen ?? usualStopOf(morning, setout, aim, plan, course));
+  const walk = walkTo(setout, chosen ?? usualStopOf(spot, setout, aim, plan, course));
   const isMeantLate = chosen && (choices.isStopLate || !choices.stopFrom);
   const isLater = !!seen || setout.departsAt > usualTimeOn(plan, date);
   const isTooLate = isLater && !isMeantLate && endsAfterDark(walk, date);

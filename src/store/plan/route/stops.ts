@@ -1,10 +1,11 @@
+import clamp from 'lodash/clamp';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import sortedIndex from 'lodash/sortedIndex';
 import sortedLastIndex from 'lodash/sortedLastIndex';
 import { sunOn } from '../../forecasts/sun';
 import { ROADS } from '../../trail/crossings';
-import { inWalkingOrder, milesAhead, milesBetween, signOf } from '../../trail/miles';
+import { milesAhead, milesBetween, signOf } from '../../trail/miles';
 import { SITES } from '../../trail/places';
 import type { Direction } from '../../trail/range';
 import { ridgesBetween } from '../../trail/ridges';
@@ -28,7 +29,6 @@ const BEFORE_KATAHDIN = spotAtMile(KATAHDIN_FOOT_MI);
 const BEYOND_KATAHDIN = { ...BEFORE_KATAHDIN, mile: WAY_END_MI };
 
 export const SITE_SPOTS = [...SITES.map(spotOf), BEYOND_KATAHDIN];
-const SITE_MILES = SITE_SPOTS.map(({ mile }) => mile);
 
 /** The foot of Katahdin for a hiker who has yet to climb it, and for one who has. */
 export const footOf = (direction: Direction, hasClimbed: boolean) =>
@@ -44,33 +44,19 @@ export function finishAhead(finish: Spot | null, from: Spot, direction: Directio
   return isOnKatahdin(finish.mile) ? footOf(direction, true) : finish;
 }
 
-/** The sites that a day from here could reach, nearest first. */
-export function sitesAhead(from: Spot, { direction, end }: Course) {
-  const furthest = from.mile + signOf(direction) * LONGEST_DAY_MI;
-  if (direction === 'NOBO') {
-    const last = Math.min(end.mile, furthest);
-    return SITE_SPOTS.slice(
-      sortedLastIndex(SITE_MILES, from.mile),
-      sortedLastIndex(SITE_MILES, last),
-    );
-  }
-  const last = Math.max(end.mile, furthest);
-  return SITE_SPOTS.slice(
-    sortedIndex(SITE_MILES, last),
-    sortedIndex(SITE_MILES, from.mile),
-  ).reverse();
+/** Gives those of these spots that a day from somewhere could reach, nearest first. */
+function reachableOf(spots: Spot[]) {
+  const miles = spots.map(({ mile }) => mile);
+  return (from: Spot, { direction, end }: Course) => {
+    const last = roundMile(clamp(end.mile, from.mile - LONGEST_DAY_MI, from.mile + LONGEST_DAY_MI));
+    return direction === 'NOBO'
+      ? spots.slice(sortedLastIndex(miles, from.mile), sortedLastIndex(miles, last))
+      : spots.slice(sortedIndex(miles, last), sortedIndex(miles, from.mile)).reverse();
+  };
 }
 
-/** The same for roads. */
-export function roadsAhead(from: Spot, { direction, end }: Course): Spot[] {
-  const furthest = Math.min(milesAhead(from.mile, end.mile, direction), LONGEST_DAY_MI);
-  return inWalkingOrder(direction, ROADS)
-    .map(({ mile }) => ({ mile }))
-    .filter(({ mile }) => {
-      const miles = milesAhead(from.mile, mile, direction);
-      return miles > 0 && miles <= furthest;
-    });
-}
+export const sitesAhead = reachableOf(SITE_SPOTS);
+export const roadsAhead = reachableOf(ROADS.map(({ mile }) => ({ mile })));
 
 export const sunAt = ({ mile }: Spot, date: string) =>
   sunOn(placeNearestMile(trailMileOf(mile)), date);

@@ -31,6 +31,8 @@ const DAYS_IN_A_MESSAGE = 7;
 /** One day, or several in a row that have the same. */
 type Line = { first: string; last: string; items: Item[] };
 
+type DatedItem = Item & { day: string };
+
 const fits = (text: string) => text.length <= MOST_CHARACTERS;
 const sentences = (parts: string[]) =>
   compact(parts)
@@ -68,17 +70,12 @@ const writeRoughly = (items: Item[]) =>
 const byKinds = (items: Item[]) => items.map(({ kind }) => kind).join();
 
 /** Of the days that must go: their worst hazard, and any other that the days kept have not as bad. Worst first. */
-function worstOf(dropped: Line[], kept: Line[]) {
+function worstOf(dropped: Line[], kept: Line[]): DatedItem[] {
   const dated = dropped.flatMap(({ first, items }) =>
     items.map(item => ({ ...item, hours: undefined, day: first })),
   );
-  const worst = ITEM_KINDS.flatMap(
-    kind =>
-      maxBy(
-        dated.filter(item => item.kind === kind),
-        'severity',
-      ) ?? [],
-  );
+  const byKind = groupBy(dated, 'kind');
+  const worst = ITEM_KINDS.flatMap(kind => maxBy(byKind[kind], 'severity') ?? []);
   const isSaid = ({ kind, severity = 0 }: Item) =>
     kept.some(({ items }) =>
       items.some(item => item.kind === kind && (item.severity ?? 0) >= severity),
@@ -86,7 +83,7 @@ function worstOf(dropped: Line[], kept: Line[]) {
   return worst.filter((item, at) => at === 0 || !isSaid(item));
 }
 
-function writeByDay(items: ReturnType<typeof worstOf>, days: Line[]) {
+function writeByDay(items: DatedItem[], days: Line[]) {
   const byDay = groupBy(items, 'day');
   return days.flatMap(({ first }) => (byDay[first] ? `${first} ${write(byDay[first])}` : []));
 }
@@ -126,10 +123,8 @@ function withNights(lead: string[], lines: Line[], week: PlanDay[], units: Units
       ? `${nameLow(earlyF, units)} by ${weekday(first.leg.date)} morning`
       : '';
   if (!fits(text(early))) return text();
-  for (const {
-    camp,
-    leg: { date, to },
-  } of week) {
+  for (const { camp, leg } of week) {
+    const { date, to } = leg;
     const low = camp.lowF === null ? '' : nameLow(camp.lowF, units);
     const wordings = [`${nameStop(to, units)} ${low}`.trim(), low, ''];
     const night = wordings.find(wording => nights.set(weekday(date), wording) && fits(text(early)));

@@ -2,9 +2,10 @@
 import compact from 'lodash/compact';
 import min from 'lodash/min';
 import type { ForecastsById } from '../../forecasts/forecast';
-import { leftOf, lowDuring, nightAfter } from '../../forecasts/night';
+import { lowDuring, nightAfter } from '../../forecasts/night';
 import { readingAt } from '../../forecasts/reading';
 import type { Fallen } from '../../rainfall/rainfall';
+import { leftOf } from '../../trail/spans';
 import type { Spot } from '../route/spot';
 import type { Walk } from '../route/walk';
 import { hoursIn, meetAlong, meetAt, meetStaying } from './weatherMet';

@@ -3,16 +3,16 @@ import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 import { isLessCertain, type Clock } from '../../forecasts/forecast';
 import { isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
-import { leftOf, MORNING_BEGINS } from '../../forecasts/night';
+import { MORNING_BEGINS } from '../../forecasts/night';
 import { recentSnowAt } from '../../rainfall/recentSnow';
 import { instantOf, startOfHour } from '../../trail/calendar';
 import { fordsBetween } from '../../trail/crossings';
 import { milesBetween } from '../../trail/miles';
 import { REACH_MI } from '../../trail/range';
 import { onceEachKey, untilChanged } from '../../trail/remember';
-import { covers, type Span } from '../../trail/spans';
+import { covers, leftOf, type Span } from '../../trail/spans';
 import { trailMilesOf } from '../../trail/way';
-import { crossingsOf, type Crossing } from '../route/crossings';
+import { crossingsOf, ridgeOf, type Crossing } from '../route/crossings';
 import { hasLeft, type Leg, type Timeline } from '../route/legs';
 import { isSameSpot, roadOf } from '../route/spot';
 import { endsAfterDark } from '../route/stops';
@@ -43,11 +43,8 @@ export interface PlanDay {
   hazardsByDay: Hazard[];
   /** The timetable's hours, with all that the open miles have or lack too. */
   weather: WeatherMet;
-  /** What is left before today's departure. */
-  before?: WeatherMet & {
-    /** Its low, while it is still night or it is cold. */
-    lowF: number | null;
-  };
+  /** What is left before today's departure, with its low while it is still night or it is cold. */
+  before?: WeatherMet & { lowF: number | null };
   ridges: RidgeConcern[];
   /** The long ones that are not concerned. */
   otherRidges: RidgeAir[];
@@ -101,12 +98,11 @@ function isToldBy(before: WeatherMet, { time, readings }: HourMet) {
   return isWhollyBefore && hazards.length > 0 && hazards.every(isTold);
 }
 
+const isCold = (lowF?: number | null) => (lowF ?? Infinity) <= COLD_NIGHT_F;
+
 function withLow(met: WeatherMet, date: string, now: number) {
   const isStillNight = now < instantOf(date, MORNING_BEGINS);
-  return {
-    ...met,
-    lowF: isStillNight || (met.lowestF ?? Infinity) <= COLD_NIGHT_F ? met.lowestF : null,
-  };
+  return { ...met, lowF: isStillNight || isCold(met.lowestF) ? met.lowestF : null };
 }
 
 const isLong = ({ ridge }: Crossing) => milesBetween(ridge.fromMile, ridge.toMile) >= LONG_RIDGE_MI;
@@ -135,8 +131,7 @@ function dayOf(held: Held, { leg, now, isToday, open, ...terms }: Terms): PlanDa
   const anywhere = sumUp(openHours.filter(hour => !before || !isToldBy(before, hour)));
   const weather = withAllOf(sumUp([...walk.hours, ...camp.hours]), anywhere);
   const ridges = ridgesConcerned(leg, forecasts, now, open);
-  const isConcerned = ({ ridge }: Crossing) =>
-    ridges.some(({ crossing }) => crossing.ridge === ridge);
+  const concerned = ridges.map(ridgeOf);
   return {
     leg,
     isToday,
@@ -148,7 +143,7 @@ function dayOf(held: Held, { leg, now, isToday, open, ...terms }: Terms): PlanDa
     before,
     ridges,
     otherRidges: crossingsOf(leg)
-      .filter(one => isLong(one) && !isConcerned(one))
+      .filter(one => isLong(one) && !concerned.includes(one.ridge))
       .map(one => airOn(one, forecasts, now)),
     recentSnowIn: recentSnowOn(leg, held, now),
     fordings: fordingsOf(leg, held.byFord, now, open),
@@ -172,17 +167,10 @@ const withColdest = onceEachKey((day: PlanDay, coldest: PlanDay['coldest']) => (
 /** The coldest of the nights that are not spent at a road, if it is cold. */
 function markColdest(days: PlanDay[]) {
   const nights = days.flatMap(day => [
-    {
-      day,
-      part: 'before' as const,
-      spot: day.leg.from,
-      lowF: day.before?.lowF ?? null,
-    },
+    { day, part: 'before' as const, spot: day.leg.from, lowF: day.before?.lowF },
     { day, part: 'camp' as const, spot: day.leg.to, lowF: day.camp.lowF },
   ]);
-  const cold = nights.filter(
-    ({ spot, lowF }) => lowF !== null && lowF <= COLD_NIGHT_F && !roadOf(spot),
-  );
+  const cold = nights.filter(({ spot, lowF }) => isCold(lowF) && !roadOf(spot));
   const coldest = minBy(cold, 'lowF');
   return days.map(day => (day === coldest?.day ? withColdest(day, coldest.part) : day));
 }

@@ -9,21 +9,14 @@ import { passesAt, type Walk } from '../route/walk';
 export type Fording = { ford: Ford; at: number; rain?: RainBefore };
 
 /** A ford whose mile is open takes the worst of the open hours. */
-export function fordingsOf(
-  walk: Walk,
-  rainfall: RainfallByKey,
-  now: number,
-  open?: Span,
-): Fording[] {
+export function fordingsOf(walk: Walk, byFord: RainfallByKey, now: number, open?: Span): Fording[] {
   if (walk.miles === 0) return [];
   const fordings = fordsBetween(walk.from.mile, walk.to.mile).map(ford => {
     const at = passesAt(walk, ford.mile);
     const crossed = open ?? { from: at, to: at + 1 };
-    return {
-      ford,
-      at,
-      rain: ford.ferry ? undefined : rainBefore(rainfall[ford.name], crossed, now),
-    };
+    return ford.ferry
+      ? { ford, at }
+      : { ford, at, rain: rainBefore(byFord[ford.name], crossed, now) };
   });
   return sortBy(fordings, 'at');
 }

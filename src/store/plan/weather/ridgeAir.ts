@@ -3,8 +3,8 @@ import min from 'lodash/min';
 import { windChillF } from '../../forecasts/feelsLike';
 import { highest } from '../../forecasts/figures';
 import type { ForecastsById } from '../../forecasts/forecast';
-import { leftOf } from '../../forecasts/night';
 import { readingAt } from '../../forecasts/reading';
+import { leftOf } from '../../trail/spans';
 import type { Crossing } from '../route/crossings';
 import { hoursIn } from './weatherMet';
 

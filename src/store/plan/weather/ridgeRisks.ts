@@ -1,9 +1,8 @@
 import type { ForecastsById } from '../../forecasts/forecast';
 import { mergeHazards, type Hazard, type HazardKind } from '../../forecasts/hazards';
-import { leftOf } from '../../forecasts/night';
 import { HOUR_MS, instantOf } from '../../trail/calendar';
 import { onceEachKey, onceEachValue } from '../../trail/remember';
-import type { Span } from '../../trail/spans';
+import { leftOf, type Span } from '../../trail/spans';
 import { crossingsOf, type Crossing } from '../route/crossings';
 import type { Leg } from '../route/legs';
 import type { Walk } from '../route/walk';

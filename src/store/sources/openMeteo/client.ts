@@ -3,7 +3,7 @@ import { MINUTE_MS } from '../../trail/calendar';
 import type { Position } from '../../trail/places';
 import { SOURCES } from '../catalogue';
 import type { Http } from '../http';
-import { refusalOf, type Failure, type Source, type Watch } from '../source';
+import { refusalOf, type Failure, type Source } from '../source';
 import { parseForecasts, VARIABLES } from './parser';
 import { parseRainfall, readRain, readSnow } from './rainParser';
 
@@ -49,14 +49,14 @@ export const createOpenMeteo = (http: Http, baseUrl: string): Source => ({
 type RainReply = { kind: 'ok'; rainfall: (Series | undefined)[] } | Failure;
 
 /** What has fallen at each of these fords or places. Never rejects. */
+export type FallenService = (
+  fall: keyof typeof FALLS,
+  ...asked: Parameters<Source['fetch']>
+) => Promise<RainReply>;
+
 export const createFallenService =
-  (http: Http, baseUrl: string) =>
-  async (
-    fall: keyof typeof FALLS,
-    places: Position[],
-    askedAt: number,
-    watch: Watch,
-  ): Promise<RainReply> => {
+  (http: Http, baseUrl: string): FallenService =>
+  async (fall, places, askedAt, watch) => {
     const { query, read } = FALLS[fall];
     const response = await http(`${baseUrl}?${queryOf(places)}&${query}`, watch);
     if (response.kind !== 'answered') return response;

@@ -9,10 +9,12 @@ export const ALERTS_URL = 'https://api.weather.gov/alerts/active';
 type AlertsReply = { kind: 'ok'; check: AlertCheck } | Failure;
 
 /** Never rejects. */
-export function createAlertService(http: Http, baseUrl: string, os: string) {
+export type AlertService = (codes: string[], askedAt: number, watch: Watch) => Promise<AlertsReply>;
+
+export function createAlertService(http: Http, baseUrl: string, os: string): AlertService {
   // The service wants the app named, but in a browser this header fails the preflight.
   const headers = os === 'web' ? undefined : { 'User-Agent': 'TrailWeatherForecast' };
-  return async (codes: string[], askedAt: number, watch: Watch): Promise<AlertsReply> => {
+  return async (codes, askedAt, watch) => {
     const ask = (zones: string[]) => http(`${baseUrl}?status=actual&zone=${zones}`, watch, headers);
     let asked = codes;
     let response = await ask(asked);
