@@ -39,9 +39,10 @@ describe('Jeffers Brook to Eliza Brook, with thunder from noon', () => {
     expect(screenText()).toMatch(/Walk60°60% · 0.9 in.*Camp60°.*Thunder 12–6 PMDark 9:0\d PM/);
     expect(screenText().match(/thunder/gi).length).toBeLessThanOrEqual(4);
     expect(screenText().match(/zero/g)).toHaveLength(1);
+    // The crossing ends at 12:15.
     expect(list().map(line => line.split('|')[0])).toEqual([
-      'Mount Moosilauke',
       'Thunder from here',
+      'Mount Moosilauke',
       'Beaver Brook',
       expect.stringMatching(/^Kinsman Notch/),
       'Eliza Brook',
@@ -144,6 +145,25 @@ test('a ridge gives the harshest hour of its own air, whatever the valley has', 
   expect(screen.getByRole('link', { name: /Observatory/ })).toBeOnTheScreen();
   await press(/^Franconia Ridge, /);
   expect(screen.getByText(/^High point · Mile/)).toBeOnTheScreen();
+});
+
+test('thunder that begins during a crossing is marked above its ridge', async () => {
+  onlyAt(isSummit, [0, 10, 12, THUNDER]);
+  await openOn('Liberty Springs', { miles: 10 });
+  expect(list().slice(0, 2)).toEqual([
+    'Thunder from here',
+    expect.stringMatching(/^Franconia Ridge\|9:2\d–11:/),
+  ]);
+});
+
+test('the rest of a ridge on which the day ends is timed for going on', async () => {
+  everywhere();
+  await openOn('Liberty Springs');
+  expect(list().filter(line => /Guyot/.test(line))).toEqual([
+    expect.stringMatching(/^Mount Guyot\|5:0\d–5:3\d PM/),
+    expect.stringMatching(/^Guyot\|.+5:3\d PM/),
+    expect.stringMatching(/^Mount Guyot\|If you go on: 5:1\d–5:2\d PM/),
+  ]);
 });
 
 test('a forecast with no hours gives its hazard, and only a zero', async () => {

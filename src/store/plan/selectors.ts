@@ -98,7 +98,7 @@ export const selectWaypointsOn = selectLatest(
     (_, __: string, goesFurther: boolean) => goesFurther,
   ],
   (day, timeline, held, now, goesFurther) =>
-    day && timeline ? waypointsOf(day, timeline, held, now, goesFurther) : undefined,
+    day && timeline ? waypointsOf({ ...day, course: timeline, held, now }, goesFurther) : undefined,
 );
 
 export const selectOptionsOn = selectLatest(

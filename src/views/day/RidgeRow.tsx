@@ -16,10 +16,9 @@ export function RidgeRow({ waypoint, date }: { waypoint: RidgeWaypoint; date: st
   const units = useUnits();
   const open = use(OpenPlace);
   const { ridge, onAt, offAt, onMile, offMile } = waypoint.crossing;
-  const words = joined(
-    formatClockSpan({ from: onAt, to: offAt }, date),
-    ...describeAir(waypoint, units),
-  );
+  const times = formatClockSpan({ from: onAt, to: offAt }, date);
+  const lead = waypoint.isRest ? `If you go on: ${times}` : times;
+  const words = joined(lead, ...describeAir(waypoint, units));
   return (
     <ListLine
       testID="plan-ridge"

@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp';
+import compact from 'lodash/compact';
 import difference from 'lodash/difference';
 import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
@@ -8,10 +10,10 @@ import type { Hazard } from '../../forecasts/hazards';
 import { nightAfter } from '../../forecasts/night';
 import { spellsBeside } from '../../forecasts/outlook';
 import { milesAhead } from '../../trail/miles';
-import { leftOf, type Span } from '../../trail/spans';
+import { leftOf } from '../../trail/spans';
 import { crossingsOf } from '../route/crossings';
-import { endOfStay, setoutFor, type Leg } from '../route/legs';
-import { isSameSpot, roadOf, type Spot } from '../route/spot';
+import { endOfStay, setoutFor } from '../route/legs';
+import { isSameSpot, ridgeAt, roadOf, type Spot } from '../route/spot';
 import { endsAfterDark, roadsAhead, sitesAhead, type Course } from '../route/stops';
 import { isWalk, passesAt, walkTo, type Walk } from '../route/walk';
 import { campAfter, type Held } from './camp';
@@ -34,7 +36,8 @@ export interface StopWaypoint {
   hazards: Hazard[];
 }
 
-export type RidgeWaypoint = RidgeAir & { kind: 'ridge' };
+/** `isRest` is what is left of one on which the day ends. */
+export type RidgeWaypoint = RidgeAir & { kind: 'ridge'; isRest: boolean };
 export type FordWaypoint = Fording & { kind: 'ford'; miles: number };
 
 /** What the walk first meets on the way to the next waypoint. */
@@ -47,78 +50,91 @@ export interface Mark {
 
 export type Waypoint = StopWaypoint | RidgeWaypoint | FordWaypoint | Mark;
 
-/** One of these before its marks are known, and the walk that reaches it. */
-type Reached = { waypoint: Exclude<Waypoint, Mark>; walk: Walk };
+/** One of these before its marks are known, and where it is reached. */
+type Reached = { waypoint: Exclude<Waypoint, Mark>; spot: Spot };
+
+/** A day, and all that its list is worked out from. */
+type Listing = PlanDay & { course: Course; held: Held; now: number };
+
+const walkThere = (spot: Spot, { leg, now, course }: Listing) =>
+  walkTo(setoutFor(spot, leg, now, course.direction), spot);
+
+const milesPastStop = ({ mile }: Spot, { leg, course }: Listing) =>
+  milesAhead(leg.to.mile, mile, course.direction);
 
 /** Those on the walk, and those beyond it that are reached by dark. Further on are the next site and town. */
-function stopsOf(leg: Leg, course: Course, walkThere: (stop: Spot) => Walk) {
-  const milesPast = ({ mile }: Spot) => milesAhead(leg.to.mile, mile, course.direction);
+function stopsOf(listing: Listing) {
+  const { leg, course } = listing;
+  const isPastStop = (spot: Spot) => milesPastStop(spot, listing) > 0;
   const isByDark = (spot: Spot) =>
-    milesPast(spot) <= 0 || !endsAfterDark(walkThere(spot), leg.date);
+    !isPastStop(spot) || !endsAfterDark(walkThere(spot, listing), leg.date);
   const [sites = [], roads = []] = [sitesAhead, roadsAhead].map(ahead =>
     leg.rest === 'stillWalking' ? [] : ahead(leg.from, course),
   );
   const byDark = [...takeWhile(sites, isByDark), ...takeWhile(roads, isByDark), leg.to];
-  const next = [sites, roads.filter(road => roadOf(road)?.town)].flatMap(
-    spots => spots.find(spot => milesPast(spot) > 0) ?? [],
-  );
+  const towns = roads.filter(road => roadOf(road)?.town);
+  const next = compact([sites.find(isPastStop), towns.find(isPastStop)]);
   return { byDark: uniqWith(byDark, isSameSpot), furtherOn: difference(next, byDark) };
 }
 
-function stopAfter(walk: Walk, leg: Leg, course: Course, held: Held, now: number): StopWaypoint {
+function stopAt(spot: Spot, listing: Listing): StopWaypoint {
+  const { leg, course, held, now } = listing;
   const { date } = leg;
+  const walk = walkThere(spot, listing);
   const endsAt = endOfStay(walk, leg.nextDeparture, course);
   const camp = campAfter(walk, { date, endsAt }, held, now);
-  const nightFalls = nightAfter(date).from;
+  const { from } = nightAfter(date);
   return {
     kind: 'stop',
     walk,
-    isPlanned: isSameSpot(walk.to, leg.to),
+    isPlanned: isSameSpot(spot, leg.to),
     isAfterDark: endsAfterDark(walk, date),
-    night:
-      camp.beginsAt >= nightFalls
-        ? camp
-        : sumUp(camp.hours.filter(({ time }) => time >= nightFalls)),
+    night: camp.beginsAt >= from ? camp : sumUp(camp.hours.filter(({ time }) => time >= from)),
     lowF: camp.lowF,
     hazards: camp.hazards,
   };
 }
 
-/** The ridges and fords of one walk. */
-function passedOn(walk: Walk, { forecasts, byFord }: Held, now: number, open?: Span): Reached[] {
-  const ridges = crossingsOf(walk).map((crossing): Reached => ({
-    waypoint: { ...airOn(crossing, forecasts, now), kind: 'ridge' },
-    walk: walkTo(walk, { mile: crossing.onMile }),
-  }));
-  const fords = fordingsOf(walk, byFord, now, open).map((fording): Reached => {
-    const toFord = walkTo(walk, { mile: fording.ford.mile });
-    return { waypoint: { ...fording, kind: 'ford', miles: toFord.miles }, walk: toFord };
+/** The ridges and fords of the planned walk, or of one that goes on from its stop. */
+function passedOn(walk: Walk, listing: Listing): Reached[] {
+  const { leg, held, now } = listing;
+  const open = walk === leg ? listing.open : undefined;
+  const ridges = crossingsOf(walk).map((crossing): Reached => {
+    const isRest = walk !== leg && isWalk(leg) && crossing.ridge === ridgeAt(leg.to);
+    const waypoint = { ...airOn(crossing, held.forecasts, now), isRest };
+    return { waypoint: { ...waypoint, kind: 'ridge' }, spot: { mile: crossing.onMile } };
+  });
+  const fords = fordingsOf(walk, held.byFord, now, open).map((fording): Reached => {
+    const spot = { mile: fording.ford.mile };
+    return { waypoint: { ...fording, kind: 'ford', miles: walkThere(spot, listing).miles }, spot };
   });
   return [...ridges, ...fords];
 }
 
+/** What is met on a ridge, as far as the next waypoint, is marked above it. */
+function markedUpTo({ waypoint, spot }: Reached, next?: Reached): Spot {
+  if (waypoint.kind !== 'ridge') return spot;
+  const { ridge, offMile } = waypoint.crossing;
+  return { mile: clamp(next?.spot.mile ?? offMile, ridge.fromMile, ridge.toMile) };
+}
+
 /** Each thing that the walk meets is marked once, so every stop below its mark meets it. */
-function withMarks(
-  all: Reached[],
-  { leg, open }: PlanDay,
-  course: Course,
-  held: Held,
-  now: number,
-) {
+function withMarks(all: Reached[], listing: Listing) {
+  const { leg, open, held, now } = listing;
   const marked = new Set<string>();
   const isNew = (name: string) => !marked.has(name) && !!marked.add(name);
   let hours: HourMet[] = [];
   let behind = leg.from;
-  return all.flatMap(({ waypoint, walk }): Waypoint[] => {
-    const isOpen = open?.isOnTheWay && milesAhead(walk.to.mile, leg.to.mile, course.direction) >= 0;
+  return all.flatMap((reached, at): Waypoint[] => {
+    const { waypoint } = reached;
+    const walk = walkThere(markedUpTo(reached, all[at + 1]), listing);
     const departsAt = behind === leg.from ? walk.departsAt : passesAt(walk, behind.mile);
     const step = walkTo({ from: behind, departsAt, mph: leg.mph }, walk.to);
-    hours = isOpen
-      ? meetAnywhere(walk, open, held.forecasts)
-      : [
-          ...hours,
-          ...meetAlong(step, leftOf({ from: departsAt, to: step.arrivesAt }, now), held.forecasts),
-        ];
+    const span = leftOf({ from: departsAt, to: step.arrivesAt }, now);
+    hours =
+      open?.isOnTheWay && milesPastStop(walk.to, listing) <= 0
+        ? meetAnywhere(walk, open, held.forecasts)
+        : [...hours, ...meetAlong(step, span, held.forecasts)];
     if (isWalk(walk)) behind = { mile: walk.to.mile };
 
     const met = sumUp(hours);
@@ -141,41 +157,20 @@ export interface Waypoints {
 }
 
 /** All that lies on a day's walk, and beyond it until dark; or with `goesFurther`, to the next site and town. */
-export function waypointsOf(
-  day: PlanDay,
-  course: Course,
-  held: Held,
-  now: number,
-  goesFurther: boolean,
-): Waypoints {
-  const { leg, open } = day;
-  const { direction } = course;
-  const walkThere = (stop: Spot) => walkTo(setoutFor(stop, leg, now, direction), stop);
-  const milesTo = ({ to }: Walk) => milesAhead(leg.from.mile, to.mile, direction);
-  const { byDark, furtherOn } = stopsOf(leg, course, walkThere);
-  const walks = [...byDark, ...(goesFurther ? furtherOn : [])].map(walkThere);
-  const furthest = maxBy(walks, milesTo) ?? leg;
-  const stop = { mile: leg.to.mile };
-  // A ridge on which the day ends is told once as planned, and once more for what is left of it.
-  const onward = walkTo(
-    { ...leg, from: stop, departsAt: passesAt(furthest, stop.mile) },
-    furthest.to,
-  );
-  const beyond = milesTo(furthest) > milesTo(leg) ? passedOn(onward, held, now) : [];
-  const all: Reached[] = [
-    ...passedOn(leg, held, now, open),
-    ...walks.map(walk => ({ waypoint: stopAfter(walk, leg, course, held, now), walk })),
-    ...beyond.map(({ waypoint, walk }) => {
-      const whole = walkTo(furthest, walk.to);
-      return {
-        waypoint: waypoint.kind === 'ford' ? { ...waypoint, miles: whole.miles } : waypoint,
-        walk: whole,
-      };
-    }),
+export function waypointsOf(listing: Listing, goesFurther: boolean): Waypoints {
+  const { leg } = listing;
+  const { byDark, furtherOn } = stopsOf(listing);
+  const stops = goesFurther ? [...byDark, ...furtherOn] : byDark;
+  const furthest = maxBy(stops, stop => milesPastStop(stop, listing)) ?? leg.to;
+  // A hiker who goes on passes the stop's junction, and not its spur.
+  const departsAt = passesAt(walkThere(furthest, listing), leg.to.mile);
+  const onward = walkTo({ ...leg, from: { mile: leg.to.mile }, departsAt }, furthest);
+  const all = [
+    ...passedOn(leg, listing),
+    ...stops.map(spot => ({ waypoint: stopAt(spot, listing), spot })),
+    ...(milesPastStop(furthest, listing) > 0 ? passedOn(onward, listing) : []),
   ];
-  const inOrder = sortBy(all, ({ walk }) => milesTo(walk));
-  return {
-    waypoints: withMarks(inOrder, day, course, held, now),
-    hasFurtherOn: !goesFurther && furtherOn.length > 0,
-  };
+  const inOrder = sortBy(all, ({ spot }) => milesPastStop(spot, listing));
+  const hasFurtherOn = !goesFurther && furtherOn.length > 0;
+  return { waypoints: withMarks(inOrder, listing), hasFurtherOn };
 }
