@@ -55,7 +55,7 @@ test('at any hour of reading, every amount on Today and on a list row is of its 
       const night = isLastNight ? [18, 33] : [42, 57];
       if (name) check('today', plain(text), name, text.includes('overnight') ? night : [24, 48]);
     });
-    for (const part of plain(describeWet(today, today, UNITS)).split(' · ')) {
+    for (const part of plain(describeWet(today, today.hazards, UNITS)).split(' · ')) {
       if (/in snow$/.test(part)) check('beside', part, 'Snow', [24, 48]);
       if (/in( rain)?$/.test(part)) check('beside', part, 'Heavy rain', [24, 48]);
     }

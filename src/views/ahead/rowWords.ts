@@ -5,12 +5,7 @@ import min from 'lodash/min';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 import type { Sky } from '../../store/forecasts/falls';
-import {
-  isOfSum,
-  LEAST_SNOW_IN,
-  type Hazard,
-  type HazardKind,
-} from '../../store/forecasts/hazards';
+import { isOfSum, type Hazard, type HazardKind } from '../../store/forecasts/hazards';
 import { spellsBeside } from '../../store/forecasts/outlook';
 import { mayBeClosed } from '../../store/plan/route/spot';
 import type { AlertMet } from '../../store/plan/weather/alertsMet';
@@ -20,7 +15,7 @@ import type { Units } from '../../store/settings/settings';
 import { startOfHour, weekdayOf } from '../../store/trail/calendar';
 import { ROADS } from '../../store/trail/crossings';
 import { nameNotice, officialPillsOf } from '../alerts/words';
-import { formatChance, meltedInchesOf, SKY_NAMES } from '../forecast/words';
+import { formatChance, partsOf, SKY_NAMES } from '../forecast/words';
 import {
   formatRain,
   formatSnow,
@@ -30,6 +25,7 @@ import {
   sentence,
   spoken,
   withUnit,
+  type Phrase,
 } from '../format';
 import { formatDate, formatShortClock } from '../formatTime';
 import { describeMissing, listBriefly, pillsOf, underfootPillsOf } from './pillWords';
@@ -45,21 +41,18 @@ const roughRain = (inches: number, units: Units) =>
 
 /** A bare amount is of what the glyph shows. */
 function amountsOf(met: WeatherMet, units: Units) {
-  const { snowIn, rainIn, iceIn, sky } = met;
-  const hasDepth = snowIn >= LEAST_SNOW_IN;
-  const meltedIn = meltedInchesOf(met);
-  const least = hasDepth ? RAIN_BESIDE_SNOW_IN : LEAST_RAIN_IN;
-  const amounts = compact([
-    hasDepth && [formatSnow(snowIn, units), 'snow'],
-    meltedIn >= LEAST_RAIN_IN && [roughRain(meltedIn, units), 'melted'],
-    iceIn >= LEAST_RAIN_IN && [roughRain(iceIn, units), 'ice'],
-    rainIn >= least && [roughRain(rainIn, units), 'rain'],
-  ]);
-  const isShown = (noun: string) =>
-    noun === sky || (noun === 'rain' && sky !== 'snow' && sky !== 'ice');
-  return amounts.map(([figure = '', noun = '']) =>
-    amounts.length === 1 && isShown(noun) ? figure : withUnit(figure, noun),
+  const { sky } = met;
+  const parts = partsOf(met, LEAST_RAIN_IN).filter(
+    ({ noun, inches }, _, [first]) =>
+      noun !== 'rain' || first?.noun !== 'snow' || inches >= RAIN_BESIDE_SNOW_IN,
   );
+  return parts.map(({ noun, inches }) => {
+    const figure = (noun === 'snow' ? formatSnow : roughRain)(inches, units);
+    const isShown = noun === sky || (noun === 'rain' && sky !== 'snow' && sky !== 'ice');
+    const isBare = parts.length === 1 && isShown;
+    const text = isBare ? figure : withUnit(figure, noun);
+    return { isBare, text, spoken: noun === 'snow' ? withUnit(figure, noun) : text };
+  });
 }
 
 export interface CellWords {
@@ -68,7 +61,7 @@ export interface CellWords {
   tempF: number | null;
   temp: string;
   wet: string;
-  spoken(name: string): (string | null | undefined | false)[];
+  spoken(name: string): Phrase[];
 }
 
 export function cellOf(met: WeatherMet, tempF: number | null, units: Units): CellWords {
@@ -76,23 +69,19 @@ export function cellOf(met: WeatherMet, tempF: number | null, units: Units): Cel
   // A late chance can be small beside a great deal of snow.
   const amounts = chance || met.hazards.some(isOfSum) ? amountsOf(met, units) : [];
   const temp = formatTemp(tempF, units);
-  const spokenAmounts = amounts.map(one =>
-    met.sky === 'snow' && /(in|cm)$/.test(one) ? `${one} snow` : one,
-  );
+  const wet = compact([chance, ...amounts.map(({ text }) => text)]);
   return {
     isOver: met.hours.length === 0,
     sky: met.sky,
     tempF,
     temp,
     // Only a bare amount fits beside the chance.
-    wet: amounts.some(one => /(snow|rain|ice|melted)$/.test(one))
-      ? compact([chance, ...amounts]).join('\n')
-      : joined(chance, ...amounts),
+    wet: amounts.every(({ isBare }) => isBare) ? joined(...wet) : wet.join('\n'),
     spoken: (name: string) => [
       met.sky && SKY_NAMES[met.sky],
       `${name} ${spoken(temp)}`,
       chance && `${chance} chance`,
-      ...spokenAmounts,
+      ...amounts.map(amount => amount.spoken),
     ],
   };
 }

@@ -42,7 +42,7 @@ export const DayRow = memo(({ forecast, date, isToday, onOpen, ...scale }: Props
   const { hazards, lowF, highF } = day;
   const words = joined(
     describeSky(day, date),
-    describeWet(day, day, units),
+    describeWet(day, hazards, units),
     day.hasGaps && 'Some hours have no forecast',
   );
   const pills = hazardPillsOf(hazards, date, units);

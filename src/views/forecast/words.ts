@@ -3,6 +3,7 @@ import type { DaySummary } from '../../store/forecasts/daySummary';
 import type { Sky } from '../../store/forecasts/falls';
 import type { Figures } from '../../store/forecasts/forecast';
 import {
+  FALL_DURING,
   LEAST_AMOUNT_IN,
   LEAST_SNOW_IN,
   type Hazard,
@@ -100,33 +101,32 @@ export const formatChance = ({ chance }: Chance) =>
 export const describeChance = (figures: Chance) =>
   formatChance(figures) && withUnit(formatChance(figures), 'chance');
 
-type Amounts = Figures & { rainIn: number; iceIn: number };
+type Amounts = Pick<Figures, 'amountIn' | 'snowIn'> & { rainIn: number; iceIn: number };
 
-/** Snow with no depth is known only by its water. */
-export const meltedInchesOf = (
-  figures: Pick<Amounts, 'amountIn' | 'snowIn' | 'rainIn' | 'iceIn'>,
-) =>
-  (figures.snowIn ?? 0) >= LEAST_SNOW_IN
-    ? 0
-    : (figures.amountIn ?? 0) - figures.rainIn - figures.iceIn;
+/** The parts of an amount that are enough to show. Snow with no depth is known only by its water. */
+export function partsOf({ amountIn, snowIn, rainIn, iceIn }: Amounts, leastIn = LEAST_AMOUNT_IN) {
+  const depthIn = snowIn ?? 0;
+  const parts = [
+    depthIn >= LEAST_SNOW_IN
+      ? { noun: 'snow', inches: depthIn }
+      : { noun: 'melted', inches: (amountIn ?? 0) - rainIn - iceIn },
+    { noun: 'ice', inches: iceIn },
+    { noun: 'rain', inches: rainIn },
+  ];
+  return parts.filter(({ inches }) => inches >= leastIn);
+}
 
 /** Chance and amount can disagree, so each is given as it came. A total that a pill gives is left to it. */
-export function describeWet(figures: Amounts, { hazards }: Outlook, units: Units) {
-  const { rainIn, iceIn } = figures;
-  const hasDepth = (figures.snowIn ?? 0) >= LEAST_SNOW_IN;
-  const hasFigure = (kind: HazardKind) =>
-    hazards.some(one => one.kind === kind && one.figure !== null && !one.night);
-  const meltedIn = meltedInchesOf(figures);
-  const amount = (inches: number, noun: string) =>
-    inches >= LEAST_AMOUNT_IN && `${formatRain(inches, units)}${noun}`;
-  const isRainAlone = !hasDepth && Math.max(meltedIn, iceIn) < LEAST_AMOUNT_IN;
-  return joined(
-    describeChance(figures),
-    hasDepth && !hasFigure('snow') && `${formatSnow(figures.snowIn ?? 0, units)} snow`,
-    amount(meltedIn, ' melted'),
-    !hasFigure('ice') && amount(iceIn, ' ice'),
-    !hasFigure('heavyRain') && amount(rainIn, isRainAlone ? '' : ' rain'),
+export function describeWet(figures: Amounts & Chance, hazards: Hazard[], units: Units) {
+  const inPills = hazards.flatMap(({ kind, figure, night }) =>
+    figure === null || night ? [] : (FALL_DURING[kind] ?? []),
   );
+  const amounts = partsOf(figures).map(({ noun, inches }, _, all) => {
+    const amount = (noun === 'snow' ? formatSnow : formatRain)(inches, units);
+    const isRainAlone = noun === 'rain' && all.length === 1;
+    return !inPills.some(fall => fall === noun) && (isRainAlone ? amount : `${amount} ${noun}`);
+  });
+  return joined(describeChance(figures), ...amounts);
 }
 
 export const describeSpells = (outlook: Outlook, date: string) =>

@@ -1,3 +1,4 @@
+import reject from 'lodash/reject';
 import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 import { memo } from 'react';
@@ -51,11 +52,7 @@ function outlookAt(forecast: Forecast, hour: Hour) {
   const hazards = mergeHazards(hazardsAt(forecast, hour));
   const isLight = ({ kind }: Hazard) => kind === 'heavyRain' && rainInchesOf(hour) < HEAVY_HOUR_IN;
   const falls = hazards.some(isLight) ? union(facts.falls, ['rain' as const]) : facts.falls;
-  return outlookOf(
-    [{ ...facts, falls }],
-    hazards.filter(hazard => !isLight(hazard)),
-    facts.cover,
-  );
+  return outlookOf([{ ...facts, falls }], reject(hazards, isLight), facts.cover);
 }
 
 /** Each hazard and each kind that falls; gusts that have a figure are named by it. */
@@ -89,14 +86,8 @@ export const HourRow = memo(({ place, forecast, hour, isNow, sun }: Props) => {
   const temp = formatTemp(hour.tempF, units);
   const feelF = notableFeelF(hour);
   const feel = feelF !== null && `Feels ${formatTemp(feelF, units)}`;
-  const detail = joined(
-    hour.isObserved && 'Observed nearby',
-    describeWet(
-      { ...hour, rainIn: rainInchesOf(hour), iceIn: iceInchesOf(hour) },
-      { ...outlook, hazards: [] },
-      units,
-    ),
-  );
+  const amounts = { ...hour, rainIn: rainInchesOf(hour), iceIn: iceInchesOf(hour) };
+  const detail = joined(hour.isObserved && 'Observed nearby', describeWet(amounts, [], units));
   const gusts = describeGusts(hour, units);
   const label = sentence(
     [isNow && 'Now', time, spoken(temp), sky || 'conditions unknown', detail, feel, unknown],
