@@ -1,6 +1,7 @@
 import { useEffect, useRef } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 import { ShortList } from '../../components/ShortList';
+import { useAfterDrawing } from '../../components/useAfterDrawing';
 import { usePullToUpdate } from '../../components/usePullToUpdate';
 import { updateIfDue } from '../../store/downloads/thunks';
 import { useAppSelector } from '../../store/hooks';
@@ -8,10 +9,10 @@ import { selectDays, selectPlanRange } from '../../store/plan/selectors';
 import { WeekAlerts } from '../alerts/AlertList';
 import { UpdateOnceShown } from '../status/UpdateOnceShown';
 import { usePlanUpdates } from '../status/useUpdates';
+import { usesFallen } from './fordWords';
 import { PlanEnd } from './PlanEnd';
 import { PlanLine } from './PlanLine';
 import { PlanStatus } from './PlanStatus';
-import { usesFallen } from './fordWords';
 import { ColumnHeads } from './WeekCells';
 import { WeekFooter } from './WeekFooter';
 import { WeekRow } from './WeekRow';
@@ -36,7 +37,10 @@ function useTopOnChange(subject: string, isVisible: boolean) {
 }
 
 export function Week({ isVisible, visit, onOpenDay }: Props) {
-  const days = useAppSelector(selectDays);
+  const latest = useAppSelector(selectDays);
+  // An edit on a day's screen need not wait for the week that lies under it.
+  const drawn = useAfterDrawing(latest);
+  const days = isVisible || !drawn ? latest : drawn;
   const today = useAppSelector(state => state.session.today);
   const toldAt = useAppSelector(state => state.plan.told?.at);
   const range = useAppSelector(selectPlanRange);
