@@ -4,7 +4,7 @@ import { growingFrom, space } from '../styles/theme';
 import { Label } from './Text';
 import { Touchable } from './Touchable';
 
-export type Option<Value> = { value: Value; label: string };
+type Option<Value> = { value: Value; label: string };
 
 interface Props<Value> {
   label: string;

@@ -1,5 +1,5 @@
 import { CACHE_CAP } from './forecasts/forecast';
-import { createLocator, type Gps, type Locator } from './location/gps';
+import { createLocator, type Gps, type GpsSearcher } from './location/gps';
 import { createClients, type Build, type Clients } from './sources/clients';
 import { createHttp } from './sources/http';
 import { createDisk, type Disk } from './storage/disk';
@@ -17,7 +17,7 @@ interface Device {
 export interface Services extends Clients, Pick<Device, 'now' | 'keepAwake'> {
   disk: Disk;
   cacheCap: number;
-  locator: Locator;
+  locator: GpsSearcher;
   canOpenSettings: boolean;
 }
 

@@ -1,10 +1,9 @@
 import type { Forecast } from '../forecasts/forecast';
-import { RAIN_SOURCE } from '../sources/catalogue';
 import { wasAnswered, wasRefused } from '../sources/source';
 import type { RootState, StoreAccess } from '../state';
-import { idsIn, isSameRange, type Range } from '../trail/range';
+import { idsIn, isSameRange } from '../trail/range';
 import type { Ending } from './bookkeeping';
-import { alertsErrandFor, fallenErrandsFor, hasAlertsAsOf, isFallenDue } from './errands';
+import { alertsErrandsFor, fallenErrandsFor, hasAlertsAsOf } from './errands';
 import { isWeak } from './linkSpeed';
 import { isSecondBest, sourcesLeft } from './routing';
 import { dueBeforeOf, wasCrowdedOut } from './run';
@@ -15,20 +14,6 @@ import { recentSegments, wantedIds } from './wanted';
 
 const MOST_LEFT_OVER = 6;
 
-export const alertsErrandsFor = ({ session }: RootState, range: Range) =>
-  session.hasAlerts ? [alertsErrandFor(range)] : [];
-
-export const fallenErrandsDue = (
-  { session, rainfall }: RootState,
-  range: Range,
-  dueBefore: number,
-) =>
-  fallenErrandsFor(range, session.today).filter(
-    errand =>
-      session.sourceIds.includes(RAIN_SOURCE) &&
-      isFallenDue(errand, rainfall, dueBefore, session.now),
-  );
-
 /** What the recent segments need beside their forecasts and have not got, newest first. */
 export function errandsLeftOver(state: RootState) {
   const { segments, alerts, session } = state;
@@ -38,7 +23,7 @@ export function errandsLeftOver(state: RootState) {
     .reverse()
     .flatMap(segment => [
       ...(lacksAlerts(segment) ? alertsErrandsFor(state, segment) : []),
-      ...fallenErrandsDue(state, segment, dueBeforeOf(segment, session.now)),
+      ...fallenErrandsFor(state, segment, dueBeforeOf(segment, session.now)),
     ])
     .slice(0, MOST_LEFT_OVER);
 }

@@ -11,8 +11,8 @@ import type { Thunk } from '../thunk';
 import { MINUTE_MS } from '../trail/calendar';
 import { findPlace } from '../trail/places';
 import { idsIn, isSameRange, type Range } from '../trail/range';
-import { areAlertsDue, fallenErrandsFor } from './errands';
-import { alertsErrandsFor, errandsLeftOver, fallenErrandsDue, planQueue } from './planning';
+import { alertsErrandsFor, areAlertsDue, fallenErrandsFor } from './errands';
+import { errandsLeftOver, planQueue } from './planning';
 import { isPlacePending } from './progress';
 import { isSecondBest } from './routing';
 import { dueBeforeOf, type OpenCause } from './run';
@@ -56,12 +56,11 @@ const fetchErrands =
     dispatch(runEvents.woken(wakingOf(getState(), wasAskedFor)));
     const state = getState();
     const dueBefore = state.session.now - (wasAskedFor ? UPDATE_AFTER_MS : DUE_AFTER_MS);
-    dispatch(
-      runEvents.errandsPlanned([
-        ...alertsErrandsFor(state, range),
-        ...fallenErrandsDue(state, range, dueBefore),
-      ]),
-    );
+    const errands = [
+      ...alertsErrandsFor(state, range),
+      ...fallenErrandsFor(state, range, dueBefore),
+    ];
+    dispatch(runEvents.errandsPlanned(errands));
     downloader.advance();
   };
 
@@ -144,7 +143,7 @@ export const deleteSavedRow =
     const ownIds = difference(placeIdsOf(gone), placeIdsOf(after));
     const ownErrands = row.segments.flatMap(segment => [
       ...alertsErrandsFor(getState(), segment),
-      ...fallenErrandsFor(segment, getState().session.today),
+      ...fallenErrandsFor(getState(), segment),
     ]);
     dispatch(runEvents.segmentsDeleted({ segments: row.segments, ownIds, ownErrands }));
     dispatch(segmentsReplaced({ old: gone, by: cut }));

@@ -10,8 +10,8 @@ const ON_TRAIL_MI = 0.15;
 /** `mile` is the nearest trail mile, however far off the trail that is. */
 export type Fix = Position & OnTrail & { accuracyM: number; at: number };
 
-export type News = { status: 'found'; fix: Fix } | { status: 'denied' | 'unavailable' };
-export type SearchStatus = 'idle' | 'seeking' | News['status'];
+export type Finding = { status: 'found'; fix: Fix } | { status: 'denied' | 'unavailable' };
+export type SearchStatus = 'idle' | 'seeking' | Finding['status'];
 
 export const isApproximate = (fix: Fix) => fix.accuracyM > APPROXIMATE_OVER_M;
 export const isOnTrail = (fix: Fix) => fix.offTrailMi <= ON_TRAIL_MI;

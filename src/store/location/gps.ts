@@ -1,7 +1,7 @@
 import type Geolocation from '@react-native-community/geolocation';
 import type { GeolocationError, GeolocationResponse } from '@react-native-community/geolocation';
 import { projectOntoTrail } from '../trail/position';
-import type { News } from './fix';
+import type { Finding } from './fix';
 
 const PATIENCE_MS = 20_000;
 export const LISTEN_MS = 90_000;
@@ -16,7 +16,7 @@ export type Gps = typeof Geolocation;
  * `getCurrentPosition` comes first because it asks for permission itself and always reports a
  * denial; on iOS, neither `requestAuthorization` nor a watch does so a second time.
  */
-function seek(gps: Gps, os: string, now: () => number, tell: (news: News) => void) {
+function seek(gps: Gps, os: string, now: () => number, tell: (finding: Finding) => void) {
   const isAndroid = os === 'android';
   let bestAccuracyM = Infinity;
   let isWanted = true;
@@ -80,9 +80,9 @@ function seek(gps: Gps, os: string, now: () => number, tell: (news: News) => voi
 }
 
 /** One search at a time. */
-export type Locator = { seek(tell: (news: News) => void): void; stop(): void };
+export type GpsSearcher = { seek(tell: (finding: Finding) => void): void; stop(): void };
 
-export function createLocator(gps: Gps, os: string, now: () => number): Locator {
+export function createLocator(gps: Gps, os: string, now: () => number): GpsSearcher {
   let stop = () => {};
   return {
     seek(tell) {

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { appLeft } from '../session/slice';
-import type { Fix, News, SearchStatus } from './fix';
+import type { Fix, Finding, SearchStatus } from './fix';
 
 /** In memory only: the position is never stored or sent. */
 export const locationSlice = createSlice({
@@ -20,7 +20,7 @@ export const locationSlice = createSlice({
     searchStopped(state) {
       Object.assign(state, { status: 'idle', wasLeftWaiting: false });
     },
-    newsArrived(state, { payload }: PayloadAction<News>) {
+    searchReported(state, { payload }: PayloadAction<Finding>) {
       Object.assign(state, payload);
     },
   },
@@ -30,4 +30,4 @@ export const locationSlice = createSlice({
     }),
 });
 
-export const { searchBegan, searchStopped, newsArrived } = locationSlice.actions;
+export const { searchBegan, searchStopped, searchReported } = locationSlice.actions;

@@ -1,15 +1,15 @@
 import { tick } from '../session/thunks';
 import type { Thunk } from '../thunk';
 import { LISTEN_MS } from './gps';
-import { newsArrived, searchBegan, searchStopped } from './slice';
+import { searchReported, searchBegan, searchStopped } from './slice';
 
 export const locate =
   (): Thunk =>
   (dispatch, _, { services }) => {
     dispatch(searchBegan(services.now()));
-    services.locator.seek(news => {
+    services.locator.seek(finding => {
       dispatch(tick());
-      dispatch(newsArrived(news));
+      dispatch(searchReported(finding));
     });
   };
 

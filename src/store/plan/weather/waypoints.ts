@@ -41,33 +41,33 @@ export type RidgeWaypoint = RidgeAir & { kind: 'ridge'; isRest: boolean };
 export type FordWaypoint = Fording & { kind: 'ford'; miles: number };
 
 /** What the walk first meets on the way to the next waypoint. */
-export interface Mark {
+export interface MarkWaypoint {
   kind: 'mark';
   hazards: Hazard[];
   falls: Fall[];
   hasGap: boolean;
 }
 
-export type Waypoint = StopWaypoint | RidgeWaypoint | FordWaypoint | Mark;
+export type Waypoint = StopWaypoint | RidgeWaypoint | FordWaypoint | MarkWaypoint;
 
 /** One of these before its marks are known, and where it is reached. */
-type Reached = { waypoint: Exclude<Waypoint, Mark>; spot: Spot };
+type Reached = { waypoint: Exclude<Waypoint, MarkWaypoint>; spot: Spot };
 
 /** A day, and all that its list is worked out from. */
-type Listing = PlanDay & { course: Course; held: Held; now: number };
+type ListTerms = PlanDay & { course: Course; held: Held; now: number };
 
-const walkThere = (spot: Spot, { leg, now, course }: Listing) =>
+const walkThere = (spot: Spot, { leg, now, course }: ListTerms) =>
   walkTo(setoutFor(spot, leg, now, course.direction), spot);
 
-const milesPastStop = ({ mile }: Spot, { leg, course }: Listing) =>
+const milesPastStop = ({ mile }: Spot, { leg, course }: ListTerms) =>
   milesAhead(leg.to.mile, mile, course.direction);
 
 /** Those on the walk, and those beyond it that are reached by dark. Further on are the next site and town. */
-function stopsOf(listing: Listing) {
-  const { leg, course } = listing;
-  const isPastStop = (spot: Spot) => milesPastStop(spot, listing) > 0;
+function stopsOf(terms: ListTerms) {
+  const { leg, course } = terms;
+  const isPastStop = (spot: Spot) => milesPastStop(spot, terms) > 0;
   const isByDark = (spot: Spot) =>
-    !isPastStop(spot) || !endsAfterDark(walkThere(spot, listing), leg.date);
+    !isPastStop(spot) || !endsAfterDark(walkThere(spot, terms), leg.date);
   const [sites = [], roads = []] = [sitesAhead, roadsAhead].map(ahead =>
     leg.rest === 'stillWalking' ? [] : ahead(leg.from, course),
   );
@@ -77,10 +77,10 @@ function stopsOf(listing: Listing) {
   return { byDark: uniqWith(byDark, isSameSpot), furtherOn: difference(next, byDark) };
 }
 
-function stopAt(spot: Spot, listing: Listing): StopWaypoint {
-  const { leg, course, held, now } = listing;
+function stopAt(spot: Spot, terms: ListTerms): StopWaypoint {
+  const { leg, course, held, now } = terms;
   const { date } = leg;
-  const walk = walkThere(spot, listing);
+  const walk = walkThere(spot, terms);
   const endsAt = endOfStay(walk, leg.nextDeparture, course);
   const camp = campAfter(walk, { date, endsAt }, held, now);
   const { from } = nightAfter(date);
@@ -96,9 +96,9 @@ function stopAt(spot: Spot, listing: Listing): StopWaypoint {
 }
 
 /** The ridges and fords of the planned walk, or of one that goes on from its stop. */
-function passedOn(walk: Walk, listing: Listing): Reached[] {
-  const { leg, held, now } = listing;
-  const open = walk === leg ? listing.open : undefined;
+function passedOn(walk: Walk, terms: ListTerms): Reached[] {
+  const { leg, held, now } = terms;
+  const open = walk === leg ? terms.open : undefined;
   const ridges = crossingsOf(walk).map((crossing): Reached => {
     const isRest = walk !== leg && isWalk(leg) && crossing.ridge === ridgeAt(leg.to);
     const waypoint = { ...airOn(crossing, held.forecasts, now), isRest };
@@ -106,7 +106,7 @@ function passedOn(walk: Walk, listing: Listing): Reached[] {
   });
   const fords = fordingsOf(walk, held.byFord, now, open).map((fording): Reached => {
     const spot = { mile: fording.ford.mile };
-    return { waypoint: { ...fording, kind: 'ford', miles: walkThere(spot, listing).miles }, spot };
+    return { waypoint: { ...fording, kind: 'ford', miles: walkThere(spot, terms).miles }, spot };
   });
   return [...ridges, ...fords];
 }
@@ -119,20 +119,20 @@ function markedUpTo({ waypoint, spot }: Reached, next?: Reached): Spot {
 }
 
 /** Each thing that the walk meets is marked once, so every stop below its mark meets it. */
-function withMarks(all: Reached[], listing: Listing) {
-  const { leg, open, held, now } = listing;
+function withMarks(all: Reached[], terms: ListTerms) {
+  const { leg, open, held, now } = terms;
   const marked = new Set<string>();
   const isNew = (name: string) => !marked.has(name) && !!marked.add(name);
   let hours: HourMet[] = [];
   let behind = leg.from;
   return all.flatMap((reached, at): Waypoint[] => {
     const { waypoint } = reached;
-    const walk = walkThere(markedUpTo(reached, all[at + 1]), listing);
+    const walk = walkThere(markedUpTo(reached, all[at + 1]), terms);
     const departsAt = behind === leg.from ? walk.departsAt : passesAt(walk, behind.mile);
     const step = walkTo({ from: behind, departsAt, mph: leg.mph }, walk.to);
     const span = leftOf({ from: departsAt, to: step.arrivesAt }, now);
     hours =
-      open?.isOnTheWay && milesPastStop(walk.to, listing) <= 0
+      open?.isOnTheWay && milesPastStop(walk.to, terms) <= 0
         ? meetAnywhere(walk, open, held.forecasts)
         : [...hours, ...meetAlong(step, span, held.forecasts)];
     if (isWalk(walk)) behind = { mile: walk.to.mile };
@@ -141,7 +141,7 @@ function withMarks(all: Reached[], listing: Listing) {
     const hazards = met.hazards.filter(({ kind }) => isNew(kind));
     const falls = spellsBeside(met).flatMap(({ kind }) => (isNew(kind) ? kind : []));
     const hasGap = met.gaps.length > 0 && isNew('gap');
-    const marks: Mark[] =
+    const marks: MarkWaypoint[] =
       hazards.length + falls.length > 0 || hasGap ? [{ kind: 'mark', hazards, falls, hasGap }] : [];
     if (waypoint.kind !== 'stop') return [...marks, waypoint];
     const isUntold = ({ kind }: Hazard) =>
@@ -157,20 +157,20 @@ export interface Waypoints {
 }
 
 /** All that lies on a day's walk, and beyond it until dark; or with `goesFurther`, to the next site and town. */
-export function waypointsOf(listing: Listing, goesFurther: boolean): Waypoints {
-  const { leg } = listing;
-  const { byDark, furtherOn } = stopsOf(listing);
+export function waypointsOf(terms: ListTerms, goesFurther: boolean): Waypoints {
+  const { leg } = terms;
+  const { byDark, furtherOn } = stopsOf(terms);
   const stops = goesFurther ? [...byDark, ...furtherOn] : byDark;
-  const furthest = maxBy(stops, stop => milesPastStop(stop, listing)) ?? leg.to;
+  const furthest = maxBy(stops, stop => milesPastStop(stop, terms)) ?? leg.to;
   // A hiker who goes on passes the stop's junction, and not its spur.
-  const departsAt = passesAt(walkThere(furthest, listing), leg.to.mile);
+  const departsAt = passesAt(walkThere(furthest, terms), leg.to.mile);
   const onward = walkTo({ ...leg, from: { mile: leg.to.mile }, departsAt }, furthest);
   const all = [
-    ...passedOn(leg, listing),
-    ...stops.map(spot => ({ waypoint: stopAt(spot, listing), spot })),
-    ...(milesPastStop(furthest, listing) > 0 ? passedOn(onward, listing) : []),
+    ...passedOn(leg, terms),
+    ...stops.map(spot => ({ waypoint: stopAt(spot, terms), spot })),
+    ...(milesPastStop(furthest, terms) > 0 ? passedOn(onward, terms) : []),
   ];
-  const inOrder = sortBy(all, ({ spot }) => milesPastStop(spot, listing));
+  const inOrder = sortBy(all, ({ spot }) => milesPastStop(spot, terms));
   const hasFurtherOn = !goesFurther && furtherOn.length > 0;
-  return { waypoints: withMarks(inOrder, listing), hasFurtherOn };
+  return { waypoints: withMarks(inOrder, terms), hasFurtherOn };
 }
