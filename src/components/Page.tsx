@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../styles/theme';
 import { IconButton } from './buttons';
 import { Box, Fill, Line } from './layout';
@@ -19,8 +19,15 @@ export function Page({ title, subtitle, onBack, action, children }: PageProps) {
   // A page with a way back covers the tab bar, which otherwise clears the home bar.
   const insets = { paddingLeft: left, paddingRight: right, paddingBottom: onBack ? bottom : 0 };
   const barInsets = { paddingTop: top, minHeight: top + 56 };
+  // The keyboard is measured from the top of the window, and something can stand above the page.
+  const { y } = useSafeAreaFrame();
   return (
-    <KeyboardAvoidingView testID="page" behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      testID="page"
+      keyboardVerticalOffset={y}
+      behavior="padding"
+      style={styles.page}
+    >
       <Fill ground="background" style={insets}>
         <Line ground="band" style={[styles.bar, barInsets]}>
           {onBack && <IconButton icon="arrow-left" label="Back" tone="onBand" onPress={onBack} />}
