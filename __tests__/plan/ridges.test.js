@@ -132,6 +132,12 @@ describe('options', () => {
     expect(hiker.edits(optionsOf(hiker)[0].edit).leavesAt()).toBeCloseTo(8 + 26 / 60);
   });
 
+  test("a later ridge's snow is named once, and without the whole day's depth", () => {
+    const snowAllDay = [24, 48, { tempF: 25, windMph: 0, chance: 90, amountIn: 0.03, snowIn: 0.3 }];
+    const zero = optionWords(from('Jeffers Brook', [AFTERNOON, snowAllDay])).at(-1);
+    expect(zero).toBe('Take a zero at Jeffers Brook|Wed: snow on it');
+  });
+
   test('none is a near miss, ends after dark, adds snow or rests on a missing hour', () => {
     const kinds = (...spells) => optionsOf(from('The Birches', spells)).map(({ kind }) => kind);
     expect(kinds(AFTERNOON)).toEqual(['time', 'zero']);

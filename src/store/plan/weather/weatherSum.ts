@@ -6,8 +6,8 @@ import type { Forecast } from '../../forecasts/forecast';
 import {
   HEAVY_IN,
   heavySums,
-  isOfSum,
   mergeHazards,
+  withoutTotal,
   type Hazard,
   type InchesOf,
 } from '../../forecasts/hazards';
@@ -66,10 +66,7 @@ export function sumUp(hours: HourMet[]): WeatherMet {
   const isWet = readings.some(({ hour }) => hour?.amountIn || hour?.snowIn);
   const total = (inchesOf: InchesOf) => (isWet ? totalOf(whole, inchesOf) : 0);
   const isLight = meetsOnlyItsTail(hours);
-  // A place's total is for its whole day or night, and not for these hours.
-  const ofPlaces = readings
-    .flatMap(({ hazards }) => hazards)
-    .map(hazard => (isOfSum(hazard) ? { ...hazard, figure: null } : hazard));
+  const ofPlaces = readings.flatMap(({ hazards }) => hazards).map(withoutTotal);
   const kept = isLight ? ofPlaces.filter(hazard => !isHeavyRain(hazard)) : ofPlaces;
   const hazards = mergeHazards(isWet ? [...kept, ...ownSums(hours)] : kept);
   const untimed = readings.flatMap(({ untimedFalls }) => untimedFalls);
