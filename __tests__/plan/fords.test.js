@@ -85,3 +85,9 @@ test('a missing hour is not dry, unless the rest are enough to make it high', ()
     ]).words,
   ).toMatch(/^at least 2 in/);
 });
+
+test('a message says what falls before what is unknown, which would otherwise read as its name', () => {
+  const weather = [[9, 11, { tempF: 25, windMph: 0, chance: 90, amountIn: 0.02, snowIn: 0.2 }]];
+  const hiker = hikerFrom('Leeman Brook', { pace: 8, weather });
+  expect(hiker.message()).toMatch(/ Mo snow ford: recent rain unknown[,.]/);
+});

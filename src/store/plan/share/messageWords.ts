@@ -118,17 +118,19 @@ function hazardItemsOn({ before, weather, ridges, leg }: PlanDay, units: Units):
   });
 }
 
-/** Every hazard, worst first; then the snow and the fords, what is not known, and whatever else falls. */
+const noteOf = (words: string): Item => ({ kind: `note ${words}`, words });
+
+/** Every hazard, worst first; then recent snow, whatever else falls, the fords, and what is not known. */
 export function itemsOn(day: PlanDay, units: Units): Item[] {
   const parts = compact([day.before, day.weather]);
   const { recentSnowIn: snowIn } = day;
   const hazards = parts.flatMap(part => part.hazards);
   const falls = uniq(parts.flatMap(({ spells }) => spells.map(({ kind }) => kind)));
+  const unsaid = falls.filter(fall => !hazards.some(hazard => says(hazard, fall)));
   const notes = compact([
     parts.some(({ gaps }) => gaps.length > 0) &&
       (parts.some(hasForecast) ? 'part no fcst' : 'no fcst'),
     parts.some(({ unknown }) => unknown.length > 0) && 'part unknown',
-    ...falls.filter(fall => !hazards.some(hazard => says(hazard, fall))),
   ]);
   return compact([
     ...hazardItemsOn(day, units),
@@ -137,7 +139,8 @@ export function itemsOn(day: PlanDay, units: Units): Item[] {
       words: `${amount(fallenSnowIn(units, snowIn))} recent snow`,
       severity: snowIn,
     },
+    ...unsaid.map(noteOf),
     ...warningsOfFords(day.fordings).map(({ kind, text }) => ({ kind, words: text, severity: 0 })),
-    ...notes.map(words => ({ kind: `note ${words}`, words })),
+    ...notes.map(noteOf),
   ]);
 }
