@@ -1,8 +1,9 @@
+import { forecastEvents } from '../../src/store/forecasts/slice';
 import { chooseStop, takeZero } from '../../src/store/plan/route/edits';
 import { selectPlanRange, selectReach } from '../../src/store/plan/selectors';
-import { SITES } from '../../src/store/trail/places';
+import { PLACES, SITES } from '../../src/store/trail/places';
 import { idsIn } from '../../src/store/trail/range';
-import { alertOver, hikerFrom, MAY_10, spot, STORM } from '../support/hiker';
+import { alertOver, hikerFrom, MAY_10, plain, spot, STORM } from '../support/hiker';
 import { site } from '../support/sites';
 
 const HOUR = 3_600_000;
@@ -137,4 +138,25 @@ test('a forecast of only two days earns no tick, though those days are whole', (
 test('a wind of 40 mph is strong gusts, whatever the gusts are said to be', () => {
   const weather = [[10, 12, { windMph: 40, gustMph: null }]];
   expect(hikerFrom('Cold Spring Shelter', { weather }).pills(0)).toContain('Gusts 40 mph');
+});
+
+describe('miles with no forecast', () => {
+  const without = (hiker, isGone) =>
+    hiker.does(forecastEvents.evicted(PLACES.filter(isGone).map(({ id }) => id)));
+
+  test('a ridge is not known by its valleys', () => {
+    const hiker = hikerFrom('Jeffers Brook');
+    expect(hiker.row().missing).toBe('');
+    without(hiker, ({ name }) => name === 'Mount Moosilauke');
+    expect(plain(hiker.row().missing)).toBe('No forecast 11 AM–1 PM');
+  });
+
+  test('nor is the middle of a long day by its two ends', () => {
+    const hiker = hikerFrom('Rausch Gap', { pace: 30, mph: 4 }).at(9);
+    const { from, to } = hiker.days()[0].leg;
+    expect(to.mile - from.mile).toBeGreaterThan(20);
+    expect(hiker.row().missing).toBe('');
+    without(hiker, ({ mile }) => mile > from.mile && mile < to.mile);
+    expect(hiker.row().missing).toMatch(/^No forecast/);
+  });
 });
