@@ -48,8 +48,11 @@ export function withCheck(held: HeldAlerts, check: AlertCheck, now: number): Hel
         : { ...alert, codes: difference(alert.codes, replaced) },
     )
     .filter(alert => alert.codes.length > 0);
-  const ended = left.filter(alert => shownUntil(alert) <= at);
-  const kept = difference(left, sortBy(ended, shownUntil).slice(0, -MOST_ENDED_KEPT));
+  const ended = sortBy(
+    left.filter(alert => shownUntil(alert) <= at),
+    shownUntil,
+  );
+  const kept = difference(left, ended.slice(0, -MOST_ENDED_KEPT));
   const keptById = keyBy(kept, 'id');
   const fresh = alerts.map(alert => ({
     ...alert,
@@ -65,8 +68,12 @@ export function lastCheckOf({ checkedAt }: HeldAlerts, placeIds: string[]) {
   return times.length === 0 || times.includes(NaN) ? undefined : Math.min(...times);
 }
 
-const edge = v.number();
-const BoxV1 = v.object({ west: edge, east: edge, south: edge, north: edge });
+const BoxV1 = v.object({
+  west: v.number(),
+  east: v.number(),
+  south: v.number(),
+  north: v.number(),
+});
 const HeldV1 = v.looseObject({ items: v.array(v.looseObject({ box: v.nullish(BoxV1) })) });
 
 const cornersOf = ({ west, east, south, north }: v.InferOutput<typeof BoxV1>): Corner[] => [

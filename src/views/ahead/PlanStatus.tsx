@@ -13,7 +13,7 @@ import {
   selectReach,
   selectWhereabouts,
 } from '../../store/plan/selectors';
-import { markOfPlan } from '../../store/plan/weather/reach';
+import { markOfPlan } from '../../store/plan/weather/status';
 import type { RootState } from '../../store/state';
 import { MINUTE_MS } from '../../store/trail/calendar';
 import { idsIn } from '../../store/trail/range';

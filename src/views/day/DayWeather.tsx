@@ -12,7 +12,7 @@ import { toneOfTemp } from '../ahead/WeekCells';
 import { Pills } from '../forecast/Pills';
 import { SkyGlyph } from '../forecast/SkyGlyph';
 import { describeSpells, pillOf } from '../forecast/words';
-import { joined, sentence, withUnit } from '../format';
+import { joined, sentence } from '../format';
 import { formatClock, formatSpans } from '../formatTime';
 import { useUnits } from '../useUnits';
 
@@ -52,6 +52,7 @@ export function DayWeather({ day }: { day: PlanDay }) {
   const units = useUnits();
   const { leg, weather } = day;
   const { date } = leg;
+  const dark = formatClock(sunAt(leg.to, date).dark);
   const early = earlyWordsOf(day, units);
   const warnings = joined(
     day.arrivesAfterDark && 'You arrive after dark',
@@ -73,9 +74,7 @@ export function DayWeather({ day }: { day: PlanDay }) {
       <Wrap>
         <Pills pills={[...pillsOn(day, units), ...underfootPillsOf(day, units)]} />
         <Text>{joined(...describeSpells(weather, date))}</Text>
-        <Caption style={styles.last}>
-          {withUnit('Dark', formatClock(sunAt(leg.to, date).dark))}
-        </Caption>
+        <Caption style={styles.last}>{`Dark\u00A0${dark}`}</Caption>
       </Wrap>
       <Caption>
         {day.recentSnowIn !== null &&

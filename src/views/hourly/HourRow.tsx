@@ -1,4 +1,3 @@
-import reject from 'lodash/reject';
 import union from 'lodash/union';
 import uniqBy from 'lodash/uniqBy';
 import { memo } from 'react';
@@ -52,7 +51,8 @@ function outlookAt(forecast: Forecast, hour: Hour) {
   const hazards = mergeHazards(hazardsAt(forecast, hour));
   const isLight = ({ kind }: Hazard) => kind === 'heavyRain' && rainInchesOf(hour) < HEAVY_HOUR_IN;
   const falls = hazards.some(isLight) ? union(facts.falls, ['rain' as const]) : facts.falls;
-  return outlookOf([{ ...facts, falls }], reject(hazards, isLight), facts.cover);
+  const named = hazards.filter(hazard => !isLight(hazard));
+  return outlookOf([{ ...facts, falls }], named, facts.cover);
 }
 
 /** Each hazard and each kind that falls; gusts that have a figure are named by it. */

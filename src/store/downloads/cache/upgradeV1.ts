@@ -1,11 +1,8 @@
-import zipObject from 'lodash/zipObject';
 import * as v from 'valibot';
-import { toColumns } from '../../forecasts/columns';
-import { packHours } from '../../forecasts/hours';
 import { readDays } from '../../sources/visualCrossing/parser';
 import { readJson } from '../../storage/schema';
-
-const DAY_FIELDS = 'datetime tempmax tempmin conditions icon windspeed winddir windgust'.split(' ');
+import { toColumns } from '../../forecasts/columns';
+import { packHours } from '../../forecasts/hours';
 
 const list = v.array(v.unknown());
 
@@ -23,23 +20,35 @@ const PackedHours = v.object({ skies: v.array(list), days: v.array(v.array(list)
 export function upgradeForecastV1(older: unknown) {
   const stored = v.parse(Stored, older);
   const packed = readJson(PackedHours, stored.packedHours);
-  const fetchedAt = Date.parse(stored.fetchedAt);
-  const listed = stored.days.map((day, at) => {
-    const [clockHours = [], skies = [], temps = [], winds = [], directions = []] =
-      packed?.days[at] ?? [];
-    const hours = skies.map((sky, index) => ({
-      datetime: `${String(clockHours[index] ?? index).padStart(2, '0')}:00:00`,
-      ...zipObject(['conditions', 'icon'], packed?.skies[Number(sky)] ?? []),
-      temp: temps[index],
-      windspeed: winds[index],
-      winddir: directions[index],
-    }));
-    return { ...zipObject(DAY_FIELDS, day), hours };
-  });
-  const { days, hours } = readDays(listed, fetchedAt);
+  const { days, hours } = readDays(
+    stored.days.map((day, at) => {
+      const [datetime, tempmax, tempmin, conditions, icon, windspeed, winddir, windgust] = day;
+      const [clockHours = [], skies = [], temps = [], winds = [], directions = []] =
+        packed?.days[at] ?? [];
+      return {
+        datetime,
+        tempmax,
+        tempmin,
+        conditions,
+        icon,
+        windspeed,
+        winddir,
+        windgust,
+        hours: skies.map((sky, index) => ({
+          datetime: `${String(clockHours[index] ?? index).padStart(2, '0')}:00:00`,
+          conditions: packed?.skies[Number(sky)]?.[0],
+          icon: packed?.skies[Number(sky)]?.[1],
+          temp: temps[index],
+          windspeed: winds[index],
+          winddir: directions[index],
+        })),
+      };
+    }),
+    Date.parse(stored.fetchedAt),
+  );
   return {
     placeId: stored.shelterId,
-    fetchedAt,
+    fetchedAt: Date.parse(stored.fetchedAt),
     sourceId: stored.source,
     days: toColumns(days),
     packedHours: packHours(hours),

@@ -1,4 +1,3 @@
-import pick from 'lodash/pick';
 import uniq from 'lodash/uniq';
 import * as v from 'valibot';
 import { DAY_MS } from '../../trail/calendar';
@@ -39,11 +38,17 @@ export const SEGMENT_KEYS = {
 const Listed = v.object({ items: v.array(v.looseObject({})) });
 
 export const upgradeSegmentsV1 = (data: unknown) => ({
-  items: v.parse(Listed, data).items.map(segment => ({
-    ...pick(segment, 'openedId', 'direction', 'fromMile', 'toMile', 'siteIds'),
-    openedAt: Date.parse(String(segment.createdAt)),
-    refused: segment.run === 'refused',
-  })),
+  items: v
+    .parse(Listed, data)
+    .items.map(({ openedId, direction, fromMile, toMile, siteIds, createdAt, run }) => ({
+      openedId,
+      direction,
+      fromMile,
+      toMile,
+      siteIds,
+      openedAt: Date.parse(String(createdAt)),
+      refused: run === 'refused',
+    })),
 });
 
 /** Version 2 did not know of unfinished updates. */

@@ -14,9 +14,8 @@ export function fordingsOf(walk: Walk, byFord: RainfallByKey, now: number, open?
   const fordings = fordsBetween(walk.from.mile, walk.to.mile).map(ford => {
     const at = passesAt(walk, ford.mile);
     const crossed = open ?? { from: at, to: at + 1 };
-    return ford.ferry
-      ? { ford, at }
-      : { ford, at, rain: rainBefore(byFord[ford.name], crossed, now) };
+    const rain = ford.ferry ? undefined : rainBefore(byFord[ford.name], crossed, now);
+    return { ford, at, rain };
   });
   return sortBy(fordings, 'at');
 }

@@ -1,13 +1,6 @@
 import takeWhile from 'lodash/takeWhile';
 import uniq from 'lodash/uniq';
-import type { Mark } from '../../downloads/coverage';
-import {
-  ageOf,
-  lenientFreshnessOf,
-  ONE_SAVE_MS,
-  worstAgeOf,
-  type Clock,
-} from '../../forecasts/forecast';
+import { ageOf, ONE_SAVE_MS, worstAgeOf, type Clock } from '../../forecasts/forecast';
 import { isThin } from '../../forecasts/hours';
 import { FORDS } from '../../trail/crossings';
 import { milesAhead, milesBetween } from '../../trail/miles';
@@ -69,14 +62,4 @@ export function reachOf(days: PlanDay[], direction: Direction, clock: Clock): Re
       age: worstAgeOf(updated, clock),
     },
   };
-}
-
-type Hitches = { isPending: boolean; isUnsaved: boolean; lacksAlerts: boolean };
-
-/** The tick needs the near days whole and known, from one update, on the disk and with their alerts. */
-export function markOfPlan(reach: Reach, { isPending, isUnsaved, lacksAlerts }: Hitches): Mark {
-  if (isPending) return 'pending';
-  if (lenientFreshnessOf(reach.age ?? 0) === 'stale') return 'stale';
-  const isShort = !reach.through || reach.nearGapOn || reach.hasUnknowns || reach.updatedTo;
-  return isShort || isUnsaved || lacksAlerts ? 'partial' : 'tick';
 }
