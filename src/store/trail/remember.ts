@@ -4,9 +4,8 @@
 export function onceEachValue<Key, Value>(workOut: (key: Key) => Value) {
   const known = new Map<Key, Value>();
   return (key: Key) => {
-    let value = known.get(key);
-    if (value === undefined) known.set(key, (value = workOut(key)));
-    return value;
+    if (!known.has(key)) known.set(key, workOut(key));
+    return known.get(key) as Value;
   };
 }
 
@@ -14,8 +13,8 @@ export function onceEachValue<Key, Value>(workOut: (key: Key) => Value) {
 export function onceEach<Subject extends object, Value>(workOut: (subject: Subject) => Value) {
   const known = new WeakMap<Subject, Value>();
   return (subject: Subject) => {
-    let value = known.get(subject);
-    if (value === undefined) known.set(subject, (value = workOut(subject)));
+    const value = known.get(subject) ?? workOut(subject);
+    known.set(subject, value);
     return value;
   };
 }

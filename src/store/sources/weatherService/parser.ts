@@ -124,19 +124,24 @@ export function parseAlerts(
   const features = v.parse(listOfValid(Feature), listed);
 
   // A later message takes an earlier one's place, in the areas that it names.
-  const takeovers = features.flatMap(({ properties }) =>
-    properties.references
-      .filter(({ identifier }) => identifier !== properties.id)
-      .map(({ identifier }) => [identifier, codesNamed(properties, codes)] as const),
-  );
-  const takenOver = (id: string) => takeovers.flatMap(([of, taken]) => (of === id ? taken : []));
+  const takenOver = new Map<string, string[]>();
+  for (const { properties } of features) {
+    for (const { identifier } of properties.references.filter(
+      one => one.identifier !== properties.id,
+    )) {
+      takenOver.set(identifier, [
+        ...(takenOver.get(identifier) ?? []),
+        ...codesNamed(properties, codes),
+      ]);
+    }
+  }
   const [placed, unplaced] = partition(
     features.filter(({ properties }) => isInForce(properties)),
     ({ properties }) => codesNamed(properties, codes).length > 0,
   );
   const alerts = placed.map(feature => {
     const { properties } = feature;
-    const left = difference(codesNamed(properties, codes), takenOver(properties.id));
+    const left = difference(codesNamed(properties, codes), takenOver.get(properties.id) ?? []);
     return toAlert(feature, left, askedAt);
   });
   return {
