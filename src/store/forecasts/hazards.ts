@@ -110,10 +110,6 @@ export function hazardsOfSum(hours: Hour[]): Hazard[] {
 
 export const isOfSum = ({ kind }: Hazard) => kind === 'snow' || kind === 'heavyRain';
 
-/** A place's total is for its whole day or night, and not for the hours that a hiker meets. */
-export const withoutTotal = (hazard: Hazard) =>
-  isOfSum(hazard) ? { ...hazard, figure: null } : hazard;
-
 const INCHES: Partial<Record<HazardKind, InchesOf>> = {
   ice: iceInchesOf,
   snow: ({ snowIn }) => snowIn,

@@ -4,7 +4,7 @@ import { evidenceOf } from './dayEvidence';
 import { summaryOn } from './daySummary';
 import { hasSky, type Fall } from './falls';
 import { dayIn, type Forecast, type Hour } from './forecast';
-import { asOneHour, hazardsOfDay, type Hazard } from './hazards';
+import { asOneHour, hazardsOfDay, isOfSum, type Hazard } from './hazards';
 import { hoursBetween } from './hours';
 import { hazardsAt } from './sums';
 import { factsAt, type HourFacts } from './unknowns';
@@ -21,6 +21,7 @@ export interface Reading extends HourFacts {
   chance: number | null;
   /** What falls at some time of that day. */
   untimedFalls: Fall[];
+  /** Snow and heavy rain have no figure, since a place's total is for its whole day or night. */
   hazards: Hazard[];
   /** False if nothing is known of its sky. */
   isKnown: boolean;
@@ -28,11 +29,14 @@ export interface Reading extends HourFacts {
   isHourly: boolean;
 }
 
+const withoutTotal = (hazard: Hazard) => (isOfSum(hazard) ? { ...hazard, figure: null } : hazard);
+
 /** Those of a day that only its daily figures show. Most days have none, and need no summing up. */
 const untimedHazardsOn = onceEachKey((forecast: Forecast, date: string) => {
   const day = dayIn(forecast, date);
   if (!day || hazardsOfDay(day).length === 0) return [];
-  return evidenceOf(forecast, day).hazards.filter(({ spans }) => spans.length === 0);
+  const { hazards } = evidenceOf(forecast, day);
+  return hazards.filter(({ spans }) => spans.length === 0).map(withoutTotal);
 });
 
 function read(forecast: Forecast, time: number): Reading | undefined {
@@ -48,7 +52,7 @@ function read(forecast: Forecast, time: number): Reading | undefined {
     tempF: hour.tempF,
     chance: hour.chance,
     untimedFalls: [],
-    hazards: hazardsAt(forecast, hour).concat(untimed),
+    hazards: hazardsAt(forecast, hour).map(withoutTotal).concat(untimed),
     isKnown: true,
     isHourly: true,
   };

@@ -4,7 +4,7 @@ import union from 'lodash/union';
 import upperFirst from 'lodash/upperFirst';
 import { mergeHazards } from '../../store/forecasts/hazards';
 import type { Option } from '../../store/plan/options/options';
-import { crossingsOf } from '../../store/plan/route/crossings';
+import { crossingsOf, ridgeOf } from '../../store/plan/route/crossings';
 import { mayBeClosed, ridgeAt } from '../../store/plan/route/spot';
 import { isWalk } from '../../store/plan/route/walk';
 import type { PlanDay } from '../../store/plan/weather/days';
@@ -37,7 +37,7 @@ function describeWeatherOn({ inIt, near, isSnowing, isKnown }: RidgeRisk, units:
 /** Its title, and what the plan says after the tap: the walk, and then the later ridges. */
 export function optionWordsOf(option: Option, day: PlanDay, units: Units) {
   const { kind, leg, onTheWay, fordings, later, unplanned } = option;
-  const [only, other] = day.ridges.map(({ crossing }) => crossing.ridge);
+  const [only, other] = day.ridges.map(ridgeOf);
   const call = (ridge: Ridge) => (ridge === only && !other ? 'it' : callRidge(ridge));
   // A walk that ends on a ridge does not get off it.
   const last = crossingsOf(leg)

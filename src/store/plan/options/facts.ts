@@ -5,6 +5,7 @@ import sortBy from 'lodash/sortBy';
 import { inWalkingOrder, milesAhead } from '../../trail/miles';
 import type { Direction } from '../../trail/range';
 import type { Ridge } from '../../trail/ridges';
+import { ridgeOf } from '../route/crossings';
 import type { Leg } from '../route/legs';
 import { isSiteOrRoad, ridgeAt, type Spot } from '../route/spot';
 import { SITE_SPOTS } from '../route/stops';
@@ -56,7 +57,7 @@ function waysFrom(leg: Leg, direction: Direction): WayOut[] {
 }
 
 export function ridgeFactsOf({ leg, open, ridges }: PlanDay, direction: Direction): RidgeFacts {
-  const onTheWay = open?.isOnTheWay ? ridges.map(({ crossing }) => crossing.ridge) : [];
+  const onTheWay = open?.isOnTheWay ? ridges.map(ridgeOf) : [];
   const isBetweenSites = open && !open.isOnTheWay && !isSiteOrRoad(leg.from);
   return {
     sitesByRidge: new Map(onTheWay.map(ridge => [ridge, sitesBy(ridge, direction)])),

@@ -2,7 +2,7 @@ import dropWhile from 'lodash/dropWhile';
 import max from 'lodash/max';
 import minBy from 'lodash/minBy';
 import { isLessCertain, type Clock } from '../../forecasts/forecast';
-import { isOfSum, mergeHazards, type Hazard } from '../../forecasts/hazards';
+import { mergeHazards, type Hazard } from '../../forecasts/hazards';
 import { MORNING_BEGINS } from '../../forecasts/night';
 import { recentSnowAt } from '../../rainfall/recentSnow';
 import { instantOf, startOfHour } from '../../trail/calendar';
@@ -92,7 +92,7 @@ function isToldBy(before: WeatherMet, { time, readings }: HourMet) {
       told =>
         told.kind === hazard.kind &&
         covers(told.spans, time) &&
-        (isOfSum(told) || mergeHazards([told, hazard])[0]?.figure === told.figure),
+        mergeHazards([told, hazard])[0]?.figure === told.figure,
     );
   const isWhollyBefore = before.hours.some(hour => hour.time === time && hour.share === 1);
   return isWhollyBefore && hazards.length > 0 && hazards.every(isTold);

@@ -1,5 +1,5 @@
 import type { ForecastsById } from '../../forecasts/forecast';
-import { mergeHazards, withoutTotal, type Hazard, type HazardKind } from '../../forecasts/hazards';
+import { mergeHazards, type Hazard, type HazardKind } from '../../forecasts/hazards';
 import { HOUR_MS, instantOf } from '../../trail/calendar';
 import { onceEachKey, onceEachValue } from '../../trail/remember';
 import { leftOf, type Span } from '../../trail/spans';
@@ -17,7 +17,7 @@ const RIDGE_HAZARDS: HazardKind[] = ['thunder', 'ice', 'gusts'];
 
 /** One hour on a ridge. */
 function ridgeHourOf({ readings, hasGap }: HourMet) {
-  const hazards = readings.flatMap(reading => reading.hazards).map(withoutTotal);
+  const hazards = readings.flatMap(reading => reading.hazards);
   return {
     hazards,
     near: hazards.filter(({ kind }) => RIDGE_HAZARDS.includes(kind)),

@@ -7,7 +7,6 @@ import {
   HEAVY_IN,
   heavySums,
   mergeHazards,
-  withoutTotal,
   type Hazard,
   type InchesOf,
 } from '../../forecasts/hazards';
@@ -66,7 +65,7 @@ export function sumUp(hours: HourMet[]): WeatherMet {
   const isWet = readings.some(({ hour }) => hour?.amountIn || hour?.snowIn);
   const total = (inchesOf: InchesOf) => (isWet ? totalOf(whole, inchesOf) : 0);
   const isLight = meetsOnlyItsTail(hours);
-  const ofPlaces = readings.flatMap(({ hazards }) => hazards).map(withoutTotal);
+  const ofPlaces = readings.flatMap(({ hazards }) => hazards);
   const kept = isLight ? ofPlaces.filter(hazard => !isHeavyRain(hazard)) : ofPlaces;
   const hazards = mergeHazards(isWet ? [...kept, ...ownSums(hours)] : kept);
   const untimed = readings.flatMap(({ untimedFalls }) => untimedFalls);
